@@ -1,0 +1,29 @@
+/** @import { ErrorBody } from './errors.js' */
+/** @import { Gift, Match, Message } from './types.js' */
+
+/**
+ * What the server sends to each of a member's devices, by event name.
+ * @typedef {{
+ *   'message:new': Message,
+ *   'message:read': { matchId: string, readerId: string, throughSeq: number, readAt: string },
+ *   'gift:received': Gift,
+ *   'gift:updated': Gift,
+ *   'match:new': Match,
+ *   'match:closed': { matchId: string },
+ *   'credits:changed': { balance: number },
+ *   'review:decided': { kind: 'video' | 'verification', approved: boolean },
+ * }} ServerEvents
+ */
+
+/** @typedef {{ matchId: string, clientId: string, body: string }} OutgoingMessage */
+/** @typedef {{ id: string, sentAt: string, seq: number }} MessageReceipt */
+
+/**
+ * What the app sends, by event name. A refusal is acknowledged with `{error}`.
+ * @typedef {{
+ *   'message:send': (message: OutgoingMessage, ack: (answer: MessageReceipt | { error: ErrorBody }) => void) => void,
+ *   'message:read': (chat: { matchId: string }, ack?: (answer: { error?: ErrorBody }) => void) => void,
+ * }} ClientEvents
+ */
+
+export {};

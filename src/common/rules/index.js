@@ -1,0 +1,14 @@
+// The one rule book, shared by the app and the server.
+export * from './age.js';
+export * from './causes.js';
+export * from './chat.js';
+export * from './errors.js';
+export * from './events.js';
+export * from './gifts.js';
+export * from './limits.js';
+export * from './profile.js';
+export * from './safety.js';
+export * from './safetyTypes.js';
+export * from './signIn.js';
+export * from './text.js';
+export * from './types.js';

@@ -1,0 +1,29 @@
+const MB = 1024 * 1024;
+
+/** Text lengths, in graphemes. */
+export const TEXT_LIMITS = Object.freeze({
+  displayName: 30,
+  bio: 500,
+  giftNote: 140,
+  message: 1000,
+  reportText: 1000,
+  decisionReason: 500,
+});
+
+export const PHOTO_COUNT = Object.freeze({ min: 1, max: 6 });
+export const CAUSE_COUNT = Object.freeze({ min: 1, max: 5 });
+export const AGE_RANGE = Object.freeze({ min: 18, max: 99 });
+export const DISTANCE_RANGE_KM = Object.freeze({ min: 1, max: 160 });
+
+export const MAX_JSON_BYTES = 64 * 1024;
+export const MAX_PAGE_SIZE = 100;
+export const MAX_PHOTO_BYTES = 25 * MB;
+export const MAX_PHOTO_PIXELS = 110_000_000;
+export const MAX_VIDEO_BYTES = 500 * MB;
+export const MAX_VIDEO_SECONDS = 60;
+export const MAX_SELFIE_SECONDS = 15;
+
+/** A swiped profile stays out of Discover for this long. */
+export const SWIPE_HIDES_DAYS = 30;
+/** Moves of more than a kilometre in 24 hours; more would let someone map others by distance. */
+export const MAX_MOVES_PER_DAY = 12;
