@@ -1,7 +1,7 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
-/** The longest emoji take 35 bytes. The cap stops one "character" from holding a megabyte. */
-const MAX_BYTES_PER_GRAPHEME = 36;
+/** The longest emoji take 15 UTF-16 units. The cap stops one "character" from being huge. */
+const MAX_UNITS_PER_GRAPHEME = 16;
 const INVISIBLE = /^[\p{White_Space}\p{Default_Ignorable_Code_Point}]*$/u;
 
 /**
@@ -29,8 +29,6 @@ export function checkText(text, { max, whenEmpty }) {
   const cleaned = cleanText(text);
   if (!cleaned) return whenEmpty;
   if (cleaned.length <= max) return undefined;
-  const tooLong =
-    new TextEncoder().encode(cleaned).length > max * MAX_BYTES_PER_GRAPHEME ||
-    countGraphemes(cleaned) > max;
+  const tooLong = cleaned.length > max * MAX_UNITS_PER_GRAPHEME || countGraphemes(cleaned) > max;
   return tooLong ? `Use at most ${max} characters.` : undefined;
 }
