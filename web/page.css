@@ -1,0 +1,52 @@
+/* What must be right before the app runs, and what React Native styles cannot say. */
+
+@font-face {
+  font-family: 'Lora-SemiBold';
+  src: url('../assets/fonts/Lora-SemiBold.ttf');
+  font-display: swap;
+}
+
+@font-face {
+  font-family: 'Ionicons';
+  src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
+  font-display: block;
+}
+
+:root {
+  --background: #fbf5ec;
+  --focus: #a81e55;
+}
+
+@media (prefers-color-scheme: dark) {
+  :root {
+    --background: #1b1019;
+    --focus: #f58fb4;
+  }
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+  background: var(--background);
+  -webkit-font-smoothing: antialiased;
+  -webkit-tap-highlight-color: transparent;
+}
+
+#root {
+  display: flex;
+}
+
+:focus-visible {
+  outline: 2px solid var(--focus);
+  outline-offset: 2px;
+}
+
+input {
+  accent-color: var(--focus);
+}

@@ -1,0 +1,51 @@
+import { join } from 'node:path';
+import { transformAsync } from '@babel/core';
+import { defineConfig, normalizePath } from 'vite';
+
+const project = normalizePath(join(import.meta.dirname, '..'));
+const extensions = ['.web.js', '.web.mjs', '.mjs', '.js', '.json'];
+
+/** Our source, and the libraries that ship JSX or worklets uncompiled. */
+const needsBabel = (/** @type {string} */ id) =>
+  id.endsWith('.js') &&
+  (id.includes('/node_modules/')
+    ? /\/node_modules\/react-native-(progress|reanimated|worklets)/.test(id)
+    : id.startsWith(project));
+
+/** @type {import('vite').Plugin} */
+const reactNativeSource = {
+  name: 'react-native-source',
+  enforce: 'pre',
+  async transform(source, id) {
+    if (!needsBabel(id)) return null;
+    if (id.includes('/node_modules/') && !/['"]worklet['"]|use[A-Z]\w+\(|<\/|\/>/.test(source)) {
+      return null;
+    }
+    const { code, map } = await transformAsync(source, {
+      filename: id,
+      babelrc: false,
+      configFile: false,
+      cwd: project,
+      sourceMaps: true,
+      presets: [['@babel/preset-react', { runtime: 'automatic' }]],
+      // Without this plugin a gesture still fires, but nothing on screen follows it.
+      plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+    });
+    return { code, map };
+  },
+};
+
+export default defineConfig({
+  root: import.meta.dirname,
+  cacheDir: join(project, 'dist/.vite'),
+  plugins: [reactNativeSource],
+  define: { __DEV__: 'false', global: 'globalThis' },
+  resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
+  build: {
+    outDir: join(project, 'dist/web'),
+    emptyOutDir: true,
+    // The server's content security policy admits files, not data URLs.
+    assetsInlineLimit: 0,
+    chunkSizeWarningLimit: 2000,
+  },
+});
