@@ -1,0 +1,73 @@
+import { useCallback, useEffect, useReducer } from 'react';
+import { AppState, View } from 'react-native';
+import { ask, permissions } from './permissions';
+import { controls } from './support';
+
+/** Set `path` to the real file that a take produces, and `present` to false for no camera. */
+export const camera = controls(() => ({ present: true, path: null, take: null }), {
+  reachMaxDuration: () => endTake().onFinished(camera.path, 'max-duration-reached'),
+  failRecording: (error = new Error('Recording failed.')) => endTake().onError(error),
+});
+
+function endTake() {
+  const { take } = camera;
+  if (!take) throw new Error('The camera is not recording.');
+  camera.take = null;
+  return take;
+}
+
+const STATUSES = { granted: 'authorized', denied: 'denied' };
+
+function usePermission(name) {
+  const [, refresh] = useReducer((count) => count + 1, 0);
+  useEffect(() => AppState.addEventListener('change', refresh).remove, []);
+  const status = STATUSES[permissions.status[name]] ?? 'not-determined';
+  return {
+    status,
+    hasPermission: status === 'authorized',
+    canRequestPermission: status === 'not-determined',
+    requestPermission: useCallback(async () => {
+      const granted = ask(name);
+      refresh();
+      return granted;
+    }, [name]),
+  };
+}
+
+const videoOutput = {
+  async createRecorder(settings) {
+    let used = false;
+    return {
+      get isRecording() {
+        return used && camera.take !== null;
+      },
+      async startRecording(onFinished, onError) {
+        if (used) throw new Error('A recorder records once.');
+        used = true;
+        camera.take = { settings, onFinished, onError };
+      },
+      stopRecording: async () => endTake().onFinished(camera.path, 'stopped'),
+      cancelRecording: async () => void endTake(),
+    };
+  },
+};
+
+const DEVICES = { front: { position: 'front' }, back: { position: 'back' } };
+
+function Camera({ isActive, onStarted, ...props }) {
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- a session starts once per activation
+  useEffect(() => void (isActive && onStarted?.()), [isActive]);
+  return <View testID="camera" isActive={isActive} {...props} />;
+}
+
+export const cameraLibrary = {
+  Camera,
+  CommonResolutions: {
+    HD_16_9: { width: 720, height: 1280 },
+    FHD_16_9: { width: 1080, height: 1920 },
+  },
+  useCameraDevice: (position) => (camera.present ? DEVICES[position] : undefined),
+  useCameraPermission: () => usePermission('camera'),
+  useMicrophonePermission: () => usePermission('microphone'),
+  useVideoOutput: () => videoOutput,
+};

@@ -1,0 +1,14 @@
+import { setUpTests } from 'react-native-reanimated';
+import * as fakes from './fakes';
+
+setUpTests();
+
+// Each test starts on a new phone. Within a test, what a phone keeps survives remounting the app.
+beforeEach(() => Object.values(fakes).forEach((fake) => fake.reset()));
+afterAll(() => fakes.network.reset());
+
+// Replies from a real server arrive when they will, so no test could wrap them in `act`. React then
+// schedules those updates as it does on a phone; Testing Library's own events still use `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
