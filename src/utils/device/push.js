@@ -1,0 +1,87 @@
+import {
+  AuthorizationStatus,
+  deleteToken,
+  getInitialNotification,
+  getMessaging,
+  getToken,
+  hasPermission,
+  onNotificationOpenedApp,
+  onTokenRefresh,
+  requestPermission,
+} from '@react-native-firebase/messaging';
+import { PermissionsAndroid, Platform } from 'react-native';
+import { hasFirebase } from './firebase';
+import { phonePlatform } from './phonePlatform';
+
+/** @import { PushData, PushDevice } from './types' */
+
+const ANDROID_13 = 33;
+const KINDS = ['gift', 'match', 'message', 'review'];
+
+export const pushAvailable = hasFirebase;
+
+export async function hasPushPermission() {
+  if (!pushAvailable()) return false;
+  const status = await hasPermission(getMessaging());
+  return status === AuthorizationStatus.AUTHORIZED || status === AuthorizationStatus.PROVISIONAL;
+}
+
+/** Shows the system's prompt, if it still will, and says whether notifications are allowed. */
+export async function requestPushPermission() {
+  if (!pushAvailable()) return false;
+  if (Platform.OS !== 'android') {
+    await requestPermission(getMessaging());
+  } else if (Platform.Version >= ANDROID_13) {
+    // Firebase's request answers yes on Android without asking.
+    await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
+  }
+  return hasPushPermission();
+}
+
+/**
+ * The body of `PUT /me/device`. Rejects while Firebase cannot be reached.
+ * @returns {Promise<PushDevice | null>}
+ */
+export async function getPushDevice() {
+  if (!pushAvailable()) return null;
+  return { token: await getToken(getMessaging()), platform: phonePlatform };
+}
+
+/**
+ * @param {(device: PushDevice) => void} listener
+ * @returns {() => void} Stops listening.
+ */
+export function onPushDeviceChange(listener) {
+  if (!pushAvailable()) return () => {};
+  return onTokenRefresh(getMessaging(), (token) => listener({ token, platform: phonePlatform }));
+}
+
+/** Makes the token useless, so that nothing arrives for an account that has signed out. */
+export async function deletePushToken() {
+  if (pushAvailable()) await deleteToken(getMessaging());
+}
+
+/**
+ * Null for a notification of another kind, such as one sent from Firebase's console.
+ * @param {{ data?: Record<string, unknown> } | null} message
+ */
+const readData = (message) =>
+  KINDS.includes(String(message?.data?.kind)) ? /** @type {PushData} */ (message?.data) : null;
+
+/** The notification whose tap launched the app. It is handed over once. */
+export async function takeLaunchPush() {
+  return pushAvailable() ? readData(await getInitialNotification(getMessaging())) : null;
+}
+
+/**
+ * Taps that bring the running app to the front.
+ * @param {(data: PushData) => void} listener
+ * @returns {() => void} Stops listening.
+ */
+export function onPushTap(listener) {
+  if (!pushAvailable()) return () => {};
+  return onNotificationOpenedApp(getMessaging(), (message) => {
+    const data = readData(message);
+    if (data) listener(data);
+  });
+}
