@@ -1,0 +1,41 @@
+/** Illustration colours. They are mid-tones, so that each gift reads on cream and on plum. */
+export const giftPalette = {
+  ink: '#2E1526',
+  white: '#FFFDF9',
+  berry: '#C42E60',
+  blush: '#F08C96',
+  teal: '#3F948C',
+  kitten: {
+    fur: '#EE9D5C',
+    shade: '#D57A3E',
+    stripe: '#BF6230',
+    bib: '#FDE9D2',
+    whisker: '#B98668',
+  },
+  puppy: { fur: '#D5A273', shade: '#B98253', ear: '#8A5538', bib: '#FBEBD6' },
+  rose: {
+    heart: '#7E1739',
+    deep: '#A8234F',
+    petal: '#CB3562',
+    lit: '#E4587E',
+    edge: '#F592AA',
+    stem: '#3F7D5A',
+    leaf: '#5C9E72',
+  },
+  cocktail: {
+    glass: '#A596BC',
+    drink: '#F2777F',
+    surface: '#FBB0A4',
+    deep: '#DD5470',
+    peel: '#EE8A45',
+    pulp: '#FDD0A0',
+  },
+  diamond: {
+    ice: '#E2F5FB',
+    pale: '#B4E1F2',
+    sky: '#86C6E8',
+    blue: '#5FA3D8',
+    deep: '#5580C4',
+    lilac: '#B7B2EC',
+  },
+};

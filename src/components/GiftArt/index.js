@@ -1,0 +1,2 @@
+export { GiftArt } from './GiftArt';
+export { GiftBurst } from './GiftBurst';
