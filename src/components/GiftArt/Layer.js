@@ -11,7 +11,7 @@ import { valueAt } from './valueAt';
  * @param {{ part: import('./shapes').Part, clock: SharedValue<number>, size: number, children?: import('react').ReactNode }} props
  */
 export function Layer({ part, clock, size, children }) {
-  const { shapes, parts, motion, pivot = [CANVAS / 2, CANVAS / 2] } = part;
+  const { shapes, parts, motion, extent = 1, pivot = [CANVAS / 2, CANVAS / 2] } = part;
   const unit = size / CANVAS;
   const [pivotX, pivotY] = pivot.map((value) => value * unit - size / 2);
 
@@ -32,8 +32,8 @@ export function Layer({ part, clock, size, children }) {
   });
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, moving]}>
-      {shapes && <Picture shapes={shapes} size={size} />}
+    <Animated.View style={[StyleSheet.absoluteFill, styles.centred, moving]}>
+      {shapes && <Picture shapes={shapes} size={size * extent} />}
       {parts?.map((inner, index) => (
         <Layer key={index} part={inner} clock={clock} size={size} />
       ))}
@@ -41,3 +41,5 @@ export function Layer({ part, clock, size, children }) {
     </Animated.View>
   );
 }
+
+const styles = StyleSheet.create({ centred: { alignItems: 'center', justifyContent: 'center' } });

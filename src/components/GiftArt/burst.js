@@ -26,14 +26,15 @@ function particle({ particles, drift }, index) {
   const start = (near ? 12 : 3) + ((index * 5) % 4);
   const out = start + 22;
   const end = 84 + ((index * 3) % 5) * 3;
-  const scale = (near ? 0.09 : 0.14) + (index % 3) * 0.015;
+  const extent = (near ? 0.09 : 0.14) + (index % 3) * 0.015;
   const spin = (index % 4 < 2 ? 1 : -1) * (24 + ((index * 13) % 40));
   return {
+    extent,
     shapes: particles[index % particles.length],
     motion: {
       x: { 0: 0, [start]: 0, [out]: x * 0.9, 100: x },
       y: { 0: 0, [start]: 0, [out]: y * 0.9, 100: y + drift * CANVAS },
-      scale: { 0: 0.02, [start]: 0.02, [out]: scale, 100: scale * 0.7 },
+      scale: { 0: 0.2, [start]: 0.2, [out]: 1, 100: 0.7 },
       rotate: { 0: -spin, 100: spin },
       opacity: { 0: 0, [start]: 0, [start + 6]: 1, [end - 22]: 1, [end]: 0, 100: 0 },
     },

@@ -11,6 +11,7 @@ export const CANVAS = 120;
  * A layer of a drawing. At 0 percent it must rest as drawn, or be invisible.
  * @typedef {object} Part
  * @property {Shape[]} [shapes]
+ * @property {number} [extent] Draws the shapes centred, at this share of the size.
  * @property {Part[]} [parts] Layers that move with this one.
  * @property {[number, number]} [pivot]
  * @property {Motion} [motion]

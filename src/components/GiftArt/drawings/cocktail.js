@@ -19,7 +19,7 @@ const fizz = (x, radius, start) => ({
     x: { 0: 0, [start]: 0, [start + 44]: (x - 58) / 3, 100: 0 },
     opacity: { 0: 0, [start]: 0, [start + 6]: 1, [start + 32]: 1, [start + 42]: 0, 100: 0 },
   },
-  shapes: [fill(oval(x, 58, radius), white, 0.7), line(oval(x, 58, radius), tone.drink, 1)],
+  shapes: [fill(oval(x, 58, radius), tone.surface), line(oval(x, 58, radius), tone.drink, 1)],
 });
 
 /** @type {import('../shapes').Drawing} */
@@ -36,7 +36,7 @@ export const cocktail = {
         fill(oval(90, 32, 16), tone.peel),
         fill(oval(90, 32, 13), tone.pulp),
         line('M90 20V44M78 32H102M81.5 23.5L98.5 40.5M98.5 23.5L81.5 40.5', tone.peel, 1.5),
-        fill(BOWL, white, 0.5),
+        fill(BOWL, tone.glass, 0.22),
         fill('M24 44H92C89 61 76 70 58 70C40 70 27 61 24 44Z', tone.drink),
         fill('M92 44C89 61 76 70 58 70Q44 70 36 64C58 68 78 60 82 44Z', tone.deep),
         fill(oval(58, 44, 34, 3.6), tone.surface),

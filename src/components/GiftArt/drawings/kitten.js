@@ -79,7 +79,7 @@ export const kitten = {
         fill(oval(48, 109, 7.5, 5) + oval(64, 109, 7.5, 5), coat.bib),
         line('M46 110V113M50.5 110V113M61.5 110V113M66 110V113', coat.shade, 1.1),
         line('M41 70Q56 79 71 70', berry, 4),
-        fill('M56 76L46 72Q43 78 47 83ZM56 76L66 72Q69 78 65 83Z' + oval(56, 76.5, 3), berry),
+        fill('M56 76L47 83Q43 78 46 72ZM56 76L66 72Q69 78 65 83Z' + oval(56, 76.5, 3), berry),
       ],
     },
     head,

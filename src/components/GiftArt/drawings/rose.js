@@ -3,7 +3,7 @@ import { fill, line } from '../shapes';
 
 const { rose: tone } = giftPalette;
 
-const PETAL = 'M58 112C10 90 0 30 34 16Q52 10 62 22C96 0 128 60 58 112Z';
+const PETAL = 'M44 114C46 84 8 62 26 26C42-2 100 4 104 44C106 80 70 94 44 114Z';
 const LEAF = 'M14 106C6 46 46 12 106 14C108 74 74 114 14 106Z';
 
 /** @type {(degrees: number, shapes: import('../shapes').Shape[]) => import('../shapes').Part} */
@@ -63,7 +63,7 @@ export const rose = {
         y: { 0: 0, 28: 0, 92: 56, 100: 56 },
         rotate: { 0: 0, 28: 0, 48: 70, 68: 20, 92: 110, 100: 110 },
       },
-      shapes: [fill('M82 60C72 52 78 42 84 46C92 42 96 54 82 60Z', tone.lit)],
+      shapes: [fill('M81 61C81 56 75 52 78 47C81 42 90 43 90 50C90 56 85 58 81 61Z', tone.lit)],
     },
     {
       pivot: [58, 114],
