@@ -28,6 +28,8 @@ const project = (platform) => ({
   haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
   roots: ['<rootDir>/src', '<rootDir>/jest'],
   testMatch: ['**/*.test.js'],
+  // A file named *.ios.test.js or *.android.test.js runs as that platform only.
+  testPathIgnorePatterns: [`\\.${platform === 'ios' ? 'android' : 'ios'}\\.test\\.js$`],
   resolver: 'react-native-reanimated/jest/resolver',
   moduleNameMapper: {
     // Metro follows Socket.IO's `browser` field to the transports that phones use; Jest does not.

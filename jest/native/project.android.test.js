@@ -1,0 +1,128 @@
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { join, parse } from 'node:path';
+import { XMLParser, XMLValidator } from 'fast-xml-parser';
+import app from '../../app.json';
+import firebaseJson from '../../firebase.json';
+import { darkColors, lightColors } from '../../src/common/theme/colors';
+
+const android = join(__dirname, '../../android');
+const read = (file) => readFileSync(join(android, file), 'utf8');
+const parser = new XMLParser({
+  ignoreAttributes: false,
+  attributeNamePrefix: '',
+  removeNSPrefix: true,
+});
+const xml = (file) => parser.parse(read(`app/src/main/${file}`));
+const values = (file, tag) =>
+  Object.fromEntries([xml(file).resources[tag]].flat().map((it) => [it.name, it['#text']]));
+
+const { manifest } = xml('AndroidManifest.xml');
+const { application } = manifest;
+const gradle = read('app/build.gradle');
+const mainActivity = read('app/src/main/java/app/giftdating/MainActivity.kt');
+
+test('the app has its name and starts the component that index.js registers', () => {
+  expect(values('res/values/strings.xml', 'string').app_name).toBe(app.displayName);
+  expect(mainActivity).toContain(`getMainComponentName(): String = "${app.name}"`);
+  expect(mainActivity).toMatch(/RNScreensFragmentFactory\(\)\s+super\.onCreate/);
+});
+
+test('it is portrait and edge to edge, and makes room for the keyboard', () => {
+  expect(application.activity).toMatchObject({
+    screenOrientation: 'portrait',
+    windowSoftInputMode: 'adjustResize',
+  });
+  expect(read('gradle.properties')).toMatch(/^edgeToEdgeEnabled=true$/m);
+});
+
+test('it asks for the permissions that it uses and requires no hardware', () => {
+  const asked = manifest['uses-permission'].filter(({ node }) => node !== 'remove');
+  expect(asked.map(({ name }) => name.split('.').pop()).sort()).toEqual([
+    'ACCESS_COARSE_LOCATION',
+    'BILLING',
+    'CAMERA',
+    'INTERNET',
+    'POST_NOTIFICATIONS',
+    'RECORD_AUDIO',
+  ]);
+  expect(manifest['uses-feature'].filter(({ required }) => required !== 'false')).toEqual([]);
+});
+
+test('the build type decides on cleartext', () => {
+  expect(application.usesCleartextTraffic).toBe('${usesCleartextTraffic}');
+  expect(application.networkSecurityConfig).toBeUndefined();
+  expect(gradle).not.toContain('usesCleartextTraffic');
+});
+
+test('nothing stored is backed up or moved to a new phone', () => {
+  expect(application).toMatchObject({
+    allowBackup: 'false',
+    dataExtractionRules: '@xml/data_extraction_rules',
+  });
+  const rules = xml('res/xml/data_extraction_rules.xml')['data-extraction-rules'];
+  const everything = {
+    exclude: ['root', 'file', 'database', 'sharedpref', 'external'].map((domain) => ({
+      domain,
+      path: '.',
+    })),
+  };
+  expect(rules).toEqual({ 'cloud-backup': everything, 'device-transfer': everything });
+});
+
+test('a release is signed from the environment, never with the debug key', () => {
+  const [signing, buildType] = gradle.match(/^ {8}release \{[^]*?^ {8}\}/gm);
+  expect(signing.match(/System\.getenv/g)).toHaveLength(4);
+  expect(buildType).toContain('signingConfig signingConfigs.release');
+  expect(signing + buildType).not.toContain('debug');
+});
+
+test('Firebase’s plugins are the versions that the library names, and optional', () => {
+  const versions = require('@react-native-firebase/app/package.json').sdkVersions.android;
+  expect(read('build.gradle')).toContain(`google-services:${versions.gmsGoogleServicesGradle}"`);
+  expect(read('build.gradle')).toContain(
+    `crashlytics-gradle:${versions.firebaseCrashlyticsGradle}"`,
+  );
+  expect(gradle).toMatch(/if \(hasFirebase\) \{[^}]*google-services[^}]*crashlytics[^}]*\}/);
+});
+
+test('the notification channel that Firebase posts to is created', () => {
+  const channel = firebaseJson['react-native'].messaging_android_notification_channel_id;
+  expect(read('app/src/main/java/app/giftdating/MainApplication.kt')).toContain(
+    `NotificationChannelCompat.Builder("${channel}"`,
+  );
+});
+
+test('the heading font is among the assets', () => {
+  const [, assets] = gradle.match(/assets\.srcDirs \+= "(.+)"/);
+  expect(existsSync(join(android, 'app', assets, 'fonts/Lora-SemiBold.ttf'))).toBe(true);
+});
+
+test.each([
+  ['values', lightColors],
+  ['values-night', darkColors],
+])('%s has the theme’s colours', (folder, { background, accent }) => {
+  expect(values(`res/${folder}/colors.xml`, 'color')).toMatchObject({
+    app_background: background,
+    app_accent: accent,
+  });
+});
+
+test('the XML is well formed, and every resource that it names exists', () => {
+  const files = readdirSync(join(android, 'app/src/main'), { recursive: true });
+  const sources = files
+    .filter((file) => file.endsWith('.xml'))
+    .map((file) => read(`app/src/main/${file}`));
+  expect(sources.filter((source) => XMLValidator.validate(source) !== true)).toEqual([]);
+
+  const text = sources.join() + JSON.stringify(firebaseJson);
+  const defined = new Set([
+    ...files.map(parse).map(({ dir, name }) => `@${parse(dir).name.split('-')[0]}/${name}`),
+    ...[...text.matchAll(/<(color|string|style) name="(\w+)"/g)].map(
+      ([, type, name]) => `@${type}/${name}`,
+    ),
+  ]);
+  // The abc_ resources are AppCompat's.
+  const named = text.match(/@(color|drawable|mipmap|string|style|xml)\/(?!abc_)\w+/g);
+  expect(named).toContain('@drawable/ic_launcher_foreground');
+  expect(named.filter((resource) => !defined.has(resource))).toEqual([]);
+});
