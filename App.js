@@ -1,13 +1,27 @@
-import { Text, View } from 'react-native';
-import Animated from 'react-native-reanimated';
-import { useTheme } from './src/common/theme';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { PersistGate } from 'redux-persist/integration/react';
+import { ErrorBoundary } from './src/components/ErrorBoundary';
+import { KeyboardRoot } from './src/components/keyboard';
+import { AppNavigator } from './src/navigators/AppNavigator';
+import { recordError } from './src/utils/device/crashReports';
 
-export default function App() {
-  const { colors, type } = useTheme();
+/** @param {Pick<import('./src/redux/store').RunningStore, 'store' | 'persistor'>} props */
+export default function App({ store, persistor }) {
   return (
-    <View>
-      <Animated.View />
-      <Text style={[type.display, { color: colors.text }]}>Gift Based Dating</Text>
-    </View>
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardRoot>
+          <ErrorBoundary onError={recordError}>
+            <Provider store={store}>
+              <PersistGate persistor={persistor}>
+                <AppNavigator />
+              </PersistGate>
+            </Provider>
+          </ErrorBoundary>
+        </KeyboardRoot>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }

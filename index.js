@@ -2,5 +2,9 @@ import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
 import App from './App';
 import { name } from './app.json';
+import { createStore } from './src/redux/store';
 
-AppRegistry.registerComponent(name, () => App);
+const { store, persistor } = createStore();
+const Root = () => <App store={store} persistor={persistor} />;
+
+AppRegistry.registerComponent(name, () => Root);

@@ -1,5 +1,8 @@
 import { createRoot } from 'react-dom/client';
-import { createElement } from 'react';
 import App from '../App';
+import { createStore } from '../src/redux/store';
 
-createRoot(/** @type {HTMLElement} */ (document.getElementById('root'))).render(createElement(App));
+const { store, persistor } = createStore();
+const page = /** @type {HTMLElement} */ (document.getElementById('root'));
+
+createRoot(page).render(<App store={store} persistor={persistor} />);

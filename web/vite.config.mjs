@@ -47,5 +47,6 @@ export default defineConfig({
     // The server's content security policy admits files, not data URLs.
     assetsInlineLimit: 0,
     chunkSizeWarningLimit: 2000,
+    rolldownOptions: { checks: { moduleLevelDirective: false, bundlerTimings: false } },
   },
 });

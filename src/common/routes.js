@@ -1,0 +1,51 @@
+// Every route's name and parameters. Names are plain strings, which the type checker holds to these.
+
+/** @import { BottomTabScreenProps } from '@react-navigation/bottom-tabs' */
+/** @import { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native' */
+/** @import { StackNavigationProp, StackScreenProps } from '@react-navigation/stack' */
+
+/**
+ * @typedef {{
+ *   Discover: undefined,
+ *   Gifts: undefined,
+ *   Matches: undefined,
+ *   MyProfile: undefined,
+ * }} TabParams
+ */
+
+/**
+ * @typedef {{
+ *   Welcome: undefined,
+ *   Onboarding: undefined,
+ *   Tabs: NavigatorScreenParams<TabParams> | undefined,
+ *   ProfileDetail: { userId: string },
+ *   SendGift: { userId: string },
+ *   Store: undefined,
+ *   Causes: { charityId?: string } | undefined,
+ *   Chat: { matchId: string },
+ *   MatchMoment: { matchId: string },
+ *   Report: { userId: string },
+ *   EditProfile: undefined,
+ *   Video: undefined,
+ *   Verification: undefined,
+ *   Settings: undefined,
+ *   BlockedPeople: undefined,
+ *   PastConnections: undefined,
+ *   ModeratorQueue: undefined,
+ * }} StackParams
+ */
+
+/** @typedef {keyof StackParams | keyof TabParams} RouteName */
+/** @typedef {StackNavigationProp<StackParams>} Navigation */
+
+/**
+ * @template {keyof StackParams} Name
+ * @typedef {StackScreenProps<StackParams, Name>} ScreenProps
+ */
+
+/**
+ * @template {keyof TabParams} Name
+ * @typedef {CompositeScreenProps<BottomTabScreenProps<TabParams, Name>, StackScreenProps<StackParams>>} TabProps
+ */
+
+export {};

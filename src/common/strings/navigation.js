@@ -1,0 +1,30 @@
+/** @import { RouteName } from '../routes' */
+
+export const navigationStrings = {
+  /** @type {Record<RouteName, string>} */
+  titles: {
+    Welcome: 'Welcome',
+    Onboarding: 'Create your profile',
+    Tabs: 'Discover',
+    Discover: 'Discover',
+    Gifts: 'Gifts',
+    Matches: 'Matches',
+    MyProfile: 'My Profile',
+    ProfileDetail: 'Profile',
+    SendGift: 'Send a gift',
+    Store: 'Store',
+    Causes: 'Causes',
+    Chat: 'Chat',
+    MatchMoment: 'It’s a match',
+    Report: 'Report',
+    EditProfile: 'Edit profile',
+    Video: 'Video',
+    Verification: 'Verification',
+    Settings: 'Settings',
+    BlockedPeople: 'Blocked people',
+    PastConnections: 'Past connections',
+    ModeratorQueue: 'Moderator Queue',
+  },
+  tabWithNews: (/** @type {string} */ title, /** @type {number} */ count) =>
+    `${title}, ${count} new`,
+};

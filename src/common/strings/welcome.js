@@ -1,0 +1,39 @@
+import { CODE_MINUTES } from '../rules';
+
+export const welcomeStrings = {
+  headline: 'Start with something kind',
+  pitch: 'Meet people who share your causes. Say hello with a gift that counts toward a charity.',
+  email: 'E-mail address',
+  emailPlaceholder: 'name@example.com',
+  sendCode: 'Continue with e-mail',
+  codeTitle: 'Check your e-mail',
+  codeSent: (/** @type {string} */ email) =>
+    `We sent a code to ${email}. It works for ${CODE_MINUTES} minutes.`,
+  code: 'Sign-in code',
+  codeMissing: 'Enter the whole code from the e-mail.',
+  signIn: 'Sign in',
+  resend: 'Send a new code',
+  resent: 'A new code is on its way.',
+  changeEmail: 'Use another address',
+  ended: {
+    blocked: 'This account has been blocked by a moderator.',
+    expired: 'Your sign-in has expired. Sign in again to pick up where you left off.',
+  },
+  contactSupport: 'Contact support',
+  legal: {
+    accept: 'By continuing you accept the ',
+    terms: 'Terms',
+    and: ' and ',
+    communityRules: 'Community Rules',
+    see: '. See how we use your data in the ',
+    privacy: 'Privacy Policy',
+    end: '.',
+  },
+  demo: {
+    title: 'This is a demo. Look around as a',
+    member: 'Sample member',
+    moderator: 'Moderator',
+    code: (/** @type {string} */ code) => `The demo sends no mail. Your code is ${code}.`,
+    useCode: 'Use this code',
+  },
+};

@@ -1,0 +1,66 @@
+import { ScrollView } from 'react-native';
+import { commonStrings } from '../common/strings/common';
+import { makeStyles } from '../common/theme';
+import { Button } from './Button';
+import { Notice } from './Notice';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+/**
+ * Asks before something that cannot be undone. Cancel comes first, so it has the keyboard's focus.
+ * @param {object} props
+ * @param {boolean} props.visible
+ * @param {string} props.title
+ * @param {string} props.message
+ * @param {string} props.confirmLabel names the action, such as "Unmatch"
+ * @param {string} [props.cancelLabel]
+ * @param {() => void} props.onConfirm
+ * @param {() => void} props.onCancel
+ * @param {boolean} [props.destructive]
+ * @param {boolean} [props.busy]
+ * @param {string} [props.error] why the last try failed
+ */
+export function ConfirmDialog({
+  visible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = commonStrings.cancel,
+  onConfirm,
+  onCancel,
+  destructive,
+  busy,
+  error,
+}) {
+  const styles = useStyles();
+  return (
+    <Overlay visible={visible} label={title} onClose={onCancel} place="center">
+      <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+        <Text variant="heading" heading={2}>
+          {title}
+        </Text>
+        <Text color="textMuted">{message}</Text>
+        <Notice tone="error" message={error} />
+        <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
+        <Button
+          variant={destructive ? 'danger' : 'primary'}
+          label={confirmLabel}
+          busy={busy}
+          onPress={onConfirm}
+        />
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  dialog: {
+    width: '88%',
+    maxWidth: 380,
+    flexGrow: 0,
+    marginBottom: space.xl,
+    borderRadius: radius.xl,
+    backgroundColor: colors.surface,
+  },
+  content: { padding: space.xl, gap: space.md },
+}));

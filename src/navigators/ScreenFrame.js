@@ -1,0 +1,27 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Suspense } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import { LoadingState } from '../components/StateViews';
+import { webProps } from '../components/webProps';
+import { recordError } from '../utils/device/crashReports';
+
+/** @import { ReactElement } from 'react' */
+
+/** @param {{ children: ReactElement }} props */
+function ScreenFrame({ children }) {
+  // A browser keeps covered screens in the page, where Tab would otherwise reach them.
+  const covered = !useIsFocused();
+  return (
+    <View {...webProps({ inert: covered })} style={styles.frame}>
+      <ErrorBoundary onError={recordError}>
+        <Suspense fallback={<LoadingState />}>{children}</Suspense>
+      </ErrorBoundary>
+    </View>
+  );
+}
+
+/** @param {{ children: ReactElement }} screen */
+export const screenLayout = ({ children }) => <ScreenFrame>{children}</ScreenFrame>;
+
+const styles = StyleSheet.create({ frame: { flex: 1 } });

@@ -1,0 +1,35 @@
+/** @import { LinkingOptions } from '@react-navigation/native' */
+/** @import { StackParams } from '../common/routes' */
+
+/**
+ * Each screen's address in a browser.
+ * @param {keyof StackParams} home goes under a screen that is opened directly, so back has a target
+ * @returns {LinkingOptions<StackParams>}
+ */
+export const linkingFrom = (home) => ({
+  prefixes: [],
+  config: {
+    initialRouteName: home,
+    screens: {
+      Welcome: 'welcome',
+      Onboarding: 'onboarding',
+      Tabs: {
+        screens: { Discover: 'discover', Gifts: 'gifts', Matches: 'matches', MyProfile: 'me' },
+      },
+      ProfileDetail: 'people/:userId',
+      SendGift: 'people/:userId/gift',
+      Report: 'people/:userId/report',
+      Store: 'store',
+      Causes: 'causes/:charityId?',
+      Chat: 'matches/:matchId',
+      MatchMoment: 'matches/:matchId/new',
+      EditProfile: 'me/edit',
+      Video: 'me/video',
+      Verification: 'me/verification',
+      Settings: 'settings',
+      BlockedPeople: 'settings/blocked',
+      PastConnections: 'settings/past-connections',
+      ModeratorQueue: 'moderation',
+    },
+  },
+});

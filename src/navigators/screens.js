@@ -1,0 +1,24 @@
+// Every screen. Metro's inline requires run each file only when its screen is first shown.
+export { WelcomeScreen } from '../screens/Welcome/WelcomeScreen';
+export { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
+export { DiscoverScreen } from '../screens/Discover/DiscoverScreen';
+export { GiftsScreen } from '../screens/Gifts/GiftsScreen';
+export { MatchesScreen } from '../screens/Matches/MatchesScreen';
+export { MyProfileScreen } from '../screens/MyProfile/MyProfileScreen';
+export { ProfileDetailScreen } from '../screens/ProfileDetail/ProfileDetailScreen';
+export { SendGiftScreen } from '../screens/SendGift/SendGiftScreen';
+export { StoreScreen } from '../screens/Store/StoreScreen';
+export { CausesScreen } from '../screens/Causes/CausesScreen';
+export { ChatScreen } from '../screens/Chat/ChatScreen';
+export { MatchMomentScreen } from '../screens/MatchMoment/MatchMomentScreen';
+export { ReportScreen } from '../screens/Report/ReportScreen';
+export { EditProfileScreen } from '../screens/EditProfile/EditProfileScreen';
+export { VideoScreen } from '../screens/Video/VideoScreen';
+export { VerificationScreen } from '../screens/Verification/VerificationScreen';
+export { SettingsScreen } from '../screens/Settings/SettingsScreen';
+export { BlockedPeopleScreen } from '../screens/BlockedPeople/BlockedPeopleScreen';
+export { PastConnectionsScreen } from '../screens/PastConnections/PastConnectionsScreen';
+export { ModeratorQueueScreen } from '../screens/ModeratorQueue/ModeratorQueueScreen';
+
+/** A phone has every screen in its bundle already. */
+export function preloadScreens() {}

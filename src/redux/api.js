@@ -1,0 +1,65 @@
+import { createApi } from '@reduxjs/toolkit/query/react';
+import { toFailure } from '../utils/network/errors';
+
+/** @import { BaseQueryFn } from '@reduxjs/toolkit/query' */
+/** @import { Page } from '../common/rules' */
+/** @import { Network } from '../utils/network/createNetwork' */
+/** @import { Failure } from '../utils/network/errors' */
+/** @import { Request } from '../utils/network/http' */
+
+/** @typedef {{ network: Network }} Services what thunks and listeners get as `extra` */
+
+/** @type {BaseQueryFn<Request | string, unknown, Failure>} */
+async function baseQuery(request, { extra, signal }) {
+  const { network } = /** @type {Services} */ (extra);
+  try {
+    const details = typeof request === 'string' ? { url: request } : request;
+    return { data: await network.request({ signal, ...details }) };
+  } catch (error) {
+    return { error: toFailure(error) };
+  }
+}
+
+/** Each feature adds its endpoints to this with `injectEndpoints`. */
+export const api = createApi({
+  baseQuery,
+  refetchOnReconnect: true,
+  tagTypes: [
+    'Badges',
+    'Blocks',
+    'Charities',
+    'Credits',
+    'DemoInbox',
+    'Discover',
+    'Gifts',
+    'Matches',
+    'Me',
+    'Messages',
+    'Moderation',
+    'Notifications',
+    'Profile',
+    'Reportable',
+  ],
+  endpoints: () => ({}),
+});
+
+/**
+ * @template Result
+ * @template [Arg=void]
+ * @typedef {import('@reduxjs/toolkit/query').QueryDefinition<Arg, typeof baseQuery, Tag, Result, 'api'>} Query
+ */
+
+/**
+ * @template Result
+ * @template [Arg=void]
+ * @typedef {import('@reduxjs/toolkit/query').MutationDefinition<Arg, typeof baseQuery, Tag, Result, 'api'>} Mutation
+ */
+
+/**
+ * @template Item
+ * @template [Arg=void]
+ * @template [Extra={}] what each page holds besides its items
+ * @typedef {import('@reduxjs/toolkit/query').InfiniteQueryDefinition<Arg, string | null, typeof baseQuery, Tag, Page<Item> & Extra, 'api'>} PagedQuery
+ */
+
+/** @typedef {Extract<Parameters<typeof api.util.invalidateTags>[0][number], string>} Tag */

@@ -1,0 +1,16 @@
+import { listenToConnection } from './connection/listeners';
+import { listenToMe } from './me/listeners';
+import { listenToRealtime } from './realtime/listeners';
+import { listenToSession } from './session/listeners';
+
+/**
+ * Each feature's reactions to actions. The session comes first, as the others send requests.
+ * @type {((listen: import('./types').Listen) => void)[]}
+ */
+export const LISTENERS = [
+  listenToSession,
+  listenToConnection,
+  listenToMe,
+  listenToRealtime,
+  // One feature a line.
+];

@@ -1,0 +1,23 @@
+import { createAction } from '@reduxjs/toolkit';
+
+/** @import { PayloadActionCreator } from '@reduxjs/toolkit' */
+/** @import { ServerEvents } from '../../common/rules' */
+
+/** The socket is up, for the first time or again. Anything sent while it was down was missed. */
+export const socketConnected = createAction('socket/connected');
+export const socketDisconnected = createAction('socket/disconnected');
+
+/**
+ * An action for each event that the server sends.
+ * @type {{ [Name in keyof ServerEvents]: PayloadActionCreator<ServerEvents[Name]> }}
+ */
+export const serverEvent = {
+  'message:new': createAction('server/message:new'),
+  'message:read': createAction('server/message:read'),
+  'gift:received': createAction('server/gift:received'),
+  'gift:updated': createAction('server/gift:updated'),
+  'match:new': createAction('server/match:new'),
+  'match:closed': createAction('server/match:closed'),
+  'credits:changed': createAction('server/credits:changed'),
+  'review:decided': createAction('server/review:decided'),
+};

@@ -1,0 +1,25 @@
+import { selectShouldConnect } from '../connection/slice';
+import { sessionStarted } from '../session/slice';
+
+/** @import { Listen, RootState } from '../types' */
+
+/** @param {RootState} state */
+const isWanted = (state) => state.session.status === 'signedIn' && selectShouldConnect(state);
+
+/**
+ * Keeps the socket open while a member is in the app and online. In the background it is closed,
+ * which is how the server knows to send a push instead.
+ * @param {Listen} listen
+ */
+export function listenToRealtime(listen) {
+  listen({
+    predicate: (action, state, before) =>
+      sessionStarted.match(action) ||
+      selectShouldConnect(state) !== selectShouldConnect(before) ||
+      (isWanted(before) && !isWanted(state)),
+    effect(_action, { getState, extra: { network } }) {
+      network.socket.close();
+      if (isWanted(getState())) network.socket.open();
+    },
+  });
+}

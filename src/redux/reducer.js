@@ -1,0 +1,65 @@
+import { combineSlices } from '@reduxjs/toolkit';
+import { api } from './api';
+import { connectionSlice } from './connection/slice';
+import { meSlice } from './me/slice';
+import { sessionSlice, signedIn, signedOut } from './session/slice';
+import { toastsSlice } from './toasts/slice';
+
+/** @import { UnknownAction } from '@reduxjs/toolkit' */
+
+const combined = combineSlices(
+  api,
+  connectionSlice,
+  meSlice,
+  sessionSlice,
+  toastsSlice,
+  // One slice a line.
+);
+
+/** @typedef {ReturnType<typeof combined>} State */
+
+/**
+ * The slices that are saved on the device.
+ * @type {(keyof State)[]}
+ */
+export const SAVED = [
+  'me',
+  'session',
+  // One name a line.
+];
+
+/**
+ * Unsent work, which waits through an expired sign-in for the same account to come back.
+ * @type {(keyof State)[]}
+ */
+const KEPT_AFTER_EXPIRY = [];
+
+/**
+ * What is not an account's data. The API cache is emptied by its own action.
+ * @type {(keyof State)[]}
+ */
+const ALWAYS_KEPT = ['api', 'connection', 'session'];
+
+/**
+ * @param {State} state
+ * @param {UnknownAction} action
+ * @returns {(keyof State)[] | undefined} the slices that survive, if the action clears the rest
+ */
+function survivors(state, action) {
+  if (signedOut.match(action)) {
+    return action.payload === 'expired' ? [...ALWAYS_KEPT, ...KEPT_AFTER_EXPIRY] : ALWAYS_KEPT;
+  }
+  const isOtherAccount = signedIn.match(action) && action.payload.id !== state.session.userId;
+  return isOtherAccount ? ALWAYS_KEPT : undefined;
+}
+
+/**
+ * Clears an account's data in one place, so that no slice can forget to.
+ * @param {State | undefined} state
+ * @param {UnknownAction} action
+ */
+export function rootReducer(state, action) {
+  const kept = state && survivors(state, action);
+  const before = kept ? Object.fromEntries(kept.map((name) => [name, state[name]])) : state;
+  return combined(before, action);
+}

@@ -1,0 +1,86 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { AppState } from 'react-native';
+import { PERSIST, persistStore } from 'redux-persist';
+import { SERVER_URL } from '../common/config';
+import { watchConnectivity } from '../utils/device/connectivity';
+import { tokenStore as deviceTokenStore } from '../utils/device/tokenStore';
+import { createNetwork } from '../utils/network/createNetwork';
+import { api } from './api';
+import { cameOnline, networkChanged, wentOffline } from './connection/slice';
+import { appBackgrounded, appForegrounded, appLaunched } from './lifecycle';
+import { LISTENERS } from './listeners';
+import { persistedReducer } from './persistence';
+import { serverEvent, socketConnected, socketDisconnected } from './realtime/events';
+import { signedIn, signedOut } from './session/slice';
+
+/** @import { Storage } from 'redux-persist' */
+/** @import { TokenStore } from '../utils/device/tokenStore' */
+/** @import { Listen } from './types' */
+
+/** @typedef {ReturnType<typeof createStore>} RunningStore */
+
+/**
+ * Starts one device's state and its connection to the server.
+ * @param {{ serverUrl?: string, storage?: Storage, tokenStore?: TokenStore }} [device]
+ */
+export function createStore({
+  serverUrl = SERVER_URL,
+  storage = AsyncStorage,
+  tokenStore = deviceTokenStore,
+} = {}) {
+  const network = createNetwork(serverUrl, tokenStore, {
+    onSignedIn: (user) => void store.dispatch(signedIn(user)),
+    onRefused: (reason) => void store.dispatch(signedOut(reason)),
+    onConnect: () => void store.dispatch(socketConnected()),
+    onDisconnect: () => void store.dispatch(socketDisconnected()),
+    onEvent(name, payload) {
+      // A newer server may send events that this version has never heard of.
+      if (name in serverEvent) store.dispatch({ type: serverEvent[name].type, payload });
+    },
+    onReachable(reachable) {
+      if (reachable === store.getState().connection.online) return;
+      store.dispatch(reachable ? cameOnline() : wentOffline());
+    },
+  });
+
+  const extra = { network };
+  const listeners = createListenerMiddleware({ extra });
+  for (const register of LISTENERS) register(/** @type {Listen} */ (listeners.startListening));
+
+  const store = configureStore({
+    reducer: persistedReducer(storage),
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument: extra },
+        // Walking the whole state on every action would make long chats crawl in debug builds.
+        immutableCheck: false,
+        serializableCheck: { ignoredActions: [PERSIST], ignoreState: true },
+      })
+        .prepend(listeners.middleware)
+        .concat(api.middleware),
+  });
+
+  const persistor = persistStore(store, null, () => store.dispatch(appLaunched()));
+  const stopWatchingNetwork = watchConnectivity((has) => store.dispatch(networkChanged(has)));
+  const appState = AppState.addEventListener('change', (state) => {
+    if (state === 'active') store.dispatch(appForegrounded());
+    if (state === 'background') store.dispatch(appBackgrounded());
+  });
+
+  return {
+    store,
+    persistor,
+
+    /** Stops everything and leaves what was saved, as closing the app does. */
+    async close() {
+      stopWatchingNetwork();
+      appState.remove();
+      listeners.clearListeners();
+      network.socket.close();
+      await persistor.flush();
+      persistor.pause();
+      store.dispatch(api.util.resetApiState());
+    },
+  };
+}

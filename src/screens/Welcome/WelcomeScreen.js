@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { Screen } from '../../components/Screen';
+import { useGetConfigQuery } from '../../redux/config/endpoints';
+import { CodeStep } from './CodeStep';
+import { DemoEntry } from './DemoEntry';
+import { EmailStep } from './EmailStep';
+import { Hero } from './Hero';
+import { LegalLine } from './LegalLine';
+import { SignedOutNotice } from './SignedOutNotice';
+
+export function WelcomeScreen() {
+  const { data: config } = useGetConfigQuery();
+  const [{ email, codeSent }, setProgress] = useState({ email: '', codeSent: false });
+
+  if (codeSent) {
+    const changeEmail = () => setProgress({ email, codeSent: false });
+    return (
+      <Screen key="code" onBack={changeEmail}>
+        <CodeStep email={email} demo={Boolean(config?.demo)} onChangeEmail={changeEmail} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen key="email">
+      <SignedOutNotice supportUrl={config?.links.support} />
+      <Hero />
+      <EmailStep email={email} onSent={(sentTo) => setProgress({ email: sentTo, codeSent: true })} />
+      {config?.demo && <DemoEntry />}
+      <LegalLine links={config?.links} />
+    </Screen>
+  );
+}

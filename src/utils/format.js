@@ -1,0 +1,52 @@
+import { differenceInCalendarDays, differenceInMinutes, isSameYear, lightFormat } from 'date-fns';
+import { commonStrings } from '../common/strings/common';
+
+const DAYS_NAMED = 7;
+
+// Building a formatter is slow, and lists format many times.
+const clock = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
+const weekday = new Intl.DateTimeFormat(undefined, { weekday: 'long' });
+const dayAndMonth = new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short' });
+const fullDate = new Intl.DateTimeFormat(undefined, { dateStyle: 'medium' });
+
+/** @param {number} km whole kilometres */
+export function formatDistance(km) {
+  return km < 1 ? commonStrings.underOneKm : `${km.toLocaleString('en')} km`;
+}
+
+/** @param {string | Date} time shown as "9:41 PM", or as the device's region writes it */
+export function formatTime(time) {
+  return clock.format(new Date(time));
+}
+
+/** @param {string | Date} time shown as "Mar 4, 2027" */
+export function formatDate(time) {
+  return fullDate.format(new Date(time));
+}
+
+/** @param {string | Date} time shown as "Today", "Yesterday", "Monday", "Mar 4" or a full date */
+export function formatDay(time, now = new Date()) {
+  const date = new Date(time);
+  const daysAgo = differenceInCalendarDays(now, date);
+  if (daysAgo === 0) return commonStrings.today;
+  if (daysAgo === 1) return commonStrings.yesterday;
+  if (daysAgo > 1 && daysAgo < DAYS_NAMED) return weekday.format(date);
+  return (isSameYear(date, now) ? dayAndMonth : fullDate).format(date);
+}
+
+/** @param {string | Date} time for a list row: "Now", the time if it was today, or else the day */
+export function formatWhen(time, now = new Date()) {
+  if (differenceInMinutes(now, time) === 0) return commonStrings.justNow;
+  return differenceInCalendarDays(now, time) === 0 ? formatTime(time) : formatDay(time, now);
+}
+
+/** @param {number} seconds shown as "0:42" */
+export function formatDuration(seconds) {
+  const whole = Math.max(0, Math.round(seconds));
+  return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, '0')}`;
+}
+
+/** @param {Date} date its local day, as the API writes a birth date */
+export function toCalendarDate(date) {
+  return lightFormat(date, 'yyyy-MM-dd');
+}

@@ -1,0 +1,53 @@
+import { ERRORS } from '../../common/rules';
+import { commonStrings } from '../../common/strings/common';
+
+/** @import { ErrorBody, ErrorCode } from '../../common/rules' */
+
+/**
+ * Why a call failed, as plain data with a message fit to show. `offline` means that no answer
+ * came, so the server may or may not have acted.
+ * @typedef {Omit<ErrorBody, 'code'> & { code: ErrorCode | 'offline' | 'unexpected' }} Failure
+ */
+
+export class ApiError extends Error {
+  /** @param {Failure} failure */
+  constructor(failure) {
+    super(failure.message);
+    this.name = 'ApiError';
+    this.failure = failure;
+  }
+}
+
+export const offlineError = () =>
+  new ApiError({ code: 'offline', message: commonStrings.unreachable });
+
+export const signedOutError = () =>
+  new ApiError({ code: 'unauthorized', message: ERRORS.unauthorized[1] });
+
+/**
+ * @param {unknown} value
+ * @returns {value is Failure}
+ */
+export function isFailure(value) {
+  const { code, message } = Object(value);
+  // An Error from a library can have both fields, but its message is not written for members.
+  return !(value instanceof Error) && typeof code === 'string' && typeof message === 'string';
+}
+
+/**
+ * @param {unknown} error anything caught, or a query's `error`
+ * @returns {Failure}
+ */
+export function toFailure(error) {
+  if (error instanceof ApiError) return error.failure;
+  return isFailure(error) ? error : { code: 'unexpected', message: commonStrings.unexpected };
+}
+
+/**
+ * Whether the same call may succeed later, so that a queue should keep it.
+ * @param {unknown} error
+ */
+export function isTemporary(error) {
+  const temporary = ['offline', 'unauthorized', 'rate_limited', 'internal', 'unavailable'];
+  return temporary.includes(toFailure(error).code);
+}

@@ -1,0 +1,74 @@
+import axios from 'axios';
+import { DEMO_KEY } from '../../common/config';
+import { ERRORS } from '../../common/rules';
+import { ApiError, isFailure, offlineError } from './errors';
+
+const TIMEOUT_MS = 15_000;
+const UPLOAD_TIMEOUT_MS = 30 * 60_000;
+
+/**
+ * @typedef {object} Request
+ * @property {string} url under /api, such as `/me`
+ * @property {'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} [method]
+ * @property {Record<string, unknown>} [params]
+ * @property {unknown} [body] sent as JSON
+ * @property {Blob | { uri: string, name: string, type: string }} [file] sent as multipart `file`
+ * @property {(fraction: number) => void} [onProgress] of the upload, from 0 to 1
+ * @property {boolean} [anonymous] needs no sign-in
+ * @property {boolean} [demo] the `url` is under /demo
+ * @property {Record<string, string>} [headers]
+ * @property {AbortSignal} [signal]
+ */
+
+/** @typedef {(request: Request) => Promise<unknown>} Send resolves to the answer's body */
+
+/** @param {NonNullable<Request['file']>} file */
+function multipart(file) {
+  const form = new FormData();
+  form.append('file', /** @type {Blob} */ (file));
+  return form;
+}
+
+/**
+ * Plain HTTP: every call has a timeout, and every refusal is an ApiError.
+ * @param {string} serverUrl
+ * @param {(reachable: boolean) => void} onReachable told after every call
+ * @returns {Send}
+ */
+export function createHttp(serverUrl, onReachable) {
+  const client = axios.create({ baseURL: serverUrl, validateStatus: null });
+
+  return async ({ url, method, params, body, file, onProgress, demo, headers, signal }) => {
+    const { status, data } = await client
+      .request({
+        url: `${demo ? '/demo' : '/api'}${url}`,
+        method,
+        params,
+        signal,
+        data: file ? multipart(file) : body,
+        timeout: file ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+        onUploadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)),
+        headers: {
+          // Left to itself, axios labels a phone's form, and an empty POST, as URL-encoded.
+          ...(body === undefined && { 'content-type': file ? 'multipart/form-data' : false }),
+          ...(demo && DEMO_KEY && { 'x-demo-key': DEMO_KEY }),
+          ...headers,
+        },
+      })
+      .catch((error) => {
+        if (axios.isCancel(error) || !axios.isAxiosError(error)) throw error;
+        return { status: 0, data: null };
+      });
+
+    const succeeded = status >= 200 && status < 300;
+    if (status === 413 && !isFailure(data)) {
+      throw new ApiError({ code: 'too_large', message: ERRORS.too_large[1] });
+    }
+    // An error in any other shape came from a proxy or a captive portal, not from our server.
+    const reachable = succeeded || isFailure(data);
+    onReachable(reachable);
+    if (!reachable) throw offlineError();
+    if (!succeeded) throw new ApiError(data);
+    return data === '' ? null : data;
+  };
+}
