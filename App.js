@@ -5,7 +5,7 @@ import { PersistGate } from 'redux-persist/integration/react';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { KeyboardRoot } from './src/components/keyboard';
 import { AppNavigator } from './src/navigators/AppNavigator';
-import { recordError } from './src/utils/device/crashReports';
+import { reportError } from './src/utils/device/crashReports';
 
 /** @param {Pick<import('./src/redux/store').RunningStore, 'store' | 'persistor'>} props */
 export default function App({ store, persistor }) {
@@ -13,7 +13,7 @@ export default function App({ store, persistor }) {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardRoot>
-          <ErrorBoundary onError={recordError}>
+          <ErrorBoundary onError={reportError}>
             <Provider store={store}>
               <PersistGate persistor={persistor}>
                 <AppNavigator />

@@ -47,6 +47,12 @@ body {
   outline-offset: 2px;
 }
 
+input:focus-visible,
+textarea:focus-visible,
+select:focus-visible {
+  outline-offset: -1px;
+}
+
 input {
   accent-color: var(--focus);
 }

@@ -25,7 +25,14 @@ export function Field({ label, hint, error, aside, noteId, children }) {
       </View>
       {children}
       {error ? (
-        <Text key="error" id={noteId} role="alert" aria-live="polite" variant="small" color="danger">
+        <Text
+          key="error"
+          id={noteId}
+          role="alert"
+          aria-live="polite"
+          variant="small"
+          color="danger"
+        >
           {error}
         </Text>
       ) : (

@@ -23,7 +23,9 @@ export function Photo({ url, label, fit = 'cover', fallbackIcon = 'image-outline
   const markFailed = useCallback(() => setFailedUrl(url ?? null), [url]);
   return (
     <View
-      {...(label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
+      {...(label
+        ? { accessible: true, role: 'img', 'aria-label': label }
+        : { 'aria-hidden': true })}
       style={[styles.frame, style]}
     >
       {url && url !== failedUrl ? (

@@ -14,7 +14,11 @@ export function AccountLoading() {
     <Screen>
       {error && !isFetching ? (
         <ErrorState error={error} onRetry={refetch}>
-          <Button variant="quiet" label={commonStrings.signOut} onPress={() => dispatch(signOut())} />
+          <Button
+            variant="quiet"
+            label={commonStrings.signOut}
+            onPress={() => dispatch(signOut())}
+          />
         </ErrorState>
       ) : (
         <LoadingState />

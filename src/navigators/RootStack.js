@@ -43,7 +43,11 @@ export function RootStack({ home, isModerator }) {
       {hasProfile && (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={Tabs} />
-          <Stack.Screen name="ProfileDetail" component={screens.ProfileDetailScreen} getId={byUser} />
+          <Stack.Screen
+            name="ProfileDetail"
+            component={screens.ProfileDetailScreen}
+            getId={byUser}
+          />
           <Stack.Screen name="SendGift" component={screens.SendGiftScreen} getId={byUser} />
           <Stack.Screen name="Report" component={screens.ReportScreen} getId={byUser} />
           <Stack.Screen name="Chat" component={screens.ChatScreen} getId={byMatch} />

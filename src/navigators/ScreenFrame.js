@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { LoadingState } from '../components/StateViews';
 import { webProps } from '../components/webProps';
-import { recordError } from '../utils/device/crashReports';
+import { reportError } from '../utils/device/crashReports';
 
 /** @import { ReactElement } from 'react' */
 
@@ -14,7 +14,7 @@ function ScreenFrame({ children }) {
   const covered = !useIsFocused();
   return (
     <View {...webProps({ inert: covered })} style={styles.frame}>
-      <ErrorBoundary onError={recordError}>
+      <ErrorBoundary onError={reportError}>
         <Suspense fallback={<LoadingState />}>{children}</Suspense>
       </ErrorBoundary>
     </View>

@@ -25,21 +25,63 @@ export function preloadScreens() {
   Promise.allSettled(loaders.map((load) => load()));
 }
 
-export const OnboardingScreen = onDemand('OnboardingScreen', () => import('../screens/Onboarding/OnboardingScreen'));
+export const OnboardingScreen = onDemand(
+  'OnboardingScreen',
+  () => import('../screens/Onboarding/OnboardingScreen'),
+);
 export const GiftsScreen = onDemand('GiftsScreen', () => import('../screens/Gifts/GiftsScreen'));
-export const MatchesScreen = onDemand('MatchesScreen', () => import('../screens/Matches/MatchesScreen'));
-export const MyProfileScreen = onDemand('MyProfileScreen', () => import('../screens/MyProfile/MyProfileScreen'));
-export const ProfileDetailScreen = onDemand('ProfileDetailScreen', () => import('../screens/ProfileDetail/ProfileDetailScreen'));
-export const SendGiftScreen = onDemand('SendGiftScreen', () => import('../screens/SendGift/SendGiftScreen'));
+export const MatchesScreen = onDemand(
+  'MatchesScreen',
+  () => import('../screens/Matches/MatchesScreen'),
+);
+export const MyProfileScreen = onDemand(
+  'MyProfileScreen',
+  () => import('../screens/MyProfile/MyProfileScreen'),
+);
+export const ProfileDetailScreen = onDemand(
+  'ProfileDetailScreen',
+  () => import('../screens/ProfileDetail/ProfileDetailScreen'),
+);
+export const SendGiftScreen = onDemand(
+  'SendGiftScreen',
+  () => import('../screens/SendGift/SendGiftScreen'),
+);
 export const StoreScreen = onDemand('StoreScreen', () => import('../screens/Store/StoreScreen'));
-export const CausesScreen = onDemand('CausesScreen', () => import('../screens/Causes/CausesScreen'));
+export const CausesScreen = onDemand(
+  'CausesScreen',
+  () => import('../screens/Causes/CausesScreen'),
+);
 export const ChatScreen = onDemand('ChatScreen', () => import('../screens/Chat/ChatScreen'));
-export const MatchMomentScreen = onDemand('MatchMomentScreen', () => import('../screens/MatchMoment/MatchMomentScreen'));
-export const ReportScreen = onDemand('ReportScreen', () => import('../screens/Report/ReportScreen'));
-export const EditProfileScreen = onDemand('EditProfileScreen', () => import('../screens/EditProfile/EditProfileScreen'));
+export const MatchMomentScreen = onDemand(
+  'MatchMomentScreen',
+  () => import('../screens/MatchMoment/MatchMomentScreen'),
+);
+export const ReportScreen = onDemand(
+  'ReportScreen',
+  () => import('../screens/Report/ReportScreen'),
+);
+export const EditProfileScreen = onDemand(
+  'EditProfileScreen',
+  () => import('../screens/EditProfile/EditProfileScreen'),
+);
 export const VideoScreen = onDemand('VideoScreen', () => import('../screens/Video/VideoScreen'));
-export const VerificationScreen = onDemand('VerificationScreen', () => import('../screens/Verification/VerificationScreen'));
-export const SettingsScreen = onDemand('SettingsScreen', () => import('../screens/Settings/SettingsScreen'));
-export const BlockedPeopleScreen = onDemand('BlockedPeopleScreen', () => import('../screens/BlockedPeople/BlockedPeopleScreen'));
-export const PastConnectionsScreen = onDemand('PastConnectionsScreen', () => import('../screens/PastConnections/PastConnectionsScreen'));
-export const ModeratorQueueScreen = onDemand('ModeratorQueueScreen', () => import('../screens/ModeratorQueue/ModeratorQueueScreen'));
+export const VerificationScreen = onDemand(
+  'VerificationScreen',
+  () => import('../screens/Verification/VerificationScreen'),
+);
+export const SettingsScreen = onDemand(
+  'SettingsScreen',
+  () => import('../screens/Settings/SettingsScreen'),
+);
+export const BlockedPeopleScreen = onDemand(
+  'BlockedPeopleScreen',
+  () => import('../screens/BlockedPeople/BlockedPeopleScreen'),
+);
+export const PastConnectionsScreen = onDemand(
+  'PastConnectionsScreen',
+  () => import('../screens/PastConnections/PastConnectionsScreen'),
+);
+export const ModeratorQueueScreen = onDemand(
+  'ModeratorQueueScreen',
+  () => import('../screens/ModeratorQueue/ModeratorQueueScreen'),
+);

@@ -1,7 +1,7 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
 import { toFailure } from '../utils/network/errors';
 
-/** @import { BaseQueryFn } from '@reduxjs/toolkit/query' */
+/** @import { BaseQueryApi, QueryReturnValue } from '@reduxjs/toolkit/query' */
 /** @import { Page } from '../common/rules' */
 /** @import { Network } from '../utils/network/createNetwork' */
 /** @import { Failure } from '../utils/network/errors' */
@@ -9,8 +9,12 @@ import { toFailure } from '../utils/network/errors';
 
 /** @typedef {{ network: Network }} Services what thunks and listeners get as `extra` */
 
-/** @type {BaseQueryFn<Request | string, unknown, Failure>} */
-async function baseQuery(request, { extra, signal }) {
+/**
+ * @param {Request | string} request
+ * @param {BaseQueryApi} context
+ * @returns {Promise<QueryReturnValue<unknown, Failure, {}>>}
+ */
+const baseQuery = async (request, { extra, signal }) => {
   const { network } = /** @type {Services} */ (extra);
   try {
     const details = typeof request === 'string' ? { url: request } : request;
@@ -18,7 +22,7 @@ async function baseQuery(request, { extra, signal }) {
   } catch (error) {
     return { error: toFailure(error) };
   }
-}
+};
 
 /** Each feature adds its endpoints to this with `injectEndpoints`. */
 export const api = createApi({

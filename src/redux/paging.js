@@ -3,6 +3,7 @@
 
 /**
  * The part of an infinite query that follows the server's cursors.
+ * @template {{ nextCursor: string | null }} Answer
  * @template [Arg=void]
  * @param {(arg: Arg) => Request} request for the first page
  */
@@ -10,7 +11,7 @@ export function paged(request) {
   return {
     infiniteQueryOptions: {
       initialPageParam: /** @type {string | null} */ (null),
-      getNextPageParam: (/** @type {{ nextCursor: string | null }} */ page) => page.nextCursor,
+      getNextPageParam: (/** @type {Answer} */ page) => page.nextCursor,
     },
     /** @param {{ queryArg: Arg, pageParam: string | null }} page */
     query({ queryArg, pageParam }) {

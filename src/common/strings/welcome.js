@@ -1,7 +1,7 @@
 import { CODE_MINUTES } from '../rules';
 
 export const welcomeStrings = {
-  headline: 'Start with something kind',
+  headline: 'Start with something\u00a0kind',
   pitch: 'Meet people who share your causes. Say hello with a gift that counts toward a charity.',
   email: 'E-mail address',
   emailPlaceholder: 'name@example.com',
@@ -30,7 +30,7 @@ export const welcomeStrings = {
     end: '.',
   },
   demo: {
-    title: 'This is a demo. Look around as a',
+    title: 'This is a demo. Look around with no account:',
     member: 'Sample member',
     moderator: 'Moderator',
     code: (/** @type {string} */ code) => `The demo sends no mail. Your code is ${code}.`,

@@ -1,3 +1,4 @@
+import { setCrashUser } from '../../utils/device/crashReports';
 import { api } from '../api';
 import { appLaunched } from '../lifecycle';
 import { selectUserId, sessionStarted, signedIn, signedOut } from './slice';
@@ -26,5 +27,10 @@ export function listenToSession(listen) {
   listen({
     actionCreator: signedOut,
     effect: (_action, { dispatch }) => void dispatch(api.util.resetApiState()),
+  });
+
+  listen({
+    predicate: (_action, state, before) => selectUserId(state) !== selectUserId(before),
+    effect: (_action, { getState }) => setCrashUser(selectUserId(getState())),
   });
 }

@@ -24,9 +24,12 @@ export function WelcomeScreen() {
     <Screen key="email">
       <SignedOutNotice supportUrl={config?.links.support} />
       <Hero />
-      <EmailStep email={email} onSent={(sentTo) => setProgress({ email: sentTo, codeSent: true })} />
-      {config?.demo && <DemoEntry />}
+      <EmailStep
+        email={email}
+        onSent={(sentTo) => setProgress({ email: sentTo, codeSent: true })}
+      />
       <LegalLine links={config?.links} />
+      {config?.demo && <DemoEntry />}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import axios from 'axios';
 import { DEMO_KEY } from '../../common/config';
 import { ERRORS } from '../../common/rules';
+import { toFormData } from '../device/localFile';
 import { ApiError, isFailure, offlineError } from './errors';
 
 const TIMEOUT_MS = 15_000;
@@ -12,7 +13,7 @@ const UPLOAD_TIMEOUT_MS = 30 * 60_000;
  * @property {'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} [method]
  * @property {Record<string, unknown>} [params]
  * @property {unknown} [body] sent as JSON
- * @property {Blob | { uri: string, name: string, type: string }} [file] sent as multipart `file`
+ * @property {import('../device/localFile').LocalFile} [file] sent as multipart `file`
  * @property {(fraction: number) => void} [onProgress] of the upload, from 0 to 1
  * @property {boolean} [anonymous] needs no sign-in
  * @property {boolean} [demo] the `url` is under /demo
@@ -21,13 +22,6 @@ const UPLOAD_TIMEOUT_MS = 30 * 60_000;
  */
 
 /** @typedef {(request: Request) => Promise<unknown>} Send resolves to the answer's body */
-
-/** @param {NonNullable<Request['file']>} file */
-function multipart(file) {
-  const form = new FormData();
-  form.append('file', /** @type {Blob} */ (file));
-  return form;
-}
 
 /**
  * Plain HTTP: every call has a timeout, and every refusal is an ApiError.
@@ -45,7 +39,7 @@ export function createHttp(serverUrl, onReachable) {
         method,
         params,
         signal,
-        data: file ? multipart(file) : body,
+        data: file ? toFormData(file) : body,
         timeout: file ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
         onUploadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)),
         headers: {
