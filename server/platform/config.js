@@ -1,0 +1,56 @@
+import { ValidationError, number, object, string } from 'yup';
+import { SetupError } from './errors.js';
+
+/** @typedef {ReturnType<typeof loadConfig>} Config */
+
+const MIN_SECRET_LENGTH = 32;
+
+const count = (/** @type {number} */ fallback) =>
+  number().typeError('${path} must be a number').integer().min(1).default(fallback);
+
+const link = () => string().required();
+
+/** Every setting, by its name in the environment. */
+export const SETTINGS = object({
+  HOST: string().default('127.0.0.1'),
+  PORT: count(4000).min(0).max(65535),
+  LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  APP_SECRET: string().required().min(MIN_SECRET_LENGTH),
+
+  TERMS_URL: link(),
+  PRIVACY_URL: link(),
+  COMMUNITY_RULES_URL: link(),
+  CHILD_SAFETY_URL: link(),
+  SUPPORT_URL: link(),
+
+  MEMBER_REQUESTS_PER_MINUTE: count(600),
+  ADDRESS_REQUESTS_PER_MINUTE: count(300),
+  MESSAGES_PER_MINUTE: count(300),
+  UPLOADS_PER_HOUR: count(60),
+  REPORTS_PER_DAY: count(30),
+});
+
+/**
+ * Reads settings, or names every one that is missing or wrong. An empty one counts as unset.
+ * @template {import('yup').AnyObjectSchema} Schema
+ * @param {Schema} schema
+ * @param {Record<string, string | undefined>} env
+ * @returns {import('yup').InferType<Schema>}
+ */
+export function readSettings(schema, env) {
+  const given = Object.entries(env).filter(([, value]) => value);
+  try {
+    return schema.validateSync(Object.fromEntries(given), {
+      abortEarly: false,
+      stripUnknown: true,
+    });
+  } catch (error) {
+    if (!(error instanceof ValidationError)) throw error;
+    throw new SetupError(['Check these settings:', ...error.errors].join('\n- '));
+  }
+}
+
+/** @param {Record<string, string | undefined>} env */
+export function loadConfig(env) {
+  return readSettings(SETTINGS, env);
+}

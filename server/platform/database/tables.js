@@ -1,0 +1,145 @@
+// The tables as Kysely sees them: the migrations' columns in camel case.
+
+/** @import { Generated, GeneratedAlways } from 'kysely' */
+/** @import { CauseId, Gender, Gift, GiftTypeId, LedgerEntry, Match, User, VerificationStatus } from '../../../src/common/rules/index.js' */
+
+/**
+ * @typedef {object} UsersTable
+ * @property {Generated<string>} id
+ * @property {string | null} authSubject
+ * @property {string | null} subjectHash
+ * @property {string | null} email
+ * @property {Generated<User['role']>} role
+ * @property {Generated<'active' | 'blocked' | 'deleted'>} status
+ * @property {GeneratedAlways<number>} balance
+ * @property {Date} createdAt
+ * @property {Date} termsAcceptedAt
+ * @property {Date} lastActiveAt
+ */
+
+/**
+ * @typedef {object} ProfilesTable
+ * @property {string} userId
+ * @property {string} displayName
+ * @property {string} birthDate
+ * @property {Gender} gender
+ * @property {Gender[]} seekingGenders
+ * @property {string} bio
+ * @property {string[]} photoPaths
+ * @property {CauseId[]} causeIds
+ * @property {number} causeMask
+ * @property {number} lat
+ * @property {number} lng
+ * @property {string} city
+ * @property {number} maxDistanceKm
+ * @property {number} ageMin
+ * @property {number} ageMax
+ * @property {boolean} verifiedOnly
+ * @property {Generated<boolean>} paused
+ * @property {Generated<VerificationStatus>} verification
+ * @property {string | null} approvedVideoPath
+ * @property {number} anchorLat
+ * @property {number} anchorLng
+ * @property {Generated<Date[]>} movedAt
+ */
+
+/**
+ * @typedef {object} MediaTable
+ * @property {string} path
+ * @property {string | null} ownerId
+ * @property {'photo' | 'logo' | 'video' | 'selfie'} kind
+ * @property {'uploaded' | 'in_use' | 'unused' | 'removed'} state
+ * @property {Date} stateSince
+ */
+
+/**
+ * @typedef {object} CharitiesTable
+ * @property {Generated<string>} id
+ * @property {GeneratedAlways<number>} seq
+ * @property {string} name
+ * @property {CauseId} cause
+ * @property {string} description
+ * @property {string} logoPath
+ * @property {Generated<boolean>} active
+ * @property {GeneratedAlways<number>} tally
+ */
+
+/**
+ * @typedef {object} GiftsTable
+ * @property {Generated<string>} id
+ * @property {GeneratedAlways<number>} seq
+ * @property {string} senderId
+ * @property {string} recipientId
+ * @property {string | null} clientId
+ * @property {GiftTypeId} giftTypeId
+ * @property {string} charityId
+ * @property {string | null} note
+ * @property {number} creditsSpent
+ * @property {Generated<Gift['status']>} status
+ * @property {Date} createdAt
+ * @property {Date} expiresAt
+ * @property {Date | null} respondedAt
+ */
+
+/**
+ * @typedef {object} CreditLedgerTable
+ * @property {GeneratedAlways<number>} id
+ * @property {string} userId
+ * @property {number} delta
+ * @property {LedgerEntry['kind']} kind
+ * @property {GeneratedAlways<LedgerEntry['reason']>} reason
+ * @property {string | null} giftId
+ * @property {string | null} storeTransactionId
+ * @property {Date} createdAt
+ */
+
+/**
+ * @typedef {object} MatchColumns
+ * @property {Generated<string>} id
+ * @property {Match['origin']} origin
+ * @property {string | null} giftId
+ * @property {Generated<'active' | 'unmatched'>} status
+ * @property {Date} createdAt
+ * @property {Date | null} closedAt
+ * @property {Date} activeAt
+ * @property {Generated<number>} lastSeq
+ */
+
+/**
+ * @typedef {object} MessagesTable
+ * @property {string} matchId
+ * @property {number} seq
+ * @property {Generated<string>} id
+ * @property {string} senderId
+ * @property {string} clientId
+ * @property {string} body
+ * @property {Date} sentAt
+ * @property {Date | null} readAt
+ */
+
+/**
+ * @typedef {object} Tables
+ * @property {UsersTable} users
+ * @property {{ subjectHash: string }} barredSubjects
+ * @property {{ id: Generated<string>, userId: string, presentedHash: string | null, expiresAt: Date }} sessions
+ * @property {{ hash: string, sessionId: string, parentHash: string | null, expiresAt: Date }} refreshTokens
+ * @property {{ id: GeneratedAlways<number>, emailHash: string, codeHash: string, triesLeft: number | null, used: Generated<boolean>, createdAt: Date }} signInCodes
+ * @property {{ emailHash: string, createdAt: Date }} wrongGuesses
+ * @property {{ name: string, dueAt: Date }} jobRuns
+ * @property {MediaTable} media
+ * @property {ProfilesTable} profiles
+ * @property {{ swiperId: string, targetId: string, action: 'like' | 'pass', createdAt: Date }} swipes
+ * @property {{ blockerId: string, blockedId: string, seq: GeneratedAlways<number>, createdAt: Date }} blocks
+ * @property {CharitiesTable} charities
+ * @property {GiftsTable} gifts
+ * @property {CreditLedgerTable} creditLedger
+ * @property {MatchColumns & Record<'userAId' | 'userBId', string> & Record<'readSeqA' | 'readSeqB' | 'unreadA' | 'unreadB', Generated<number>>} matches
+ * @property {MatchColumns & { userId: string, otherId: string, unreadCount: number }} matchSides
+ * @property {MessagesTable} messages
+ * @property {{ id: number, name: string, regionCode: string, countryCode: string, lat: number, lng: number, population: number }} cities
+ * @property {{ name: string, cityId: number, population: number, isMain: boolean }} cityNames
+ */
+
+/** @typedef {import('kysely').Kysely<Tables>} Database */
+
+export {};

@@ -1,0 +1,46 @@
+import { Type } from 'typebox';
+
+/** @import { TSchema } from 'typebox' */
+
+export const UUID_PATTERN = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
+
+export const Id = Type.String({ pattern: `^${UUID_PATTERN}$` });
+export const IdParams = Type.Object({ id: Id });
+export const UserParams = Type.Object({ userId: Id });
+export const ClientId = Type.String({ minLength: 1, maxLength: 100 });
+export const Time = Type.String({ description: 'ISO 8601' });
+export const NoContent = Type.Null({ description: 'Done' });
+
+/**
+ * Written as a type list, which serialises much faster than a union.
+ * @template {TSchema} Schema
+ * @param {Schema} schema
+ */
+export function Nullable(schema) {
+  const { type } = /** @type {{ type?: string }} */ (schema);
+  return /** @type {import('typebox').TUnsafe<import('typebox').Static<Schema> | null>} */ (
+    Type.Unsafe({ ...schema, type: [type, 'null'] })
+  );
+}
+
+/**
+ * @template {string} Value
+ * @param {readonly Value[]} values
+ */
+export function OneOf(values) {
+  return /** @type {import('typebox').TUnsafe<Value>} */ (
+    Type.Unsafe({ type: 'string', enum: values })
+  );
+}
+
+export const ErrorBody = Type.Object(
+  {
+    code: Type.String(),
+    message: Type.String(),
+    fields: Type.Optional(Type.Record(Type.String(), Type.String())),
+    status: Type.Optional(Type.String()),
+    giftId: Type.Optional(Id),
+    retryAfterSeconds: Type.Optional(Type.Integer()),
+  },
+  { description: 'A refusal' },
+);

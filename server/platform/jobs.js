@@ -1,0 +1,62 @@
+import { SECOND, after } from './clock.js';
+
+/** @import { Context } from './context.js' */
+
+/**
+ * A sweep over whatever is due. It must be safe to repeat, to cut short and to overlap.
+ * @typedef {{ name: string, everySeconds: number, run: (context: Context) => Promise<unknown> }} Job
+ */
+
+const TICK_MS = 5 * SECOND;
+
+/**
+ * @param {Context} context
+ * @param {Job[]} jobs
+ */
+export function createJobRunner(context, jobs) {
+  /** @type {Map<Job, Promise<unknown>>} */
+  const running = new Map();
+  /** @type {NodeJS.Timeout | undefined} */
+  let timer;
+
+  /**
+   * Of all the processes that ask, one wins each turn.
+   * @param {Job} job
+   */
+  function claimTurn({ name, everySeconds }) {
+    const now = context.clock.realNow();
+    const dueAt = after(now, everySeconds * SECOND);
+    return context.db
+      .insertInto('jobRuns')
+      .values({ name, dueAt })
+      .onConflict((turn) =>
+        turn.column('name').doUpdateSet({ dueAt }).where('jobRuns.dueAt', '<=', now),
+      )
+      .returning('name')
+      .executeTakeFirst();
+  }
+
+  function tick() {
+    for (const job of jobs.filter((candidate) => !running.has(candidate))) {
+      const turn = claimTurn(job)
+        .then((won) => won && job.run(context))
+        .catch((err) => context.log.error({ err, job: job.name }, 'A job failed'))
+        .finally(() => running.delete(job));
+      running.set(job, turn);
+    }
+  }
+
+  return {
+    start() {
+      timer = setInterval(tick, TICK_MS);
+    },
+    /** Runs every job now, whether or not its turn has come. */
+    async runAll() {
+      for (const job of jobs) await job.run(context);
+    },
+    async stop() {
+      clearInterval(timer);
+      await Promise.all(running.values());
+    },
+  };
+}

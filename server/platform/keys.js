@@ -1,0 +1,27 @@
+import { createHmac, createSecretKey, hkdfSync } from 'node:crypto';
+
+/** @import { KeyObject } from 'node:crypto' */
+/** @typedef {ReturnType<typeof deriveKeys>} Keys */
+
+/**
+ * One key for each purpose, so that nothing signed for one passes as another.
+ * @param {string} secret
+ */
+export function deriveKeys(secret) {
+  const keyFor = (/** @type {string} */ purpose) =>
+    createSecretKey(Buffer.from(hkdfSync('sha256', secret, '', purpose, 32)));
+  return {
+    accessTokens: keyFor('access tokens'),
+    mediaUrls: keyFor('media urls'),
+    signInCodes: keyFor('sign-in codes'),
+    subjects: keyFor('subjects'),
+  };
+}
+
+/**
+ * @param {KeyObject} key
+ * @param {string} text
+ */
+export function keyedHash(key, text) {
+  return createHmac('sha256', key).update(text).digest('base64url');
+}

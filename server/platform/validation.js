@@ -1,0 +1,56 @@
+import { Ajv } from 'ajv';
+import { invalid } from './errors.js';
+
+/** @import { ErrorObject, ValidateFunction } from 'ajv' */
+/** @import { Static, TSchema } from 'typebox' */
+
+const options = {
+  useDefaults: true,
+  removeAdditional: /** @type {const} */ ('all'),
+  strict: false,
+};
+const exact = new Ajv({ ...options, strictNumbers: true, validateFormats: false });
+const fromText = new Ajv({ ...options, strictNumbers: true, coerceTypes: true });
+
+/**
+ * A function that returns its input if it fits the schema, and otherwise refuses it by field name.
+ * Unknown fields are dropped. The schema is compiled on first use, to keep start-up quick.
+ * @template {TSchema} Schema
+ * @param {Schema} schema
+ * @param {{ coerce?: boolean }} [options] `coerce` is for URLs, where every value is text
+ * @returns {(input: unknown) => Static<Schema>}
+ */
+export function parserFor(schema, { coerce = false } = {}) {
+  /** @type {ValidateFunction | undefined} */
+  let fits;
+  return (input) => {
+    fits ??= (coerce ? fromText : exact).compile(schema);
+    if (!fits(input)) throw describe(/** @type {ErrorObject[]} */ (fits.errors)[0]);
+    for (const [field, value] of Object.entries(/** @type {object} */ (input))) {
+      if (!isStorable(value)) throw invalid({ [field]: `${field} holds unreadable characters.` });
+    }
+    return /** @type {Static<Schema>} */ (input);
+  };
+}
+
+/** @param {ErrorObject} error */
+function describe({ instancePath, keyword, message, params }) {
+  const field = instancePath.split('/')[1] ?? params.missingProperty ?? 'body';
+  /** @type {Record<string, string | undefined>} */
+  const plainer = {
+    required: instancePath ? undefined : 'is required',
+    pattern: 'is not valid',
+    enum: `must be one of: ${params.allowedValues?.join(', ')}`,
+  };
+  return invalid({ [field]: `${field} ${plainer[keyword] ?? message}.` });
+}
+
+/**
+ * PostgreSQL cannot store a NUL or half of a surrogate pair.
+ * @param {unknown} value
+ * @returns {boolean}
+ */
+function isStorable(value) {
+  if (typeof value === 'string') return value.isWellFormed() && !value.includes('\0');
+  return typeof value !== 'object' || value === null || Object.values(value).every(isStorable);
+}
