@@ -1,0 +1,66 @@
+import { execFileSync } from 'node:child_process';
+import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { freePort } from './freePort.mjs';
+
+const DEBIAN_VERSIONS = '/usr/lib/postgresql';
+
+/**
+ * Debian keeps the server's programs off the PATH.
+ * @param {string} name
+ */
+export function postgresProgram(name) {
+  const versions = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS) : [];
+  const paths = versions.map((version) => join(DEBIAN_VERSIONS, version, 'bin', name));
+  return paths.findLast((path) => existsSync(path)) ?? name;
+}
+
+/** PostgreSQL refuses to run as root. */
+function owner() {
+  if (process.getuid?.() !== 0) return undefined;
+  const id = (/** @type {string} */ flag) => Number(execFileSync('id', [flag, 'postgres']));
+  return { uid: id('-u'), gid: id('-g') };
+}
+
+/**
+ * A throwaway PostgreSQL server on a free loopback port.
+ * @param {Record<string, string>} [settings] for postgresql.conf
+ */
+export async function startPostgres(settings = {}) {
+  const folder = mkdtempSync(join(tmpdir(), 'gift-dating-postgres-'));
+  const user = owner();
+  if (user) chownSync(folder, user.uid, user.gid);
+  const port = await freePort();
+
+  /** @type {(name: string, ...args: string[]) => void} */
+  const run = (name, ...args) => {
+    execFileSync(postgresProgram(name), ['-D', join(folder, 'data'), ...args], {
+      ...user,
+      cwd: folder,
+    });
+  };
+  const options = Object.entries({
+    port,
+    listen_addresses: '127.0.0.1',
+    unix_socket_directories: folder,
+    ...settings,
+  })
+    .map(([name, value]) => `-c ${name}=${value}`)
+    .join(' ');
+  const start = () => run('pg_ctl', 'start', '-w', '-l', join(folder, 'log'), '-o', options);
+  /** Stops as a crash would, without a checkpoint. */
+  const crash = () => run('pg_ctl', 'stop', '-m', 'immediate');
+
+  run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync');
+  start();
+  return {
+    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    start,
+    crash,
+    remove() {
+      crash();
+      rmSync(folder, { recursive: true });
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import { findProfile, toOwnProfile } from '../profiles/ownProfile.js';
+
+/** @import { Me } from '../../../src/common/rules/index.js' */
+/** @import { Scope } from '../../platform/context.js' */
+
+/**
+ * @param {Scope} scope
+ * @param {string} userId
+ * @returns {Promise<Me>}
+ */
+export async function loadMe(scope, userId) {
+  const [{ balance, ...user }, profile] = await Promise.all([
+    scope.db
+      .selectFrom('users')
+      .select(['id', 'role', 'email', 'balance'])
+      .where('id', '=', userId)
+      .executeTakeFirstOrThrow(),
+    findProfile(scope, userId),
+  ]);
+  return {
+    user,
+    balance,
+    profile: profile ? toOwnProfile(scope, profile) : null,
+    video: null,
+    verification: { status: profile?.verification ?? 'none', reason: null },
+  };
+}

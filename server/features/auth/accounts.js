@@ -1,0 +1,51 @@
+import { Refusal } from '../../platform/errors.js';
+import { keyedHash } from '../../platform/keys.js';
+
+/** @import { User } from '../../../src/common/rules/index.js' */
+/** @import { Tx } from '../../platform/context.js' */
+
+/** @typedef {{ subject: string, email: string | null }} Identity */
+
+/**
+ * @param {string} email cleaned
+ * @returns {Identity}
+ */
+export const emailIdentity = (email) => ({ subject: `email:${email}`, email });
+
+/**
+ * The account of a proven identity, made on its first sign-in. Identities are never merged by
+ * e-mail address, since providers differ in what they vouch for.
+ * @param {Tx} tx
+ * @param {Identity} identity
+ * @returns {Promise<User>}
+ */
+export async function findOrCreateAccount({ db, keys, now }, { subject, email }) {
+  const subjectHash = keyedHash(keys.subjects, subject);
+  const barred = await db
+    .selectFrom('barredSubjects')
+    .select('subjectHash')
+    .where('subjectHash', '=', subjectHash)
+    .executeTakeFirst();
+  if (barred) throw new Refusal('blocked');
+
+  const { id, role, status } = await db
+    .insertInto('users')
+    .values({
+      authSubject: subject,
+      subjectHash,
+      email,
+      createdAt: now,
+      termsAcceptedAt: now,
+      lastActiveAt: now,
+    })
+    .onConflict((known) => known.column('authSubject').doUpdateSet({ subjectHash }))
+    .returning(['id', 'role', 'status'])
+    .executeTakeFirstOrThrow();
+  assertActive(status);
+  return { id, role };
+}
+
+/** @param {'active' | 'blocked' | 'deleted'} status */
+export function assertActive(status) {
+  if (status !== 'active') throw new Refusal(status === 'blocked' ? 'blocked' : 'unauthorized');
+}

@@ -1,0 +1,118 @@
+import { randomInt } from 'node:crypto';
+import { CODE_DIGITS, CODE_MINUTES } from '../../../src/common/rules/index.js';
+import { DAY, MINUTE, before } from '../../platform/clock.js';
+import { takeLock } from '../../platform/database/locks.js';
+import { Refusal } from '../../platform/errors.js';
+import { keyedHash } from '../../platform/keys.js';
+
+/** @import { Context, Tx } from '../../platform/context.js' */
+
+const TRIES_PER_CODE = 5;
+const CODES_PER_WINDOW = 5;
+const WINDOW_MINUTES = 15;
+/** Past this many wrong guesses in a day, an address gets codes too long to guess. */
+const GUESSES_BEFORE_LONG_CODES = 20;
+const LONG_CODE_DIGITS = 12;
+
+/**
+ * Mails a code. It does the same whether or not the address has an account.
+ * @param {Context} context
+ * @param {string} email
+ */
+export async function sendCode({ transact, adapters, db }, email) {
+  const { id, code } = await transact((tx) => createCode(tx, email));
+  try {
+    await adapters.mail.sendSignInCode(email, code);
+  } catch (cause) {
+    // A code that never left must not count toward the limit.
+    await db.deleteFrom('signInCodes').where('id', '=', id).execute();
+    const message = 'We could not send the e-mail. Check the address and try again.';
+    throw new Refusal('unavailable', { message }, { cause });
+  }
+}
+
+/**
+ * @param {Tx} tx
+ * @param {string} email
+ */
+async function createCode(tx, email) {
+  const { db, keys, realNow } = tx;
+  const emailHash = await lockAddress(tx, email);
+  const windowStart = before(realNow, WINDOW_MINUTES * MINUTE);
+  const recent = await db
+    .selectFrom('signInCodes')
+    .select('createdAt')
+    .where('emailHash', '=', emailHash)
+    .where('createdAt', '>', windowStart)
+    .orderBy('createdAt')
+    .execute();
+  if (recent.length >= CODES_PER_WINDOW) {
+    throw new Refusal('rate_limited', {
+      message: `The limit is ${CODES_PER_WINDOW} codes in ${WINDOW_MINUTES} minutes. Use one that we sent, or try again later.`,
+      retryAfterSeconds: Math.ceil((+recent[0].createdAt - +windowStart) / 1000),
+    });
+  }
+
+  const { guesses } = await db
+    .selectFrom('wrongGuesses')
+    .select((eb) => eb.fn.countAll().as('guesses'))
+    .where('emailHash', '=', emailHash)
+    .where('createdAt', '>', before(realNow, DAY))
+    .executeTakeFirstOrThrow();
+  const isLong = Number(guesses) >= GUESSES_BEFORE_LONG_CODES;
+  const digits = isLong ? LONG_CODE_DIGITS : CODE_DIGITS;
+  const code = String(randomInt(10 ** digits)).padStart(digits, '0');
+  const { id } = await db
+    .insertInto('signInCodes')
+    .values({
+      emailHash,
+      codeHash: keyedHash(keys.signInCodes, code),
+      triesLeft: isLong ? null : TRIES_PER_CODE,
+      createdAt: realNow,
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return { id, code };
+}
+
+/**
+ * Uses up a right code, or counts a wrong one against every live code of the address.
+ * @param {Tx} tx
+ * @param {string} email
+ * @param {string} code
+ * @returns {Promise<boolean>} whether the code was right
+ */
+export async function redeemCode(tx, email, code) {
+  const { db, keys, realNow } = tx;
+  const emailHash = await lockAddress(tx, email);
+  const liveCodes = db
+    .updateTable('signInCodes')
+    .where('emailHash', '=', emailHash)
+    .where('used', '=', false)
+    .where('createdAt', '>', before(realNow, CODE_MINUTES * MINUTE))
+    .where((eb) => eb('triesLeft', 'is', null).or('triesLeft', '>', 0))
+    .returning('id');
+
+  const redeemed = await liveCodes
+    .where('codeHash', '=', keyedHash(keys.signInCodes, code))
+    .set({ used: true })
+    .executeTakeFirst();
+  if (redeemed) return true;
+
+  const guessedAt = await liveCodes.set((eb) => ({ triesLeft: eb('triesLeft', '-', 1) })).execute();
+  if (guessedAt.length) {
+    await db.insertInto('wrongGuesses').values({ emailHash, createdAt: realNow }).execute();
+  }
+  return false;
+}
+
+/**
+ * Requests for one address take turns, so that parallel ones cannot slip past a limit.
+ * @param {Tx} tx
+ * @param {string} email
+ */
+async function lockAddress({ db, keys }, email) {
+  const emailHash = keyedHash(keys.signInCodes, email);
+  await takeLock(db, emailHash);
+  return emailHash;
+}

@@ -1,0 +1,120 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { DAY, after } from '../../platform/clock.js';
+import { signAccessToken } from './accessTokens.js';
+import { assertActive, findOrCreateAccount } from './accounts.js';
+
+/** @import { Tokens, User } from '../../../src/common/rules/index.js' */
+/** @import { Tx } from '../../platform/context.js' */
+/** @import { Identity } from './accounts.js' */
+
+export const REFRESH_LIFETIME = 90 * DAY;
+
+const hashOf = (/** @type {string} */ token) => createHash('sha256').update(token).digest('hex');
+
+/**
+ * Starts a session for an identity that the caller has proven.
+ * @param {Tx} tx
+ * @param {Identity} identity
+ */
+export async function signIn(tx, identity) {
+  const user = await findOrCreateAccount(tx, identity);
+  const session = await tx.db
+    .insertInto('sessions')
+    .values({ userId: user.id, expiresAt: after(tx.realNow, REFRESH_LIFETIME) })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return issueTokens(tx, user, session.id, null);
+}
+
+/**
+ * Trades a refresh token for new tokens. It can be traded again until a successor has been used,
+ * in case the reply was lost. Seeing it after that means that it was copied, and ends the session.
+ * @param {Tx} tx
+ * @param {string} refreshToken
+ * @returns {Promise<Required<Tokens> | null>} null if refused, so that ending the session commits
+ */
+export async function refresh(tx, refreshToken) {
+  const found = await findSession(tx, refreshToken);
+  if (!found) return null;
+  const { userId, sessionId, role, hash, parentHash, presentedHash } = found;
+  assertActive(found.status);
+  if (found.expiresAt <= tx.realNow) return null;
+  if (presentedHash !== hash && presentedHash !== parentHash) {
+    await endSession(tx, found);
+    return null;
+  }
+  await tx.db
+    .updateTable('sessions')
+    .set({ presentedHash: hash, expiresAt: after(tx.realNow, REFRESH_LIFETIME) })
+    .where('id', '=', sessionId)
+    .execute();
+  return issueTokens(tx, { id: userId, role }, sessionId, hash);
+}
+
+/**
+ * @param {Tx} tx
+ * @param {string} refreshToken
+ */
+export async function signOut(tx, refreshToken) {
+  const found = await findSession(tx, refreshToken);
+  if (found) await endSession(tx, found);
+}
+
+/**
+ * Ends a member's tokens and sockets everywhere. The sessions are expired rather than deleted, so
+ * that a blocked member's app is told why it was signed out.
+ * @param {Tx} tx
+ * @param {string} userId
+ */
+export async function endAllSessions({ db, realNow, announce }, userId) {
+  await db
+    .updateTable('sessions')
+    .set({ expiresAt: realNow })
+    .where('userId', '=', userId)
+    .execute();
+  announce('signedOut', { userId });
+}
+
+/**
+ * @param {Tx} tx
+ * @param {{ userId: string, sessionId: string }} session
+ */
+async function endSession({ db, announce }, { userId, sessionId }) {
+  await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+  announce('signedOut', { userId, sessionId });
+}
+
+/**
+ * @param {Tx} tx
+ * @param {string} refreshToken
+ */
+function findSession({ db, realNow }, refreshToken) {
+  return db
+    .selectFrom('refreshTokens')
+    .innerJoin('sessions', 'sessions.id', 'sessionId')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['userId', 'sessionId', 'role', 'status', 'hash', 'parentHash', 'presentedHash'])
+    .select('sessions.expiresAt')
+    .where('hash', '=', hashOf(refreshToken))
+    .where('refreshTokens.expiresAt', '>', realNow)
+    .forNoKeyUpdate('sessions')
+    .executeTakeFirst();
+}
+
+/**
+ * @param {Tx} tx
+ * @param {User} user
+ * @param {string} sessionId
+ * @param {string | null} parentHash
+ * @returns {Promise<Required<Tokens>>}
+ */
+async function issueTokens(tx, user, sessionId, parentHash) {
+  const refreshToken = randomBytes(32).toString('base64url');
+  const expiresAt = after(tx.realNow, REFRESH_LIFETIME);
+  await tx.db
+    .insertInto('refreshTokens')
+    .values({ hash: hashOf(refreshToken), sessionId, parentHash, expiresAt })
+    .execute();
+  const accessToken = await signAccessToken(tx, { userId: user.id, sessionId });
+  return { accessToken, refreshToken, user };
+}

@@ -1,0 +1,58 @@
+import { Type } from 'typebox';
+import { CAUSES, MAX_PAGE_SIZE } from '../../../src/common/rules/index.js';
+import { Refusal } from '../../platform/errors.js';
+import { PageOf, pageFields, toPage, wholeList } from '../../platform/http/paging.js';
+import { IdParams } from '../../platform/http/schemas.js';
+import { withLogoUrl } from './charities.js';
+import { Charity } from './schemas.js';
+
+/** @type {import('../index.js').Routes} */
+export function charityRoutes(api, { db, scope }) {
+  api.get('/causes', {
+    schema: {
+      summary: 'The causes that members match on',
+      response: { 200: PageOf(Type.Object({ id: Type.String(), name: Type.String() })) },
+    },
+    handler: async () => wholeList(CAUSES),
+  });
+
+  api.get('/charities', {
+    schema: {
+      summary: 'The charities that take gifts',
+      querystring: Type.Object(pageFields({ size: MAX_PAGE_SIZE })),
+      response: { 200: PageOf(Charity) },
+    },
+    async handler({ query: { cursor, limit } }) {
+      const rows = await db
+        .selectFrom('charities')
+        .selectAll()
+        .where('active', '=', true)
+        .where('seq', '>', Number(cursor ?? 0))
+        .orderBy('seq')
+        .limit(limit + 1)
+        .execute();
+      const moment = scope();
+      return toPage(
+        rows.map((row) => withLogoUrl(moment, row)),
+        limit,
+        (row) => row.seq,
+      );
+    },
+  });
+
+  api.get('/charities/:id', {
+    schema: {
+      summary: 'One charity, also if it no longer takes gifts',
+      params: IdParams,
+      response: { 200: Charity },
+    },
+    async handler({ params }) {
+      const row = await db
+        .selectFrom('charities')
+        .selectAll()
+        .where('id', '=', params.id)
+        .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+      return withLogoUrl(scope(), row);
+    },
+  });
+}

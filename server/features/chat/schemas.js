@@ -1,0 +1,17 @@
+import { Type } from 'typebox';
+import { ClientId, Id, Nullable, Time } from '../../platform/http/schemas.js';
+
+export const OutgoingMessage = Type.Object({
+  matchId: Id,
+  clientId: ClientId,
+  body: Type.String(),
+});
+
+export const Message = Type.Object({
+  id: Id,
+  ...OutgoingMessage.properties,
+  seq: Type.Integer({ description: 'Its place in the chat, from 1 and without gaps' }),
+  senderId: Id,
+  sentAt: Time,
+  readAt: Nullable(Time),
+});

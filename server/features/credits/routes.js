@@ -1,0 +1,53 @@
+import { Type } from 'typebox';
+import { CREDIT_PACKS } from '../../../src/common/rules/index.js';
+import { memberOf } from '../../platform/http/access.js';
+import { PageOf, pageFields, wholeList } from '../../platform/http/paging.js';
+import { Nullable, OneOf, Time } from '../../platform/http/schemas.js';
+import { balanceOf, listEntries } from './ledger.js';
+
+export const Balance = Type.Object({ balance: Type.Integer() });
+
+const CreditPack = Type.Object({
+  id: Type.String(),
+  productId: Type.String(),
+  credits: Type.Integer(),
+});
+
+const LedgerEntry = Type.Object({
+  id: Type.String(),
+  delta: Type.Integer(),
+  reason: OneOf(['purchase', 'gift', 'refund']),
+  kind: OneOf(['pack', 'grant', 'gift', 'gift_refund', 'store_refund', 'refund_reversal']),
+  giftTypeId: Nullable(Type.String()),
+  createdAt: Time,
+});
+
+/** @type {import('../index.js').Routes} */
+export function creditRoutes(api, { scope }) {
+  api.get('/credit-packs', {
+    schema: {
+      summary: 'The packs on sale; prices come from the stores',
+      response: { 200: PageOf(CreditPack) },
+    },
+    handler: async () =>
+      wholeList(
+        Object.entries(CREDIT_PACKS).map(([id, credits]) => ({ id, productId: id, credits })),
+      ),
+  });
+
+  api.get('/credits', {
+    schema: {
+      summary: 'My balance and ledger, newest first',
+      querystring: Type.Object(pageFields()),
+      response: { 200: Type.Object({ ...Balance.properties, ...PageOf(LedgerEntry).properties }) },
+    },
+    async handler(request) {
+      const { id } = memberOf(request);
+      const [balance, page] = await Promise.all([
+        balanceOf(scope(), id),
+        listEntries(scope(), id, request.query),
+      ]);
+      return { balance, ...page };
+    },
+  });
+}

@@ -1,0 +1,55 @@
+import { lockUsers } from '../../platform/database/locks.js';
+import { Refusal } from '../../platform/errors.js';
+import { loadGifts } from '../giftRecords/records.js';
+import { createMatch } from '../matches/lifecycle.js';
+import { requireMatch } from '../matches/list.js';
+import { requireVisible } from '../profiles/visibility.js';
+import { settleGifts } from './settle.js';
+
+/** @import { Tx } from '../../platform/context.js' */
+
+/**
+ * Accepts a gift, which makes a match. Accepting again gives the same match.
+ * @param {Tx} tx
+ * @param {string} recipientId
+ * @param {string} giftId
+ */
+export async function acceptGift(tx, recipientId, giftId) {
+  const { gift, matchId } = await answer(tx, recipientId, giftId, 'accepted');
+  if (matchId) return requireMatch(tx, recipientId, matchId);
+  return createMatch(tx, [recipientId, gift.senderId], { origin: 'gift', giftId });
+}
+
+/**
+ * @param {Tx} tx
+ * @param {string} recipientId
+ * @param {string} giftId
+ */
+export async function declineGift(tx, recipientId, giftId) {
+  return (await answer(tx, recipientId, giftId, 'declined')).gift;
+}
+
+/**
+ * @param {Tx} tx
+ * @param {string} recipientId
+ * @param {string} giftId
+ * @param {'accepted' | 'declined'} status
+ */
+async function answer(tx, recipientId, giftId, status) {
+  const { senderId } = await tx.db
+    .selectFrom('gifts')
+    .select('senderId')
+    .where('id', '=', giftId)
+    .where('recipientId', '=', recipientId)
+    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+  await lockUsers(tx, [senderId, recipientId]);
+  const { matchId } = await requireVisible(tx, recipientId, senderId);
+
+  const [found] = await loadGifts(tx, [giftId]);
+  const [gift] = found.status === 'sent' ? await settleGifts(tx, [giftId], status) : [found];
+  if (gift?.status === status) return { gift, matchId };
+  const outcome = gift?.status ?? 'expired';
+  const message =
+    outcome === 'expired' ? 'This gift has expired.' : `You already ${outcome} this gift.`;
+  throw new Refusal('gift_closed', { message });
+}

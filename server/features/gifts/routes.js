@@ -1,0 +1,83 @@
+import { Type } from 'typebox';
+import { GIFT_COSTS } from '../../../src/common/rules/index.js';
+import { memberOf } from '../../platform/http/access.js';
+import { PageOf, pageFields, wholeList } from '../../platform/http/paging.js';
+import { ClientId, Id, IdParams, Nullable, OneOf } from '../../platform/http/schemas.js';
+import { Gift } from '../giftRecords/schemas.js';
+import { Match } from '../matches/schemas.js';
+import { Card } from '../profiles/schemas.js';
+import { acceptGift, declineGift } from './answer.js';
+import { listGifts } from './list.js';
+import { sendGift } from './send.js';
+
+const GiftType = Type.Object({
+  id: Type.String(),
+  creditCost: Type.Integer(),
+  animationKey: Type.String(),
+});
+
+const ListedGift = Type.Object({
+  ...Gift.properties,
+  profile: Nullable(Card),
+  matchId: Nullable(Id),
+});
+
+/** @type {import('../index.js').Routes} */
+export function giftRoutes(api, { scope, transact }) {
+  api.get('/gift-types', {
+    schema: { summary: 'The five gifts and their costs', response: { 200: PageOf(GiftType) } },
+    handler: async () =>
+      wholeList(
+        Object.entries(GIFT_COSTS).map(([id, creditCost]) => ({
+          id,
+          creditCost,
+          animationKey: id,
+        })),
+      ),
+  });
+
+  api.post('/gifts', {
+    schema: {
+      summary: 'Send a gift; repeating a clientId gives the first gift again',
+      body: Type.Object({
+        recipientId: Id,
+        giftTypeId: Gift.properties.giftTypeId,
+        charityId: Id,
+        note: Type.Optional(Nullable(Type.String())),
+        clientId: ClientId,
+      }),
+      response: { 200: Gift },
+    },
+    handler: (request) => transact((tx) => sendGift(tx, memberOf(request).id, request.body)),
+  });
+
+  api.get('/gifts', {
+    schema: {
+      summary: 'Gifts that I received or sent, newest first',
+      querystring: Type.Object({
+        box: OneOf(['received', 'sent']),
+        status: Type.Optional(OneOf(['sent'])),
+        ...pageFields(),
+      }),
+      response: { 200: PageOf(ListedGift) },
+    },
+    handler: (request) => listGifts(scope(), memberOf(request).id, request.query),
+  });
+
+  api.post('/gifts/:id/accept', {
+    schema: {
+      summary: 'Accept a gift, which opens a chat',
+      params: IdParams,
+      response: { 200: Type.Object({ match: Match }) },
+    },
+    handler: async (request) => ({
+      match: await transact((tx) => acceptGift(tx, memberOf(request).id, request.params.id)),
+    }),
+  });
+
+  api.post('/gifts/:id/decline', {
+    schema: { summary: 'Decline a gift', params: IdParams, response: { 200: Gift } },
+    handler: (request) =>
+      transact((tx) => declineGift(tx, memberOf(request).id, request.params.id)),
+  });
+}

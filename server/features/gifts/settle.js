@@ -1,0 +1,74 @@
+import { anyOf } from '../../platform/database/sql.js';
+import { postEntry } from '../credits/ledger.js';
+import { loadGifts, pendingGiftBetween } from '../giftRecords/records.js';
+
+/** @import { Tx } from '../../platform/context.js' */
+
+/**
+ * The one way out of `sent`. Gifts that have already left it are passed over, so a gift has one
+ * outcome and at most one refund however many callers race.
+ * @param {Tx} tx
+ * @param {string[]} giftIds
+ * @param {'accepted' | 'declined' | 'expired'} status
+ */
+export async function settleGifts(tx, giftIds, status) {
+  if (!giftIds.length) return [];
+  const settled = await tx.db
+    .updateTable('gifts')
+    .set((eb) =>
+      status === 'expired'
+        ? { status, expiresAt: eb.fn('least', ['expiresAt', eb.val(tx.now)]) }
+        : { status, respondedAt: tx.now },
+    )
+    .where('id', '=', anyOf(giftIds))
+    .where('status', '=', 'sent')
+    .returning('id')
+    .execute();
+
+  const gifts = await loadGifts(
+    tx,
+    settled.map(({ id }) => id),
+  );
+  for (const gift of gifts) {
+    const { id: giftId, senderId, recipientId, creditsSpent } = gift;
+    if (status === 'expired') {
+      await postEntry(tx, { userId: senderId, delta: creditsSpent, kind: 'gift_refund', giftId });
+    }
+    tx.notify(senderId, 'gift:updated', gift);
+    tx.notify(recipientId, 'gift:updated', gift);
+  }
+  return gifts;
+}
+
+/**
+ * Answers whichever gift is waiting between two members.
+ * @param {Tx} tx with both members locked
+ * @param {[string, string]} pair
+ * @param {'accepted' | 'declined'} status
+ * @returns {Promise<string | null>} the gift's id, if there was one
+ */
+export async function settleGiftBetween(tx, pair, status) {
+  const pending = await pendingGiftBetween(tx, pair);
+  const [gift] = await settleGifts(tx, pending ? [pending.id] : [], status);
+  return gift?.id ?? null;
+}
+
+/**
+ * Refunds these members' overdue gifts now, without waiting for the job.
+ * @param {Tx} tx with the members locked
+ * @param {string[]} senderIds
+ */
+export async function expireOverdueGifts(tx, senderIds) {
+  const overdue = await tx.db
+    .selectFrom('gifts')
+    .select('id')
+    .where('senderId', '=', anyOf(senderIds))
+    .where('status', '=', 'sent')
+    .where('expiresAt', '<=', tx.now)
+    .execute();
+  await settleGifts(
+    tx,
+    overdue.map(({ id }) => id),
+    'expired',
+  );
+}

@@ -1,0 +1,39 @@
+import { accountRoutes } from './account/routes.js';
+import { forgetOldSignIns } from './auth/jobs.js';
+import { authRoutes } from './auth/routes.js';
+import { charityRoutes } from './charities/routes.js';
+import { chatRoutes } from './chat/routes.js';
+import { creditRoutes } from './credits/routes.js';
+import { discoveryRoutes } from './discovery/routes.js';
+import { expireGifts } from './gifts/jobs.js';
+import { giftRoutes } from './gifts/routes.js';
+import { matchRoutes } from './matches/routes.js';
+import { mediaRoutes } from './media/routes.js';
+import { placeRoutes } from './places/routes.js';
+import { profileRoutes } from './profiles/routes.js';
+import { serviceRoutes } from './service/routes.js';
+
+/** @import { Context } from '../platform/context.js' */
+/** @import { Api } from '../platform/http/server.js' */
+/** @import { Job } from '../platform/jobs.js' */
+
+/** @typedef {(api: Api, context: Context) => void} Routes */
+
+/** @type {Routes[]} */
+export const ROUTES = [
+  serviceRoutes,
+  authRoutes,
+  accountRoutes,
+  profileRoutes,
+  placeRoutes,
+  mediaRoutes,
+  discoveryRoutes,
+  giftRoutes,
+  matchRoutes,
+  chatRoutes,
+  creditRoutes,
+  charityRoutes,
+];
+
+/** @type {Job[]} */
+export const JOBS = [expireGifts, forgetOldSignIns];

@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import { anyOf } from '../../platform/database/sql.js';
+
+/** @import { Context, Scope } from '../../platform/context.js' */
+/** @import { MediaTable } from '../../platform/database/tables.js' */
+
+/** The files that each kind of upload is stored as. */
+export const FILES = /** @type {const} */ ({
+  photo: ['card.jpg', 'thumbnail.jpg'],
+  logo: ['logo.png'],
+  video: ['video.mp4'],
+  selfie: ['video.mp4'],
+});
+
+/**
+ * @param {string} path
+ * @param {string} file
+ */
+export const storageKey = (path, file) => `${path}.${file}`;
+
+/**
+ * Records an upload before its files are written, so that the sweep finds them after a crash.
+ * @param {Scope} scope
+ * @param {MediaTable['kind']} kind
+ * @param {string | null} ownerId
+ */
+export async function registerMedia({ db, now }, kind, ownerId) {
+  const path = `${kind}s/${randomUUID()}`;
+  await db
+    .insertInto('media')
+    .values({ path, kind, ownerId, state: 'uploaded', stateSince: now })
+    .execute();
+  return path;
+}
+
+/**
+ * @param {Context} context
+ * @param {'photo' | 'logo'} kind
+ * @param {string | null} ownerId
+ * @param {Record<string, Buffer>} files
+ * @returns {Promise<string>} the upload's path
+ */
+export async function storeImage({ scope, adapters }, kind, ownerId, files) {
+  const path = await registerMedia(scope(), kind, ownerId);
+  await Promise.all(
+    FILES[kind].map((file) => adapters.storage.put(storageKey(path, file), files[file])),
+  );
+  return path;
+}
+
+/**
+ * Only `uploaded` and `in_use` media is served. Nothing comes back from `removed`.
+ * @param {Scope} scope
+ * @param {string[]} paths
+ * @param {MediaTable['state']} state
+ */
+export function setMediaState({ db, now }, paths, state) {
+  return db
+    .updateTable('media')
+    .set({ state, stateSince: now })
+    .where('path', '=', anyOf(paths))
+    .where('state', '<>', 'removed')
+    .returning(['path', 'kind', 'ownerId'])
+    .execute();
+}

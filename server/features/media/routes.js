@@ -1,0 +1,98 @@
+import { extname } from 'node:path';
+import parseRange from 'range-parser';
+import { Type } from 'typebox';
+import { MAX_PHOTO_BYTES } from '../../../src/common/rules/index.js';
+import { Refusal } from '../../platform/errors.js';
+import { ANYONE, UNMETERED, memberOf } from '../../platform/http/access.js';
+import { Id, OneOf } from '../../platform/http/schemas.js';
+import { renderPhoto } from './images.js';
+import { FILES, storageKey, storeImage } from './library.js';
+import { UPLOAD, receiveUpload } from './receiveUpload.js';
+import { OwnPhoto } from './schemas.js';
+import { isValidPass, photoWithPath } from './urls.js';
+
+/** @import { Scope } from '../../platform/context.js' */
+/** @import { Audience } from './urls.js' */
+
+/** @type {Record<string, string>} */
+const CONTENT_TYPES = { '.jpg': 'image/jpeg', '.png': 'image/png', '.mp4': 'video/mp4' };
+
+/** @type {import('../index.js').Routes} */
+export function mediaRoutes(api, context) {
+  const { storage } = context.adapters;
+
+  api.post('/me/photos', {
+    schema: { summary: 'Upload a photo for the profile', ...UPLOAD, response: { 200: OwnPhoto } },
+    async handler(request) {
+      const limit = { what: 'photo', maxBytes: MAX_PHOTO_BYTES };
+      const files = await receiveUpload(context, request, limit, renderPhoto);
+      const path = await storeImage(context, 'photo', memberOf(request).id, files);
+      return photoWithPath(context.scope(), path);
+    },
+  });
+
+  api.get('/media/:folder/:id/:file', {
+    config: UNMETERED,
+    schema: {
+      summary: 'A photo, logo or video, by the signed URL that another answer gave',
+      security: ANYONE,
+      params: Type.Object({
+        folder: Type.String(),
+        id: Id,
+        file: OneOf([...new Set(Object.values(FILES).flat())]),
+      }),
+      querystring: Type.Object({
+        expires: Type.Integer({ default: 0 }),
+        audience: Type.String({ default: '' }),
+        signature: Type.String({ default: '' }),
+      }),
+    },
+    async handler({ params, query, headers }, reply) {
+      const scope = context.scope();
+      const path = `${params.folder}/${params.id}`;
+      const pass = { ...query, audience: /** @type {Audience} */ (query.audience) };
+      const key = storageKey(path, params.file);
+      const allowed =
+        isValidPass(scope, path, pass) && (await isServed(scope, path, pass.audience));
+      const size = allowed ? await storage.size(key) : null;
+      if (size === null) throw new Refusal('not_found');
+
+      const ranges = parseRange(size, headers.range ?? '', { combine: true });
+      if (ranges === -1) return reply.code(416).header('content-range', `bytes */${size}`).send();
+      const range = Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
+      const contents = await storage.read(key, range);
+      if (range)
+        reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${size}`);
+      const secondsLeft = Math.floor(pass.expires - +scope.realNow / 1000);
+      return reply
+        .headers({
+          'accept-ranges': 'bytes',
+          'cache-control':
+            pass.audience === 'moderator' ? 'no-store' : `private, max-age=${secondsLeft}`,
+          'content-length': range ? range.end - range.start + 1 : size,
+          'content-type': CONTENT_TYPES[extname(params.file)],
+        })
+        .send(contents);
+    },
+  });
+}
+
+/**
+ * A signature outlives a takedown, so each request asks whether the media may still be shown.
+ * @param {Scope} scope
+ * @param {string} path
+ * @param {Audience} audience
+ */
+async function isServed({ db }, path, audience) {
+  const media = await db
+    .selectFrom('media')
+    .leftJoin('users', 'users.id', 'ownerId')
+    .select(['state', 'status'])
+    .where('path', '=', path)
+    .executeTakeFirst();
+  if (!media || media.state === 'removed') return false;
+  return (
+    audience === 'moderator' ||
+    (media.state !== 'unused' && (media.status ?? 'active') === 'active')
+  );
+}

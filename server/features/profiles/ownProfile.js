@@ -1,0 +1,35 @@
+import { Refusal } from '../../platform/errors.js';
+import { photoWithPath } from '../media/urls.js';
+
+/** @import { OwnProfile } from '../../../src/common/rules/index.js' */
+/** @import { Scope } from '../../platform/context.js' */
+
+/** @typedef {import('kysely').Selectable<import('../../platform/database/tables.js').ProfilesTable>} ProfileRow */
+
+/**
+ * @param {Scope} scope
+ * @param {string} userId
+ * @returns {Promise<ProfileRow | undefined>}
+ */
+export function findProfile({ db }, userId) {
+  return db.selectFrom('profiles').selectAll().where('userId', '=', userId).executeTakeFirst();
+}
+
+/**
+ * @param {Scope} scope
+ * @param {string} userId
+ */
+export async function requireProfile(scope, userId) {
+  const profile = await findProfile(scope, userId);
+  if (!profile) throw new Refusal('profile_required');
+  return profile;
+}
+
+/**
+ * @param {Scope} scope
+ * @param {ProfileRow} row
+ * @returns {OwnProfile}
+ */
+export function toOwnProfile(scope, row) {
+  return { ...row, photos: row.photoPaths.map((path) => photoWithPath(scope, path)) };
+}

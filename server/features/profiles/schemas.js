@@ -1,0 +1,71 @@
+import { Type } from 'typebox';
+import {
+  AGE_RANGE,
+  CAUSE_IDS,
+  DISTANCE_RANGE_KM,
+  GENDERS,
+} from '../../../src/common/rules/index.js';
+import { Id, Nullable, OneOf } from '../../platform/http/schemas.js';
+import { OwnPhoto, Photo } from '../media/schemas.js';
+import { CityText } from '../places/routes.js';
+
+const Gender = OneOf(GENDERS);
+const CauseIds = Type.Array(OneOf(CAUSE_IDS));
+const Age = Type.Integer({ minimum: AGE_RANGE.min, maximum: AGE_RANGE.max });
+
+/** The allow-list of what one member sees of another. */
+export const Card = Type.Object({
+  userId: Id,
+  displayName: Type.String(),
+  age: Type.Integer(),
+  gender: Gender,
+  bio: Type.String(),
+  city: Type.String(),
+  distanceKm: Type.Integer(),
+  verified: Type.Boolean(),
+  causeIds: CauseIds,
+  photos: Type.Array(Photo),
+  videoUrl: Nullable(Type.String()),
+  giftPending: Type.Boolean(),
+});
+
+export const FullCard = Type.Object({
+  ...Card.properties,
+  usuallyReplies: Type.Boolean(),
+  matchId: Nullable(Id),
+  giftFromThemId: Nullable(Id),
+});
+
+const required = {
+  displayName: Type.String(),
+  birthDate: Type.String({ description: 'YYYY-MM-DD' }),
+  gender: Gender,
+  seekingGenders: Type.Array(Gender),
+  photoPaths: Type.Array(Type.String()),
+  causeIds: CauseIds,
+};
+
+const optional = {
+  bio: Type.String(),
+  lat: Type.Number({ minimum: -90, maximum: 90 }),
+  lng: Type.Number({ minimum: -180, maximum: 180 }),
+  city: CityText,
+  ageMin: Age,
+  ageMax: Age,
+  maxDistanceKm: Type.Integer({ minimum: DISTANCE_RANGE_KM.min, maximum: DISTANCE_RANGE_KM.max }),
+  verifiedOnly: Type.Boolean(),
+  paused: Type.Boolean(),
+};
+
+export const ProfileChanges = Type.Partial(
+  Type.Object({ ...required, ...optional, cityId: Type.String({ pattern: '^\\d{1,9}$' }) }),
+);
+export const WholeProfile = Type.Object({ ...ProfileChanges.properties, ...required });
+
+export const OwnProfile = Type.Object({
+  userId: Id,
+  ...required,
+  ...optional,
+  photos: Type.Array(OwnPhoto),
+});
+export const SavedProfile = Type.Object({ ...OwnProfile.properties, moveRefused: Type.Boolean() });

@@ -1,0 +1,63 @@
+import { Type } from 'typebox';
+import { ANYONE, UNMETERED } from '../../platform/http/access.js';
+import { Nullable } from '../../platform/http/schemas.js';
+
+const Link = Type.String();
+
+const PublicConfig = Type.Object({
+  demo: Type.Boolean(),
+  providers: Type.Object({
+    apple: Type.Boolean(),
+    google: Nullable(
+      Type.Object({ webClientId: Type.String(), iosClientId: Nullable(Type.String()) }),
+    ),
+  }),
+  links: Type.Object({
+    terms: Link,
+    privacy: Link,
+    communityRules: Link,
+    childSafety: Link,
+    support: Link,
+  }),
+});
+
+/** @type {import('../index.js').Routes} */
+export function serviceRoutes(api, { config, appFlags }) {
+  api.get('/health', {
+    config: UNMETERED,
+    schema: {
+      summary: 'Whether the process is alive',
+      security: ANYONE,
+      response: { 200: Type.Object({ status: Type.String() }) },
+    },
+    handler: async () => ({ status: 'ok' }),
+  });
+
+  api.get('/openapi.json', {
+    schema: {
+      summary: 'This document',
+      security: ANYONE,
+      response: { 200: Type.Unknown({ type: 'object', additionalProperties: true }) },
+    },
+    handler: async () => api.swagger(),
+  });
+
+  api.get('/config', {
+    schema: {
+      summary: 'What the app needs before sign-in',
+      security: ANYONE,
+      response: { 200: PublicConfig },
+    },
+    handler: async () => ({
+      ...appFlags,
+      providers: { apple: false, google: null },
+      links: {
+        terms: config.TERMS_URL,
+        privacy: config.PRIVACY_URL,
+        communityRules: config.COMMUNITY_RULES_URL,
+        childSafety: config.CHILD_SAFETY_URL,
+        support: config.SUPPORT_URL,
+      },
+    }),
+  });
+}

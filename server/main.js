@@ -1,0 +1,44 @@
+import { object, string } from 'yup';
+import { smtpMail } from './adapters/mail.js';
+import { diskStorage } from './adapters/storage/disk.js';
+import { buildApp, prepareDatabase } from './app.js';
+import { systemClock } from './platform/clock.js';
+import { SETTINGS, readSettings } from './platform/config.js';
+import { connectPostgres } from './platform/database/connect.js';
+import { createLog } from './platform/log.js';
+import { closeOnSignal } from './platform/shutdown.js';
+
+const PRODUCTION_SETTINGS = SETTINGS.concat(
+  object({
+    DATABASE_URL: string().required(),
+    SMTP_URL: string().required(),
+    MAIL_FROM: string().required(),
+    MEDIA_DIR: string().required(),
+  }),
+);
+
+/**
+ * The production server's parts, which the operator's commands share.
+ * @param {Record<string, string | undefined>} env
+ * @returns {Promise<import('./platform/context.js').Parts>}
+ */
+export async function openProduction(env) {
+  const config = readSettings(PRODUCTION_SETTINGS, env);
+  const log = createLog(config.LOG_LEVEL);
+  const db = connectPostgres(config.DATABASE_URL, log);
+  await prepareDatabase(db, 'production');
+  const adapters = {
+    mail: smtpMail({ url: config.SMTP_URL, from: config.MAIL_FROM }),
+    storage: diskStorage(config.MEDIA_DIR),
+  };
+  return { config, db, log, adapters, clock: systemClock, appFlags: { demo: false } };
+}
+
+/** @param {Record<string, string | undefined>} env */
+export async function serve(env) {
+  const parts = await openProduction(env);
+  const app = await buildApp(parts);
+  await app.listen();
+  app.jobs.start();
+  closeOnSignal(() => app.close().then(() => parts.db.destroy()));
+}

@@ -1,0 +1,150 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { after } from 'node:test';
+import sharp from 'sharp';
+import { diskStorage } from '../adapters/storage/disk.js';
+import { buildApp } from '../app.js';
+import { createInbox } from '../demo/inbox.js';
+import { POLICY_LINKS } from '../demo/policies.js';
+import { addCharity } from '../features/charities/charities.js';
+import { postEntry } from '../features/credits/ledger.js';
+import { loadConfig } from '../platform/config.js';
+import { createLog } from '../platform/log.js';
+import { createClient, ok } from './client.js';
+import { createTestDatabase } from './database.js';
+
+export { ok, refused } from './client.js';
+
+export const SMALL_PHOTO = await sharp({
+  create: { width: 30, height: 40, channels: 3, background: 'teal' },
+})
+  .jpeg()
+  .toBuffer();
+
+/** A valid profile, but for its photos. */
+export const PROFILE = {
+  displayName: 'Ada',
+  birthDate: '1996-04-12',
+  gender: 'woman',
+  seekingGenders: ['woman', 'man', 'nonbinary'],
+  bio: 'Tide pools and long lunches.',
+  causeIds: ['animals'],
+  lat: 48.85,
+  lng: 2.35,
+};
+
+/** Product time stands still until a test moves it. Real time runs, and can be moved too. */
+function createTestClock() {
+  let now = Date.parse('2030-06-15T12:00:00Z');
+  let realAheadMs = 0;
+  return {
+    now: () => new Date(now),
+    realNow: () => new Date(Date.now() + realAheadMs),
+    set: (time) => void (now = Date.parse(time)),
+    advance: (milliseconds) => void (now += milliseconds),
+    advanceReal: (milliseconds) => void (realAheadMs += milliseconds),
+  };
+}
+
+/**
+ * The production app on a loopback port, with its own database, closed when the file's tests end.
+ * Its jobs run only through `runJobs`. `env` and `adapters` add to or replace the defaults.
+ */
+export async function startServer({ env, adapters, log } = {}) {
+  const database = await createTestDatabase();
+  const mediaDir = await mkdtemp(join(tmpdir(), 'gift-dating-test-'));
+  const clock = createTestClock();
+  const inbox = createInbox();
+  const app = await buildApp({
+    config: loadConfig({
+      ...POLICY_LINKS,
+      PORT: '0',
+      APP_SECRET: randomUUID(),
+      ADDRESS_REQUESTS_PER_MINUTE: '1000000',
+      ...env,
+    }),
+    db: database.db,
+    clock,
+    adapters: { mail: inbox, storage: diskStorage(mediaDir), ...adapters },
+    log: log ?? createLog(process.env.LOG_LEVEL ?? 'error'),
+    appFlags: { demo: false },
+  });
+  const url = `http://127.0.0.1:${await app.listen()}`;
+  const { context } = app;
+  const stranger = createClient(url);
+  after(async () => {
+    await app.close();
+    await database.close();
+    await rm(mediaDir, { recursive: true });
+  });
+
+  /** A client signed in with a mailed code, with `id`, `email` and `refreshToken`. */
+  async function signIn(email = `${randomUUID()}@example.com`) {
+    await ok(stranger.post('/auth/email', { email }));
+    const code = inbox.latestCode(email);
+    const tokens = await ok(stranger.post('/auth/email/verify', { email, code }));
+    const client = createClient(url, tokens.accessToken);
+    return Object.assign(client, { id: tokens.user.id, email, refreshToken: tokens.refreshToken });
+  }
+
+  const grant = (member, delta) =>
+    context.transact((tx) => postEntry(tx, { userId: member.id, delta, kind: 'grant' }));
+
+  /** A signed-in client with a `profile`, and with credits if asked for. */
+  async function member({ credits, ...profile } = {}) {
+    const client = await signIn();
+    const { path } = await ok(client.upload('/me/photos', SMALL_PHOTO));
+    client.profile = await ok(
+      client.put('/me/profile', { ...PROFILE, photoPaths: [path], ...profile }),
+    );
+    if (credits) await grant(client, credits);
+    return client;
+  }
+
+  const charity = (details) =>
+    addCharity(context, {
+      name: `Charity ${randomUUID()}`,
+      cause: 'animals',
+      description: 'A charity for tests.',
+      logo: SMALL_PHOTO,
+      ...details,
+    });
+
+  let defaultCharity;
+  /** Asks to send a rose, or what `order` says, and gives the answer. */
+  async function gift(sender, recipient, order) {
+    return sender.post('/gifts', {
+      recipientId: recipient.id,
+      giftTypeId: 'rose',
+      charityId: order?.charityId ?? (await (defaultCharity ??= charity())).id,
+      clientId: randomUUID(),
+      ...order,
+    });
+  }
+
+  /** Has two members like each other, and gives the match as the second sees it. */
+  async function match(first, second) {
+    await ok(first.post('/swipes', { targetId: second.id, action: 'like' }));
+    return (await ok(second.post('/swipes', { targetId: first.id, action: 'like' }))).match;
+  }
+
+  return {
+    app,
+    url,
+    context,
+    db: database.db,
+    clock,
+    inbox,
+    mediaDir,
+    stranger,
+    runJobs: app.jobs.runAll,
+    signIn,
+    member,
+    grant,
+    charity,
+    gift,
+    match,
+  };
+}
