@@ -12,3 +12,10 @@ afterAll(() => fakes.network.reset());
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// The carousel passes dependency arrays for its web build, and Reanimated warns at every render.
+const { warn } = console;
+console.warn = (message, ...rest) => {
+  if (!String(message).includes('Dependencies should only be used on the web'))
+    warn(message, ...rest);
+};

@@ -52,6 +52,7 @@ function hasNativeCode(name, platform) {
 /** @param {'ios' | 'android'} platform */
 function checkAutolinking(platform) {
   const linked = JSON.parse(reactNative('config', '--platform', platform)).dependencies;
+  /** @type {Record<string, { platforms: Record<string, unknown> } | undefined>} */
   const overrides = require('../react-native.config.js').dependencies;
   const { dependencies, devDependencies } = require('../package.json');
   const native = Object.keys({ ...dependencies, ...devDependencies }).filter(

@@ -23,7 +23,8 @@ function awaitAnswer(popup, state) {
     const channel = new BroadcastChannel(CHANNEL);
     let closedForMs = 0;
     const poll = setInterval(() => {
-      if (popup.closed) closedForMs += POLL_MS;
+      // A strict opener policy reports an open popup as closed, so focus must have come back too.
+      closedForMs = popup.closed && document.hasFocus() ? closedForMs + POLL_MS : 0;
       if (closedForMs > RETURN_GRACE_MS) settle(null);
     }, POLL_MS);
     channel.onmessage = ({ data }) => {
