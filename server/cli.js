@@ -20,6 +20,13 @@ program
   .description('Run in production, with settings from the environment')
   .action(async () => (await import('./main.js')).serve(process.env));
 
+const admin = program
+  .command('admin')
+  .description("An operator's tasks, run against the database at DATABASE_URL");
+program.helpCommand(false).hook('preSubcommand', async (_program, chosen) => {
+  if (chosen === admin) (await import('./admin/index.js')).defineAdmin(admin);
+});
+
 /** @param {string} text */
 function readPort(text) {
   if (!/^\d+$/.test(text) || Number(text) > 65535) {

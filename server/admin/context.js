@@ -1,0 +1,69 @@
+import { randomBytes } from 'node:crypto';
+import { sql } from 'kysely';
+import { object, string } from 'yup';
+import { diskStorage } from '../adapters/storage/disk.js';
+import { systemClock } from '../platform/clock.js';
+import { SETTINGS, readSettings } from '../platform/config.js';
+import { createContext } from '../platform/context.js';
+import { connectPostgres } from '../platform/database/connect.js';
+import { sqlState } from '../platform/database/sql.js';
+import { Refusal, SetupError } from '../platform/errors.js';
+import { createLog } from '../platform/log.js';
+
+/** @import { Adapters } from '../adapters/types.js' */
+/** @import { Context } from '../platform/context.js' */
+/** @import { Database } from '../platform/database/tables.js' */
+
+const UNDEFINED_TABLE = '42P01';
+
+/**
+ * Runs one operator's command on the database of a server or a demo. Beyond DATABASE_URL it asks
+ * only for what the command `needs`: `storage` to write media, and `secret` to sign or hash
+ * anything, since the context's keys are otherwise throwaway ones.
+ * @param {(context: Context) => Promise<unknown>} work
+ * @param {{ storage?: boolean, secret?: boolean }} [needs]
+ */
+export async function withContext(work, { storage = false, secret = false } = {}) {
+  const settings = readSettings(
+    object({
+      DATABASE_URL: string().required(),
+      MEDIA_DIR: storage ? string().required() : string(),
+      APP_SECRET: secret ? string().required() : string().default(randomBytes(32).toString('hex')),
+    }),
+    process.env,
+  );
+  const log = createLog('error', process.stderr);
+  const db = connectPostgres(settings.DATABASE_URL, log);
+  try {
+    const context = createContext({
+      config: { ...SETTINGS.getDefault(), ...settings },
+      db,
+      log,
+      clock: systemClock,
+      adapters: /** @type {Adapters} */ ({
+        storage: settings.MEDIA_DIR && diskStorage(settings.MEDIA_DIR),
+      }),
+      appFlags: { demo: (await purposeOf(db)) === 'demo' },
+    });
+    await work(context);
+  } catch (error) {
+    throw error instanceof Refusal ? new SetupError(error.message) : error;
+  } finally {
+    await db.destroy();
+  }
+}
+
+/**
+ * A command never prepares a database: a mistyped URL would then look like an empty service.
+ * @param {Database} db
+ */
+async function purposeOf(db) {
+  const { rows } = await sql`select purpose from installation`.execute(db).catch((error) => {
+    throw new SetupError(
+      sqlState(error) === UNDEFINED_TABLE
+        ? 'The database at DATABASE_URL is not set up. Start the server on it once, then try again.'
+        : `Cannot use the database at DATABASE_URL: ${error.message || error.code}.`,
+    );
+  });
+  return /** @type {{ purpose: string }} */ (rows[0]).purpose;
+}
