@@ -1,8 +1,10 @@
 // The whole app on the fake phone, against the test file's server.
+import { setTimeout as sleep } from 'node:timers/promises';
 import { configure, render, waitFor } from '@testing-library/react-native';
 import App from '../App';
 import { createStore } from '../src/redux/store';
 import { sessionApi } from '../src/redux/session/endpoints';
+import { network } from './fakes';
 import { server } from './server';
 
 // A wait ends as soon as it is met; the limit only has to outlast a busy machine.
@@ -10,6 +12,12 @@ configure({ asyncUtilTimeout: 15_000 });
 
 const running = new Set();
 afterEach(() => Promise.all([...running].map((app) => app.close())));
+
+// A connection reports its end a moment after it is cut, and the file must still be there to hear.
+afterAll(() => {
+  network.dropConnections();
+  return sleep(200);
+});
 
 /**
  * The app's state and network with no screens, signed in as `as` if given. After `close`, starting

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { AppState } from 'react-native';
-import { PERSIST, persistStore } from 'redux-persist';
+import { FLUSH, PERSIST, persistStore } from 'redux-persist';
 import { SERVER_URL } from '../common/config';
 import { watchConnectivity } from '../utils/device/connectivity';
 import { tokenStore as deviceTokenStore } from '../utils/device/tokenStore';
@@ -55,7 +55,7 @@ export function createStore({
         thunk: { extraArgument: extra },
         // Walking the whole state on every action would make long chats crawl in debug builds.
         immutableCheck: false,
-        serializableCheck: { ignoredActions: [PERSIST], ignoreState: true },
+        serializableCheck: { ignoredActions: [FLUSH, PERSIST], ignoreState: true },
       })
         .prepend(listeners.middleware)
         .concat(api.middleware),
