@@ -1,0 +1,59 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { ok, refused, startServer } from '../../testing/server.js';
+
+const server = await startServer();
+const ada = await server.member();
+
+async function search(text) {
+  const { items } = await ok(ada.get(`/cities?q=${encodeURIComponent(text)}`));
+  return items.map(({ name, region, country }) => `${name}, ${region}, ${country}`);
+}
+
+for (const [typed, expected] of [
+  ['portland', /^Portland, Oregon, United States/],
+  ['Portland, Maine', /^Portland, Maine/],
+  ['portland me', /^Portland, Maine/],
+  ['Portland, Maine, United States', /^Portland, Maine/],
+  ['Paris, FR', /^Paris, .*France/],
+  ['paris,texas', /^Paris, Texas/],
+  ['London, UK', /^London, England/],
+  ['  SAO   paulo ', /^São Paulo, .*Brazil/],
+  ['München', /^Munich/],
+  ['Mu\u0308nchen', /^Munich/],
+  ['lodz', /^Łódź/],
+  ['İSTANBUL', /^Istanbul/],
+  ['Москва', /^Moscow/],
+  ['東京', /^Tokyo/],
+  ['القاهرة', /^Cairo/],
+  ['st louis', /^St. Louis, Missouri/],
+  ['new york', /^New York City/],
+  ['Washington, D.C.', /^Washington, .*United States/],
+  ['san fr', /^San Francisco, California/],
+  ['lon', /^London, England/],
+]) {
+  test(`"${typed}" finds its city first`, async () => {
+    assert.match((await search(typed))[0], expected);
+  });
+}
+
+test('wildcards, nonsense and nothing find nothing', async () => {
+  for (const text of ['%', '_____', 'xqzzyq', '', ' , ']) assert.deepEqual(await search(text), []);
+});
+
+test('a bare name means the most populous, and a search result is saved by its id', async () => {
+  const inFrance = await ok(ada.patch('/me/profile', { city: 'paris' }));
+  assert.deepEqual(
+    [inFrance.city, Math.round(inFrance.lat), Math.round(inFrance.lng)],
+    ['Paris', 49, 2],
+  );
+  const [{ id }] = (await ok(ada.get('/cities?q=paris,+tx'))).items;
+  assert.equal(Math.round((await ok(ada.patch('/me/profile', { cityId: id }))).lng), -96);
+});
+
+test('an unknown or unfinished city is a clear error', async () => {
+  for (const city of ['Xqzzyq', 'Amsterd', 'Paris, Atlantis', '']) {
+    const { fields } = await refused(ada.patch('/me/profile', { city }), 422, 'invalid');
+    assert.match(fields.city, /do not know that city/);
+  }
+});

@@ -1,0 +1,130 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY } from '../../platform/clock.js';
+import { snap } from '../places/grid.js';
+import { PROFILE, SMALL_PHOTO, ok, refused, startServer } from '../../testing/server.js';
+
+const server = await startServer();
+const edit = (member, changes) => member.patch('/me/profile', changes);
+const problems = async (answer) => (await refused(answer, 422, 'invalid')).fields;
+
+test('a new account has no profile, and cannot browse until it has one', async () => {
+  const ada = await server.signIn();
+  assert.equal((await ok(ada.get('/me'))).profile, null);
+  await refused(ada.get('/discover'), 409, 'profile_required');
+  await refused(edit(ada, { bio: 'Hello' }), 409, 'profile_required');
+});
+
+test('a new profile has the default filters and only a snapped position', async () => {
+  const exact = { lat: 48.856614, lng: 2.352222 };
+  const ada = await server.member(exact);
+  const { ageMin, ageMax, maxDistanceKm, verifiedOnly, city } = (await ok(ada.get('/me'))).profile;
+  assert.deepEqual(
+    [ageMin, ageMax, maxDistanceKm, verifiedOnly, city],
+    [18, 99, 50, false, 'Paris'],
+  );
+  const row = await server.db
+    .selectFrom('profiles')
+    .selectAll()
+    .where('userId', '=', ada.id)
+    .executeTakeFirst();
+  assert.deepEqual({ lat: row.lat, lng: row.lng }, snap(exact));
+  assert.doesNotMatch(JSON.stringify(row), /48\.8566|2\.3522/);
+});
+
+test('every problem is named at once, and nothing is saved', async () => {
+  const ada = await server.signIn();
+  const wrong = {
+    displayName: ' ',
+    birthDate: '2013-01-01',
+    seekingGenders: [],
+    photoPaths: [],
+    causeIds: [],
+    bio: 'x'.repeat(501),
+  };
+  const fields = await problems(ada.put('/me/profile', { ...PROFILE, ...wrong }));
+  assert.deepEqual(Object.keys(fields).sort(), Object.keys(wrong).sort());
+  assert.equal((await ok(ada.get('/me'))).profile, null);
+});
+
+test('a member must be 18 on the UTC date, and a 29 February birthday falls on 1 March', async () => {
+  const [ada, viewer] = [await server.member(), await server.member()];
+  server.clock.set('2034-02-28T23:59:59Z');
+  assert.match((await problems(edit(ada, { birthDate: '2016-02-29' }))).birthDate, /18 or older/);
+  server.clock.set('2034-03-01T00:00:00Z');
+  assert.equal((await ok(edit(ada, { birthDate: '2016-02-29' }))).birthDate, '2016-02-29');
+  assert.equal((await ok(viewer.get(`/profiles/${ada.id}`))).age, 18);
+  server.clock.set('2035-02-28T23:59:59Z');
+  assert.equal((await ok(viewer.get(`/profiles/${ada.id}`))).age, 18);
+  for (const birthDate of ['1990-02-30', '12/04/1990', '0090-01-01', '']) {
+    assert.ok((await problems(edit(ada, { birthDate }))).birthDate);
+  }
+});
+
+test('text is trimmed and counted as a person sees it, in any script', async () => {
+  const ada = await server.member();
+  const family = '👨‍👩‍👧‍👦';
+  const saved = await ok(
+    edit(ada, { displayName: family.repeat(30), bio: "  مرحبا <b>'; --\r\nZoe\u0308 " }),
+  );
+  assert.deepEqual([saved.displayName, saved.bio], [family.repeat(30), "مرحبا <b>'; --\nZoë"]);
+  for (const displayName of [
+    family.repeat(31),
+    `a${'\u0301'.repeat(2000)}`,
+    '\u200b',
+    'a\0',
+    '\ud800',
+  ]) {
+    assert.ok((await problems(edit(ada, { displayName }))).displayName);
+  }
+});
+
+test('an abusive bio is refused, and names are not filtered', async () => {
+  const ada = await server.member({ displayName: 'Dick' });
+  assert.match((await problems(edit(ada, { bio: 'No bitches' }))).bio, /rephrase/);
+});
+
+test('filters stay within their ranges, and unknown fields change nothing', async () => {
+  const ada = await server.member({ ageMax: 40 });
+  for (const wrong of [
+    { ageMin: 17 },
+    { ageMin: 41 },
+    { maxDistanceKm: 161 },
+    { maxDistanceKm: '5' },
+    { lat: null },
+    { lat: 1 },
+    { causeIds: ['cake'] },
+  ]) {
+    assert.deepEqual(Object.keys(await problems(edit(ada, wrong))), Object.keys(wrong));
+  }
+  await ok(edit(ada, { verification: 'verified', approvedVideoPath: 'x' }));
+  assert.equal((await ok(ada.get('/me'))).verification.status, 'none');
+});
+
+test("a profile takes only its owner's photos, and one taken down is no longer served", async () => {
+  const [ada, ben] = [await server.member(), await server.member()];
+  assert.ok((await problems(edit(ada, { photoPaths: ben.profile.photoPaths }))).photoPaths);
+  const [first] = ada.profile.photos;
+  const second = await ok(ada.upload('/me/photos', SMALL_PHOTO));
+  await ok(edit(ada, { photoPaths: [second.path] }));
+  assert.equal((await fetch(server.url + first.url)).status, 404);
+  await ok(edit(ada, { photoPaths: [second.path, first.path] }));
+  assert.equal((await fetch(server.url + first.url)).status, 200);
+});
+
+test('after twelve moves in 24 hours the old position stays, but edits and cities still save', async () => {
+  const ada = await server.member({ lat: 30, lng: 0 });
+  for (let move = 1; move <= 12; move++) {
+    assert.equal((await ok(edit(ada, { lat: 30 + move * 0.3, lng: 0 }))).moveRefused, false);
+  }
+  const stuck = await ok(edit(ada, { lat: 45, lng: 0, bio: 'Still saved' }));
+  assert.deepEqual([stuck.moveRefused, stuck.lat, stuck.bio], [true, 33.6, 'Still saved']);
+
+  // Small steps are free, but they do not add up to a move.
+  assert.equal((await ok(edit(ada, { lat: 33.606, lng: 0 }))).lat, 33.606);
+  assert.equal((await ok(edit(ada, { lat: 33.612, lng: 0 }))).lat, 33.606);
+
+  assert.equal((await ok(edit(ada, { city: 'Oslo' }))).city, 'Oslo');
+  server.clock.advance(DAY);
+  assert.equal((await ok(edit(ada, { lat: 45, lng: 0 }))).lat, 45);
+});
