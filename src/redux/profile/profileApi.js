@@ -1,0 +1,49 @@
+import { api } from '../api';
+import { meChanged } from '../me/slice';
+
+/** @import { City, OwnPhoto, Page, ProfileChanges, SavedProfile } from '../../common/rules' */
+/** @import { Mutation, Query } from '../api' */
+/** @import { Thunk } from '../types' */
+
+/** @param {'PUT' | 'PATCH'} method */
+const saveWith = (method) => ({
+  query: (/** @type {ProfileChanges} */ body) => ({ url: '/me/profile', method, body }),
+  // 'Me' too, because a new birth date or new photos can cost the badge.
+  invalidatesTags: (/** @type {SavedProfile | undefined} */ saved) =>
+    saved ? /** @type {const} */ (['Me', 'Discover', 'Profile']) : [],
+  /** @type {Mutation<SavedProfile, ProfileChanges>['onQueryStarted']} */
+  async onQueryStarted(_changes, { dispatch, queryFulfilled }) {
+    const saved = await queryFulfilled.catch(() => null);
+    if (!saved) return;
+    const { moveRefused: _moveRefused, ...profile } = saved.data;
+    dispatch(meChanged({ profile }));
+  },
+});
+
+export const profileApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    /** @type {Mutation<SavedProfile, ProfileChanges>} */
+    createProfile: build.mutation(saveWith('PUT')),
+
+    /** @type {Mutation<SavedProfile, ProfileChanges>} */
+    updateProfile: build.mutation(saveWith('PATCH')),
+
+    /** @type {Query<Page<City>, string>} */
+    searchCities: build.query({ query: (q) => ({ url: '/cities', params: { q } }) }),
+  }),
+});
+
+export const { useCreateProfileMutation, useUpdateProfileMutation, useSearchCitiesQuery } =
+  profileApi;
+
+/**
+ * A thunk and not an endpoint, because a file and a callback have no place in the state.
+ * @param {Pick<import('../../utils/network/http').Request, 'file' | 'onProgress' | 'signal'>} upload
+ * @returns {Thunk<Promise<OwnPhoto>>}
+ */
+export const uploadPhoto =
+  (upload) =>
+  (_dispatch, _getState, { network }) =>
+    /** @type {Promise<OwnPhoto>} */ (
+      network.request({ url: '/me/photos', method: 'POST', ...upload })
+    );
