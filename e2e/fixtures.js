@@ -1,0 +1,122 @@
+import { randomUUID } from 'node:crypto';
+import AxeBuilder from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+import sharp from 'sharp';
+import { SAMPLE_MEMBERS } from '../server/demo/samples/members.js';
+import { drawPhotos } from '../server/demo/samples/photos.js';
+import { createClient, ok } from '../server/testing/client.js';
+import { launchDemo } from './demoServer.js';
+
+export { expect, ok };
+
+let townsFounded = 0;
+
+/** A JPEG portrait. Each number gives another face. */
+export const portrait = (number = 0) =>
+  sharp(Buffer.from(drawPhotos(SAMPLE_MEMBERS[number % SAMPLE_MEMBERS.length])[0]))
+    .jpeg()
+    .toBuffer();
+
+/** Fails on any serious or critical finding of axe, in light or in dark. */
+export async function expectAccessible(page) {
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    // Text that is still fading in has too little contrast, so wait for the screen to settle.
+    await expect(async () => {
+      const { violations } = await new AxeBuilder({ page }).analyze();
+      const findings = violations
+        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+        .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${colorScheme} ${id}: ${html}`));
+      expect(findings).toEqual([]);
+    }).toPass({ timeout: 20_000 });
+  }
+}
+
+export const test = base.extend({
+  /** `test.use({ demoOptions: ['--data', ':memory:'] })` gives a file the sample members. */
+  demoOptions: [['--data', ':memory:', '--empty'], { option: true, scope: 'worker' }],
+
+  /** One real server for each worker, whose tests run one after another. */
+  demo: [
+    async ({ demoOptions }, use) => {
+      const demo = await launchDemo(demoOptions);
+      await use({ url: demo.url, api: createClient(demo.url) });
+      await demo.stop();
+    },
+    { scope: 'worker', timeout: 180_000 },
+  ],
+
+  baseURL: ({ demo }, use) => use(demo.url),
+
+  /** `{lat, lng}` of a place too far from any other test's for their members to meet. */
+  town: ({ demo: _demo }, use) => {
+    const town = townsFounded++;
+    return use({ lat: 12 + 3 * Math.floor(town / 100), lng: -150 + 3 * (town % 100) });
+  },
+
+  /**
+   * `await member({displayName, credits, moderator, ...profile})` signs someone up over HTTP, and
+   * gives their API client with `id` and `email`. With `profile: null` they get no profile.
+   */
+  member: async ({ demo: { url, api }, town }, use) => {
+    const members = [];
+    await use(async ({ credits, moderator, profile, ...fields } = {}) => {
+      const email = `${randomUUID()}@example.com`;
+      const { accessToken, user } = await ok(
+        api.post('/auth/email/verify', await proofOf(api, email)),
+      );
+      const client = Object.assign(createClient(url, accessToken), { id: user.id, email });
+      members.push(client);
+      if (moderator) await ok(api.post('/demo/moderators', { email }));
+      if (credits) await ok(client.post('/demo/credits', { amount: credits }));
+      if (profile === null) return client;
+
+      const { path } = await ok(client.upload('/me/photos', await portrait(members.length)));
+      const details = {
+        displayName: 'Robin',
+        birthDate: '1994-05-17',
+        gender: 'woman',
+        seekingGenders: ['woman', 'man', 'nonbinary'],
+        causeIds: ['animals'],
+        photoPaths: [path],
+      };
+      client.profile = await ok(client.put('/me/profile', { ...details, ...town, ...fields }));
+      return client;
+    });
+    for (const client of members) client.disconnect();
+  },
+
+  /**
+   * `await open(member, {path, ...contextOptions})` gives a page in a browser context of its own,
+   * signed in through Welcome. Without a member it stays signed out. A page error fails the test.
+   */
+  open: async ({ browser, demo, viewport }, use) => {
+    const contexts = [];
+    const errors = [];
+    await use(async (member, { path, ...options } = {}) => {
+      const context = await browser.newContext({ baseURL: demo.url, viewport, ...options });
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', (error) => errors.push(error));
+      await page.goto('/');
+      if (member) await signIn(page, member.email);
+      if (path) await page.goto(path);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(errors).toEqual([]);
+  },
+});
+
+async function proofOf(api, email) {
+  await ok(api.post('/auth/email', { email }));
+  return { email, ...(await ok(api.get(`/demo/inbox?email=${email}`))) };
+}
+
+/** Goes through Welcome with the code that the demo shows. */
+export async function signIn(page, email) {
+  await page.getByLabel('E-mail address').fill(email);
+  await page.getByRole('button', { name: 'Continue with e-mail' }).click();
+  await page.getByRole('button', { name: 'Use this code' }).click();
+  await expect(page.getByText('Check your e-mail')).toBeHidden();
+}
