@@ -14,13 +14,33 @@ const FOREIGN_NAMES_FROM_POPULATION = 15_000;
 /** GeoNames' codes for places that are abandoned, destroyed or historical. */
 const UNINHABITED = new Set(['PPLQ', 'PPLW', 'PPLH', 'PPLCH']);
 
+const CREATE_TABLES = sql`
+  create table if not exists cities (
+    id integer primary key,
+    name text not null,
+    region_code text not null,
+    country_code text not null,
+    lat double precision not null,
+    lng double precision not null,
+    population integer not null
+  );
+  -- Every spelling of a city's name, without case, accents or punctuation.
+  create table if not exists city_names (
+    name text collate "C" not null,
+    city_id integer not null,
+    population integer not null,
+    is_main boolean not null
+  )`;
+
 /**
- * Loads GeoNames' cities into a database that has none.
+ * Loads GeoNames' cities into a database that has none. They are reference data that nothing
+ * points to, so they stand outside the migrations: drop both tables to load a newer edition.
  * @param {Database} db
  */
 export function importCities(db) {
   return db.transaction().execute(async (trx) => {
     await takeLock(trx, 'cities');
+    await CREATE_TABLES.execute(trx);
     if (await trx.selectFrom('cities').select('id').limit(1).executeTakeFirst()) return;
 
     let batch = [];
