@@ -49,7 +49,7 @@ const zones = [
   ...screens.map((screen) => ({
     target: `src/screens/${screen}`,
     from: 'src/screens',
-    except: [screen, 'shared'],
+    except: [...new Set([screen, 'shared'])],
     message: 'A screen never imports another. Move the part to screens/shared or components.',
   })),
   { target: 'src', from: 'server', message: 'The app reaches the server over the network only.' },

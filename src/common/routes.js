@@ -24,7 +24,7 @@
  *   Causes: { charityId?: string } | undefined,
  *   Chat: { matchId: string },
  *   MatchMoment: { matchId: string },
- *   Report: { userId: string },
+ *   Report: { userId: string, displayName?: string },
  *   EditProfile: undefined,
  *   Video: undefined,
  *   Verification: undefined,

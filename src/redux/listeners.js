@@ -1,6 +1,7 @@
 import { listenToConnection } from './connection/listeners';
 import { listenToMe } from './me/listeners';
 import { listenToRealtime } from './realtime/listeners';
+import { listenToSafety } from './safety/listeners';
 import { listenToSession } from './session/listeners';
 
 /**
@@ -12,5 +13,6 @@ export const LISTENERS = [
   listenToConnection,
   listenToMe,
   listenToRealtime,
+  listenToSafety,
   // One feature a line.
 ];

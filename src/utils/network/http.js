@@ -6,6 +6,10 @@ import { ApiError, isFailure, offlineError } from './errors';
 
 const TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 30 * 60_000;
+const SLOWEST_BYTES_PER_MS = 16;
+
+/** @param {{ size?: number }} file gets long enough for the largest video on the poorest link */
+const uploadTimeout = ({ size = 0 }) => UPLOAD_TIMEOUT_MS + Math.ceil(size / SLOWEST_BYTES_PER_MS);
 
 /**
  * @typedef {object} Request
@@ -40,7 +44,7 @@ export function createHttp(serverUrl, onReachable) {
         params,
         signal,
         data: file ? toFormData(file) : body,
-        timeout: file ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+        timeout: file ? uploadTimeout(file) : TIMEOUT_MS,
         onUploadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)),
         headers: {
           // Left to itself, axios labels a phone's form, and an empty POST, as URL-encoded.

@@ -1,0 +1,3 @@
+export const playerStrings = {
+  failed: 'This video can’t be played right now.',
+};

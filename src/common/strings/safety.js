@@ -1,0 +1,53 @@
+import { REPORTABLE_DAYS } from '../rules';
+
+/** @import { ReportReason } from '../rules' */
+
+export const safetyStrings = {
+  thisPerson: 'this person',
+  report: 'Report',
+  reportHint: 'Tell a moderator. They won’t know it was you.',
+  block: 'Block',
+  blockHint: 'You won’t see each other again.',
+  blockTitle: (/** @type {string} */ name) => `Block ${name}?`,
+  blockMessage:
+    'You won’t see each other anywhere in the app, and any chat between you ends. We don’t tell them.',
+  blocked: (/** @type {string} */ name) => `You blocked ${name}.`,
+
+  reportTitle: (/** @type {string} */ name) => `Report ${name}`,
+  reportIntro: 'A moderator reads every report. We never tell anyone who reported them.',
+  reasonQuestion: 'What’s wrong?',
+  reasonMissing: 'Choose what’s wrong.',
+  /** @type {Record<ReportReason, { title: string, hint: string }>} */
+  reasons: {
+    abuse: { title: 'Abuse or harassment', hint: 'Threats, hate or unwanted sexual content' },
+    fake: { title: 'Fake profile', hint: 'Someone else’s photos, or not who they say' },
+    spam: { title: 'Spam or scam', hint: 'Selling something, or asking for money' },
+    underage: { title: 'Under 18', hint: 'They look or say they are underage' },
+    other: { title: 'Something else', hint: 'Here or in person' },
+  },
+  details: 'What happened? (optional)',
+  detailsHint: 'Your recent messages and any gift note go with the report.',
+  emergency: 'If you are in danger right now, call your local emergency number.',
+  sendReport: 'Send report',
+  leaveTitle: 'Leave without reporting?',
+  leaveMessage: 'What you wrote hasn’t been sent.',
+  thanksTitle: 'Thank you for telling us',
+  thanksMessage:
+    'We’re sorry this happened. A moderator will look into it, and your report helps keep others safe too.',
+  blockToo: (/** @type {string} */ name) => `Block ${name} too`,
+  done: 'Done',
+
+  blockedIntro: 'You and these people can’t see or contact each other. They weren’t told.',
+  blockedOn: (/** @type {string} */ date) => `Blocked ${date}`,
+  noBlocksTitle: 'You haven’t blocked anyone',
+  noBlocksMessage: 'You can block someone from their profile, their gift or your chat.',
+  unblock: 'Unblock',
+  unblockPerson: (/** @type {string} */ name) => `Unblock ${name}`,
+  unblockTitle: (/** @type {string} */ name) => `Unblock ${name}?`,
+  unblockMessage: 'You may see each other again. A chat that ended stays ended.',
+  unblocked: (/** @type {string} */ name) => `You unblocked ${name}.`,
+
+  pastIntro: `You can report a match or someone who sent you a gift for ${REPORTABLE_DAYS} days, even if they have unmatched you or left.`,
+  connections: { match: 'Match', gift: 'Sent you a gift' },
+  noPastTitle: 'No past connections',
+};
