@@ -2,6 +2,7 @@ import { authenticate } from './features/auth/accessTokens.js';
 import { chatEvents } from './features/chat/events.js';
 import { JOBS, ROUTES } from './features/index.js';
 import { importCities } from './features/places/importCities.js';
+import { createPushSender } from './features/push/sender.js';
 import { createContext } from './platform/context.js';
 import { claimDatabase, migrate } from './platform/database/migrate.js';
 import { SetupError } from './platform/errors.js';
@@ -38,7 +39,8 @@ export async function buildApp(parts) {
   const identify = (/** @type {unknown} */ token) => authenticate(context.scope(), token);
   const http = await createHttpServer(context);
   const realtime = createRealtime(http.server, context, identify);
-  const jobs = createJobRunner(context, JOBS);
+  const pushes = createPushSender(context, realtime);
+  const jobs = createJobRunner(context, [...JOBS, pushes.retries]);
 
   /**
    * Routes added here need a signed-in member unless their schema says otherwise.
@@ -74,6 +76,7 @@ export async function buildApp(parts) {
     async close() {
       realtime.close();
       await Promise.all([http.close(), jobs.stop()]);
+      await pushes.close();
     },
   };
 }

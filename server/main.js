@@ -1,5 +1,6 @@
 import { object, string } from 'yup';
 import { smtpMail } from './adapters/mail.js';
+import { signInAndPushAdapters } from './adapters/signInAndPush.js';
 import { diskStorage } from './adapters/storage/disk.js';
 import { buildApp, prepareDatabase } from './app.js';
 import { systemClock } from './platform/clock.js';
@@ -30,6 +31,7 @@ export async function openProduction(env) {
   const adapters = {
     mail: smtpMail({ url: config.SMTP_URL, from: config.MAIL_FROM }),
     storage: diskStorage(config.MEDIA_DIR),
+    ...(await signInAndPushAdapters(config)),
   };
   return { config, db, log, adapters, clock: systemClock, appFlags: { demo: false } };
 }

@@ -16,10 +16,34 @@
  * @property {(key: string) => Promise<void>} remove succeeds if there is no such file
  */
 
+/** @typedef {{ idToken: string, nonce?: string }} Credential */
+
+/**
+ * `verify` refuses a token that is not this provider's, for this app and bound to the nonce.
+ * @typedef {{ verify: (credential: Credential, now: Date) => Promise<{ sub: string, email: string | null }> }} IdentityProvider
+ */
+
+/** @typedef {IdentityProvider & { clientIds: { webClientId: string, iosClientId: string | null } }} GoogleSignIn */
+
+/**
+ * @typedef {IdentityProvider & {
+ *   exchange: (authorizationCode: string) => Promise<{ sub: string, refreshToken: string }>,
+ *   revoke: (refreshToken: string) => Promise<void>,
+ * }} AppleSignIn
+ */
+
+/** @typedef {{ kind: 'gift' | 'match' | 'message' | 'review', matchId?: string, review?: 'video' | 'verification' }} PushData */
+/** @typedef {{ token: string, topic: string, title: string, body: string, data: PushData }} PushMessage */
+/** @typedef {{ status: 'sent' | 'dead_token' } | { status: 'failed', reason: string, waitSeconds: number }} PushOutcome */
+/** @typedef {{ send: (message: PushMessage) => Promise<PushOutcome> }} Push */
+
 /**
  * @typedef {object} Adapters
  * @property {Mail} mail
  * @property {Storage} storage
+ * @property {AppleSignIn} [appleSignIn]
+ * @property {GoogleSignIn} [googleSignIn]
+ * @property {Push} [push]
  */
 
 export {};

@@ -11,7 +11,12 @@ import { matchRoutes } from './matches/routes.js';
 import { mediaRoutes } from './media/routes.js';
 import { placeRoutes } from './places/routes.js';
 import { profileRoutes } from './profiles/routes.js';
+import { forgetEndedDevices } from './push/devices.js';
+import { pushRoutes } from './push/routes.js';
 import { serviceRoutes } from './service/routes.js';
+import { revokeAppleTokens } from './socialSignIn/appleTokens.js';
+import { forgetOldNonces } from './socialSignIn/nonces.js';
+import { socialSignInRoutes } from './socialSignIn/routes.js';
 
 /** @import { Context } from '../platform/context.js' */
 /** @import { Api } from '../platform/http/server.js' */
@@ -23,6 +28,8 @@ import { serviceRoutes } from './service/routes.js';
 export const ROUTES = [
   serviceRoutes,
   authRoutes,
+  socialSignInRoutes,
+  pushRoutes,
   accountRoutes,
   profileRoutes,
   placeRoutes,
@@ -36,4 +43,10 @@ export const ROUTES = [
 ];
 
 /** @type {Job[]} */
-export const JOBS = [expireGifts, forgetOldSignIns];
+export const JOBS = [
+  expireGifts,
+  forgetOldSignIns,
+  forgetOldNonces,
+  revokeAppleTokens,
+  forgetEndedDevices,
+];

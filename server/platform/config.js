@@ -1,4 +1,5 @@
 import { ValidationError, number, object, string } from 'yup';
+import { SIGN_IN_AND_PUSH_SETTINGS } from '../adapters/signInAndPush.js';
 import { SetupError } from './errors.js';
 
 /** @typedef {ReturnType<typeof loadConfig>} Config */
@@ -28,6 +29,8 @@ export const SETTINGS = object({
   MESSAGES_PER_MINUTE: count(300),
   UPLOADS_PER_HOUR: count(60),
   REPORTS_PER_DAY: count(30),
+
+  ...SIGN_IN_AND_PUSH_SETTINGS,
 });
 
 /**

@@ -13,7 +13,8 @@ import { createRateLimits } from './rateLimits.js';
 
 /**
  * A socket event for a member's devices, but for the one that caused it if that is given.
- * @typedef {{ exceptSocketId?: string } & {
+ * `isOwnAction` marks news that the member made, which needs no push.
+ * @typedef {{ exceptSocketId?: string, isOwnAction?: boolean } & {
  *   [Name in keyof ServerEvents]: { userId: string, name: Name, payload: ServerEvents[Name] }
  * }[keyof ServerEvents]} Notice
  */

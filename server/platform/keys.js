@@ -12,6 +12,7 @@ export function deriveKeys(secret) {
     createSecretKey(Buffer.from(hkdfSync('sha256', secret, '', purpose, 32)));
   return {
     accessTokens: keyFor('access tokens'),
+    appleTokens: keyFor('apple tokens'),
     mediaUrls: keyFor('media urls'),
     signInCodes: keyFor('sign-in codes'),
     subjects: keyFor('subjects'),

@@ -73,7 +73,13 @@ export function createRealtime(httpServer, { events, clock, log }, authenticate)
     io.in(sessionId ? sessionRoom(sessionId) : userRoom(userId)).disconnectSockets(true);
   });
 
+  const isConnectedHere = (/** @type {string} */ userId) =>
+    io.sockets.adapter.rooms.has(userRoom(userId));
+
   return {
+    isConnectedHere,
+    whoIsConnected: async (/** @type {string[]} */ userIds) =>
+      new Set(userIds.filter(isConnectedHere)),
     /**
      * Answers a client event. A refusal is acknowledged as `{error}`.
      * @template {TSchema} Schema

@@ -18,7 +18,7 @@ export async function createMatch(tx, pair, reason) {
     .returning('id')
     .executeTakeFirstOrThrow();
   const match = await requireMatch(tx, actorId, id);
-  tx.notify(actorId, 'match:new', match);
+  tx.announce('notice', { userId: actorId, name: 'match:new', payload: match, isOwnAction: true });
   tx.notify(otherId, 'match:new', await requireMatch(tx, otherId, id));
   return match;
 }

@@ -22,7 +22,7 @@ const PublicConfig = Type.Object({
 });
 
 /** @type {import('../index.js').Routes} */
-export function serviceRoutes(api, { config, appFlags }) {
+export function serviceRoutes(api, { adapters, config, appFlags }) {
   api.get('/health', {
     config: UNMETERED,
     schema: {
@@ -50,7 +50,10 @@ export function serviceRoutes(api, { config, appFlags }) {
     },
     handler: async () => ({
       ...appFlags,
-      providers: { apple: false, google: null },
+      providers: {
+        apple: Boolean(adapters.appleSignIn),
+        google: adapters.googleSignIn?.clientIds ?? null,
+      },
       links: {
         terms: config.TERMS_URL,
         privacy: config.PRIVACY_URL,

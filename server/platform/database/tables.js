@@ -125,6 +125,11 @@
  * @property {{ hash: string, sessionId: string, parentHash: string | null, expiresAt: Date }} refreshTokens
  * @property {{ id: GeneratedAlways<number>, emailHash: string, codeHash: string, triesLeft: number | null, used: Generated<boolean>, createdAt: Date }} signInCodes
  * @property {{ emailHash: string, createdAt: Date }} wrongGuesses
+ * @property {{ nonce: string, expiresAt: Date }} signInNonces
+ * @property {{ userId: string, sealedToken: string, failures: Generated<number>, retryAt: Date | null }} appleTokens
+ * @property {{ sessionId: string, token: string, platform: 'ios' | 'android' }} devices
+ * @property {{ userId: string } & Record<'gifts' | 'matches' | 'messages' | 'reviews', Generated<boolean>>} notificationSettings
+ * @property {{ id: Generated<string>, sessionId: string, topic: string, data: import('../../adapters/types.js').PushData, attempts: Generated<number>, dueAt: Date }} pushQueue
  * @property {{ name: string, dueAt: Date }} jobRuns
  * @property {MediaTable} media
  * @property {ProfilesTable} profiles

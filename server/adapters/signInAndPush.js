@@ -1,0 +1,63 @@
+import { createPrivateKey } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { object, string } from 'yup';
+import { fileSetting, requiredWith } from '../platform/settingTypes.js';
+import { fcmPushAs } from './push.js';
+import { appleSignIn } from './signIn/apple.js';
+import { googleSignIn } from './signIn/google.js';
+
+const APPLE = [
+  'APPLE_SIGN_IN_CLIENT_ID',
+  'APPLE_SIGN_IN_TEAM_ID',
+  'APPLE_SIGN_IN_KEY_ID',
+  'APPLE_SIGN_IN_KEY_FILE',
+];
+
+/** @param {string} path */
+function readAppleKey(path) {
+  const key = createPrivateKey(readFileSync(path));
+  if (key.asymmetricKeyType !== 'ec') throw new Error('Not an elliptic-curve key');
+  return key;
+}
+
+/** @param {string} path */
+function readServiceAccount(path) {
+  const text = string().required();
+  return object({ project_id: text, client_email: text, private_key: text }).validateSync(
+    JSON.parse(readFileSync(path, 'utf8')),
+  );
+}
+
+/** Each service is off until it is given its settings. */
+export const SIGN_IN_AND_PUSH_SETTINGS = {
+  APPLE_SIGN_IN_CLIENT_ID: string().test(requiredWith(APPLE)),
+  APPLE_SIGN_IN_TEAM_ID: string().test(requiredWith(APPLE)),
+  APPLE_SIGN_IN_KEY_ID: string().test(requiredWith(APPLE)),
+  APPLE_SIGN_IN_KEY_FILE: fileSetting("Apple's .p8 key", readAppleKey).test(requiredWith(APPLE)),
+  GOOGLE_WEB_CLIENT_ID: string().test(requiredWith(['GOOGLE_IOS_CLIENT_ID'])),
+  GOOGLE_IOS_CLIENT_ID: string(),
+  FCM_SERVICE_ACCOUNT_FILE: fileSetting("a service account's JSON key", readServiceAccount),
+};
+
+/**
+ * @param {Partial<Record<keyof typeof SIGN_IN_AND_PUSH_SETTINGS, string>>} config
+ * @returns {Promise<Pick<import('./types.js').Adapters, 'appleSignIn' | 'googleSignIn' | 'push'>>}
+ */
+export async function signInAndPushAdapters(config) {
+  const {
+    APPLE_SIGN_IN_CLIENT_ID: clientId = '',
+    APPLE_SIGN_IN_TEAM_ID: teamId = '',
+    APPLE_SIGN_IN_KEY_ID: keyId = '',
+    APPLE_SIGN_IN_KEY_FILE: keyFile,
+    GOOGLE_WEB_CLIENT_ID: webClientId,
+    GOOGLE_IOS_CLIENT_ID: iosClientId,
+    FCM_SERVICE_ACCOUNT_FILE: accountFile,
+  } = config;
+  return {
+    ...(keyFile && {
+      appleSignIn: appleSignIn({ clientId, teamId, keyId, privateKey: readAppleKey(keyFile) }),
+    }),
+    ...(webClientId && { googleSignIn: googleSignIn({ webClientId, iosClientId }) }),
+    ...(accountFile && { push: await fcmPushAs(readServiceAccount(accountFile)) }),
+  };
+}
