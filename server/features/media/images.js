@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import readExif from 'exif-reader';
 import { Piscina } from 'piscina';
 import sharp from 'sharp';
 import { MAX_PHOTO_PIXELS } from '../../../src/common/rules/index.js';
@@ -8,6 +9,11 @@ const FORMATS = new Set(['jpeg', 'png', 'webp', 'heif']);
 const CARD = { width: 1080, height: 1440 };
 const THUMBNAIL = { width: 240, height: 240 };
 const LOGO_SIZE = 256;
+const EXIF_TURNS = new Map([
+  [3, 180],
+  [6, 90],
+  [8, 270],
+]);
 /** Some phones write JPEGs that draw a warning and are fine. */
 const LENIENT = /** @type {const} */ ({ failOn: 'error' });
 
@@ -60,7 +66,9 @@ export function renderLogo(source) {
  * @param {(upright: import('sharp').Sharp) => Promise<Files>} draw
  */
 async function render(source, draw) {
-  const { format, compression, width, height } = await sharp(source, { limitInputPixels: false })
+  const { format, compression, width, height, exif } = await sharp(source, {
+    limitInputPixels: false,
+  })
     .metadata()
     .catch(() => Promise.reject(new Refusal('invalid_photo')));
   if (!FORMATS.has(format)) throw new Refusal('invalid_photo');
@@ -70,16 +78,24 @@ async function render(source, draw) {
   }
   try {
     const isHeic = compression === 'hevc';
-    return await draw(isHeic ? await openHeic(source) : sharp(source, LENIENT).autoOrient());
+    return await draw(isHeic ? await openHeic(source, exif) : sharp(source, LENIENT).autoOrient());
   } catch (cause) {
     const message = 'That photo is damaged or incomplete. Try another.';
     throw new Refusal('invalid_photo', { message }, { cause });
   }
 }
 
-/** @param {string | Buffer} source */
-async function openHeic(source) {
+/**
+ * Phones put a HEIC's rotation in an `irot` box, which the decoder applies. Some converters
+ * leave only the EXIF tag.
+ * @param {string | Buffer} source
+ * @param {Buffer} [exif]
+ */
+async function openHeic(source, exif) {
   const contents = typeof source === 'string' ? await readFile(source) : source;
   const { data, width, height } = await heicDecoder.run(contents);
-  return sharp(data, { raw: { width, height, channels: 4 } });
+  const orientation = exif && !contents.includes('irot') && readExif(exif).Image?.Orientation;
+  return sharp(data, { raw: { width, height, channels: 4 } }).rotate(
+    EXIF_TURNS.get(orientation || 1) ?? 0,
+  );
 }

@@ -1,0 +1,122 @@
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import { test } from 'node:test';
+import sharp from 'sharp';
+import { DAY, HOUR } from '../../platform/clock.js';
+import { SMALL_PHOTO, ok, refused, startServer } from '../../testing/server.js';
+
+const server = await startServer({ env: { UPLOADS_PER_HOUR: '12' } });
+const download = async (url) => Buffer.from(await (await fetch(server.url + url)).arrayBuffer());
+const plain = (width, height, background) =>
+  sharp({ create: { width, height, channels: 3, background } });
+
+/** As a phone held upright stores it: 12 megapixels on their side, the red sky to the left. */
+function sidewaysPhoto() {
+  const sky = { create: { width: 2016, height: 3024, channels: 3, background: 'red' } };
+  return plain(4032, 3024, 'blue')
+    .composite([{ input: sky, left: 0, top: 0 }])
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '48/1 51/1 24/1' } })
+    .jpeg()
+    .toBuffer();
+}
+
+// The same picture, tags and all, converted with libheif's heif-enc.
+const convertedHeic = await readFile(new URL('../../testing/sideways.heic', import.meta.url));
+
+/** Phones also state the turn in an `irot` box, which here takes the place of an optional one. */
+function phoneHeic() {
+  const file = Buffer.from(convertedHeic);
+  file.write('irot\x03', file.indexOf('pixi'), 'latin1');
+  return file;
+}
+
+for (const [format, original] of Object.entries({
+  JPEG: await sidewaysPhoto(),
+  'HEIC from a phone': phoneHeic(),
+  'HEIC from a converter': convertedHeic,
+})) {
+  test(`a sideways ${format} with GPS tags comes back upright and clean`, async () => {
+    assert.ok((await sharp(original).metadata()).exif.length > 0);
+    const photo = await ok((await server.signIn()).upload('/me/photos', original, 'IMG_0001.txt'));
+    const card = await download(photo.url);
+    const { width, height, exif, xmp, icc, orientation } = await sharp(card).metadata();
+    assert.deepEqual(
+      [width, height, exif, xmp, icc, orientation],
+      [1080, 1440, ...Array(4).fill()],
+    );
+
+    const pixels = await sharp(card).raw().toBuffer();
+    const [topRight, bottomLeft] = [1079 * 3, 1439 * 1080 * 3];
+    assert.ok(pixels[topRight] > 200 && pixels[bottomLeft + 2] > 200, 'red above and blue below');
+    const thumbnail = await sharp(await download(photo.thumbnailUrl)).metadata();
+    assert.deepEqual([thumbnail.width, thumbnail.exif], [240, undefined]);
+  });
+}
+
+test('PNG, WebP, AVIF, greyscale and CMYK are taken', async () => {
+  const ada = await server.signIn();
+  const image = () => plain(60, 80, 'teal');
+  for (const file of [
+    image().ensureAlpha(0.5).png(),
+    image().webp(),
+    image().avif(),
+    image().toColourspace('b-w').jpeg(),
+    image().toColourspace('cmyk').jpeg(),
+    image().toColourspace('rgb16').png(),
+  ]) {
+    const { url } = await ok(ada.upload('/me/photos', await file.toBuffer()));
+    const { format, width, space } = await sharp(await download(url)).metadata();
+    assert.deepEqual([format, width, space], ['jpeg', 60, 'srgb']);
+  }
+});
+
+test('what is not a whole photo gets a clear error', async () => {
+  const ada = await server.signIn();
+  const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
+  for (const contents of ['Shopping list', '', svg]) {
+    const { message } = await refused(
+      ada.upload('/me/photos', contents, 'me.jpg'),
+      422,
+      'invalid_photo',
+    );
+    assert.match(message, /not a photo/);
+  }
+  const whole = await sidewaysPhoto();
+  const cutOff = ada.upload('/me/photos', whole.subarray(0, whole.length / 2));
+  assert.match((await refused(cutOff, 422, 'invalid_photo')).message, /incomplete/);
+  assert.match((await refused(ada.post('/me/photos', {}), 422, 'invalid')).message, /multipart/);
+});
+
+test('too many bytes, pixels or uploads are refused by name', async () => {
+  const ada = await server.signIn();
+  const heavy = ada.upload('/me/photos', Buffer.alloc(25 * 2 ** 20 + 1));
+  assert.match((await refused(heavy, 413, 'too_large')).message, /25 MB/);
+  const vast = ada.upload('/me/photos', await plain(11_000, 10_001, 'white').jpeg().toBuffer());
+  assert.match((await refused(vast, 413, 'too_large')).message, /110 megapixels/);
+  for (let i = 0; i < 10; i++) await ok(ada.upload('/me/photos', SMALL_PHOTO));
+  assert.match(
+    (await refused(ada.upload('/me/photos', SMALL_PHOTO), 429, 'rate_limited')).message,
+    /12 uploads an hour/,
+  );
+});
+
+test('a URL is signed for one photo, stays the same for hours, and lapses within a day', async () => {
+  server.clock.advanceReal(12 * HOUR - (+server.clock.realNow() % (12 * HOUR)));
+  const [ada, ben] = [await server.member(), await server.member()];
+  const [{ url, path }] = ada.profile.photos;
+  const status = async (address) => (await fetch(server.url + address)).status;
+  for (const altered of [
+    url.split('?')[0],
+    url.replace(path, ben.profile.photoPaths[0]),
+    url.replace('expires=1', 'expires=2'),
+    url.replace('=member', '=moderator'),
+  ]) {
+    assert.equal(await status(altered), 404);
+  }
+  server.clock.advanceReal(11 * HOUR);
+  assert.equal((await ok((await server.signIn(ada.email)).get('/me'))).profile.photos[0].url, url);
+  assert.equal(await status(url), 200);
+  server.clock.advanceReal(DAY - 11 * HOUR);
+  assert.equal(await status(url), 404);
+});
