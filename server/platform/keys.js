@@ -13,6 +13,7 @@ export function deriveKeys(secret) {
   return {
     accessTokens: keyFor('access tokens'),
     appleTokens: keyFor('apple tokens'),
+    cursors: keyFor('cursors'),
     mediaUrls: keyFor('media urls'),
     signInCodes: keyFor('sign-in codes'),
     subjects: keyFor('subjects'),

@@ -4,6 +4,7 @@ import { PageOf, pageFields } from '../../platform/http/paging.js';
 import { Id, Nullable, OneOf, UserParams } from '../../platform/http/schemas.js';
 import { Match } from '../matches/schemas.js';
 import { Card, FullCard } from '../profiles/schemas.js';
+import { CURSOR_PATTERN } from './cursor.js';
 import { discover } from './discover.js';
 import { loadFullCard } from './fullCard.js';
 import { swipe } from './swipe.js';
@@ -13,7 +14,7 @@ export function discoveryRoutes(api, { scope, transact }) {
   api.get('/discover', {
     schema: {
       summary: 'People nearby, by shared causes and then distance',
-      querystring: Type.Object(pageFields()),
+      querystring: Type.Object(pageFields({ cursorPattern: CURSOR_PATTERN })),
       response: { 200: PageOf(Card) },
     },
     handler: (request) => discover(scope(), memberOf(request).id, request.query),

@@ -1,0 +1,28 @@
+import { sql } from 'kysely';
+import { SWIPE_HIDES_DAYS } from '../../../src/common/rules/index.js';
+import { DAY, before, utcDate } from '../../platform/clock.js';
+
+/** @import { Scope } from '../../platform/context.js' */
+
+/**
+ * Someone's place in a viewer's order. The time is text, since a Date would drop its microseconds.
+ * @typedef {{ userId: string, score: number, lastActiveAt: string }} Rank
+ */
+
+/**
+ * The people a viewer is shown next, best first. The search runs inside the database, in
+ * migrations/041-discovery-search.sql. A viewer without a profile is shown nobody.
+ * @param {Pick<Scope, 'db' | 'now'>} scope
+ * @param {string} viewerId
+ * @param {{ count: number, after?: Rank }} range
+ * @returns {Promise<Rank[]>}
+ */
+export async function rank({ db, now }, viewerId, { count, after }) {
+  /** @type {import('kysely').RawBuilder<Rank>} */
+  const search = sql`
+    select user_id, score, last_active_at::text from discover(
+      ${viewerId}, ${utcDate(now)}, ${before(now, SWIPE_HIDES_DAYS * DAY)}, ${count},
+      ${after?.userId ?? null}, ${after?.score ?? null}, ${after?.lastActiveAt ?? null}::text::timestamptz
+    )`;
+  return (await search.execute(db)).rows;
+}

@@ -1,0 +1,157 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { sql } from 'kysely';
+import { DAY, before } from '../../platform/clock.js';
+import { createTestDatabase } from '../../testing/database.js';
+import { loadBruteForce } from '../../testing/population/bruteForce.js';
+import { editAtRandom } from '../../testing/population/edits.js';
+import {
+  AWKWARD_PLACES,
+  drawHome,
+  drawPerson,
+  insertPasses,
+  insertPeople,
+} from '../../testing/population/people.js';
+import { createRandom } from '../../testing/population/random.js';
+import { rank } from './ranking.js';
+
+const { db, close } = await createTestDatabase();
+after(close);
+
+const random = createRandom(7);
+const START = new Date('2031-02-28T23:59:59Z');
+const CITY = { lat: 51.5, lng: -0.12 };
+
+// Each place is crowded enough for the walk, while viewers with narrow filters stay below it.
+const crowd = (count, centre, meanKm) =>
+  Array.from({ length: count }, () => {
+    const person = drawPerson(random, START, drawHome(random, centre, meanKm));
+    person.last_active_at = before(START, random.integer(0, 3) * DAY);
+    if (random.chance(0.6)) person.seeking_genders = ['woman', 'man', 'nonbinary'];
+    if (random.chance(0.5)) person.max_distance_km = 160;
+    if (random.chance(0.2)) {
+      person.birth_date = random.pick(['2000-02-28', '2000-02-29', '2000-03-01', '2004-02-29']);
+    }
+    if (random.chance(0.2))
+      [person.age_min, person.age_max] = random.pick([
+        [18, 30],
+        [27, 99],
+        [31, 60],
+      ]);
+    return person;
+  });
+const crowds = [crowd(1500, CITY, 8), ...AWKWARD_PLACES.map((place) => crowd(500, place, 60))];
+await insertPeople(db, crowds.flat());
+const viewerIds = crowds
+  .flatMap((people) => people.slice(0, people.length / 40))
+  .map((person) => person.user_id);
+
+const idsOf = (ranks) => ranks.map(({ userId }) => userId);
+
+async function assertExact(now) {
+  const bruteForce = await loadBruteForce(db, now);
+  for (const viewerId of viewerIds) {
+    const count = random.pick([1, 2, 21, 21, 101]);
+    const ranks = await rank({ db, now }, viewerId, { count });
+    assert.deepEqual(idsOf(ranks), bruteForce(viewerId).slice(0, count), `viewer ${viewerId}`);
+  }
+  return bruteForce;
+}
+
+test('equals a brute force in a city, at the poles and across the antimeridian', async () => {
+  const bruteForce = await assertExact(START);
+  const sizes = viewerIds.map((viewerId) => bruteForce(viewerId).length);
+  assert.ok(sizes.filter((size) => size > 250).length > 20, 'some viewers need the walk');
+  assert.ok(sizes.filter((size) => size > 0 && size < 100).length > 20, 'and some do not');
+});
+
+test('follows birthdays, 29 February among them, with no write', async () => {
+  for (const day of ['2031-03-01', '2032-02-28', '2032-02-29']) await assertExact(new Date(day));
+});
+
+test('pages through everyone once, in order, while the viewer swipes', async () => {
+  await sql`
+    update users set last_active_at = last_active_at + interval '1 microsecond' where id::text < '8'
+  `.execute(db);
+  const bruteForce = await loadBruteForce(db, START);
+  for (const viewerId of viewerIds.filter((_, index) => index % 6 === 0)) {
+    const seen = [];
+    for (let page = []; ;) {
+      const range = { count: random.pick([3, 21, 101]), after: page.at(-1) };
+      page = await rank({ db, now: START }, viewerId, range);
+      if (page.length === 0) break;
+      seen.push(...idsOf(page));
+      assert.deepEqual(seen, bruteForce(viewerId).slice(0, seen.length), `viewer ${viewerId}`);
+      await insertPasses(
+        db,
+        viewerId,
+        idsOf(page).filter(() => random.chance(0.7)),
+        START,
+      );
+    }
+    assert.deepEqual(seen, bruteForce(viewerId), `viewer ${viewerId}`);
+  }
+});
+
+test('follows edits, moves, swipes, matches, blocks and lifted blocks', async () => {
+  const bruteForce = await loadBruteForce(db, START);
+  for (const viewerId of viewerIds) {
+    for (const userId of bruteForce(viewerId).slice(0, 5)) {
+      await editAtRandom({ db, now: START }, random, { viewerId, userId });
+    }
+  }
+  await assertExact(START);
+  await sql`update users set status = 'active' where status = 'blocked'`.execute(db);
+  await sql`update profiles set paused = false`.execute(db);
+  await assertExact(START);
+});
+
+const rowsOf = async (userId) =>
+  (
+    await sql`select xmin::text, ctid::text from discovery_index where user_id = ${userId}`.execute(
+      db,
+    )
+  ).rows;
+
+async function addPerson() {
+  const person = {
+    ...drawPerson(random, START, CITY),
+    status: 'active',
+    paused: false,
+    verification: 'none',
+  };
+  await insertPeople(db, [person]);
+  return person.user_id;
+}
+
+test('a write that changes nothing indexed leaves the index alone', async () => {
+  const userId = await addPerson();
+  const rows = await rowsOf(userId);
+  assert.notDeepEqual(rows, []);
+  await sql`
+    update profiles set bio = 'New', lat = lat, max_distance_km = 7, verification = 'pending'
+    where user_id = ${userId}`.execute(db);
+  await sql`update users set status = 'active', last_active_at = ${START} where id = ${userId}`.execute(
+    db,
+  );
+  assert.deepEqual(await rowsOf(userId), rows);
+});
+
+test('deleting a profile, or its account, leaves nothing in the index', async () => {
+  const [first, second] = [await addPerson(), await addPerson()];
+  await sql`delete from profiles where user_id = ${first}`.execute(db);
+  await sql`update users set id = gen_random_uuid() where id = ${first}`.execute(db);
+  await sql`delete from users where id = ${second}`.execute(db);
+  assert.deepEqual([await rowsOf(first), await rowsOf(second)], [[], []]);
+});
+
+test('an account blocked during a move stays out of the index', async () => {
+  for (let round = 0; round < 20; round++) {
+    const userId = await addPerson();
+    await Promise.all([
+      sql`update profiles set lat = 12 where user_id = ${userId}`.execute(db),
+      sql`update users set status = 'blocked' where id = ${userId}`.execute(db),
+    ]);
+    assert.deepEqual(await rowsOf(userId), []);
+  }
+});
