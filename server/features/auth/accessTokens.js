@@ -1,5 +1,6 @@
 import { SignJWT, jwtVerify } from 'jose';
 import { MINUTE, after, before } from '../../platform/clock.js';
+import { PREPARED } from '../../platform/database/prepared.js';
 import { Refusal } from '../../platform/errors.js';
 import { assertActive } from './accounts.js';
 
@@ -41,6 +42,7 @@ export async function authenticate({ db, keys, now, realNow }, token) {
     .select(['role', 'status', 'lastActiveAt', 'expiresAt'])
     .where('users.id', '=', id)
     .where('sessions.id', '=', sid)
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
   if (!user) throw new Refusal('unauthorized');
   assertActive(user.status);

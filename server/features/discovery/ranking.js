@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { SWIPE_HIDES_DAYS } from '../../../src/common/rules/index.js';
 import { DAY, before, utcDate } from '../../platform/clock.js';
+import { PREPARED } from '../../platform/database/prepared.js';
 
 /** @import { Scope } from '../../platform/context.js' */
 
@@ -23,6 +24,6 @@ export async function rank({ db, now }, viewerId, { count, after }) {
     select user_id, score, last_active_at::text from discover(
       ${viewerId}, ${utcDate(now)}, ${before(now, SWIPE_HIDES_DAYS * DAY)}, ${count},
       ${after?.userId ?? null}, ${after?.score ?? null}, ${after?.lastActiveAt ?? null}::text::timestamptz
-    )`;
+    ) ${PREPARED}`;
   return (await search.execute(db)).rows;
 }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { utcDate } from '../../platform/clock.js';
+import { PREPARED } from '../../platform/database/prepared.js';
 import { anyOf } from '../../platform/database/sql.js';
 import { photoUrls, videoUrl } from '../media/urls.js';
 
@@ -44,6 +45,7 @@ export async function loadCards(scope, viewerId, userIds) {
     ])
     .where('me.userId', '=', viewerId)
     .where('them.userId', '=', anyOf(userIds))
+    .modifyEnd(PREPARED)
     .execute();
 
   return new Map(

@@ -1,5 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { PreparingClient } from './prepared.js';
 
 /** @import { PostgresPool } from 'kysely' */
 /** @import { Logger } from 'pino' */
@@ -41,6 +42,7 @@ export function connectPostgres(url, log) {
   for (const [oid, parse] of Object.entries(TYPE_PARSERS))
     types.setTypeParser(Number(oid), 'text', parse);
   const pool = new pg.Pool({
+    Client: PreparingClient,
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,

@@ -91,7 +91,7 @@ async function readPeople(db, now) {
 async function readHidden(db, now) {
   /** @type {Map<string, Set<string>>} */
   const hidden = new Map();
-  /** @type {(viewerId: string, otherId: string) => void} */
+  /** @type {(viewerId: string, otherId: string) => unknown} */
   const hide = (viewerId, otherId) =>
     hidden.set(viewerId, (hidden.get(viewerId) ?? new Set()).add(otherId));
 
