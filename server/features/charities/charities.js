@@ -5,6 +5,8 @@ import { logoUrl } from '../media/urls.js';
 /** @import { CauseId } from '../../../src/common/rules/index.js' */
 /** @import { Context, Scope } from '../../platform/context.js' */
 
+/** @typedef {{ name: string, cause: CauseId, description: string, logo: string | Buffer }} CharityDetails */
+
 /**
  * @template {{ logoPath: string }} Row
  * @param {Scope} scope
@@ -16,7 +18,7 @@ export function withLogoUrl(scope, row) {
 
 /**
  * @param {Context} context
- * @param {{ name: string, cause: CauseId, description: string, logo: string | Buffer }} charity
+ * @param {CharityDetails} charity
  */
 export async function addCharity(context, { logo, ...details }) {
   const logoPath = await storeImage(context, 'logo', null, await renderLogo(logo));
@@ -25,6 +27,34 @@ export async function addCharity(context, { logo, ...details }) {
     return tx.db
       .insertInto('charities')
       .values({ ...details, logoPath })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  });
+}
+
+/**
+ * Changes what is given. Gifts and the tally stay with a charity whatever changes.
+ * @param {Context} context
+ * @param {string} id
+ * @param {Partial<CharityDetails & { active: boolean }>} changes
+ */
+export async function editCharity(context, id, { logo, ...details }) {
+  const logoPath = logo && (await storeImage(context, 'logo', null, await renderLogo(logo)));
+  return context.transact(async (tx) => {
+    const old = await tx.db
+      .selectFrom('charities')
+      .select('logoPath')
+      .where('id', '=', id)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow();
+    if (logoPath) {
+      await setMediaState(tx, [logoPath], 'in_use');
+      await setMediaState(tx, [old.logoPath], 'removed');
+    }
+    return tx.db
+      .updateTable('charities')
+      .set({ ...details, logoPath })
+      .where('id', '=', id)
       .returningAll()
       .executeTakeFirstOrThrow();
   });

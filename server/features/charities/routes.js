@@ -1,10 +1,12 @@
 import { Type } from 'typebox';
 import { CAUSES, MAX_PAGE_SIZE } from '../../../src/common/rules/index.js';
 import { Refusal } from '../../platform/errors.js';
+import { memberOf } from '../../platform/http/access.js';
 import { PageOf, pageFields, toPage, wholeList } from '../../platform/http/paging.js';
 import { IdParams } from '../../platform/http/schemas.js';
 import { withLogoUrl } from './charities.js';
-import { Charity } from './schemas.js';
+import { Charity, CharityShare } from './schemas.js';
+import { listShares } from './shares.js';
 
 /** @type {import('../index.js').Routes} */
 export function charityRoutes(api, { db, scope }) {
@@ -54,5 +56,14 @@ export function charityRoutes(api, { db, scope }) {
         .executeTakeFirstOrThrow(() => new Refusal('not_found'));
       return withLogoUrl(scope(), row);
     },
+  });
+
+  api.get('/me/charities', {
+    schema: {
+      summary: 'What my gifts count toward, most credits first',
+      querystring: Type.Object(pageFields({ size: MAX_PAGE_SIZE })),
+      response: { 200: PageOf(CharityShare) },
+    },
+    handler: (request) => listShares(scope(), memberOf(request).id, request.query),
   });
 }

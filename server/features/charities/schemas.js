@@ -15,3 +15,9 @@ export const Charity = Type.Object({
   active: Type.Boolean(),
   tally: Type.Integer({ description: 'Credits spent on its sent, accepted and declined gifts' }),
 });
+
+export const CharityShare = Type.Object({
+  charity: CharitySummary,
+  credits: Type.Integer(),
+  giftCount: Type.Integer(),
+});

@@ -1,0 +1,64 @@
+import { sumOf } from '../../platform/database/sql.js';
+
+/** @import { Database } from '../../platform/database/tables.js' */
+
+/** @typedef {Awaited<ReturnType<typeof monthlyStatement>>} Statement */
+
+/**
+ * The credits that count toward each charity in a UTC month. A gift belongs to the month in which
+ * it was accepted or declined, since until then it may still be refunded; so once a month is over
+ * its figures never change.
+ * @param {Database} db
+ * @param {string} month as 2030-06
+ */
+export function monthlyStatement(db, month) {
+  const from = new Date(`${month}-01T00:00:00Z`);
+  const until = new Date(Date.UTC(from.getUTCFullYear(), from.getUTCMonth() + 1));
+
+  const snapshot = db.transaction().setIsolationLevel('repeatable read');
+  return snapshot.execute(async (trx) => {
+    const answered = trx
+      .selectFrom('gifts')
+      .select(['charityId', sumOf('creditsSpent').as('credits')])
+      .select((eb) => eb.fn.countAll().as('gifts'))
+      .where('respondedAt', '>=', from)
+      .where('respondedAt', '<', until)
+      .groupBy('charityId');
+    const rows = await trx
+      .selectFrom('charities')
+      .leftJoin(answered.as('answered'), 'charityId', 'id')
+      .select(['id', 'name', 'cause', 'active', 'gifts', 'credits'])
+      .where((eb) => eb.or([eb('active', '=', true), eb('credits', '>', 0)]))
+      .orderBy('name')
+      .orderBy('seq')
+      .execute();
+    const sandbox = await trx
+      .selectFrom('storePurchases')
+      .select(sumOf('credits').as('credits'))
+      .where('sandbox', '=', true)
+      .where('grantedAt', '>=', from)
+      .where('grantedAt', '<', until)
+      .executeTakeFirstOrThrow();
+    const refunds = await trx
+      .selectFrom('storeRefunds')
+      .select([sumOf('claimed').as('claimed'), sumOf('taken').as('taken')])
+      .where('createdAt', '>=', from)
+      .where('createdAt', '<', until)
+      .executeTakeFirstOrThrow();
+
+    const charities = rows.map((row) => ({
+      ...row,
+      gifts: Number(row.gifts),
+      credits: Number(row.credits),
+    }));
+    return {
+      month,
+      until,
+      charities,
+      gifts: charities.reduce((sum, { gifts }) => sum + gifts, 0),
+      credits: charities.reduce((sum, { credits }) => sum + credits, 0),
+      sandboxCredits: sandbox.credits,
+      uncoveredRefunds: refunds.claimed - refunds.taken,
+    };
+  });
+}

@@ -1,0 +1,59 @@
+import { lockUsers } from '../../platform/database/locks.js';
+import { sumOf } from '../../platform/database/sql.js';
+import { balanceOf, postEntry } from '../credits/ledger.js';
+import { expireOverdueGifts, settleGifts } from '../gifts/settle.js';
+
+/** @import { Tx } from '../../platform/context.js' */
+
+/**
+ * Takes back, or returns, the difference between what the store has refunded and what earlier
+ * refunds claimed. What a balance could not cover is never collected later.
+ * @param {Tx} tx with the purchase locked
+ * @param {{ id: string, userId: string, refunded: number }} purchase `refunded` is in credits
+ */
+export async function settleRefund(tx, { id, userId, refunded }) {
+  const soFar = await tx.db
+    .selectFrom('storeRefunds')
+    .select([sumOf('claimed').as('claimed'), sumOf('taken').as('taken')])
+    .where('purchaseId', '=', id)
+    .executeTakeFirstOrThrow();
+  const claimed = refunded - soFar.claimed;
+  if (!claimed) return;
+
+  await lockUsers(tx, [userId]);
+  const taken =
+    claimed > 0 ? await gatherCredits(tx, userId, claimed) : Math.min(0, refunded - soFar.taken);
+  await tx.db
+    .insertInto('storeRefunds')
+    .values({ purchaseId: id, claimed, taken, createdAt: tx.now })
+    .execute();
+  if (!taken) return;
+  const kind = taken > 0 ? 'store_refund' : 'refund_reversal';
+  await postEntry(tx, { userId, delta: -taken, kind, storeTransactionId: id });
+}
+
+/**
+ * Expires waiting gifts, newest first, until the balance covers `wanted`. Left waiting, they would
+ * be refunded after the store's refund had found the balance empty, and so mint credits.
+ * @param {Tx} tx with the member locked
+ * @param {string} userId
+ * @param {number} wanted
+ * @returns {Promise<number>} how much of it the balance now holds
+ */
+async function gatherCredits(tx, userId, wanted) {
+  await expireOverdueGifts(tx, [userId]);
+  let balance = await balanceOf(tx, userId);
+  const waiting = await tx.db
+    .selectFrom('gifts')
+    .select('id')
+    .where('senderId', '=', userId)
+    .where('status', '=', 'sent')
+    .orderBy('seq', 'desc')
+    .execute();
+  for (const gift of waiting) {
+    if (balance >= wanted) break;
+    await settleGifts(tx, [gift.id], 'expired');
+    balance = await balanceOf(tx, userId);
+  }
+  return Math.min(balance, wanted);
+}
