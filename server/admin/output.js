@@ -37,8 +37,6 @@ export function printCsv(headings, rows) {
     record_delimiter: 'windows',
     header: true,
     columns: headings,
-    // A negative amount is no formula, and must stay a number.
-    cast: { number: (amount) => ({ value: String(amount), escape_formulas: false }) },
   });
   process.stdout.write(text);
 }
