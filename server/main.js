@@ -2,6 +2,7 @@ import { object, string } from 'yup';
 import { smtpMail } from './adapters/mail.js';
 import { signInAndPushAdapters } from './adapters/signInAndPush.js';
 import { diskStorage } from './adapters/storage/disk.js';
+import { STORE_SETTINGS, storeAdapters } from './adapters/stores.js';
 import { buildApp, prepareDatabase } from './app.js';
 import { systemClock } from './platform/clock.js';
 import { SETTINGS, readSettings } from './platform/config.js';
@@ -15,6 +16,7 @@ const PRODUCTION_SETTINGS = SETTINGS.concat(
     SMTP_URL: string().required(),
     MAIL_FROM: string().required(),
     MEDIA_DIR: string().required(),
+    ...STORE_SETTINGS,
   }),
 );
 
@@ -29,6 +31,7 @@ export async function openProduction(env) {
   const db = connectPostgres(config.DATABASE_URL, log);
   await prepareDatabase(db, 'production');
   const adapters = {
+    stores: await storeAdapters(config),
     mail: smtpMail({ url: config.SMTP_URL, from: config.MAIL_FROM }),
     storage: diskStorage(config.MEDIA_DIR),
     ...(await signInAndPushAdapters(config)),

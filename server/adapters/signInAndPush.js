@@ -1,7 +1,6 @@
-import { createPrivateKey } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import { object, string } from 'yup';
+import { string } from 'yup';
 import { fileSetting, requiredWith } from '../platform/settingTypes.js';
+import { readAppleKey, readServiceAccount } from './keyFiles.js';
 import { fcmPushAs } from './push.js';
 import { appleSignIn } from './signIn/apple.js';
 import { googleSignIn } from './signIn/google.js';
@@ -12,21 +11,6 @@ const APPLE = [
   'APPLE_SIGN_IN_KEY_ID',
   'APPLE_SIGN_IN_KEY_FILE',
 ];
-
-/** @param {string} path */
-function readAppleKey(path) {
-  const key = createPrivateKey(readFileSync(path));
-  if (key.asymmetricKeyType !== 'ec') throw new Error('Not an elliptic-curve key');
-  return key;
-}
-
-/** @param {string} path */
-function readServiceAccount(path) {
-  const text = string().required();
-  return object({ project_id: text, client_email: text, private_key: text }).validateSync(
-    JSON.parse(readFileSync(path, 'utf8')),
-  );
-}
 
 /** Each service is off until it is given its settings. */
 export const SIGN_IN_AND_PUSH_SETTINGS = {

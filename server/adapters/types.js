@@ -1,6 +1,7 @@
 // What the features need from outside services. An optional one is absent when not configured.
 
 /** @import { Readable } from 'node:stream' */
+/** @import { Store, StorePlatform } from './storeTypes.js' */
 
 /** @typedef {{ sendSignInCode: (email: string, code: string) => Promise<void> }} Mail */
 
@@ -44,6 +45,7 @@
  * @property {AppleSignIn} [appleSignIn]
  * @property {GoogleSignIn} [googleSignIn]
  * @property {Push} [push]
+ * @property {Partial<Record<StorePlatform, Store>>} [stores]
  */
 
 export {};

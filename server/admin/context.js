@@ -36,7 +36,7 @@ export async function withContext(work, { storage = false, secret = false } = {}
   const db = connectPostgres(settings.DATABASE_URL, log);
   try {
     const context = createContext({
-      config: { ...SETTINGS.getDefault(), ...settings },
+      config: SETTINGS.cast(settings, { assert: false }),
       db,
       log,
       clock: systemClock,

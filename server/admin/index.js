@@ -1,7 +1,10 @@
+import { bookCommands } from './books.js';
+import { charityCommands } from './charities.js';
+
 /** @typedef {(admin: import('commander').Command) => void} CommandGroup */
 
 /** @type {CommandGroup[]} */
-const GROUPS = [];
+const GROUPS = [charityCommands, bookCommands];
 
 /** @type {CommandGroup} */
 export function defineAdmin(admin) {

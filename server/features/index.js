@@ -11,6 +11,8 @@ import { matchRoutes } from './matches/routes.js';
 import { mediaRoutes } from './media/routes.js';
 import { placeRoutes } from './places/routes.js';
 import { profileRoutes } from './profiles/routes.js';
+import { catchUpJobs } from './purchases/jobs.js';
+import { purchaseRoutes } from './purchases/routes.js';
 import { forgetEndedDevices } from './push/devices.js';
 import { pushRoutes } from './push/routes.js';
 import { serviceRoutes } from './service/routes.js';
@@ -39,6 +41,7 @@ export const ROUTES = [
   matchRoutes,
   chatRoutes,
   creditRoutes,
+  purchaseRoutes,
   charityRoutes,
 ];
 
@@ -49,4 +52,5 @@ export const JOBS = [
   forgetOldNonces,
   revokeAppleTokens,
   forgetEndedDevices,
+  ...catchUpJobs,
 ];

@@ -27,7 +27,7 @@ const RULES = {
     where balance < 0
     group by user_id`,
 
-  "Each gift is charged to its sender, and each charge has its gift": giftEntries(
+  'Each gift is charged to its sender, and each charge has its gift': giftEntries(
     'gift',
     sql`-credits_spent`,
     sql`true`,

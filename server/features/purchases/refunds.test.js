@@ -139,7 +139,9 @@ for (const store of [apple, play]) {
       }
       await deliver(store.refund(used));
       assert.deepEqual(await ledgerOf(erased), ['pack 30', 'pack 30', 'store_refund -30']);
-      const kept = JSON.stringify(await server.db.selectFrom('storePurchases').selectAll().execute());
+      const kept = JSON.stringify(
+        await server.db.selectFrom('storePurchases').selectAll().execute(),
+      );
       assert.ok(!kept.includes(ada.id) && !kept.includes(used.claim.receipt));
     });
   });

@@ -12,6 +12,14 @@ export function anyOf(values) {
 }
 
 /**
+ * A column's sum, which is 0 over no rows.
+ * @param {string} column
+ */
+export function sumOf(column) {
+  return /** @type {RawBuilder<number>} */ (sql`coalesce(sum(${sql.ref(column)}), 0)`);
+}
+
+/**
  * The SQLSTATE of a failed query.
  * @param {unknown} error
  */

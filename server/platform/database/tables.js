@@ -94,6 +94,17 @@
  */
 
 /**
+ * @typedef {object} StorePurchasesTable
+ * @property {string} id
+ * @property {Generated<number>} refundedShare
+ * @property {Date | null} refundAsOf
+ * @property {string | null} userId
+ * @property {number | null} credits
+ * @property {boolean | null} sandbox
+ * @property {Date | null} grantedAt
+ */
+
+/**
  * @typedef {object} MatchColumns
  * @property {Generated<string>} id
  * @property {Match['origin']} origin
@@ -138,6 +149,9 @@
  * @property {CharitiesTable} charities
  * @property {GiftsTable} gifts
  * @property {CreditLedgerTable} creditLedger
+ * @property {StorePurchasesTable} storePurchases
+ * @property {{ id: GeneratedAlways<number>, purchaseId: string, claimed: number, taken: number, createdAt: Date }} storeRefunds
+ * @property {{ platform: string, readUntil: Date }} storeCatchUps
  * @property {MatchColumns & Record<'userAId' | 'userBId', string> & Record<'readSeqA' | 'readSeqB' | 'unreadA' | 'unreadB', Generated<number>>} matches
  * @property {MatchColumns & { userId: string, otherId: string, unreadCount: number }} matchSides
  * @property {MessagesTable} messages
