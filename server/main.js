@@ -1,4 +1,5 @@
 import { object, string } from 'yup';
+import { ffmpegTranscoder, isFfmpegInstalled } from './adapters/ffmpeg.js';
 import { smtpMail } from './adapters/mail.js';
 import { signInAndPushAdapters } from './adapters/signInAndPush.js';
 import { diskStorage } from './adapters/storage/disk.js';
@@ -7,6 +8,7 @@ import { buildApp, prepareDatabase } from './app.js';
 import { systemClock } from './platform/clock.js';
 import { SETTINGS, readSettings } from './platform/config.js';
 import { connectPostgres } from './platform/database/connect.js';
+import { SetupError } from './platform/errors.js';
 import { createLog } from './platform/log.js';
 import { closeOnSignal } from './platform/shutdown.js';
 
@@ -27,6 +29,9 @@ const PRODUCTION_SETTINGS = SETTINGS.concat(
  */
 export async function openProduction(env) {
   const config = readSettings(PRODUCTION_SETTINGS, env);
+  if (!(await isFfmpegInstalled(config.FFMPEG_PATH))) {
+    throw new SetupError('Videos need ffmpeg. Install it, or set FFMPEG_PATH to the program.');
+  }
   const log = createLog(config.LOG_LEVEL);
   const db = connectPostgres(config.DATABASE_URL, log);
   await prepareDatabase(db, 'production');
@@ -34,6 +39,7 @@ export async function openProduction(env) {
     stores: await storeAdapters(config),
     mail: smtpMail({ url: config.SMTP_URL, from: config.MAIL_FROM }),
     storage: diskStorage(config.MEDIA_DIR),
+    transcoder: ffmpegTranscoder(config.FFMPEG_PATH),
     ...(await signInAndPushAdapters(config)),
   };
   return { config, db, log, adapters, clock: systemClock, appFlags: { demo: false } };

@@ -39,9 +39,27 @@
 /** @typedef {{ send: (message: PushMessage) => Promise<PushOutcome> }} Push */
 
 /**
+ * @typedef {object} VideoFacts
+ * @property {'mp4' | 'webm'} container `mp4` includes MOV
+ * @property {number} seconds
+ * @property {string} codec the picture's, such as "avc1.64001f"
+ * @property {number} width
+ * @property {number} height
+ * @property {number} bitsPerSecond
+ * @property {'hlg' | 'pq' | null} hdr
+ * @property {boolean} isPlain stored upright, with no trimmed-off frames still inside
+ */
+
+/**
+ * Writes a local video file as members are served it, without its tags.
+ * @typedef {{ prepare: (source: string, target: string, facts: VideoFacts) => Promise<void> }} Transcoder
+ */
+
+/**
  * @typedef {object} Adapters
  * @property {Mail} mail
  * @property {Storage} storage
+ * @property {Transcoder} transcoder
  * @property {AppleSignIn} [appleSignIn]
  * @property {GoogleSignIn} [googleSignIn]
  * @property {Push} [push]

@@ -1,10 +1,13 @@
 import { bookCommands } from './books.js';
 import { charityCommands } from './charities.js';
+import { decisionCommands } from './decisions.js';
+import { memberCommands } from './members.js';
+import { moderatorCommands } from './moderators.js';
 
 /** @typedef {(admin: import('commander').Command) => void} CommandGroup */
 
 /** @type {CommandGroup[]} */
-const GROUPS = [charityCommands, bookCommands];
+const GROUPS = [charityCommands, bookCommands, moderatorCommands, memberCommands, decisionCommands];
 
 /** @type {CommandGroup} */
 export function defineAdmin(admin) {

@@ -1,3 +1,4 @@
+import { eraseDeletedAccounts } from './account/erase.js';
 import { accountRoutes } from './account/routes.js';
 import { forgetOldSignIns } from './auth/jobs.js';
 import { authRoutes } from './auth/routes.js';
@@ -9,16 +10,22 @@ import { expireGifts } from './gifts/jobs.js';
 import { giftRoutes } from './gifts/routes.js';
 import { matchRoutes } from './matches/routes.js';
 import { mediaRoutes } from './media/routes.js';
+import { sweepMedia, sweepScratchFolders } from './media/sweep.js';
+import { moderationRoutes } from './moderation/routes.js';
 import { placeRoutes } from './places/routes.js';
 import { profileRoutes } from './profiles/routes.js';
 import { catchUpJobs } from './purchases/jobs.js';
 import { purchaseRoutes } from './purchases/routes.js';
 import { forgetEndedDevices } from './push/devices.js';
 import { pushRoutes } from './push/routes.js';
+import { forgetOldEvidence } from './safety/reports.js';
+import { safetyRoutes } from './safety/routes.js';
 import { serviceRoutes } from './service/routes.js';
 import { revokeAppleTokens } from './socialSignIn/appleTokens.js';
 import { forgetOldNonces } from './socialSignIn/nonces.js';
 import { socialSignInRoutes } from './socialSignIn/routes.js';
+import { verificationRoutes } from './verification/routes.js';
+import { videoRoutes } from './videos/routes.js';
 
 /** @import { Context } from '../platform/context.js' */
 /** @import { Api } from '../platform/http/server.js' */
@@ -43,6 +50,10 @@ export const ROUTES = [
   creditRoutes,
   purchaseRoutes,
   charityRoutes,
+  videoRoutes,
+  verificationRoutes,
+  safetyRoutes,
+  moderationRoutes,
 ];
 
 /** @type {Job[]} */
@@ -53,4 +64,8 @@ export const JOBS = [
   revokeAppleTokens,
   forgetEndedDevices,
   ...catchUpJobs,
+  sweepMedia,
+  sweepScratchFolders,
+  forgetOldEvidence,
+  eraseDeletedAccounts,
 ];

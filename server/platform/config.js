@@ -17,6 +17,7 @@ export const SETTINGS = object({
   PORT: count(4000).min(0).max(65535),
   LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   APP_SECRET: string().required().min(MIN_SECRET_LENGTH),
+  FFMPEG_PATH: string().default('ffmpeg'),
 
   TERMS_URL: link(),
   PRIVACY_URL: link(),

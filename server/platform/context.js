@@ -25,6 +25,7 @@ import { createRateLimits } from './rateLimits.js';
  * @property {Notice} notice
  * @property {{ userId: string, sessionId?: string }} signedOut on every device, without a session
  * @property {{ userId: string, lat: number, lng: number }} placed a profile was made or moved
+ * @property {{ paths: string[] }} mediaRemoved
  */
 
 /**

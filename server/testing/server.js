@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after } from 'node:test';
 import sharp from 'sharp';
+import { ffmpegTranscoder } from '../adapters/ffmpeg.js';
 import { diskStorage } from '../adapters/storage/disk.js';
 import { buildApp } from '../app.js';
 import { createInbox } from '../demo/inbox.js';
@@ -67,7 +68,12 @@ export async function startServer({ env, adapters, log } = {}) {
     }),
     db: database.db,
     clock,
-    adapters: { mail: inbox, storage: diskStorage(mediaDir), ...adapters },
+    adapters: {
+      mail: inbox,
+      storage: diskStorage(mediaDir),
+      transcoder: ffmpegTranscoder('ffmpeg'),
+      ...adapters,
+    },
     log: log ?? createLog(process.env.LOG_LEVEL ?? 'error'),
     appFlags: { demo: false },
   });

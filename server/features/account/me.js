@@ -1,4 +1,6 @@
 import { findProfile, toOwnProfile } from '../profiles/ownProfile.js';
+import { findRequest } from '../verification/requests.js';
+import { findOwnVideo } from '../videos/videos.js';
 
 /** @import { Me } from '../../../src/common/rules/index.js' */
 /** @import { Scope } from '../../platform/context.js' */
@@ -9,19 +11,21 @@ import { findProfile, toOwnProfile } from '../profiles/ownProfile.js';
  * @returns {Promise<Me>}
  */
 export async function loadMe(scope, userId) {
-  const [{ balance, ...user }, profile] = await Promise.all([
+  const [{ balance, ...user }, profile, video, request] = await Promise.all([
     scope.db
       .selectFrom('users')
       .select(['id', 'role', 'email', 'balance'])
       .where('id', '=', userId)
       .executeTakeFirstOrThrow(),
     findProfile(scope, userId),
+    findOwnVideo(scope, userId),
+    findRequest(scope, userId),
   ]);
   return {
     user,
     balance,
     profile: profile ? toOwnProfile(scope, profile) : null,
-    video: null,
-    verification: { status: profile?.verification ?? 'none', reason: null },
+    video,
+    verification: { status: profile?.verification ?? 'none', reason: request?.reason ?? null },
   };
 }

@@ -1,16 +1,20 @@
+import { Readable } from 'node:stream';
 import { Type } from 'typebox';
 import { memberOf } from '../../platform/http/access.js';
-import { Id, Nullable, OneOf } from '../../platform/http/schemas.js';
+import { NoContent, Nullable, OneOf } from '../../platform/http/schemas.js';
 import { User } from '../auth/tokenReply.js';
 import { OwnProfile } from '../profiles/schemas.js';
+import { OwnVideo } from '../videos/routes.js';
 import { loadBadges } from './badges.js';
+import { downloadData } from './download.js';
 import { loadMe } from './me.js';
+import { deleteAccount } from './withdraw.js';
 
 const Me = Type.Object({
   user: Type.Object({ ...User.properties, email: Nullable(Type.String()) }),
   profile: Nullable(OwnProfile),
   balance: Type.Integer(),
-  video: Nullable(Type.Object({ id: Id })),
+  video: Nullable(OwnVideo),
   verification: Type.Object({
     status: OneOf(['none', 'pending', 'verified', 'rejected']),
     reason: Nullable(Type.String()),
@@ -18,10 +22,34 @@ const Me = Type.Object({
 });
 
 /** @type {import('../index.js').Routes} */
-export function accountRoutes(api, { scope }) {
+export function accountRoutes(api, { scope, transact }) {
   api.get('/me', {
     schema: { summary: 'My account, profile and balance', response: { 200: Me } },
     handler: (request) => loadMe(scope(), memberOf(request).id),
+  });
+
+  api.delete('/me', {
+    schema: {
+      summary: 'Delete my account: hidden at once, and erased within 30 days',
+      response: { 204: NoContent },
+    },
+    async handler(request, reply) {
+      await transact((tx) => deleteAccount(tx, memberOf(request).id));
+      return reply.code(204).send(null);
+    },
+  });
+
+  api.get('/me/export', {
+    schema: {
+      summary: 'Download my data',
+      response: { 200: Type.Unknown({ type: 'object', additionalProperties: true }) },
+    },
+    handler: (request, reply) =>
+      reply
+        .type('application/json; charset=utf-8')
+        .header('content-disposition', 'attachment; filename="gift-dating-data.json"')
+        .header('cache-control', 'no-store')
+        .send(Readable.from(downloadData(scope(), memberOf(request).id), { objectMode: false })),
   });
 
   api.get('/me/badges', {

@@ -9,6 +9,8 @@ import { memberOf } from '../../platform/http/access.js';
 /** @import { FastifyRequest } from 'fastify' */
 /** @import { Context } from '../../platform/context.js' */
 
+export const SCRATCH_PREFIX = 'gift-dating-upload-';
+
 /** Room for the multipart boundaries and headers around the file. */
 const ENVELOPE_BYTES = 16 * 1024;
 
@@ -32,7 +34,7 @@ export async function receiveUpload({ limits }, request, { what, maxBytes }, use
   if (Number(request.headers['content-length']) > maxBytes + ENVELOPE_BYTES) throw tooLarge();
   await limits.uploads(memberOf(request).id);
 
-  const folder = await mkdtemp(join(tmpdir(), 'gift-dating-upload-'));
+  const folder = await mkdtemp(join(tmpdir(), SCRATCH_PREFIX));
   try {
     const filePath = join(folder, 'upload');
     await saveFile(request, filePath, maxBytes, tooLarge);

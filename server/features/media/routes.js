@@ -9,6 +9,7 @@ import { renderPhoto } from './images.js';
 import { FILES, storageKey, storeImage } from './library.js';
 import { UPLOAD, receiveUpload } from './receiveUpload.js';
 import { OwnPhoto } from './schemas.js';
+import { eraseRemovedMedia } from './sweep.js';
 import { isValidPass, photoWithPath } from './urls.js';
 
 /** @import { Scope } from '../../platform/context.js' */
@@ -20,6 +21,7 @@ const CONTENT_TYPES = { '.jpg': 'image/jpeg', '.png': 'image/png', '.mp4': 'vide
 /** @type {import('../index.js').Routes} */
 export function mediaRoutes(api, context) {
   const { storage } = context.adapters;
+  context.events.on('mediaRemoved', (only) => eraseRemovedMedia(context, only));
 
   api.post('/me/photos', {
     schema: { summary: 'Upload a photo for the profile', ...UPLOAD, response: { 200: OwnPhoto } },

@@ -2,6 +2,7 @@
 
 /** @import { Generated, GeneratedAlways } from 'kysely' */
 /** @import { CauseId, Gender, Gift, GiftTypeId, LedgerEntry, Match, User, VerificationStatus } from '../../../src/common/rules/index.js' */
+/** @import { ReviewTables } from './reviewTables.js' */
 
 /**
  * @typedef {object} UsersTable
@@ -15,6 +16,8 @@
  * @property {Date} createdAt
  * @property {Date} termsAcceptedAt
  * @property {Date} lastActiveAt
+ * @property {Date | null} deletedAt
+ * @property {Date | null} erasedAt
  */
 
 /**
@@ -38,6 +41,7 @@
  * @property {Generated<boolean>} paused
  * @property {Generated<VerificationStatus>} verification
  * @property {string | null} approvedVideoPath
+ * @property {Generated<string[]>} comparedPhotoPaths
  * @property {number} anchorLat
  * @property {number} anchorLng
  * @property {Generated<Date[]>} movedAt
@@ -159,6 +163,6 @@
  * @property {{ name: string, cityId: number, population: number, isMain: boolean }} cityNames
  */
 
-/** @typedef {import('kysely').Kysely<Tables>} Database */
+/** @typedef {import('kysely').Kysely<Tables & ReviewTables>} Database */
 
 export {};

@@ -1,0 +1,50 @@
+import { InvalidArgumentError } from 'commander';
+import { stringify } from 'csv-stringify/sync';
+import { withContext } from './context.js';
+import { MEMBER_HELP, findMember } from './findMember.js';
+
+const COLUMNS = ['time', 'by', 'action', 'member', 'item', 'reason'];
+
+/** @type {import('./index.js').CommandGroup} */
+export function decisionCommands(admin) {
+  admin
+    .command('decisions')
+    .description('Print the decision log as CSV, newest first')
+    .option('--member <member>', `only those about one member: ${MEMBER_HELP}`)
+    .option('--moderator <member>', `only those by one moderator: ${MEMBER_HELP}`)
+    .option('--limit <count>', 'how many', readCount, 100)
+    .action(({ member, moderator, limit }) =>
+      withContext(async ({ db, scope }) => {
+        const only = {
+          userId: member && (await findMember(scope(), member)).id,
+          moderatorId: moderator && (await findMember(scope(), moderator)).id,
+        };
+        const decisions = await db
+          .selectFrom('decisions')
+          .leftJoin('users', 'users.id', 'moderatorId')
+          .selectAll('decisions')
+          .select('email')
+          .where((eb) => eb.and(only))
+          .orderBy('seq', 'desc')
+          .limit(limit)
+          .execute();
+        const rows = decisions.map((decision) => [
+          decision.createdAt.toISOString(),
+          decision.email ?? decision.moderatorId ?? 'operator',
+          decision.action,
+          decision.userId,
+          decision.itemId,
+          // A control character in a reason could otherwise steer the operator's terminal.
+          decision.reason?.replace(/\p{Cc}/gu, ' '),
+        ]);
+        process.stdout.write(stringify([COLUMNS, ...rows], { escape_formulas: true }));
+      }),
+    );
+}
+
+/** @param {string} text */
+function readCount(text) {
+  if (!/^[1-9]\d{0,5}$/.test(text))
+    throw new InvalidArgumentError('Use a number from 1 to 999999.');
+  return Number(text);
+}

@@ -1,0 +1,24 @@
+import { cleanEmail } from '../../src/common/rules/index.js';
+import { SetupError } from '../platform/errors.js';
+import { UUID_PATTERN } from '../platform/http/schemas.js';
+
+export const MEMBER_HELP = "the account's e-mail address or id";
+
+/**
+ * The one account that the operator means.
+ * @param {import('../platform/context.js').Scope} scope
+ * @param {string} text an e-mail address or an id
+ */
+export async function findMember({ db }, text) {
+  const name = cleanEmail(text);
+  const column = new RegExp(`^${UUID_PATTERN}$`).test(name) ? 'id' : 'email';
+  const found = await db
+    .selectFrom('users')
+    .select(['id', 'authSubject', 'role', 'status'])
+    .where(column, '=', name)
+    .execute();
+  if (found.length === 1) return found[0];
+  if (!found.length) throw new SetupError(`No account has the ${column} ${name}.`);
+  const choices = found.map(({ id, authSubject }) => `${id} (${authSubject?.split(':')[0]})`);
+  throw new SetupError([`Several accounts use ${name}. Give one's id:`, ...choices].join('\n- '));
+}

@@ -1,0 +1,58 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { createClient, ok } from '../../testing/client.js';
+import { clip, probe } from '../../testing/videos.js';
+import { startDemo } from '../startDemo.js';
+
+async function open(t, { empty = false, env } = {}) {
+  const options = { port: 0, host: '127.0.0.1', data: ':memory:', empty };
+  const demo = await startDemo(options, { LOG_LEVEL: 'error', ...env });
+  t.after(demo.close);
+  const url = `http://127.0.0.1:${demo.port}`;
+  return {
+    enter: async (as) =>
+      createClient(url, (await ok(createClient(url).post('/demo/sign-in', { as }))).accessToken),
+    watch: async (path) => probe(Buffer.from(await (await fetch(url + path)).arrayBuffer())),
+  };
+}
+
+const countsFor = async (moderator) => ok((await moderator).get('/moderation/counts'));
+
+test('the sample moderator finds items with playable clips, and more when they run out', async (t) => {
+  const { enter, watch } = await open(t);
+  const { items: deck } = await ok((await enter('member')).get('/discover?limit=10'));
+  const { videoUrl } = deck.find((card) => card.videoUrl);
+  assert.equal((await watch(videoUrl)).picture.codec_name, 'h264');
+
+  const full = { verifications: 3, videos: 3, reports: 3 };
+  await enter('moderator');
+  const moderator = await enter('moderator');
+  assert.deepEqual(await countsFor(moderator), full);
+  for (const queue of Object.keys(full)) {
+    const { items } = await ok(moderator.get(`/moderation/${queue}`));
+    if (queue === 'reports') assert.equal(items[0].evidence.messages.length, 5);
+    else assert.equal(Number((await watch(items[0].mediaUrl)).format.duration), 4);
+    for (const { id } of items) await ok(moderator.post(`/moderation/${queue}/${id}/approve`));
+  }
+  assert.deepEqual(await countsFor(enter('moderator')), full);
+});
+
+test('an empty demo has empty queues', async (t) => {
+  const { enter } = await open(t, { empty: true });
+  assert.deepEqual(await countsFor(enter('moderator')), {
+    verifications: 0,
+    videos: 0,
+    reports: 0,
+  });
+});
+
+test('without ffmpeg there are no sample clips, and uploads still work', async (t) => {
+  const { enter, watch } = await open(t, { env: { FFMPEG_PATH: 'no-such-program' } });
+  assert.deepEqual(await countsFor(enter('moderator')), {
+    verifications: 0,
+    videos: 0,
+    reports: 3,
+  });
+  const { url } = await ok((await enter('member')).upload('/me/video', await clip()));
+  assert.equal((await watch(url)).picture.nb_read_frames, '5');
+});

@@ -1,0 +1,106 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { mkdir, mkdtemp, readdir, rm, utimes } from 'node:fs/promises';
+import { request } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { setTimeout } from 'node:timers/promises';
+import { MAX_VIDEO_BYTES } from '../../../src/common/rules/index.js';
+import { DAY, HOUR } from '../../platform/clock.js';
+import { reviewing } from '../../testing/reviews.js';
+import { SMALL_PHOTO, ok, startServer } from '../../testing/server.js';
+import { SCRATCH_PREFIX } from './receiveUpload.js';
+
+const server = await startServer();
+const { approvedVideo, download, storedFiles } = await reviewing(server);
+
+/** Gives the server a temporary folder that no other process writes to. */
+async function privateScratch(t) {
+  const shared = tmpdir();
+  const folder = await mkdtemp(join(shared, 'gift-dating-test-'));
+  process.env.TMPDIR = folder;
+  t.after(() => rm(folder, { recursive: true }).finally(() => (process.env.TMPDIR = shared)));
+  return folder;
+}
+
+function startUpload(member, headers) {
+  const upload = request(`${server.url}/api/me/video`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${member.accessToken}`,
+      'content-type': 'multipart/form-data; boundary=edge',
+      ...headers,
+    },
+  }).on('error', () => {});
+  upload.write('--edge\r\ncontent-disposition: form-data; name="file"; filename="a.mp4"\r\n\r\n');
+  upload.write(Buffer.alloc(100_000));
+  return upload;
+}
+
+test('uploads that nothing uses are swept after a day, and the rest stay', async () => {
+  const member = await server.member();
+  const upload = () => ok(member.upload('/me/photos', SMALL_PHOTO));
+  const [takenDown] = member.profile.photos;
+  const [inUse, neverUsed] = [await upload(), await upload()];
+  await ok(member.patch('/me/profile', { photoPaths: [inUse.path] }));
+  const video = await approvedVideo(member);
+  const { logoPath } = await server.charity();
+
+  server.clock.advance(DAY - HOUR);
+  await server.runJobs();
+  assert.equal((await storedFiles(neverUsed.path)).length, 2);
+  server.clock.advance(HOUR);
+  await server.runJobs();
+  const paths = [takenDown.path, neverUsed.path, inUse.path, video.storagePath, logoPath];
+  const files = await Promise.all(paths.map((path) => storedFiles(path)));
+  assert.deepEqual(
+    files.map((found) => found.length),
+    [0, 0, 2, 1, 1],
+  );
+});
+
+test('a file that storage failed to erase is not served, and the sweep erases it later', async (t) => {
+  const member = await server.member();
+  const video = await approvedVideo(member);
+  t.mock.method(server.context.log, 'error', () => {});
+  const outage = t.mock.method(server.context.adapters.storage, 'remove', () =>
+    Promise.reject(new Error('Storage is down')),
+  );
+  await ok(member.delete('/me/video'));
+  assert.equal((await download(video.url)).status, 404);
+  assert.equal((await storedFiles(video.storagePath)).length, 1);
+  outage.mock.restore();
+  await server.runJobs();
+  assert.deepEqual(await storedFiles(video.storagePath), []);
+});
+
+test('an aborted upload leaves no file', { timeout: 60_000 }, async (t) => {
+  const member = await server.member();
+  const [scratch, before] = [await privateScratch(t), await storedFiles()];
+  const upload = startUpload(member);
+  while ((await readdir(scratch, { recursive: true })).length < 2) await setTimeout(10);
+  upload.destroy();
+  while ((await readdir(scratch)).length) await setTimeout(10);
+  assert.deepEqual(await storedFiles(), before);
+  assert.equal((await ok(member.get('/me'))).video, null);
+});
+
+test('a video over the size limit is refused before it is sent', async () => {
+  const upload = startUpload(await server.member(), { 'content-length': MAX_VIDEO_BYTES * 2 });
+  const [response] = await once(upload, 'response');
+  assert.equal(response.statusCode, 413);
+  assert.match(String(await response.toArray()), /at most 500 MB/);
+  upload.destroy();
+});
+
+test('scratch folders that a killed process left are swept, and no others', async (t) => {
+  const scratch = await privateScratch(t);
+  const yesterday = new Date(Date.now() - DAY);
+  for (const name of [`${SCRATCH_PREFIX}old`, `${SCRATCH_PREFIX}busy`, 'unrelated']) {
+    await mkdir(join(scratch, name));
+    if (!name.endsWith('busy')) await utimes(join(scratch, name), yesterday, yesterday);
+  }
+  await server.runJobs();
+  assert.deepEqual(await readdir(scratch), [`${SCRATCH_PREFIX}busy`, 'unrelated']);
+});

@@ -1,0 +1,129 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { ok, refused, startServer } from '../../testing/server.js';
+
+const server = await startServer();
+const block = (blocker, target) => blocker.post('/blocks', { targetId: target.id });
+const like = (swiper, target) => swiper.post('/swipes', { targetId: target.id, action: 'like' });
+const pair = () => Promise.all([server.member({ credits: 30 }), server.member({ credits: 30 })]);
+const sees = async (viewer, other) =>
+  (await ok(viewer.get('/discover?limit=100'))).items.some((card) => card.userId === other.id);
+
+test('a block works both ways, everywhere, until it is lifted', async () => {
+  const [her, him] = await pair();
+  await ok(block(her, him));
+  await ok(block(her, him));
+  for (const [viewer, other] of [
+    [her, him],
+    [him, her],
+  ]) {
+    assert.equal(await sees(viewer, other), false);
+    await refused(viewer.get(`/profiles/${other.id}`), 404, 'not_found');
+    await refused(like(viewer, other), 404, 'not_found');
+    await refused(server.gift(viewer, other), 404, 'not_found');
+  }
+  assert.deepEqual((await ok(him.get('/blocks'))).items, []);
+
+  await ok(him.delete(`/blocks/${her.id}`));
+  assert.equal(await sees(him, her), false);
+  await ok(her.delete(`/blocks/${him.id}`));
+  assert.deepEqual([await sees(her, him), await sees(him, her)], [true, true]);
+});
+
+test('a block declines a waiting gift in either direction, with no refund', async () => {
+  for (const senderBlocks of [true, false]) {
+    const [sender, recipient] = await pair();
+    await ok(server.gift(sender, recipient));
+    await ok(senderBlocks ? block(sender, recipient) : block(recipient, sender));
+    const [gift] = (await ok(sender.get('/gifts?box=sent'))).items;
+    assert.deepEqual([gift.status, gift.profile], ['declined', null]);
+    assert.equal((await ok(sender.get('/me'))).balance, 20);
+    assert.deepEqual((await ok(recipient.get('/gifts?box=received'))).items, []);
+  }
+});
+
+test('block, unmatch and deletion look the same to the other person', async () => {
+  const views = [];
+  for (const leave of [
+    (her, him) => block(her, him),
+    (her, _him, match) => her.delete(`/matches/${match.id}`),
+    (her) => her.delete('/me'),
+  ]) {
+    const [her, him] = await pair();
+    const gift = await ok(server.gift(him, her));
+    const { match } = await ok(her.post(`/gifts/${gift.id}/accept`));
+    const socket = await him.connect();
+    await ok(leave(her, him, match));
+
+    const message = { matchId: match.id, clientId: 'again', body: 'Hello?' };
+    const view = [await socket.emitWithAck('message:send', message), socket.unheard];
+    for (const path of [
+      `/profiles/${her.id}`,
+      `/matches/${match.id}/messages`,
+      '/matches',
+      '/gifts?box=sent',
+      '/reportable',
+    ]) {
+      view.push((await him.get(path)).body);
+    }
+    view.push((await block(him, her)).status);
+    views.push(
+      JSON.stringify(view)
+        .replace(/[0-9a-f-]{36}|expires=\d+/g, '')
+        .replace(/signature=[\w-]+/g, ''),
+    );
+  }
+  assert.match(views[0], /match_closed.*match:closed/);
+  assert.deepEqual(views, [views[0], views[0], views[0]]);
+});
+
+test('lifting a block revives neither the chat nor an earlier like', async () => {
+  const [her, him] = await pair();
+  const admirer = await server.member();
+  await server.match(her, him);
+  await ok(like(her, admirer));
+  for (const other of [him, admirer]) {
+    await ok(block(her, other));
+    await ok(her.delete(`/blocks/${other.id}`));
+  }
+  assert.equal((await ok(like(admirer, her))).match, null);
+  assert.deepEqual((await ok(her.get('/matches'))).items, []);
+});
+
+test('a block that races a gift or a like leaves no open chat and no waiting gift', async () => {
+  for (let round = 0; round < 5; round += 1) {
+    const [her, him] = await pair();
+    await ok(like(her, him));
+    await Promise.all([server.gift(him, her), like(him, her), ok(block(her, him))]);
+    assert.deepEqual(await ok(her.get('/me/badges')), { giftsWaiting: 0, unreadChats: 0 });
+    assert.deepEqual((await ok(him.get('/matches'))).items, []);
+  }
+});
+
+test('my blocks are listed by name, newest first, in pages', async () => {
+  const her = await server.member();
+  for (const displayName of ['One', 'Two', 'Three']) {
+    await ok(block(her, await server.member({ displayName })));
+  }
+  const first = await ok(her.get('/blocks?limit=2'));
+  const second = await ok(her.get(`/blocks?limit=2&cursor=${first.nextCursor}`));
+  const names = [...first.items, ...second.items].map((item) => item.displayName);
+  assert.deepEqual([names, second.nextCursor], [['Three', 'Two', 'One'], null]);
+});
+
+test('nobody blocks themselves or someone who does not exist', async () => {
+  const her = await server.member();
+  await refused(block(her, her), 422, 'invalid');
+  await refused(block(her, { id: crypto.randomUUID() }), 404, 'not_found');
+});
+
+test('pausing hides a member from Discover and new gifts, and keeps their chats', async () => {
+  const [her, stranger] = await pair();
+  const match = await server.match(await server.member(), her);
+  await ok(her.patch('/me/profile', { paused: true }));
+  assert.equal(await sees(stranger, her), false);
+  await refused(server.gift(stranger, her), 404, 'not_found');
+  await ok(her.get(`/matches/${match.id}/messages`));
+  await ok(her.patch('/me/profile', { paused: false }));
+  assert.equal(await sees(stranger, her), true);
+});

@@ -1,0 +1,70 @@
+import { Type } from 'typebox';
+import { REPORT_REASONS } from '../../../src/common/rules/index.js';
+import { memberOf } from '../../platform/http/access.js';
+import { PageOf, pageFields } from '../../platform/http/paging.js';
+import { Id, NoContent, Nullable, OneOf, Time, UserParams } from '../../platform/http/schemas.js';
+import { blockMember, listBlocks, unblockMember } from './blocks.js';
+import { listReportable } from './reportable.js';
+import { fileReport } from './reports.js';
+
+const named = { userId: Id, displayName: Type.String() };
+const BlockedMember = Type.Object({ ...named, createdAt: Time });
+const ReportableMember = Type.Object({ ...named, connection: OneOf(['match', 'gift']), at: Time });
+
+/** @type {import('../index.js').Routes} */
+export function safetyRoutes(api, { limits, scope, transact }) {
+  api.post('/blocks', {
+    schema: {
+      summary: 'Block a member, both ways and without notice',
+      body: Type.Object({ targetId: Id }),
+      response: { 204: NoContent },
+    },
+    async handler(request, reply) {
+      await transact((tx) => blockMember(tx, memberOf(request).id, request.body.targetId));
+      return reply.code(204).send(null);
+    },
+  });
+
+  api.get('/blocks', {
+    schema: {
+      summary: 'People whom I blocked, newest first',
+      querystring: Type.Object(pageFields()),
+      response: { 200: PageOf(BlockedMember) },
+    },
+    handler: (request) => listBlocks(scope(), memberOf(request).id, request.query),
+  });
+
+  api.delete('/blocks/:userId', {
+    schema: { summary: 'Lift my block', params: UserParams, response: { 204: NoContent } },
+    async handler(request, reply) {
+      await unblockMember(scope(), memberOf(request).id, request.params.userId);
+      return reply.code(204).send(null);
+    },
+  });
+
+  api.get('/reportable', {
+    schema: {
+      summary: 'Recent past matches and gift senders, whom I can still report',
+      querystring: Type.Object(pageFields()),
+      response: { 200: PageOf(ReportableMember) },
+    },
+    handler: (request) => listReportable(scope(), memberOf(request).id, request.query),
+  });
+
+  api.post('/reports', {
+    schema: {
+      summary: 'Report a member; our recent messages and their gift note go with it',
+      body: Type.Object({
+        targetId: Id,
+        reason: OneOf(REPORT_REASONS),
+        text: Type.Optional(Nullable(Type.String())),
+      }),
+      response: { 200: Type.Object({ id: Id }) },
+    },
+    async handler(request) {
+      const { id } = memberOf(request);
+      await limits.reports(id);
+      return transact((tx) => fileReport(tx, id, request.body));
+    },
+  });
+}

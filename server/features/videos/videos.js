@@ -1,0 +1,83 @@
+import { setMediaState } from '../media/library.js';
+import { removeMedia } from '../media/sweep.js';
+import { videoUrl } from '../media/urls.js';
+
+/** @import { OwnVideo } from '../../../src/common/rules/index.js' */
+/** @import { Scope, Tx } from '../../platform/context.js' */
+/** @import { StoredVideo } from '../media/receiveVideo.js' */
+
+/**
+ * @param {Scope} scope
+ * @param {string} userId
+ * @returns {Promise<OwnVideo | null>}
+ */
+export async function findOwnVideo(scope, userId) {
+  const video = await scope.db
+    .selectFrom('profileVideos')
+    .select(['id', 'storagePath', 'status', 'durationSec', 'rejectReason'])
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  if (!video) return null;
+  return { ...video, url: video.status === 'rejected' ? null : videoUrl(scope, video.storagePath) };
+}
+
+/**
+ * Puts an upload in review, in place of any earlier video.
+ * @param {Tx} tx with the member locked
+ * @param {string} userId
+ * @param {StoredVideo} video
+ */
+export async function submitVideo(tx, userId, { path, durationSec }) {
+  await deleteVideo(tx, userId);
+  await setMediaState(tx, [path], 'in_use');
+  await tx.db
+    .insertInto('profileVideos')
+    .values({ userId, storagePath: path, durationSec, createdAt: tx.now })
+    .execute();
+  return /** @type {OwnVideo} */ (await findOwnVideo(tx, userId));
+}
+
+/**
+ * @param {Tx} tx with the member locked
+ * @param {string} userId
+ */
+export async function deleteVideo(tx, userId) {
+  const deleted = await tx.db
+    .deleteFrom('profileVideos')
+    .where('userId', '=', userId)
+    .returning('storagePath')
+    .executeTakeFirst();
+  if (!deleted) return;
+  await removeMedia(tx, [deleted.storagePath]);
+  await showOnCard(tx, userId, null);
+}
+
+/**
+ * @param {Tx} tx with the member locked
+ * @param {string} userId who has a video
+ * @param {{ approved: boolean, reason: string | null }} verdict
+ */
+export async function decideVideo(tx, userId, { approved, reason }) {
+  const { storagePath } = await tx.db
+    .updateTable('profileVideos')
+    .set(approved ? { status: 'approved' } : { status: 'rejected', rejectReason: reason })
+    .where('userId', '=', userId)
+    .returning('storagePath')
+    .executeTakeFirstOrThrow();
+  await showOnCard(tx, userId, approved ? storagePath : null);
+  if (!approved) await removeMedia(tx, [storagePath]);
+  tx.notify(userId, 'review:decided', { kind: 'video', approved });
+}
+
+/**
+ * @param {Tx} tx
+ * @param {string} userId
+ * @param {string | null} approvedVideoPath
+ */
+function showOnCard({ db }, userId, approvedVideoPath) {
+  return db
+    .updateTable('profiles')
+    .set({ approvedVideoPath })
+    .where('userId', '=', userId)
+    .execute();
+}

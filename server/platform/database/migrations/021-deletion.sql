@@ -1,0 +1,23 @@
+alter table users add column deleted_at timestamptz, add column erased_at timestamptz;
+create index on users (deleted_at) where deleted_at is not null and erased_at is null;
+create index on users (erased_at) where erased_at is not null and subject_hash is not null;
+create index on users (subject_hash);
+
+-- A table's foreign key to users says what erasing a member does to its rows. With "on delete
+-- cascade" they go. With "on update cascade" alone they stay, under a new id that leads nowhere.
+create function anonymise_user(member uuid, erased timestamptz) returns void language plpgsql as $$
+declare
+  link record;
+begin
+  for link in
+    select conrelid::regclass as table_name, attname as column_name
+    from pg_constraint join pg_attribute on attrelid = conrelid and attnum = conkey[1]
+    where confrelid = 'users'::regclass and confdeltype = 'c'
+  loop
+    execute format('delete from %s where %I = $1', link.table_name, link.column_name) using member;
+  end loop;
+  update users
+  set id = gen_random_uuid(), erased_at = erased, deleted_at = null,
+    created_at = erased, terms_accepted_at = erased, last_active_at = erased
+  where id = member;
+end $$;
