@@ -3,6 +3,8 @@ export const commonStrings = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  stay: 'Stay',
+  leave: 'Leave',
   loading: 'Loading',
   retry: 'Try again',
   verified: 'Verified',

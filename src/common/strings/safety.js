@@ -42,7 +42,6 @@ export const safetyStrings = {
   noBlocksTitle: 'You haven’t blocked anyone',
   noBlocksMessage: 'You can block someone from their profile, their gift or your chat.',
   unblock: 'Unblock',
-  unblockPerson: (/** @type {string} */ name) => `Unblock ${name}`,
   unblockTitle: (/** @type {string} */ name) => `Unblock ${name}?`,
   unblockMessage: 'You may see each other again. A chat that ended stays ended.',
   unblocked: (/** @type {string} */ name) => `You unblocked ${name}.`,

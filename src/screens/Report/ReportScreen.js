@@ -1,6 +1,56 @@
+import { useState } from 'react';
 import { navigationStrings } from '../../common/strings/navigation';
+import { safetyStrings } from '../../common/strings/safety';
+import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/StateViews';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { BlockDialog } from '../shared/BlockDialog';
+import { ReportForm } from './ReportForm';
 
-export function ReportScreen() {
-  return <Screen title={navigationStrings.titles.Report}>{null}</Screen>;
+/**
+ * It never reads the person's profile, which is closed to someone whom they blocked or unmatched.
+ * @param {import('../../common/routes').ScreenProps<'Report'>} props
+ */
+export function ReportScreen({ navigation, route }) {
+  const { userId, displayName = safetyStrings.thisPerson } = route.params;
+  const person = { userId, displayName };
+  const [sent, setSent] = useState(false);
+  const [blocking, setBlocking] = useState(false);
+  useAnnouncement(sent ? safetyStrings.thanksTitle : undefined);
+
+  if (!sent) return <ReportForm person={person} onSent={() => setSent(true)} />;
+
+  /** Their profile or chat may lie underneath, and must not come back into view. */
+  function leaveBlocked() {
+    setBlocking(false);
+    const cameFromList = navigation.getState().routes.at(-2)?.name === 'PastConnections';
+    if (cameFromList) navigation.goBack();
+    else navigation.popToTop();
+  }
+
+  const footer = (
+    <>
+      <Button
+        variant="secondary"
+        icon="ban-outline"
+        label={safetyStrings.blockToo(displayName)}
+        onPress={() => setBlocking(true)}
+      />
+      <Button label={safetyStrings.done} onPress={navigation.goBack} />
+    </>
+  );
+
+  return (
+    <Screen title={navigationStrings.titles.Report} footer={footer}>
+      <EmptyState
+        icon="shield-checkmark-outline"
+        title={safetyStrings.thanksTitle}
+        message={safetyStrings.thanksMessage}
+      />
+      {blocking && (
+        <BlockDialog person={person} onBlocked={leaveBlocked} onCancel={() => setBlocking(false)} />
+      )}
+    </Screen>
+  );
 }

@@ -1,6 +1,76 @@
+import { useState } from 'react';
+import { MAX_VIDEO_SECONDS } from '../../common/rules';
 import { navigationStrings } from '../../common/strings/navigation';
+import { draftStrings, videoStrings } from '../../common/strings/video';
 import { Screen } from '../../components/Screen';
+import { VideoRecorder } from '../../components/VideoRecorder';
+import { useAppSelector } from '../../redux/hooks';
+import { selectMe } from '../../redux/me/slice';
+import { uploadVideo } from '../../redux/video/uploads';
+import { DraftReview } from '../shared/DraftReview';
+import { LeaveGuard } from '../shared/LeaveGuard';
+import { useVideoDraft } from '../shared/useVideoDraft';
+import { CurrentVideo } from './CurrentVideo';
+import { DeleteVideo } from './DeleteVideo';
+import { Sources } from './Sources';
+import { useGallery } from './useGallery';
 
 export function VideoScreen() {
-  return <Screen title={navigationStrings.titles.Video}>{null}</Screen>;
+  const current = useAppSelector((state) => selectMe(state)?.video ?? null);
+  const [filming, setFilming] = useState(false);
+  const draft = useVideoDraft(uploadVideo);
+  const gallery = useGallery(draft.replace);
+  const hasVideo = Boolean(current && current.status !== 'rejected');
+
+  function record() {
+    gallery.dismiss();
+    setFilming(true);
+  }
+
+  function step() {
+    if (filming) {
+      return (
+        <Screen title={videoStrings.record} scroll={false} onBack={() => setFilming(false)}>
+          <VideoRecorder
+            limitSeconds={MAX_VIDEO_SECONDS}
+            onRecorded={(video) => {
+              draft.replace(video);
+              setFilming(false);
+            }}
+          />
+        </Screen>
+      );
+    }
+    if (draft.video) {
+      return (
+        <DraftReview
+          draft={draft}
+          sendLabel={videoStrings.upload}
+          note={hasVideo ? videoStrings.replaces : undefined}
+        >
+          <Sources another gallery={gallery} onRecord={record} />
+        </DraftReview>
+      );
+    }
+    return (
+      <Screen
+        title={navigationStrings.titles.Video}
+        actions={current && <DeleteVideo />}
+        footer={<Sources another={hasVideo} gallery={gallery} onRecord={record} />}
+      >
+        <CurrentVideo video={current} />
+      </Screen>
+    );
+  }
+
+  return (
+    <>
+      {step()}
+      <LeaveGuard
+        when={Boolean(draft.video)}
+        title={draftStrings.leaveTitle}
+        message={draftStrings.leaveMessage}
+      />
+    </>
+  );
 }

@@ -1,0 +1,11 @@
+import { object, string } from 'yup';
+import { REPORT_REASONS, checkDecisionReason, checkReportText } from '../rules';
+import { safetyStrings } from '../strings/safety';
+import { checked } from './checked';
+
+export const reportSchema = object({
+  reason: string().oneOf(REPORT_REASONS).required(safetyStrings.reasonMissing),
+  text: checked(string().defined(), checkReportText),
+});
+
+export const decisionSchema = object({ reason: checked(string().defined(), checkDecisionReason) });

@@ -1,0 +1,30 @@
+export const verificationStrings = {
+  status: { none: 'Not verified', pending: 'Pending', verified: 'Verified', rejected: 'Rejected' },
+  titles: {
+    none: 'Show that you’re really you',
+    pending: 'Your selfie is with a moderator',
+    verified: 'You’re verified',
+    rejected: 'We couldn’t verify you this time',
+  },
+  messages: {
+    none: 'The badge tells people that your photos are you. Some only look at verified profiles.',
+    pending: 'We’ll tell you as soon as it’s reviewed. There’s nothing else to do.',
+    verified:
+      'Your badge shows beside your name, and your selfie has been erased. Changing your birth date, or removing every photo that we checked, takes the badge away.',
+    rejected: 'Your selfie has been erased. You can try again right away.',
+  },
+  steps: {
+    pose: { title: 'Copy a pose', text: 'We pick one at random, and you film a few seconds.' },
+    review: { title: 'A person checks it', text: 'A moderator compares it with your photos.' },
+    privacy: {
+      title: 'It stays private',
+      text: 'Only moderators see it, and it’s erased as soon as they decide.',
+    },
+  },
+  start: 'Get verified',
+  again: 'Try again',
+  yourPose: 'Your pose',
+  check: (/** @type {string} */ pose) => `Is your face clear, and can you see the pose? ${pose}.`,
+  send: 'Send for review',
+  newPose: 'Get a new pose',
+};

@@ -1,0 +1,61 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useController, useForm } from 'react-hook-form';
+import { reportSchema } from '../../common/forms/report';
+import { showFieldErrors } from '../../common/forms/showFieldErrors';
+import { TEXT_LIMITS } from '../../common/rules';
+import { safetyStrings } from '../../common/strings/safety';
+import { Button } from '../../components/Button';
+import { Field } from '../../components/Field';
+import { FormTextField } from '../../components/FormTextField';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useReportMemberMutation } from '../../redux/safety/safetyApi';
+import { toFailure } from '../../utils/network/errors';
+import { LeaveGuard } from '../shared/LeaveGuard';
+import { ReasonChoice } from './ReasonChoice';
+
+/** @param {{ person: { userId: string, displayName: string }, onSent: () => void }} props */
+export function ReportForm({ person, onSent }) {
+  const [report, { isLoading }] = useReportMemberMutation();
+  const form = useForm({ resolver: yupResolver(reportSchema), defaultValues: { text: '' } });
+  const { field: reason } = useController({ control: form.control, name: 'reason' });
+  const { errors, dirtyFields } = form.formState;
+
+  const submit = form.handleSubmit(async (values) => {
+    const { error } = await report({ targetId: person.userId, ...values });
+    if (error) showFieldErrors(form, toFailure(error));
+    else onSent();
+  });
+
+  // The reasons may be scrolled out of view, so a missing one is said beside the button.
+  const footer = (
+    <>
+      <Notice tone="error" message={(errors.reason ?? errors.root)?.message} />
+      <Button label={safetyStrings.sendReport} busy={isLoading} onPress={submit} />
+    </>
+  );
+
+  return (
+    <Screen title={safetyStrings.reportTitle(person.displayName)} footer={footer}>
+      <Text color="textMuted">{safetyStrings.reportIntro}</Text>
+      <Field label={safetyStrings.reasonQuestion}>
+        <ReasonChoice value={reason.value} onChange={reason.onChange} />
+      </Field>
+      <FormTextField
+        control={form.control}
+        name="text"
+        multiline
+        label={safetyStrings.details}
+        hint={safetyStrings.detailsHint}
+        limit={TEXT_LIMITS.reportText}
+      />
+      <Notice icon="call-outline" message={safetyStrings.emergency} />
+      <LeaveGuard
+        when={Boolean(dirtyFields.text)}
+        title={safetyStrings.leaveTitle}
+        message={safetyStrings.leaveMessage}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import { recorderStrings } from '../../common/strings/recorder';
+import { videoStrings } from '../../common/strings/video';
+import { space } from '../../common/theme';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { openSystemSettings } from '../../utils/device/systemSettings';
+
+/**
+ * The two ways to get a video: large for a first one, and side by side for another.
+ * @param {object} props
+ * @param {ReturnType<typeof import('./useGallery').useGallery>} props.gallery
+ * @param {() => void} props.onRecord
+ * @param {boolean} props.another
+ */
+export function Sources({ gallery, onRecord, another }) {
+  const look = another && { compact: true, style: styles.half };
+  return (
+    <>
+      <Notice tone="error" message={gallery.problem}>
+        {gallery.denied && (
+          <Button
+            variant="secondary"
+            compact
+            label={recorderStrings.openSettings}
+            onPress={openSystemSettings}
+          />
+        )}
+      </Notice>
+      <View style={[styles.buttons, another && styles.row]}>
+        <Button
+          {...look}
+          variant={another ? 'secondary' : 'primary'}
+          icon={another ? undefined : 'videocam'}
+          label={another ? videoStrings.recordAnother : videoStrings.record}
+          onPress={onRecord}
+        />
+        <Button
+          {...look}
+          variant="secondary"
+          icon={another ? undefined : 'images-outline'}
+          label={another ? videoStrings.chooseAnother : videoStrings.choose}
+          busy={gallery.busy}
+          onPress={gallery.pick}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { gap: space.sm },
+  row: { flexDirection: 'row' },
+  half: { flex: 1, paddingHorizontal: space.sm },
+});

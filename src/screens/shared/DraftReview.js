@@ -1,0 +1,67 @@
+import { StyleSheet } from 'react-native';
+import { draftStrings } from '../../common/strings/video';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { VideoPlayer } from '../../components/VideoPlayer';
+import { isTemporary } from '../../utils/network/errors';
+import { UploadProgress } from './UploadProgress';
+
+/**
+ * The look at a video before it is sent, and then its upload.
+ * @param {object} props
+ * @param {import('./useVideoDraft').VideoDraft} props.draft
+ * @param {string} props.sendLabel
+ * @param {string} [props.note]
+ * @param {import('react').ReactNode} props.children the ways to get another video
+ */
+export function DraftReview({ draft, sendLabel, note, children }) {
+  const { video, progress, failure } = draft;
+  // Sending the same file again cannot change a refusal of the file itself.
+  const refused = failure && !isTemporary(failure) && failure.code !== 'unexpected';
+  const problem = failure && (refused ? failure.message : draftStrings.kept(failure.message));
+
+  const footer =
+    progress === null ? (
+      <>
+        <Notice tone="error" message={problem ?? undefined} />
+        {!refused && (
+          <Button label={failure ? draftStrings.retry : sendLabel} onPress={draft.send} />
+        )}
+        {children}
+      </>
+    ) : (
+      <>
+        <UploadProgress progress={progress} />
+        <Button
+          variant="quiet"
+          compact
+          label={draftStrings.cancel}
+          // Once the server has the whole file, it is too late to take it back.
+          disabled={progress >= 1}
+          onPress={draft.cancel}
+        />
+      </>
+    );
+
+  return (
+    <Screen title={draftStrings.preview} footer={footer}>
+      {video && (
+        <VideoPlayer
+          url={video.uri}
+          label={draftStrings.preview}
+          failedMessage={refused ? undefined : draftStrings.noPreview}
+          style={styles.player}
+        />
+      )}
+      {Boolean(note) && (
+        <Text variant="small" color="textMuted" align="center">
+          {note}
+        </Text>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ player: { flexGrow: 1, minHeight: 200 } });

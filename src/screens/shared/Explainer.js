@@ -1,0 +1,83 @@
+// The parts with which Video and Verification say what they are for and where things stand.
+import { View } from 'react-native';
+import { makeStyles } from '../../common/theme';
+import { Appear } from '../../components/Appear';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { Photo } from '../../components/Photo';
+import { Text } from '../../components/Text';
+import { useAppSelector } from '../../redux/hooks';
+import { selectProfile } from '../../redux/me/slice';
+
+/** @import { IconName } from '../../components/Icon' */
+
+/**
+ * The member's own portrait with an emblem, over a heading.
+ * @param {object} props
+ * @param {IconName} props.icon
+ * @param {string} props.title
+ * @param {string} props.message
+ * @param {import('react').ReactNode} [props.status]
+ */
+export function PortraitHero({ icon, title, message, status }) {
+  const styles = useStyles();
+  const photo = useAppSelector(selectProfile)?.photos[0];
+  return (
+    <Appear style={styles.hero}>
+      <View style={styles.halo}>
+        <Photo url={photo?.url} fallbackIcon="person" style={styles.portrait} />
+        <View style={styles.emblem}>
+          <Icon name={icon} color="onAccent" />
+        </View>
+      </View>
+      <View aria-live="polite" style={styles.words}>
+        {status}
+        <Text variant="title" heading={2} align="center">
+          {title}
+        </Text>
+        <Text color="textMuted" align="center">
+          {message}
+        </Text>
+      </View>
+    </Appear>
+  );
+}
+
+/** @param {{ points: { icon: IconName, title: string, text: string }[] }} props */
+export function Points({ points }) {
+  const styles = useStyles();
+  return (
+    <Card padded={false} style={styles.points}>
+      {points.map(({ icon, title, text }) => (
+        <ListRow
+          key={title}
+          leading={<Icon name={icon} color="accent" />}
+          title={title}
+          subtitle={text}
+        />
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  hero: { alignItems: 'center', gap: space.lg, paddingVertical: space.sm },
+  halo: { padding: space.sm, borderRadius: radius.pill, backgroundColor: colors.accentSoft },
+  portrait: { width: 120, height: 120, borderRadius: radius.pill },
+  emblem: {
+    position: 'absolute',
+    end: 0,
+    bottom: 0,
+    width: 48,
+    height: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 3,
+    borderColor: colors.background,
+    borderRadius: radius.pill,
+    backgroundColor: colors.accent,
+  },
+  words: { alignSelf: 'stretch', alignItems: 'center', gap: space.sm },
+  points: { paddingVertical: space.xs },
+}));

@@ -1,0 +1,35 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { commonStrings } from '../../common/strings/common';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+
+/** @import { NavigationAction } from '@react-navigation/native' */
+
+/**
+ * Asks before any way of leaving a screen that holds something unsent.
+ * @param {{ when: boolean, title: string, message: string }} props
+ */
+export function LeaveGuard({ when, title, message }) {
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState(/** @type {NavigationAction | null} */ (null));
+  usePreventRemove(when, ({ data }) => setLeaving(data.action));
+  if (leaving && !when) setLeaving(null);
+
+  function leave() {
+    setLeaving(null);
+    if (leaving) navigation.dispatch(leaving);
+  }
+
+  return (
+    <ConfirmDialog
+      destructive
+      visible={Boolean(leaving)}
+      title={title}
+      message={message}
+      cancelLabel={commonStrings.stay}
+      confirmLabel={commonStrings.leave}
+      onConfirm={leave}
+      onCancel={() => setLeaving(null)}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../common/theme';
+import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
+import { ListRow } from '../../components/ListRow';
+import { PagedList } from '../../components/PagedList';
+import { Text } from '../../components/Text';
+
+/**
+ * People by name alone, each with one action. Their photos are no longer the member's to see.
+ * @template {{ userId: string, displayName: string }} Person
+ * @param {object} props
+ * @param {import('../../components/PagedList').PagedSource<Person>} props.query
+ * @param {string} props.intro
+ * @param {import('react').ReactElement} props.empty
+ * @param {(person: Person) => string} props.describe
+ * @param {string} props.actionLabel
+ * @param {(person: Person) => void} props.onAction
+ */
+export function PeopleList({ query, intro, empty, describe, actionLabel, onAction }) {
+  const hasPeople = Boolean(query.currentData?.pages[0].items.length);
+  return (
+    <PagedList
+      query={query}
+      empty={empty}
+      keyExtractor={(person) => person.userId}
+      ListHeaderComponent={
+        hasPeople ? (
+          <View style={styles.intro}>
+            <Text color="textMuted">{intro}</Text>
+          </View>
+        ) : null
+      }
+      renderItem={({ item }) => (
+        <ListRow
+          leading={<Avatar photo={null} size={44} />}
+          title={item.displayName}
+          subtitle={describe(item)}
+          trailing={
+            <Button
+              variant="secondary"
+              compact
+              label={actionLabel}
+              spokenLabel={`${actionLabel} ${item.displayName}`}
+              onPress={() => onAction(item)}
+            />
+          }
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});
