@@ -20,7 +20,7 @@
  *   Tabs: NavigatorScreenParams<TabParams> | undefined,
  *   ProfileDetail: { userId: string },
  *   SendGift: { userId: string },
- *   Store: undefined,
+ *   Store: { forGift?: import('./rules').GiftTypeId } | undefined,
  *   Causes: { charityId?: string } | undefined,
  *   Chat: { matchId: string },
  *   MatchMoment: { matchId: string },

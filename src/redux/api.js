@@ -7,7 +7,10 @@ import { toFailure } from '../utils/network/errors';
 /** @import { Failure } from '../utils/network/errors' */
 /** @import { Request } from '../utils/network/http' */
 
-/** @typedef {{ network: Network }} Services what thunks and listeners get as `extra` */
+/**
+ * What thunks and listeners get as `extra`. `saveState` resolves once the state is on the disk.
+ * @typedef {{ network: Network, saveState: () => Promise<unknown> }} Services
+ */
 
 /**
  * @param {Request | string} request

@@ -1,4 +1,8 @@
+import { listenToChat } from './chat/listeners';
 import { listenToConnection } from './connection/listeners';
+import { listenToPurchases } from './credits/listeners';
+import { listenToGifts } from './gifts/listeners';
+import { listenToMatches } from './matches/listeners';
 import { listenToMe } from './me/listeners';
 import { listenToRealtime } from './realtime/listeners';
 import { listenToSafety } from './safety/listeners';
@@ -14,5 +18,9 @@ export const LISTENERS = [
   listenToMe,
   listenToRealtime,
   listenToSafety,
+  listenToGifts,
+  listenToMatches,
+  listenToChat,
+  listenToPurchases,
   // One feature a line.
 ];

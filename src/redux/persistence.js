@@ -1,7 +1,10 @@
-import { createMigrate, persistReducer } from 'redux-persist';
+import { createMigrate, createTransform, persistReducer } from 'redux-persist';
+import { withOutboxApart } from './chat/outboxStorage';
+import { recentChats } from './chat/slice';
 import { SAVED, rootReducer } from './reducer';
 
-/** @import { MigrationManifest, Storage } from 'redux-persist' */
+/** @import { AsyncStorage } from '@react-native-async-storage/async-storage' */
+/** @import { MigrationManifest } from 'redux-persist' */
 
 /** Raise this when a saved slice changes shape, and add the step that leads to it below. */
 const VERSION = 1;
@@ -9,14 +12,15 @@ const VERSION = 1;
 /** @type {MigrationManifest} */
 const MIGRATIONS = {};
 
-/** @param {Storage} storage */
+/** @param {AsyncStorage} storage */
 export function persistedReducer(storage) {
   return persistReducer(
     {
       key: 'gift-dating',
       version: VERSION,
-      storage,
+      storage: withOutboxApart(storage),
       whitelist: SAVED,
+      transforms: [createTransform(recentChats, null, { whitelist: ['chats'] })],
       migrate: createMigrate(MIGRATIONS),
       // Giving up on a slow disk would start the app empty and then overwrite what was saved.
       timeout: 0,

@@ -1,6 +1,11 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { api } from './api';
+import { draftsSlice } from './chat/drafts';
+import { outboxSlice } from './chat/outbox';
+import { chatsSlice } from './chat/slice';
 import { connectionSlice } from './connection/slice';
+import { purchasesSlice } from './credits/slice';
+import { matchesSlice } from './matches/slice';
 import { meSlice } from './me/slice';
 import { sessionSlice, signedIn, signedOut } from './session/slice';
 import { toastsSlice } from './toasts/slice';
@@ -13,6 +18,11 @@ const combined = combineSlices(
   meSlice,
   sessionSlice,
   toastsSlice,
+  chatsSlice,
+  draftsSlice,
+  outboxSlice,
+  matchesSlice,
+  purchasesSlice,
   // One slice a line.
 );
 
@@ -25,6 +35,10 @@ const combined = combineSlices(
 export const SAVED = [
   'me',
   'session',
+  'chats',
+  'drafts',
+  'outbox',
+  'matches',
   // One name a line.
 ];
 
@@ -32,7 +46,7 @@ export const SAVED = [
  * Unsent work, which waits through an expired sign-in for the same account to come back.
  * @type {(keyof State)[]}
  */
-const KEPT_AFTER_EXPIRY = [];
+const KEPT_AFTER_EXPIRY = ['drafts', 'outbox'];
 
 /**
  * What is not an account's data. The API cache is emptied by its own action.

@@ -14,7 +14,6 @@ import { persistedReducer } from './persistence';
 import { serverEvent, socketConnected, socketDisconnected } from './realtime/events';
 import { signedIn, signedOut } from './session/slice';
 
-/** @import { Storage } from 'redux-persist' */
 /** @import { TokenStore } from '../utils/device/tokenStore' */
 /** @import { Listen } from './types' */
 
@@ -22,7 +21,7 @@ import { signedIn, signedOut } from './session/slice';
 
 /**
  * Starts one device's state and its connection to the server.
- * @param {{ serverUrl?: string, storage?: Storage, tokenStore?: TokenStore }} [device]
+ * @param {{ serverUrl?: string, storage?: typeof AsyncStorage, tokenStore?: TokenStore }} [device]
  */
 export function createStore({
   serverUrl = SERVER_URL,
@@ -44,7 +43,8 @@ export function createStore({
     },
   });
 
-  const extra = { network };
+  /** @type {import('./api').Services} */
+  const extra = { network, saveState: () => persistor.flush() };
   const listeners = createListenerMiddleware({ extra });
   for (const register of LISTENERS) register(/** @type {Listen} */ (listeners.startListening));
 

@@ -1,0 +1,107 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import { CREDIT_PACK_IDS } from '../../common/rules';
+import { appLaunched } from '../lifecycle';
+import { socketConnected } from '../realtime/events';
+import { selectIsSignedIn, selectUserId } from '../session/slice';
+import {
+  packChosen,
+  paymentEnded,
+  purchaseProgressed,
+  restoreAsked,
+  selectIsPurchasing,
+  shopFound,
+  storeOpened,
+} from './slice';
+import { createTill } from './till';
+
+/** @import { Listen, Thunk } from '../types' */
+/** @import { Progress } from './slice' */
+
+const RETRY_AFTER_MS = 20_000;
+
+/** @type {Progress} */
+const UNREACHABLE = { step: 'unreachable' };
+
+/** @param {Progress[]} results of several purchases, of which the member is told one */
+const paidFor = (results) =>
+  results.find(({ step }) => step === 'delayed') ?? results.find(({ step }) => step === 'granted');
+
+/** @param {Listen} listen */
+export function listenToPurchases(listen) {
+  const till = createTill();
+
+  /** @type {Thunk<Promise<void>>} */
+  const retryUnfinished = async (dispatch, getState) => {
+    if (!selectIsSignedIn(getState())) return;
+    const results = await dispatch(till.redeemUnfinished).catch(() => []);
+    // Nobody asked, so a refusal is not news. Restore explains those.
+    const news = paidFor(results);
+    if (news && !selectIsPurchasing(getState())) dispatch(purchaseProgressed(news));
+  };
+
+  // This effect lasts as long as the app does, and so does the connection to the store.
+  listen({
+    actionCreator: appLaunched,
+    effect: (_action, { condition }) => condition(() => false).then(till.close, till.close),
+  });
+
+  // The socket connects at launch, after signing in, and whenever the app or its network is back.
+  listen({
+    matcher: isAnyOf(socketConnected, storeOpened),
+    effect: (_action, { dispatch }) => dispatch(retryUnfinished),
+  });
+
+  listen({
+    predicate: (action) => purchaseProgressed.match(action) && action.payload.step === 'delayed',
+    async effect(_action, { cancelActiveListeners, delay, dispatch }) {
+      cancelActiveListeners();
+      await delay(RETRY_AFTER_MS);
+      await dispatch(retryUnfinished);
+    },
+  });
+
+  listen({
+    actionCreator: storeOpened,
+    async effect(_action, { dispatch }) {
+      try {
+        const { kind, billing } = await dispatch(till.connect);
+        dispatch(
+          shopFound(billing ? { kind, prices: await billing.prices(CREDIT_PACK_IDS) } : { kind }),
+        );
+      } catch {
+        dispatch(shopFound({ kind: 'unreachable' }));
+      }
+    },
+  });
+
+  listen({
+    actionCreator: packChosen,
+    async effect({ payload: productId }, { dispatch, getState }) {
+      const { billing } = await dispatch(till.connect);
+      const userId = selectUserId(getState());
+      if (userId) await billing?.buy(productId, userId);
+    },
+  });
+
+  listen({
+    actionCreator: paymentEnded,
+    async effect({ payload: outcome }, { dispatch, getState }) {
+      if (!selectIsSignedIn(getState())) return;
+      if (outcome.status !== 'purchased') {
+        dispatch(purchaseProgressed({ step: outcome.status }));
+        return;
+      }
+      dispatch(purchaseProgressed({ step: 'confirming', productId: outcome.purchase.productId }));
+      const result = await dispatch(till.redeem(outcome.purchase)).catch(() => UNREACHABLE);
+      dispatch(purchaseProgressed(result));
+    },
+  });
+
+  listen({
+    actionCreator: restoreAsked,
+    async effect(_action, { dispatch }) {
+      const results = await dispatch(till.redeemUnfinished).catch(() => [UNREACHABLE]);
+      dispatch(purchaseProgressed(paidFor(results) ?? results[0] ?? { step: 'nothingToRestore' }));
+    },
+  });
+}

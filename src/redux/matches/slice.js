@@ -1,0 +1,35 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+/** @import { PayloadAction } from '@reduxjs/toolkit' */
+/** @import { Match } from '../../common/rules' */
+
+const SAVED_MATCHES = 30;
+const REMEMBERED_ENDINGS = 20;
+
+/** @typedef {{ recent: Match[], endedIds: string[] }} Matches */
+
+/** The top of the Matches list as last heard. It is saved, so that the list opens offline. */
+export const matchesSlice = createSlice({
+  name: 'matches',
+  initialState: /** @type {Matches} */ ({ recent: [], endedIds: [] }),
+  reducers: {
+    matchesListed(matches, /** @type {PayloadAction<Match[]>} */ { payload }) {
+      matches.recent = payload.slice(0, SAVED_MATCHES);
+    },
+
+    /** By unmatching, blocking or deletion, on either side: they all look the same. */
+    matchEnded(matches, /** @type {PayloadAction<string>} */ { payload: matchId }) {
+      matches.recent = matches.recent.filter(({ id }) => id !== matchId);
+      matches.endedIds = [matchId, ...matches.endedIds].slice(0, REMEMBERED_ENDINGS);
+    },
+  },
+  selectors: {
+    selectRecentMatches: (matches) => matches.recent,
+    selectRecentMatch: (matches, /** @type {string} */ matchId) =>
+      matches.recent.find(({ id }) => id === matchId),
+    selectHasEnded: (matches, /** @type {string} */ matchId) => matches.endedIds.includes(matchId),
+  },
+});
+
+export const { matchesListed, matchEnded } = matchesSlice.actions;
+export const { selectRecentMatches, selectRecentMatch, selectHasEnded } = matchesSlice.selectors;
