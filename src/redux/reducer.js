@@ -7,6 +7,7 @@ import { connectionSlice } from './connection/slice';
 import { purchasesSlice } from './credits/slice';
 import { matchesSlice } from './matches/slice';
 import { meSlice } from './me/slice';
+import { moderationSlice } from './moderation/slice';
 import { sessionSlice, signedIn, signedOut } from './session/slice';
 import { toastsSlice } from './toasts/slice';
 
@@ -23,6 +24,7 @@ const combined = combineSlices(
   outboxSlice,
   matchesSlice,
   purchasesSlice,
+  moderationSlice,
   // One slice a line.
 );
 

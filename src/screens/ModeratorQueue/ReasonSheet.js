@@ -1,0 +1,73 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { decisionSchema } from '../../common/forms/report';
+import { TEXT_LIMITS } from '../../common/rules';
+import { moderationStrings } from '../../common/strings/moderation';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { FormTextField } from '../../components/FormTextField';
+import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { useShortcuts } from '../../components/useShortcuts';
+import { KEYS } from './keyMap';
+import { KeyCap, KeyLegend } from './Keys';
+
+/**
+ * Asks why. A common reason decides at once; any other is typed.
+ * @param {object} props
+ * @param {string} props.title
+ * @param {string} props.confirmLabel
+ * @param {{ note: string, common: string[] }} props.reasons
+ * @param {string} [props.lastReason] of a decision that was not saved
+ * @param {(reason: string) => void} props.onReason
+ * @param {() => void} props.onClose
+ */
+export function ReasonSheet({ title, confirmLabel, reasons, lastReason = '', onReason, onClose }) {
+  const form = useForm({
+    resolver: yupResolver(decisionSchema),
+    defaultValues: { reason: lastReason },
+  });
+  const submit = form.handleSubmit(({ reason }) => onReason(reason));
+  useShortcuts(
+    {
+      ...Object.fromEntries(reasons.common.map((reason, at) => [at + 1, () => onReason(reason)])),
+      [KEYS.write]: () => form.setFocus('reason'),
+    },
+    true,
+  );
+
+  const footer = (
+    <>
+      <Button variant="danger" label={confirmLabel} onPress={submit} />
+      <KeyLegend keys={[{ name: KEYS.write, label: moderationStrings.write }]} />
+    </>
+  );
+
+  return (
+    <Sheet visible title={title} onClose={onClose} footer={footer}>
+      <Text variant="small" color="textMuted">
+        {reasons.note}
+      </Text>
+      <Card padded={false}>
+        {reasons.common.map((reason, at) => (
+          <ListRow
+            key={reason}
+            title={reason}
+            trailing={<KeyCap name={String(at + 1)} />}
+            onPress={() => onReason(reason)}
+          />
+        ))}
+      </Card>
+      <FormTextField
+        control={form.control}
+        name="reason"
+        label={moderationStrings.ownReason}
+        limit={TEXT_LIMITS.decisionReason}
+        enterKeyHint="done"
+        submitBehavior="submit"
+        onSubmitEditing={() => submit()}
+      />
+    </Sheet>
+  );
+}
