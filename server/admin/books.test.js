@@ -1,0 +1,74 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { sql } from 'kysely';
+import { parse } from 'csv-parse/sync';
+import { NEEDS_POSTGRES, adminOf, runAdmin } from '../testing/admin.js';
+import { ok } from '../testing/server.js';
+import { startServerWithStores } from '../testing/stores/index.js';
+
+const server = await startServerWithStores();
+const admin = await adminOf(server);
+
+test(
+  'a statement is a table, or CSV that a spreadsheet reads as text',
+  NEEDS_POSTGRES,
+  async () => {
+    const names = ['=SUM(A1)', '+1', '-1', '@cmd', 'Semi;=colon', 'Café, "Zoë"'];
+    const charities = [];
+    for (const name of names) charities.push(await server.charity({ name }));
+    const [ada, ben] = [await server.member(), await server.member()];
+    const sale = await server.buy(server.apple, ada, { sandbox: true });
+    const gift = await ok(server.gift(ada, ben, { charityId: charities.at(-1).id }));
+    await ok(ben.post(`/gifts/${gift.id}/accept`));
+    await server.deliver(server.apple.refund(sale));
+    server.clock.set('2030-07-01T00:00:00Z');
+    await server.deliver(server.apple.reverse(sale));
+
+    const table = await admin('statement', '2030-6');
+    assert.match(table.stdout, /^Café, "Zoë" +1 +10$/m);
+    assert.match(
+      table.stdout,
+      /^Total +1 +10\nSandbox credits granted +30\nUncovered refunds +10$/m,
+    );
+
+    const { stdout } = await admin('statement', '2030-06', '--csv');
+    const rows = parse(stdout, { bom: true, columns: true });
+    assert.deepEqual(
+      rows.map(({ line, charity, credits }) => `${charity || line} ${credits}`).sort(),
+      [
+        ...["'=SUM(A1) 0", "'+1 0", "'-1 0", "'@cmd 0", 'Semi;=colon 0', 'Café, "Zoë" 10'],
+        ...['total 10', 'sandbox_credits 30', 'uncovered_refunds 10'],
+      ].sort(),
+    );
+    assert.match(stdout, /,"Semi;=colon",/);
+    assert.match((await admin('statement', '2030-07', '--csv')).stdout, /uncovered_refunds,+-10\r/);
+    assert.match((await admin('statement', '2999-01')).stderr, /not over yet/);
+    assert.equal((await admin('statement', '2020-01')).stderr, '');
+  },
+);
+
+test('the audit exits with 0, or with 2 and the mismatch', NEEDS_POSTGRES, async () => {
+  assert.equal((await admin('audit')).code, 0);
+  const { id } = await server.charity();
+  await sql`update charities set tally = 7 where id = ${id}`.execute(server.db);
+  const { code, stdout } = await admin('audit');
+  assert.equal(code, 2);
+  assert.match(stdout, new RegExp(`FAILED .*tally.*\\n +${id}: expected 0, found 7`));
+});
+
+test('a database that no server has prepared is refused', NEEDS_POSTGRES, async () => {
+  const { code, stderr } = await runAdmin({ DATABASE_URL: process.env.TEST_DATABASE_URL }, 'audit');
+  assert.deepEqual([code, /is not set up/.test(stderr)], [1, true]);
+});
+
+test('a missing setting or a wrong month is named, with no stack trace', async () => {
+  for (const [args, message] of [
+    [['audit'], /^Check these settings:\n- DATABASE_URL is a required field\n$/],
+    [['statement', '2030-13'], /as 2030-06/],
+    [['statement'], /missing required argument 'month'/],
+  ]) {
+    const { code, stderr } = await runAdmin({}, ...args);
+    assert.equal(code, 1);
+    assert.match(stderr, message);
+  }
+});
