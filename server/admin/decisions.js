@@ -1,19 +1,20 @@
 import { InvalidArgumentError } from 'commander';
-import { stringify } from 'csv-stringify/sync';
 import { withContext } from './context.js';
 import { MEMBER_HELP, findMember } from './findMember.js';
+import { printCsv, printTable } from './output.js';
 
-const COLUMNS = ['time', 'by', 'action', 'member', 'item', 'reason'];
+const COLUMNS = ['Time', 'By', 'Action', 'Member', 'Reason'];
 
 /** @type {import('./index.js').CommandGroup} */
 export function decisionCommands(admin) {
   admin
     .command('decisions')
-    .description('Print the decision log as CSV, newest first')
+    .description('Print the decision log, newest first')
     .option('--member <member>', `only those about one member: ${MEMBER_HELP}`)
     .option('--moderator <member>', `only those by one moderator: ${MEMBER_HELP}`)
     .option('--limit <count>', 'how many', readCount, 100)
-    .action(({ member, moderator, limit }) =>
+    .option('--csv', 'for a spreadsheet')
+    .action(({ member, moderator, limit, csv }) =>
       withContext(async ({ db, scope }) => {
         const only = {
           userId: member && (await findMember(scope(), member)).id,
@@ -32,12 +33,10 @@ export function decisionCommands(admin) {
           decision.createdAt.toISOString(),
           decision.email ?? decision.moderatorId ?? 'operator',
           decision.action,
-          decision.userId,
-          decision.itemId,
-          // A control character in a reason could otherwise steer the operator's terminal.
-          decision.reason?.replace(/\p{Cc}/gu, ' '),
+          decision.userId ?? '',
+          decision.reason ?? '',
         ]);
-        process.stdout.write(stringify([COLUMNS, ...rows], { escape_formulas: true }));
+        (csv ? printCsv : printTable)(COLUMNS, rows);
       }),
     );
 }

@@ -2,6 +2,7 @@ import { logDecision } from '../features/moderation/log.js';
 import { SetupError } from '../platform/errors.js';
 import { withContext } from './context.js';
 import { MEMBER_HELP, findMember } from './findMember.js';
+import { printTable } from './output.js';
 
 /** @type {import('./index.js').CommandGroup} */
 export function moderatorCommands(admin) {
@@ -30,7 +31,10 @@ export function moderatorCommands(admin) {
           .where('role', '=', 'moderator')
           .orderBy('email')
           .execute();
-        for (const { id, email, status } of rows) console.log([id, email, status].join('\t'));
+        printTable(
+          ['Id', 'E-mail', 'Status'],
+          rows.map(({ id, email, status }) => [id, email ?? '', status]),
+        );
       }),
     );
 }

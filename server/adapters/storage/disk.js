@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { mkdir, open, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 /**
@@ -8,13 +8,17 @@ import { dirname, join } from 'node:path';
  * @returns {import('../types.js').Storage}
  */
 export function diskStorage(root) {
+  const drafts = join(root, 'drafts');
+  const draftPrefix = (/** @type {string} */ key) => `${encodeURIComponent(key)}+`;
+
   /**
    * @param {string} key
    * @param {Buffer | import('node:stream').Readable} contents
    */
   async function put(key, contents) {
     const target = join(root, key);
-    const draft = `${target}.${randomUUID()}.part`;
+    const draft = join(drafts, draftPrefix(key) + randomUUID());
+    await mkdir(drafts, { recursive: true });
     await mkdir(dirname(target), { recursive: true });
     try {
       await writeFile(draft, contents, { flush: true, mode: 0o600 });
@@ -22,6 +26,17 @@ export function diskStorage(root) {
     } finally {
       await rm(draft, { force: true });
     }
+  }
+
+  /**
+   * A process that was killed in the middle of a write leaves a draft, which must go too.
+   * @param {string} key
+   */
+  async function remove(key) {
+    await mkdir(drafts, { recursive: true });
+    const left = (await readdir(drafts)).filter((name) => name.startsWith(draftPrefix(key)));
+    const files = [join(root, key), ...left.map((name) => join(drafts, name))];
+    await Promise.all(files.map((file) => rm(file, { force: true })));
   }
 
   return {
@@ -33,6 +48,6 @@ export function diskStorage(root) {
         (error) => (error.code === 'ENOENT' ? null : Promise.reject(error)),
       ),
     read: async (key, range) => (await open(join(root, key))).createReadStream(range),
-    remove: (key) => rm(join(root, key), { force: true }),
+    remove,
   };
 }

@@ -51,11 +51,10 @@ async function erase(context, userId) {
       .set({ note: null, clientId: null })
       .where((eb) => eb.or({ senderId: userId, recipientId: userId }))
       .execute();
-    await db
-      .updateTable('reports')
-      .set({ evidence: null, text: null })
-      .where((eb) => eb.or({ reporterId: userId, targetId: userId }))
-      .execute();
+    const reports = db.updateTable('reports');
+    await reports.set({ evidence: null, text: null }).where('reporterId', '=', userId).execute();
+    // What others wrote about them stays for its usual time, for the moderator who must decide.
+    await reports.set({ evidence: null }).where('targetId', '=', userId).execute();
     await sql`select anonymise_user(${userId}, ${now})`.execute(db);
   });
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
-import { mkdir, mkdtemp, readdir, rm, utimes } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, rm, utimes, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -10,6 +10,7 @@ import { MAX_VIDEO_BYTES } from '../../../src/common/rules/index.js';
 import { DAY, HOUR } from '../../platform/clock.js';
 import { reviewing } from '../../testing/reviews.js';
 import { SMALL_PHOTO, ok, startServer } from '../../testing/server.js';
+import { registerMedia, storageKey } from './library.js';
 import { SCRATCH_PREFIX } from './receiveUpload.js';
 
 const server = await startServer();
@@ -73,6 +74,15 @@ test('a file that storage failed to erase is not served, and the sweep erases it
   outage.mock.restore();
   await server.runJobs();
   assert.deepEqual(await storedFiles(video.storagePath), []);
+});
+
+test('a half-written file that a killed process left is swept', async () => {
+  const path = await registerMedia(server.context.scope(), 'selfie', (await server.member()).id);
+  const draft = `${encodeURIComponent(storageKey(path, 'video.mp4'))}+unfinished`;
+  await writeFile(join(server.mediaDir, 'drafts', draft), 'half a selfie');
+  server.clock.advance(DAY);
+  await server.runJobs();
+  assert.deepEqual(await storedFiles('unfinished'), []);
 });
 
 test('an aborted upload leaves no file', { timeout: 60_000 }, async (t) => {

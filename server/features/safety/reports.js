@@ -73,7 +73,7 @@ export const forgetOldEvidence = {
     db
       .updateTable('reports')
       .set({ evidence: null, text: null })
-      .where('evidence', 'is not', null)
+      .where((eb) => eb('evidence', 'is not', null).or('text', 'is not', null))
       .where('resolvedAt', '<=', before(clock.now(), EVIDENCE_DAYS * DAY))
       .execute(),
 };

@@ -85,7 +85,7 @@ create table reports (
 create index on reports (place) where status = 'open';
 create index on reports (target_id, seq);
 create index on reports (reporter_id, seq);
-create index on reports (resolved_at) where evidence is not null;
+create index on reports (resolved_at) where evidence is not null or text is not null;
 
 create table decisions (
   seq bigint generated always as identity primary key,

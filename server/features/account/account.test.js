@@ -1,0 +1,186 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { test } from 'node:test';
+import { sql } from 'kysely';
+import { DAY } from '../../platform/clock.js';
+import { reviewing } from '../../testing/reviews.js';
+import { SMALL_PHOTO, ok, refused } from '../../testing/server.js';
+import { startServerWithStores } from '../../testing/stores/index.js';
+import { storeMessages } from '../chat/storeMessages.js';
+
+const server = await startServerWithStores();
+const review = await reviewing(server);
+
+/** A member who has used every feature. All that they wrote holds `mark`. */
+async function busyMember(mark, profile) {
+  const her = await server.member({ displayName: `${mark} name`, bio: `${mark} bio`, ...profile });
+  const [partner, admirer, crush, pest] = await Promise.all(
+    [1, 2, 3, 4].map(() => server.member({ credits: 10 })),
+  );
+  const charity = await server.charity();
+  const gift = (from, to, note) => ok(server.gift(from, to, { note, charityId: charity.id }));
+
+  await server.buy(server.apple, her);
+  await server.buy(server.play, her);
+  const opening = await gift(her, partner, `${mark} note`);
+  const { match } = await ok(partner.post(`/gifts/${opening.id}/accept`));
+  await review.say(her, match, `${mark} message`);
+  await review.say(partner, match, 'Words of the partner');
+  await gift(her, crush, `${mark} waiting`);
+  await gift(admirer, her, 'Words of the admirer');
+  await ok(her.post('/swipes', { targetId: pest.id, action: 'pass' }));
+  await ok(pest.post('/swipes', { targetId: her.id, action: 'like' }));
+  await review.report(her, pest, { text: `${mark} report` });
+  await ok(her.post('/blocks', { targetId: pest.id }));
+  await ok(pest.post('/blocks', { targetId: her.id }));
+  const about = await review.report(partner, her, { text: 'Words of the reporter' });
+  await ok(review.decide('reports', about, 'reject', { reason: 'Harmless' }));
+  await ok(her.put('/me/device', { token: `${mark}-device`, platform: 'ios' }));
+  await ok(her.patch('/me/notifications', { gifts: false }));
+  await ok(her.upload('/me/photos', SMALL_PHOTO));
+  await review.approvedVideo(her);
+  await review.askToVerify(her);
+  await review.makeModerator(her);
+  await ok(review.decide('verifications', await review.askToVerify(crush), 'approve', {}, her));
+  return { her, partner, admirer, crush, pest, charity };
+}
+
+/** The tables, of all in the catalogue, in which any row holds any of the traces. */
+async function tablesHolding(traces) {
+  const { rows: tables } = await sql`
+    select tablename as name from pg_tables where schemaname = 'public' order by 1
+  `.execute(server.db);
+  const found = [];
+  for (const { name } of tables) {
+    const { rows } = await sql`
+      select from ${sql.table(name)} entry
+      where entry::text like any(${traces.map((trace) => `%${trace}%`)}) limit 1
+    `.execute(server.db);
+    if (rows.length) found.push(name);
+  }
+  return found;
+}
+
+test('deletion hides the account at once and frees its address', async () => {
+  const { her, partner, admirer, crush } = await busyMember('Hide');
+  const { video } = await ok(her.get('/me'));
+  const disconnected = once(await her.connect(), 'disconnect');
+  await ok(her.delete('/me'));
+
+  await disconnected;
+  await refused(her.get('/me'), 401, 'unauthorized');
+  const { refreshToken } = her;
+  await refused(server.stranger.post('/auth/refresh', { refreshToken }), 401, 'unauthorized');
+  const { items } = await ok(crush.get('/discover?limit=100'));
+  assert.ok(items.length && !items.some((card) => card.userId === her.id));
+  assert.deepEqual((await ok(partner.get('/matches'))).items, []);
+  assert.deepEqual((await ok(crush.get('/gifts?box=received'))).items, []);
+  assert.equal((await ok(admirer.get('/me'))).balance, 10);
+  for (const { url } of [video, ...her.profile.photos]) {
+    assert.equal((await review.download(url)).status, 404);
+  }
+  assert.deepEqual(await review.storedFiles('selfies/'), []);
+
+  const { user, profile, balance } = await ok((await server.signIn(her.email)).get('/me'));
+  assert.deepEqual([user.id === her.id, user.role, profile, balance], [false, 'member', null, 0]);
+});
+
+test('within 30 days no table and no file holds anything of the member', async () => {
+  const place = { birthDate: '1983-11-27', lat: 48.9137, lng: 2.4471 };
+  const { her, partner, charity } = await busyMember('Zqxj', place);
+  const { db } = server;
+  const [user] = await db.selectFrom('users').selectAll().where('id', '=', her.id).execute();
+  const media = await db.selectFrom('media').select('path').where('ownerId', '=', her.id).execute();
+  const paths = media.map(({ path }) => path);
+  const traces = [
+    her.id,
+    her.email,
+    user.subjectHash,
+    'Zqxj',
+    place.birthDate,
+    her.profile.lng,
+    ...paths,
+  ];
+  const files = async () =>
+    (await Promise.all(paths.map((path) => review.storedFiles(path)))).flat();
+  assert.ok((await tablesHolding(traces)).length >= 15);
+  assert.equal((await files()).length, 6);
+
+  await ok(her.delete('/me'));
+  const ledger = db.selectFrom('creditLedger').select(['id', 'delta', 'userId']).orderBy('id');
+  const entries = await ledger.where('userId', '=', her.id).execute();
+  server.clock.advance(30 * DAY);
+  await server.runJobs();
+  assert.deepEqual(await tablesHolding(traces), []);
+  assert.deepEqual(await files(), []);
+
+  const kept = await ledger
+    .where(
+      'id',
+      'in',
+      entries.map(({ id }) => id),
+    )
+    .execute();
+  assert.deepEqual(
+    kept.map(({ delta }) => delta),
+    [30, 30, -10, -10, 10],
+  );
+  assert.equal((await ok(partner.get(`/charities/${charity.id}`))).tally, 10);
+  await server.assertBooksAgree();
+});
+
+test('the download holds all that the member gave, and nobody else’s words', async () => {
+  const { her, pest } = await busyMember('Own');
+  const { body: data, headers } = await her.get('/me/export');
+  assert.match(headers.get('content-disposition'), /^attachment/);
+  assert.deepEqual(
+    [data.user.email, data.profile.birthDate, data.profile.lat, data.verification.status],
+    [her.email, her.profile.birthDate, her.profile.lat, 'pending'],
+  );
+  const text = JSON.stringify(data);
+  for (const part of ['name', 'bio', 'note', 'waiting', 'message', 'report']) {
+    assert.ok(text.includes(`Own ${part}`), part);
+  }
+  assert.doesNotMatch(text, /Words of the/);
+  assert.deepEqual(
+    data.swipes.map(({ targetId, action }) => [targetId, action]),
+    [[pest.id, 'pass']],
+  );
+  const lists = [
+    'giftsReceived',
+    'matches',
+    'credits',
+    'purchases',
+    'blocks',
+    'reports',
+    'devices',
+  ];
+  assert.deepEqual(
+    lists.map((name) => data[name].length),
+    [1, 1, 4, 2, 1, 1, 1],
+  );
+  assert.equal(data.notifications.gifts, false);
+  for (const { url } of [data.video, ...data.profile.photos]) {
+    assert.equal((await review.download(url)).status, 200);
+  }
+});
+
+test('a long history comes whole and in order, and so does an empty one', async () => {
+  const her = await server.member();
+  const match = await server.match(await server.member(), her);
+  const bodies = Array.from({ length: 1000 }, (_, index) => `"Line" ${index}\n`);
+  const drafts = bodies.map((body) => ({
+    matchId: match.id,
+    senderId: her.id,
+    clientId: body,
+    body,
+  }));
+  await storeMessages(server.context.scope(), drafts);
+  assert.deepEqual(
+    (await ok(her.get('/me/export'))).messages.map(({ body }) => body),
+    bodies,
+  );
+
+  const { profile, messages } = await ok((await server.signIn()).get('/me/export'));
+  assert.deepEqual([profile, messages], [null, []]);
+});
