@@ -27,6 +27,7 @@ const NATIVE_ONLY = [
   'react-native-keychain',
   'react-native-linear-gradient',
   'react-native-modal-datetime-picker',
+  'react-native-share',
   'react-native-vision-camera',
 ];
 

@@ -48,15 +48,15 @@ export const server = {
 
 /**
  * Gives this test file a server of its own, so that no other file sees its clock or its members.
- * It has the sample charities, and sample members only when asked.
+ * It has the sample charities, and sample members only when asked. `env` adds settings.
  */
-export function setUpServer({ sampleMembers = false } = {}) {
+export function setUpServer({ sampleMembers = false, env } = {}) {
   let child;
 
   beforeAll(async () => {
     const port = await freePort();
     const options = ['--port', port, '--data', ':memory:', ...(sampleMembers ? [] : ['--empty'])];
-    child = spawn(process.execPath, [CLI, 'demo', ...options]);
+    child = spawn(process.execPath, [CLI, 'demo', ...options], { env: { ...process.env, ...env } });
     server.url = `http://127.0.0.1:${port}`;
 
     let output = '';

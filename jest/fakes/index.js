@@ -7,6 +7,7 @@ export { gallery } from './gallery';
 export { geolocation } from './geolocation';
 export { network } from './network';
 export { permissions } from './permissions';
+export { shareSheet } from './shareSheet';
 export { appleAccount, googleAccount } from './signIn';
 export { asyncStorage, keychain } from './storage';
 export { system } from './system';

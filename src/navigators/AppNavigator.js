@@ -3,7 +3,7 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StatusBar } from 'react-native';
 import { commonStrings } from '../common/strings/common';
 import { useTheme } from '../common/theme';
@@ -17,6 +17,7 @@ import { selectToast, toastDismissed } from '../redux/toasts/slice';
 import { AccountLoading } from './AccountLoading';
 import { linkingFrom } from './linking';
 import { RootStack } from './RootStack';
+import { usePushTaps } from './usePushTaps';
 
 /** @import { NavigationContainerRefWithCurrent } from '@react-navigation/native' */
 /** @import { StackParams } from '../common/routes' */
@@ -44,6 +45,8 @@ function Routes({ home }) {
   const isModerator = useAppSelector(selectIsModerator);
   /** @type {NavigationContainerRefWithCurrent<StackParams>} */
   const navigation = useNavigationContainerRef();
+  const [ready, setReady] = useState(false);
+  usePushTaps(navigation, { ready, hasProfile: home === 'Tabs' });
   const linking = useMemo(() => linkingFrom(home), [home]);
   const theme = useMemo(() => {
     const { accent, background, border, text } = colors;
@@ -54,6 +57,7 @@ function Routes({ home }) {
   return (
     <NavigationContainer
       ref={navigation}
+      onReady={() => setReady(true)}
       theme={theme}
       linking={linking}
       documentTitle={documentTitle}

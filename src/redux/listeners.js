@@ -4,6 +4,7 @@ import { listenToPurchases } from './credits/listeners';
 import { listenToGifts } from './gifts/listeners';
 import { listenToMatches } from './matches/listeners';
 import { listenToMe } from './me/listeners';
+import { listenToPush } from './push/listeners';
 import { listenToRealtime } from './realtime/listeners';
 import { listenToSafety } from './safety/listeners';
 import { listenToSession } from './session/listeners';
@@ -22,5 +23,6 @@ export const LISTENERS = [
   listenToMatches,
   listenToChat,
   listenToPurchases,
+  listenToPush,
   // One feature a line.
 ];

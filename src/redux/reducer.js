@@ -8,6 +8,8 @@ import { purchasesSlice } from './credits/slice';
 import { matchesSlice } from './matches/slice';
 import { meSlice } from './me/slice';
 import { moderationSlice } from './moderation/slice';
+import { profileDraftSlice } from './profile/draftSlice';
+import { pushSlice } from './push/slice';
 import { sessionSlice, signedIn, signedOut } from './session/slice';
 import { toastsSlice } from './toasts/slice';
 
@@ -25,6 +27,8 @@ const combined = combineSlices(
   matchesSlice,
   purchasesSlice,
   moderationSlice,
+  profileDraftSlice,
+  pushSlice,
   // One slice a line.
 );
 
@@ -41,6 +45,8 @@ export const SAVED = [
   'drafts',
   'outbox',
   'matches',
+  'profileDraft',
+  'push',
   // One name a line.
 ];
 
@@ -48,13 +54,13 @@ export const SAVED = [
  * Unsent work, which waits through an expired sign-in for the same account to come back.
  * @type {(keyof State)[]}
  */
-const KEPT_AFTER_EXPIRY = ['drafts', 'outbox'];
+const KEPT_AFTER_EXPIRY = ['drafts', 'outbox', 'profileDraft'];
 
 /**
  * What is not an account's data. The API cache is emptied by its own action.
  * @type {(keyof State)[]}
  */
-const ALWAYS_KEPT = ['api', 'connection', 'session'];
+const ALWAYS_KEPT = ['api', 'connection', 'push', 'session'];
 
 /**
  * @param {State} state

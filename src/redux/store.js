@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { FLUSH, PERSIST, persistStore } from 'redux-persist';
 import { SERVER_URL } from '../common/config';
 import { watchConnectivity } from '../utils/device/connectivity';
+import { reportError } from '../utils/device/crashReports';
 import { tokenStore as deviceTokenStore } from '../utils/device/tokenStore';
 import { createNetwork } from '../utils/network/createNetwork';
 import { api } from './api';
@@ -45,7 +46,7 @@ export function createStore({
 
   /** @type {import('./api').Services} */
   const extra = { network, saveState: () => persistor.flush() };
-  const listeners = createListenerMiddleware({ extra });
+  const listeners = createListenerMiddleware({ extra, onError: reportError });
   for (const register of LISTENERS) register(/** @type {Listen} */ (listeners.startListening));
 
   const store = configureStore({

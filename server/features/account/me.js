@@ -27,5 +27,6 @@ export async function loadMe(scope, userId) {
     profile: profile ? toOwnProfile(scope, profile) : null,
     video,
     verification: { status: profile?.verification ?? 'none', reason: request?.reason ?? null },
+    comparedPhotoPaths: profile?.comparedPhotoPaths ?? [],
   };
 }

@@ -19,6 +19,7 @@ const Me = Type.Object({
     status: OneOf(['none', 'pending', 'verified', 'rejected']),
     reason: Nullable(Type.String()),
   }),
+  comparedPhotoPaths: Type.Array(Type.String()),
 });
 
 /** @type {import('../index.js').Routes} */

@@ -72,6 +72,7 @@
  * @property {number} balance
  * @property {OwnVideo | null} video
  * @property {{ status: VerificationStatus, reason: string | null }} verification
+ * @property {string[]} comparedPhotoPaths a verification holds while one of these is on the profile
  */
 
 /** @typedef {{ giftsWaiting: number, unreadChats: number }} Badges */

@@ -6,6 +6,10 @@ export const welcomeStrings = {
   email: 'E-mail address',
   emailPlaceholder: 'name@example.com',
   sendCode: 'Continue with e-mail',
+  continueWith: { apple: 'Continue with Apple', google: 'Continue with Google' },
+  popupBlocked:
+    'Your browser blocked the sign-in window. Allow pop-ups for this site and try again.',
+  providerFailed: 'That sign-in didn’t go through. Try again, or continue with e-mail.',
   codeTitle: 'Check your e-mail',
   codeSent: (/** @type {string} */ email) =>
     `We sent a code to ${email}. It works for ${CODE_MINUTES} minutes.`,

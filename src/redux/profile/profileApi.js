@@ -1,6 +1,7 @@
 import { api } from '../api';
 import { meChanged } from '../me/slice';
 
+/** @import { UnknownAction } from '@reduxjs/toolkit' */
 /** @import { City, OwnPhoto, Page, ProfileChanges, SavedProfile } from '../../common/rules' */
 /** @import { Mutation, Query } from '../api' */
 /** @import { Thunk } from '../types' */
@@ -11,7 +12,10 @@ const saveWith = (method) => ({
   // 'Me' too, because a new birth date or new photos can cost the badge.
   invalidatesTags: (/** @type {SavedProfile | undefined} */ saved) =>
     saved ? /** @type {const} */ (['Me', 'Discover', 'Profile']) : [],
-  /** @type {Mutation<SavedProfile, ProfileChanges>['onQueryStarted']} */
+  /**
+   * @param {ProfileChanges} _changes
+   * @param {{ dispatch: (action: UnknownAction) => void, queryFulfilled: Promise<{ data: SavedProfile }> }} request
+   */
   async onQueryStarted(_changes, { dispatch, queryFulfilled }) {
     const saved = await queryFulfilled.catch(() => null);
     if (!saved) return;

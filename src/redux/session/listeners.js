@@ -1,7 +1,12 @@
+import { isAnyOf } from '@reduxjs/toolkit';
 import { setCrashUser } from '../../utils/device/crashReports';
+import { signOutOfGoogle } from '../../utils/device/socialSignIn';
 import { api } from '../api';
+import { fetchProviders } from '../config/endpoints';
+import { cameOnline } from '../connection/slice';
 import { appLaunched } from '../lifecycle';
-import { selectUserId, sessionStarted, signedIn, signedOut } from './slice';
+import { confirmSignOut } from './endpoints';
+import { selectUserId, sessionStarted, signOutConfirmed, signedIn, signedOut } from './slice';
 
 /** @param {import('../types').Listen} listen */
 export function listenToSession(listen) {
@@ -27,6 +32,18 @@ export function listenToSession(listen) {
   listen({
     actionCreator: signedOut,
     effect: (_action, { dispatch }) => void dispatch(api.util.resetApiState()),
+  });
+
+  listen({
+    matcher: isAnyOf(appLaunched, cameOnline),
+    effect: (_action, { dispatch }) => dispatch(confirmSignOut()).catch(() => {}),
+  });
+
+  // Google's library needs the server's settings, so this waits until the server has answered.
+  listen({
+    predicate: (action) =>
+      signOutConfirmed.match(action) || (signedOut.match(action) && action.payload !== 'chosen'),
+    effect: (_action, { extra }) => fetchProviders(extra.network).then(signOutOfGoogle, () => {}),
   });
 
   listen({

@@ -88,3 +88,17 @@ test('the socket closes in the background, and the app catches up on its return'
   system.setAppState('active');
   await reaches(app, { connection: { live: true }, me: { balance: 5 } });
 });
+
+test('a sign-out made offline ends the session once the app is online, even after a relaunch', async () => {
+  const app = await startStore({ as: await createMember() });
+  const body = { refreshToken: savedRefreshToken() };
+  network.goOffline();
+  await app.store.dispatch(signOut());
+  expect(app.store.getState()).toMatchObject({ session: { status: 'signedOut' }, me: null });
+  await app.close();
+
+  await startStore();
+  network.goOnline();
+  await waitFor(() => expect(keychain.items.size).toBe(0));
+  await expect(server.call('POST', '/api/auth/refresh', { body })).rejects.toThrow('401');
+});

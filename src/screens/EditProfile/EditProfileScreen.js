@@ -1,6 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { editProfileStrings as strings } from '../../common/strings/myProfile';
 import { navigationStrings } from '../../common/strings/navigation';
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { useAppSelector } from '../../redux/hooks';
+import { selectMe } from '../../redux/me/slice';
+import { BasicsFields } from '../shared/profile/BasicsFields';
+import { BioField } from '../shared/profile/BioField';
+import { PhotosField } from '../shared/profile/PhotosField';
+import { PlaceField } from '../shared/profile/PlaceField';
+import { Section } from '../shared/profile/Section';
+import { CausesField } from './CausesField';
+import { DiscardGuard } from './DiscardGuard';
+import { useEditProfile } from './useEditProfile';
+
+/** @import { Me, OwnProfile } from '../../common/rules' */
 
 export function EditProfileScreen() {
-  return <Screen title={navigationStrings.titles.EditProfile}>{null}</Screen>;
+  const me = useAppSelector(selectMe);
+  return me?.profile ? <Editor me={me} profile={me.profile} /> : null;
+}
+
+/** @param {{ me: Me, profile: OwnProfile }} props */
+function Editor({ me, profile }) {
+  const navigation = useNavigation();
+  const editing = useEditProfile(me, profile);
+  const { form, queue, outcome, badge } = editing;
+  const { control, formState } = form;
+  const [firstError] = Object.values(formState.errors);
+
+  // After the render that lifts the guard, which would otherwise ask about saved changes.
+  useEffect(() => {
+    if (outcome === 'saved') navigation.goBack();
+  }, [outcome, navigation]);
+
+  return (
+    <Screen
+      title={navigationStrings.titles.EditProfile}
+      footer={
+        <>
+          {/* The field itself may be scrolled out of view. */}
+          <Notice tone="error" message={editing.holdUp ?? firstError?.message} />
+          {outcome === 'moveRefused' && <Notice message={strings.moveRefused} />}
+          <Button label={strings.save} busy={editing.saving} onPress={editing.submit} />
+        </>
+      }
+    >
+      <Section title={strings.photos}>
+        <PhotosField control={control} queue={queue} />
+      </Section>
+      <Section title={strings.about}>
+        <BioField control={control} />
+        <BasicsFields control={control} />
+      </Section>
+      <Section title={strings.causes}>
+        <CausesField control={control} />
+      </Section>
+      <Section title={strings.place}>
+        <PlaceField control={control} />
+      </Section>
+      <DiscardGuard unsaved={editing.unsaved} />
+      <ConfirmDialog
+        visible={Boolean(badge.warning)}
+        title={
+          me.verification.status === 'pending' ? strings.badge.pendingTitle : strings.badge.title
+        }
+        message={badge.warning ?? ''}
+        confirmLabel={strings.badge.confirm}
+        onConfirm={badge.accept}
+        onCancel={badge.decline}
+      />
+    </Screen>
+  );
 }

@@ -1,6 +1,92 @@
+import { StyleSheet, View } from 'react-native';
+import { commonStrings } from '../../common/strings/common';
+import { myProfileStrings as strings } from '../../common/strings/myProfile';
 import { navigationStrings } from '../../common/strings/navigation';
+import { space } from '../../common/theme';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { CreditsPill } from '../../components/CreditsPill';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useAppSelector } from '../../redux/hooks';
+import { selectMe } from '../../redux/me/slice';
+import { PauseRow } from '../shared/profile/PauseRow';
+import { Section } from '../shared/profile/Section';
+import { Portrait } from './Portrait';
+import { StatusTile } from './StatusTile';
 
-export function MyProfileScreen() {
-  return <Screen title={navigationStrings.titles.MyProfile}>{null}</Screen>;
+const { titles } = navigationStrings;
+
+/** @param {import('../../common/routes').TabProps<'MyProfile'>} props */
+export function MyProfileScreen({ navigation }) {
+  const me = useAppSelector(selectMe);
+  if (!me?.profile) return null;
+  const { profile, balance, verification, user } = me;
+  const videoStatus = me.video?.status ?? 'none';
+
+  /** @param {'Store' | 'Causes' | 'Video' | 'Verification' | 'ModeratorQueue'} route */
+  const wayTo = (route) => ({ title: titles[route], onPress: () => navigation.navigate(route) });
+
+  return (
+    <Screen
+      title={titles.MyProfile}
+      actions={
+        <>
+          <CreditsPill credits={balance} onPress={() => navigation.navigate('Store')} />
+          <IconButton
+            icon="settings-outline"
+            label={titles.Settings}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
+      }
+    >
+      {profile.paused && <Notice icon="pause-circle-outline" message={strings.paused} />}
+      {profile.photos.length === 0 && <Notice tone="error" message={strings.noPhotos} />}
+      {user.role === 'moderator' && (
+        <Card padded={false}>
+          <ListRow icon="file-tray-full-outline" {...wayTo('ModeratorQueue')} />
+        </Card>
+      )}
+      <Portrait profile={profile} verified={verification.status === 'verified'} />
+      <Button
+        icon="create-outline"
+        label={strings.edit}
+        onPress={() => navigation.navigate('EditProfile')}
+      />
+      <View style={styles.tiles}>
+        <StatusTile
+          icon="videocam-outline"
+          status={videoStatus}
+          {...strings.video[videoStatus]}
+          {...wayTo('Video')}
+        />
+        <StatusTile
+          icon="shield-checkmark-outline"
+          status={verification.status}
+          {...strings.verification[verification.status]}
+          {...wayTo('Verification')}
+        />
+      </View>
+      <Section title={strings.about}>
+        <Text color={profile.bio ? 'text' : 'textMuted'}>{profile.bio || strings.noBio}</Text>
+      </Section>
+      <Card padded={false}>
+        <ListRow
+          icon="sparkles-outline"
+          subtitle={strings.balance(commonStrings.credits(balance))}
+          {...wayTo('Store')}
+        />
+        <ListRow icon="heart-outline" subtitle={strings.causesHint} {...wayTo('Causes')} />
+        <PauseRow />
+      </Card>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+});

@@ -1,6 +1,76 @@
+import { StyleSheet } from 'react-native';
 import { navigationStrings } from '../../common/strings/navigation';
+import { onboardingStrings as strings } from '../../common/strings/onboarding';
+import { space } from '../../common/theme';
+import { Appear } from '../../components/Appear';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { BasicsFields } from '../shared/profile/BasicsFields';
+import { BioField } from '../shared/profile/BioField';
+import { CauseCount, CausePicker } from '../shared/profile/CausePicker';
+import { PhotosField } from '../shared/profile/PhotosField';
+import { PlaceField } from '../shared/profile/PlaceField';
+import { useHardwareBack } from '../shared/useHardwareBack';
+import { BioIdeas } from './BioIdeas';
+import { StepHeading } from './StepHeading';
+import { StepProgress } from './StepProgress';
+import { STEPS } from './steps';
+import { useOnboarding } from './useOnboarding';
 
-export function OnboardingScreen() {
-  return <Screen title={navigationStrings.titles.Onboarding}>{null}</Screen>;
+/** @param {import('../../common/routes').ScreenProps<'Onboarding'>} props */
+export function OnboardingScreen({ navigation }) {
+  const { form, queue, step, saving, photosLapsed, holdUp, next, back } = useOnboarding();
+  useHardwareBack(back);
+  const { control, formState } = form;
+  const { errors } = formState;
+  const { name } = STEPS[step];
+
+  // These steps are one long control each, so their problem goes where it is always in view.
+  /** @type {Partial<Record<typeof name, string>>} */
+  const stepProblems = {
+    photos: holdUp ?? errors.photos?.message,
+    causes: errors.causeIds?.message,
+    place: errors.place?.message,
+  };
+
+  return (
+    <Screen
+      key={name}
+      title={<StepProgress step={step + 1} count={STEPS.length} />}
+      onBack={back}
+      actions={
+        <IconButton
+          icon="settings-outline"
+          label={navigationStrings.titles.Settings}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+      footer={
+        <>
+          <Notice tone="error" message={stepProblems[name] ?? errors.root?.message} />
+          {name === 'causes' && <CauseCount control={control} />}
+          <Button
+            label={step === STEPS.length - 1 ? strings.finish : strings.next}
+            busy={saving}
+            onPress={next}
+          />
+        </>
+      }
+    >
+      <Appear style={styles.step}>
+        <StepHeading step={STEPS[step]} />
+        {name === 'basics' && <BasicsFields control={control} />}
+        {name === 'bio' && <BioField control={control} />}
+        {name === 'bio' && <BioIdeas form={form} />}
+        {name === 'photos' && photosLapsed && <Notice message={strings.photosLapsed} />}
+        {name === 'photos' && <PhotosField control={control} queue={queue} />}
+        {name === 'causes' && <CausePicker control={control} />}
+        {name === 'place' && <PlaceField control={control} />}
+      </Appear>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ step: { gap: space.lg } });

@@ -1,6 +1,45 @@
 import { navigationStrings } from '../../common/strings/navigation';
+import { settingsStrings as strings } from '../../common/strings/settings';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { useAppSelector } from '../../redux/hooks';
+import { selectProfile } from '../../redux/me/slice';
+import { pushAvailable } from '../../utils/device/push';
+import { PauseRow } from '../shared/profile/PauseRow';
+import { Section } from '../shared/profile/Section';
+import { AccountSection } from './AccountSection';
+import { NotificationsSection } from './NotificationsSection';
+import { PoliciesSection } from './PoliciesSection';
 
-export function SettingsScreen() {
-  return <Screen title={navigationStrings.titles.Settings}>{null}</Screen>;
+const { titles } = navigationStrings;
+
+/** @param {import('../../common/routes').ScreenProps<'Settings'>} props */
+export function SettingsScreen({ navigation }) {
+  const hasProfile = useAppSelector((state) => selectProfile(state) !== null);
+  return (
+    <Screen title={titles.Settings}>
+      {hasProfile && pushAvailable() && <NotificationsSection />}
+      {hasProfile && (
+        <Section title={strings.safety}>
+          <Card padded={false}>
+            <PauseRow />
+            <ListRow
+              icon="ban-outline"
+              title={titles.BlockedPeople}
+              onPress={() => navigation.navigate('BlockedPeople')}
+            />
+            <ListRow
+              icon="time-outline"
+              title={titles.PastConnections}
+              subtitle={strings.pastConnectionsHint}
+              onPress={() => navigation.navigate('PastConnections')}
+            />
+          </Card>
+        </Section>
+      )}
+      <PoliciesSection />
+      <AccountSection />
+    </Screen>
+  );
 }

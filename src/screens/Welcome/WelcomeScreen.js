@@ -1,19 +1,22 @@
 import { useState } from 'react';
 import { Screen } from '../../components/Screen';
 import { useGetConfigQuery } from '../../redux/config/endpoints';
+import { useHardwareBack } from '../shared/useHardwareBack';
 import { CodeStep } from './CodeStep';
 import { DemoEntry } from './DemoEntry';
 import { EmailStep } from './EmailStep';
 import { Hero } from './Hero';
 import { LegalLine } from './LegalLine';
 import { SignedOutNotice } from './SignedOutNotice';
+import { SocialSignIn } from './SocialSignIn';
 
 export function WelcomeScreen() {
   const { data: config } = useGetConfigQuery();
   const [{ email, codeSent }, setProgress] = useState({ email: '', codeSent: false });
+  const changeEmail = () => setProgress({ email, codeSent: false });
+  useHardwareBack(codeSent ? changeEmail : undefined);
 
   if (codeSent) {
-    const changeEmail = () => setProgress({ email, codeSent: false });
     return (
       <Screen key="code" onBack={changeEmail}>
         <CodeStep email={email} demo={Boolean(config?.demo)} onChangeEmail={changeEmail} />
@@ -28,6 +31,7 @@ export function WelcomeScreen() {
         email={email}
         onSent={(sentTo) => setProgress({ email: sentTo, codeSent: true })}
       />
+      {config && <SocialSignIn settings={config.providers} />}
       <LegalLine links={config?.links} />
       {config?.demo && <DemoEntry />}
     </Screen>

@@ -1,13 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { launchApp } from '../../../jest/app';
 import { network } from '../../../jest/fakes';
 import { createAccount, createMember, newEmail } from '../../../jest/members';
 import { server, setUpServer } from '../../../jest/server';
+import { press, type } from '../../../jest/user';
 
 setUpServer();
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const welcomeIsGone = () =>
   waitFor(() => expect(screen.queryByLabelText('Sign-in code')).toBeNull());
 
@@ -80,5 +79,5 @@ test('blocking an account signs its open app out and says why', async () => {
   await moderator.call('POST', `/moderation/users/${member.id}/block`, { reason: 'Spam' });
 
   expect(await screen.findByText(/blocked by a moderator/)).toBeOnTheScreen();
-  expect(screen.getByRole('link', { name: 'Contact support' })).toBeOnTheScreen();
+  expect(await screen.findByRole('link', { name: 'Contact support' })).toBeOnTheScreen();
 });

@@ -26,6 +26,8 @@ import { signedOutError, toFailure } from './errors';
 export function createAuth(send, tokenStore, { onSignedIn, onRefused }) {
   /** @type {SignIn | null} */
   let current = null;
+  /** @type {Promise<void> | undefined} */
+  let revoking;
 
   /** @param {Request} request */
   const post = async (request) =>
@@ -109,6 +111,12 @@ export function createAuth(send, tokenStore, { onSignedIn, onRefused }) {
     }
   }
 
+  async function revoke() {
+    const body = await tokenStore.read();
+    if (body) await post({ url: '/auth/sign-out', body });
+    await tokenStore.clear();
+  }
+
   return {
     accessToken,
 
@@ -127,15 +135,14 @@ export function createAuth(send, tokenStore, { onSignedIn, onRefused }) {
       current = { userId };
     },
 
-    /** Forgets the tokens at once, and then asks the server to revoke them. */
-    async signOut() {
+    /**
+     * Stops signing requests at once. The refresh token is kept until the server has revoked it, so
+     * after a failure, call this again. Calls at the same time share one request.
+     */
+    signOut() {
       current = null;
-      await tokenStore.exclusively(async () => {
-        const body = await tokenStore.read();
-        await tokenStore.clear();
-        // A member can sign out with no connection; the token then lapses by itself.
-        if (body) await post({ url: '/auth/sign-out', body }).catch(() => {});
-      });
+      revoking ??= tokenStore.exclusively(revoke).finally(() => (revoking = undefined));
+      return revoking;
     },
   };
 }

@@ -1,0 +1,10 @@
+// What a member does with the screen. Each waits for its target to appear.
+import { fireEvent, screen } from '@testing-library/react-native';
+
+export const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+export const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+export const sees = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();

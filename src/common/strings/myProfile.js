@@ -1,0 +1,50 @@
+export const myProfileStrings = {
+  nameAndAge: (/** @type {string} */ name, /** @type {number} */ age) => `${name}, ${age}`,
+  mainPhoto: 'Your main photo',
+  edit: 'Edit profile',
+  about: 'About me',
+  noBio: 'No bio yet. A few lines make it easier for someone to say hello.',
+  noPhotos: 'A moderator removed your last photo. Edit your profile to add another.',
+  paused: 'Your profile is paused, so nobody new can see you.',
+  video: {
+    none: { hint: 'Let people hear your voice. It’s free.' },
+    in_review: { state: 'In review', hint: 'Others see it once it’s approved.' },
+    approved: { state: 'Live', hint: 'It plays on your profile.' },
+    rejected: { state: 'Rejected', hint: 'See why, and try another.' },
+  },
+  verification: {
+    none: { hint: 'Earn the badge with a quick selfie.' },
+    pending: { state: 'Pending', hint: 'A moderator will take a look.' },
+    verified: { state: 'Verified', hint: 'Your profile wears the badge.' },
+    rejected: { state: 'Rejected', hint: 'See why, and try again.' },
+  },
+  balance: (/** @type {string} */ credits) => `You have ${credits}.`,
+  causesHint: 'See what your gifts counted toward.',
+};
+
+export const editProfileStrings = {
+  photos: 'Photos',
+  about: 'About you',
+  causes: 'Causes',
+  place: 'Location',
+  changeCauses: 'Change causes',
+  done: 'Done',
+  save: 'Save changes',
+  saved: 'Profile saved.',
+  moveRefused:
+    'Your location has changed too often today, so it stays as it was. Everything else is saved. You can still choose a city.',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you changed here has not been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+  },
+  badge: {
+    title: 'This removes your verified badge',
+    pendingTitle: 'This cancels your verification request',
+    birthDate: 'Verification is tied to your birth date. You can verify again afterwards.',
+    photos:
+      'Verification is tied to the photos that you had then, and none of them is left. You can verify again afterwards.',
+    confirm: 'Save anyway',
+  },
+};

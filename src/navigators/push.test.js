@@ -1,0 +1,68 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { launchApp, startStore } from '../../jest/app';
+import { crashlytics, firebase, messaging, network, permissions } from '../../jest/fakes';
+import { createMember, matchMembers, sendGift } from '../../jest/members';
+import { setUpServer } from '../../jest/server';
+import { signOut } from '../redux/session/endpoints';
+
+setUpServer();
+
+const registrations = () => network.requests.filter((line) => line === 'PUT /api/me/device');
+
+test('permission is asked for after a first match and not at launch, and the token follows', async () => {
+  const [member, other] = [await createMember(), await createMember()];
+  const { store } = await startStore({ as: member });
+  expect(permissions.prompts).toEqual([]);
+  expect(messaging.token).toBeNull();
+
+  await matchMembers(member, other);
+  await waitFor(() => expect(registrations()).toHaveLength(1));
+  expect(permissions.prompts).toEqual(['notifications']);
+
+  messaging.rotateToken();
+  await waitFor(() => expect(registrations()).toHaveLength(2));
+
+  await store.dispatch(signOut());
+  expect(messaging.token).toBeNull();
+  expect(messaging.tokenListeners.size).toBe(0);
+});
+
+test('a tap on a gift’s notification opens Gifts', async () => {
+  const [member, sender] = [await createMember(), await createMember({ credits: 10 })];
+  await sendGift(sender, member, { note: 'For the otters' });
+  await launchApp({ as: member });
+  await waitFor(() => expect(messaging.tapListeners.size).toBe(1));
+  messaging.tap({ kind: 'gift' });
+
+  expect(await screen.findByText(/For the otters/)).toBeOnTheScreen();
+});
+
+test('a tap that launches the app opens the chat', async () => {
+  const [member, other] = [await createMember(), await createMember({ displayName: 'Sam' })];
+  const match = await matchMembers(member, other);
+  await (await startStore({ as: member })).close();
+  messaging.launchFrom({ kind: 'message', matchId: match.id });
+  await launchApp();
+
+  expect(await screen.findByRole('button', { name: 'Send' })).toBeOnTheScreen();
+  expect(network.requests).toContain(`GET /api/matches/${match.id}/messages`);
+});
+
+test('crash reports carry the member’s id, until they sign out', async () => {
+  const member = await createMember();
+  await (await startStore({ as: member })).close();
+  crashlytics.reset();
+  const { store } = await startStore();
+  expect(crashlytics.userId).toBe(member.id);
+
+  await store.dispatch(signOut());
+  expect(crashlytics.userId).toBe('');
+});
+
+test('a build without Firebase runs all the same', async () => {
+  firebase.configured = false;
+  await launchApp({ as: await createMember() });
+
+  expect(await screen.findByLabelText('My Profile')).toBeOnTheScreen();
+  expect(registrations()).toEqual([]);
+});

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { editProfileStrings as strings } from '../../common/strings/myProfile';
+import { Button } from '../../components/Button';
+import { CauseChips } from '../../components/CauseChips';
+import { Sheet } from '../../components/Sheet';
+import { CauseCount, CausePicker } from '../shared/profile/CausePicker';
+
+/**
+ * The chosen causes, with the long list to choose from kept in a sheet.
+ * @param {{ control: import('../../common/forms/profile').ProfileControl }} props
+ */
+export function CausesField({ control }) {
+  const causeIds = useWatch({ control, name: 'causeIds' });
+  const [open, setOpen] = useState(false);
+  const close = () => setOpen(false);
+  return (
+    <>
+      <CauseChips causeIds={causeIds} />
+      <Button
+        variant="secondary"
+        icon="heart-outline"
+        label={strings.changeCauses}
+        onPress={() => setOpen(true)}
+      />
+      <Sheet
+        visible={open}
+        title={strings.causes}
+        onClose={close}
+        footer={
+          <>
+            <CauseCount control={control} />
+            <Button label={strings.done} onPress={close} />
+          </>
+        }
+      >
+        <CausePicker control={control} />
+      </Sheet>
+    </>
+  );
+}

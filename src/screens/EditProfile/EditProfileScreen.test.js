@@ -1,0 +1,127 @@
+import { execFileSync } from 'node:child_process';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { launchApp } from '../../../jest/app';
+import { datePicker, gallery, geolocation, network } from '../../../jest/fakes';
+import { photoOnPhone } from '../../../jest/files';
+import { createAccount, createMember, here } from '../../../jest/members';
+import { setUpServer } from '../../../jest/server';
+import { press, sees, type } from '../../../jest/user';
+import { MAX_MOVES_PER_DAY } from '../../common/rules';
+
+setUpServer();
+
+const profileOf = async (member) => (await member.call('GET', '/me')).profile;
+const editorIsGone = () => waitFor(() => expect(screen.queryByLabelText('Bio')).toBeNull());
+
+async function edit(fields) {
+  const member = await createMember(fields);
+  const app = await launchApp({ as: member });
+  fireEvent.press(await screen.findByLabelText('My Profile'));
+  await press('Edit profile');
+  return { member, ...app };
+}
+
+async function addPhoto() {
+  gallery.willPick(await photoOnPhone());
+  await press('Add photos');
+  await screen.findByLabelText('Photo 2 of 2');
+}
+
+test('changes are saved, and My Profile shows them', async () => {
+  const { member } = await edit();
+  await type('First name', 'Robyn');
+  await type('Bio', 'Night swims');
+  await press('Change causes');
+  await press(/Oceans/, 'checkbox');
+  await press('Done');
+  await addPhoto();
+  await press('Photo 2 of 2');
+  await press('Make this my main photo');
+  await press('Save changes');
+
+  await editorIsGone();
+  await sees(/^Robyn, \d+$/);
+  expect(await profileOf(member)).toMatchObject({
+    bio: 'Night swims',
+    causeIds: ['animals', 'oceans'],
+    photoPaths: [expect.any(String), member.profile.photoPaths[0]],
+  });
+});
+
+test('a failed save keeps what was typed, and leaving asks first', async () => {
+  const { member } = await edit();
+  await type('Bio', 'Night swims');
+  network.failNext('PATCH /api/me/profile');
+  await press('Save changes');
+  await sees(/can’t reach the server/);
+
+  await press('Back');
+  await press('Keep editing');
+  expect(screen.getByDisplayValue('Night swims')).toBeOnTheScreen();
+  await press('Back');
+  await press('Discard');
+  await editorIsGone();
+  expect((await profileOf(member)).bio).toBe('');
+});
+
+test('one move too many is explained, and the rest is saved', async () => {
+  const { member } = await edit();
+  const { lat, lng } = here();
+  for (let move = 1; move <= MAX_MOVES_PER_DAY; move++) {
+    await member.call('PATCH', '/me/profile', { lat: lat + move * 0.05, lng });
+  }
+  geolocation.position = { lat, lng };
+  await type('Bio', 'On the move');
+  await press('Use my location');
+  await sees('Your current location');
+  await press('Save changes');
+
+  await sees(/location has changed too often today/);
+  expect((await profileOf(member)).bio).toBe('On the move');
+});
+
+describe('a verified member', () => {
+  async function editVerified() {
+    const { member, store } = await edit();
+    const moderator = await createAccount({ moderator: true });
+    const selfie =
+      '-v error -f lavfi -i color=size=64x64:duration=2 -movflags frag_keyframe -f mp4 -';
+    await member.call('POST', '/me/verification/pose');
+    const { id } = await member.upload(
+      '/me/verification',
+      execFileSync('ffmpeg', selfie.split(' ')),
+    );
+    await moderator.call('POST', `/moderation/verifications/${id}/approve`, {});
+    await waitFor(() => expect(store.getState().me.verification.status).toBe('verified'));
+    return member;
+  }
+
+  test('is warned before a new birth date costs the badge', async () => {
+    const member = await editVerified();
+    await press('Birth date');
+    await waitFor(() => datePicker.choose(new Date(1990, 0, 2)));
+    await press('Save changes');
+    await sees('This removes your verified badge');
+    expect((await profileOf(member)).birthDate).toBe('1994-05-17');
+
+    await press('Save anyway');
+    await editorIsGone();
+    expect(await member.call('GET', '/me')).toMatchObject({
+      profile: { birthDate: '1990-01-02' },
+      verification: { status: 'none' },
+    });
+  });
+
+  test('is warned before removing the last verified photo, but not for adding one', async () => {
+    await editVerified();
+    await addPhoto();
+    await press('Save changes');
+    await editorIsGone();
+
+    await press('Edit profile');
+    await press('Photo 1 of 2');
+    await press('Remove photo');
+    await press('Save changes');
+    await sees('This removes your verified badge');
+  });
+});

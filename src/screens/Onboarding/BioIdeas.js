@@ -1,0 +1,25 @@
+import { onboardingStrings } from '../../common/strings/onboarding';
+import { Chip, ChipRow } from '../../components/Chip';
+import { Field } from '../../components/Field';
+
+/**
+ * Openings to finish, for anyone who freezes at an empty box.
+ * @param {{ form: import('../../common/forms/profile').ProfileForm }} props
+ */
+export function BioIdeas({ form }) {
+  /** @param {string} idea */
+  function begin(idea) {
+    form.setValue('bio', `${form.getValues('bio').trimEnd()}\n${idea} `.trimStart());
+    form.setFocus('bio');
+  }
+
+  return (
+    <Field label={onboardingStrings.ideasTitle}>
+      <ChipRow>
+        {onboardingStrings.ideas.map((idea) => (
+          <Chip key={idea} label={`${idea}…`} onPress={() => begin(idea)} />
+        ))}
+      </ChipRow>
+    </Field>
+  );
+}

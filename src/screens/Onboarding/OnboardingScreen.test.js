@@ -1,0 +1,145 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { subYears } from 'date-fns';
+import { Platform } from 'react-native';
+import { launchApp } from '../../../jest/app';
+import {
+  datePicker,
+  gallery,
+  geolocation,
+  network,
+  permissions,
+  system,
+} from '../../../jest/fakes';
+import { fileOnPhone, photoOnPhone } from '../../../jest/files';
+import { createAccount, here } from '../../../jest/members';
+import { setUpServer } from '../../../jest/server';
+import { press, sees, type } from '../../../jest/user';
+import { signOut } from '../../redux/session/endpoints';
+
+setUpServer();
+
+const profileOf = async (account) => (await account.call('GET', '/me')).profile;
+
+async function begin() {
+  const account = await createAccount();
+  return { account, ...(await launchApp({ as: account })) };
+}
+
+async function fillBasics({ age = 30 } = {}) {
+  await type('First name', '  Noor ');
+  await press('Birth date');
+  await waitFor(() => datePicker.choose(subYears(new Date(), age)));
+  fireEvent(screen.getByLabelText('Gender'), 'valueChange', 'woman');
+  await press('Men', 'checkbox');
+  await press('Continue');
+}
+
+async function reachPhotos({ bio = 'Tide pools 🌊' } = {}) {
+  await fillBasics();
+  await type('Bio', bio);
+  await press('Continue');
+  await sees('Show your best side');
+}
+
+async function reachPlace(details) {
+  await reachPhotos(details);
+  gallery.willPick(await photoOnPhone());
+  await press('Add photos');
+  await screen.findByLabelText('Photo 1 of 1');
+  await press('Continue');
+  await press(/Oceans/, 'checkbox');
+  await press('Continue');
+  await sees('Where are you?');
+}
+
+async function finishHere() {
+  geolocation.position = here();
+  await press('Use my location');
+  await sees('Your current location');
+  await press('Start meeting people');
+}
+
+test('a new member finishes every step and lands on Discover', async () => {
+  const { account, store } = await begin();
+  await reachPlace();
+  await finishHere();
+
+  expect(await screen.findByLabelText('My Profile')).toBeOnTheScreen();
+  const profile = await profileOf(account);
+  expect(profile).toMatchObject({
+    displayName: 'Noor',
+    gender: 'woman',
+    seekingGenders: ['man'],
+    bio: 'Tide pools 🌊',
+    causeIds: ['oceans'],
+    photoPaths: [expect.any(String)],
+  });
+  expect(profile.lat).toBeCloseTo(here().lat, 2);
+  expect(store.getState().profileDraft.values.displayName).toBe('');
+});
+
+test('someone born 17 years ago gets an age error and goes no further', async () => {
+  await begin();
+  await fillBasics({ age: 17 });
+
+  await sees('You must be 18 or older to join.');
+  expect(screen.queryByLabelText('Bio')).toBeNull();
+});
+
+test('refusing the location leads to a search for the city', async () => {
+  const { account } = await begin();
+  await reachPlace();
+  permissions.refuse('location');
+  await press('Use my location');
+  await sees(/Search for your city instead/);
+  await type('Or search for your city', ' portland');
+  await press('Portland, Maine, United States');
+  await press('Start meeting people');
+
+  await screen.findByLabelText('My Profile');
+  expect(await profileOf(account)).toMatchObject({ city: 'Portland', lng: expect.closeTo(-70, 0) });
+});
+
+test('a failed upload holds the step, keeps its file, and goes up on Retry', async () => {
+  await begin();
+  await reachPhotos();
+  network.failNext('POST /api/me/photos');
+  gallery.willPick(await photoOnPhone('beach.jpg'), fileOnPhone('notes.jpg', 'Buy milk'));
+  await press('Add photos');
+  await sees(/notes\.jpg: That file is not a photo/);
+  await press('Continue');
+  await sees('Retry or remove the photo that did not upload.');
+
+  await press('Retry beach.jpg');
+  expect(await screen.findByLabelText('Photo 1 of 1')).toBeOnTheScreen();
+  expect(gallery.opened).toHaveLength(1);
+});
+
+test('a refusal at the end leads back to its step, with everything kept', async () => {
+  await begin();
+  await reachPlace({ bio: 'No bastards please' });
+  await finishHere();
+
+  await sees(/Please rephrase this/);
+  expect(screen.getByDisplayValue('No bastards please')).toBeOnTheScreen();
+  await type('Bio', 'Kind people please');
+  await press('Continue');
+  expect(await screen.findByLabelText('Photo 1 of 1')).toBeOnTheScreen();
+});
+
+test('closing the app loses nothing, and the next account sees none of it', async () => {
+  const first = await begin();
+  await reachPlace();
+  await first.close();
+
+  const second = await launchApp();
+  await sees('Where are you?');
+  if (Platform.OS === 'android') system.pressBack();
+  else await press('Back');
+  expect(await screen.findByRole('checkbox', { name: /Oceans/ })).toBeChecked();
+
+  await second.store.dispatch(signOut());
+  await second.close();
+  await begin();
+  expect(await screen.findByLabelText('First name')).toHaveDisplayValue('');
+});

@@ -1,0 +1,43 @@
+import { profileSchema } from '../../common/forms/profile';
+
+/** @import { ProfileValues } from '../../common/forms/profile' */
+/** @import { Draft } from '../../redux/profile/draftSlice' */
+
+/** @satisfies {readonly { name: string, icon: import('../../components/Icon').IconName, fields: readonly (keyof ProfileValues)[] }[]} */
+export const STEPS = /** @type {const} */ ([
+  {
+    name: 'basics',
+    icon: 'person-outline',
+    fields: ['displayName', 'birthDate', 'gender', 'seekingGenders'],
+  },
+  { name: 'bio', icon: 'create-outline', fields: ['bio'] },
+  { name: 'photos', icon: 'images-outline', fields: ['photos'] },
+  { name: 'causes', icon: 'heart-outline', fields: ['causeIds'] },
+  { name: 'place', icon: 'location-outline', fields: ['place'] },
+]);
+
+/** After this long, the link to an upload may have expired and the server may have swept it. */
+const UPLOAD_KEEPS_MS = 12 * 60 * 60_000;
+
+/**
+ * @param {(field: keyof ProfileValues) => boolean} hasProblem
+ * @returns {number | undefined} the earliest step with such a field
+ */
+export function firstStepWith(hasProblem) {
+  const index = STEPS.findIndex(({ fields }) => fields.some(hasProblem));
+  return index < 0 ? undefined : index;
+}
+
+/**
+ * Where to pick up a saved draft: where it was left, or at an earlier step that needs redoing.
+ * @param {Draft} draft
+ * @param {number} now
+ */
+export function resume({ step, values: saved }, now) {
+  const photos = saved.photos.filter(({ uploadedAt = 0 }) => now - uploadedAt < UPLOAD_KEEPS_MS);
+  const values = { ...saved, photos };
+  const unfinished = firstStepWith((field) => !profileSchema.pick([field]).isValidSync(values));
+  const photosLapsed = photos.length < saved.photos.length;
+  const lapsedStep = firstStepWith((field) => photosLapsed && field === 'photos');
+  return { values, photosLapsed, step: Math.min(step, unfinished ?? step, lapsedStep ?? step) };
+}

@@ -1,0 +1,25 @@
+import { resume } from './steps';
+
+const HOUR = 3_600_000;
+const values = {
+  displayName: 'Noor',
+  birthDate: '1994-05-17',
+  gender: 'woman',
+  seekingGenders: ['man'],
+  bio: '',
+  photos: [{ path: 'photos/one', uploadedAt: 0 }],
+  causeIds: ['oceans'],
+  place: null,
+};
+
+test('a recent draft resumes where it was left', () => {
+  expect(resume({ step: 4, values }, HOUR)).toEqual({ step: 4, values, photosLapsed: false });
+});
+
+test('a draft whose uploads may be gone resumes at the photos, and keeps the rest', () => {
+  expect(resume({ step: 4, values }, 13 * HOUR)).toEqual({
+    step: 2,
+    values: { ...values, photos: [] },
+    photosLapsed: true,
+  });
+});

@@ -1,0 +1,24 @@
+import { commonStrings } from '../../common/strings/common';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { SkeletonRows } from '../../components/Skeleton';
+import { toFailure } from '../../utils/network/errors';
+
+/**
+ * Rows that need an answer from the server. The rest of Settings works without it.
+ * @template Data
+ * @param {object} props
+ * @param {{ data?: Data, error?: unknown, isFetching: boolean, refetch: () => void }} props.query
+ * @param {(data: Data) => import('react').ReactNode} props.children
+ */
+export function RowsCard({ query: { data, error, isFetching, refetch }, children }) {
+  if (!data && error && !isFetching) {
+    return (
+      <Notice message={toFailure(error).message}>
+        <Button variant="secondary" compact label={commonStrings.retry} onPress={refetch} />
+      </Notice>
+    );
+  }
+  return <Card padded={false}>{data ? children(data) : <SkeletonRows count={3} />}</Card>;
+}

@@ -1,0 +1,88 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { launchApp } from '../../../jest/app';
+import { keychain, network, permissions, shareSheet } from '../../../jest/fakes';
+import { createAccount, createMember } from '../../../jest/members';
+import { setUpServer } from '../../../jest/server';
+import { press, sees } from '../../../jest/user';
+
+setUpServer();
+
+async function openSettings(fields) {
+  const member = await createMember(fields);
+  await launchApp({ as: member });
+  fireEvent.press(await screen.findByLabelText('My Profile'));
+  await press('Settings');
+  return member;
+}
+
+test('a notification switch is saved, and moves back when it cannot be', async () => {
+  const member = await openSettings();
+  await press('New messages', 'switch');
+  await waitFor(async () =>
+    expect(await member.call('GET', '/me/notifications')).toMatchObject({
+      messages: false,
+      gifts: true,
+    }),
+  );
+
+  network.failNext('PATCH /api/me/notifications');
+  await press('New gifts', 'switch');
+  await sees(/can’t reach the server/);
+  expect(screen.getByRole('switch', { name: 'New gifts' })).toBeChecked();
+});
+
+test('refused notifications lead to the system’s settings', async () => {
+  permissions.refuse('notifications');
+  await openSettings();
+  await press('Turn on notifications');
+  await press('Open settings');
+
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test('pausing hides the member from Discover, and My Profile says so', async () => {
+  const [member, other] = [await openSettings(), await createMember()];
+  await press(/Pause my profile/, 'switch');
+  await press('Back');
+
+  await sees(/Your profile is paused/);
+  const { items } = await other.call('GET', '/discover');
+  expect(items.map(({ userId }) => userId)).not.toContain(member.id);
+});
+
+test('the data download is a file in the share sheet, in any script', async () => {
+  await openSettings({ bio: 'مرحبا 🌊' });
+  await press(/Download my data/);
+
+  await waitFor(() => expect(shareSheet.files).toHaveLength(1));
+  expect(JSON.parse(shareSheet.files[0].text).profile.bio).toBe('مرحبا 🌊');
+});
+
+test('deletion warns about credits, survives a failure, and then signs out', async () => {
+  const member = await openSettings({ credits: 25 });
+  await press('Delete account');
+  await sees(/You still have 25 credits/);
+  network.failNext('DELETE /api/me');
+  await press('Delete my account');
+  await sees(/can’t reach the server/);
+
+  await press('Delete my account');
+  await sees('Your account has been deleted.');
+  expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
+  await expect(member.call('GET', '/me')).rejects.toThrow('401');
+  await waitFor(() => expect(keychain.items.size).toBe(0));
+});
+
+test('someone with no profile can read the policies and sign out', async () => {
+  await launchApp({ as: await createAccount() });
+  await press('Settings');
+  Linking.openURL.mockResolvedValue();
+  await press('Child Safety Standards', 'link');
+  expect(Linking.openURL).toHaveBeenCalledWith(expect.stringMatching(/^http.*child/));
+  expect(screen.queryByText('Blocked people')).toBeNull();
+
+  await press(/^Sign out.*Signed in as/);
+  await press('Sign out');
+  expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
+});

@@ -1,0 +1,93 @@
+import { useEffect, useState } from 'react';
+import { commonStrings } from '../../../common/strings/common';
+import { profileStrings } from '../../../common/strings/profile';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { Notice } from '../../../components/Notice';
+import { Spinner } from '../../../components/Spinner';
+import { Text } from '../../../components/Text';
+import { TextField } from '../../../components/TextField';
+import { TextLink } from '../../../components/TextLink';
+import { useSearchCitiesQuery } from '../../../redux/profile/profileApi';
+import { toFailure } from '../../../utils/network/errors';
+
+/** @import { City } from '../../../common/rules' */
+
+const strings = profileStrings.place;
+const TYPING_PAUSE_MS = 200;
+const LONGEST_SEARCH = 100;
+
+/** @param {City} city */
+const areaOf = ({ region, country }) => [region, country].filter(Boolean).join(', ');
+
+/**
+ * @param {object} props
+ * @param {(place: import('../../../common/forms/profile').Place) => void} props.onChoose
+ * @param {import('react').Ref<import('react-native').TextInput>} props.ref
+ */
+export function CitySearch({ onChoose, ref }) {
+  const [typed, setTyped] = useState('');
+  const [query, setQuery] = useState('');
+  useEffect(() => {
+    const timer = setTimeout(() => setQuery(typed.trim()), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [typed]);
+
+  /** @param {City} city */
+  function choose(city) {
+    setTyped('');
+    onChoose({ label: `${city.name}, ${areaOf(city)}`, sent: { cityId: city.id } });
+  }
+
+  return (
+    <>
+      <TextField
+        ref={ref}
+        label={strings.search}
+        placeholder={strings.searchPlaceholder}
+        value={typed}
+        onChangeText={setTyped}
+        maxLength={LONGEST_SEARCH}
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="search"
+      />
+      {Boolean(typed && query) && <Candidates query={query} onChoose={choose} />}
+      <Text variant="caption" color="textMuted">
+        {strings.credit.before}
+        <TextLink url="https://www.geonames.org" label={strings.credit.source} />
+        {strings.credit.after}
+      </Text>
+    </>
+  );
+}
+
+/** @param {{ query: string, onChoose: (city: City) => void }} props */
+function Candidates({ query, onChoose }) {
+  const { data, error, isFetching, refetch } = useSearchCitiesQuery(query);
+  if (error && !isFetching) {
+    return (
+      <Notice tone="error" message={toFailure(error).message}>
+        <Button variant="secondary" compact label={commonStrings.retry} onPress={refetch} />
+      </Notice>
+    );
+  }
+  if (!data) return <Spinner />;
+  if (data.items.length === 0) return <Notice message={strings.noResults} />;
+  return (
+    <Card padded={false} role="group" aria-label={strings.results}>
+      {data.items.map((city) => (
+        <ListRow
+          key={city.id}
+          icon="business-outline"
+          title={city.name}
+          subtitle={areaOf(city)}
+          aria-label={`${city.name}, ${areaOf(city)}`}
+          trailing={null}
+          onPress={() => onChoose(city)}
+        />
+      ))}
+    </Card>
+  );
+}
