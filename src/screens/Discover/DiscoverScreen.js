@@ -1,6 +1,72 @@
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { discoverStrings as strings } from '../../common/strings/discover';
 import { navigationStrings } from '../../common/strings/navigation';
+import { CreditsPill } from '../../components/CreditsPill';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { Sheet } from '../../components/Sheet';
+import { VideoPlayer } from '../../components/VideoPlayer';
+import { deckApi } from '../../redux/discover/deckApi';
+import { useAppSelector } from '../../redux/hooks';
+import { selectBalance, selectProfile } from '../../redux/me/slice';
+import { Deck } from './Deck';
+import { FilterSheet } from './FilterSheet';
+import { NoCards } from './NoCards';
+import { PausedNotice } from './PausedNotice';
 
-export function DiscoverScreen() {
-  return <Screen title={navigationStrings.titles.Discover}>{null}</Screen>;
+/** How much of the window's height a playing video takes. */
+const VIDEO_SHARE = 0.65;
+
+/** @param {import('../../common/routes').TabProps<'Discover'>} props */
+export function DiscoverScreen({ navigation }) {
+  const profile = useAppSelector(selectProfile);
+  const { height } = useWindowDimensions();
+  const balance = useAppSelector(selectBalance);
+  const [filtering, setFiltering] = useState(false);
+  const [playing, setPlaying] = useState(
+    /** @type {import('../../common/rules').Card | null} */ (null),
+  );
+  deckApi.endpoints.getDeck.useQuerySubscription();
+  if (!profile) return null;
+
+  const openFilters = () => setFiltering(true);
+  const actions = (
+    <>
+      <CreditsPill credits={balance} onPress={() => navigation.navigate('Store')} />
+      <IconButton icon="options-outline" label={strings.filters.title} onPress={openFilters} />
+    </>
+  );
+
+  return (
+    <Screen
+      title={navigationStrings.titles.Discover}
+      actions={actions}
+      scroll={false}
+      padded={false}
+    >
+      {profile.paused && <PausedNotice />}
+      <Deck
+        viewerCauseIds={profile.causeIds}
+        covered={filtering || playing !== null}
+        onPlay={setPlaying}
+        whenEmpty={<NoCards maxDistanceKm={profile.maxDistanceKm} onChangeFilters={openFilters} />}
+      />
+      {filtering && <FilterSheet saved={profile} onClose={() => setFiltering(false)} />}
+      {playing?.videoUrl && (
+        <Sheet
+          visible
+          title={strings.card.video(playing.displayName)}
+          onClose={() => setPlaying(null)}
+        >
+          <VideoPlayer
+            url={playing.videoUrl}
+            label={strings.card.video(playing.displayName)}
+            autoPlay
+            style={{ height: height * VIDEO_SHARE }}
+          />
+        </Sheet>
+      )}
+    </Screen>
+  );
 }

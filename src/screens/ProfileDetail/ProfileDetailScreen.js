@@ -1,6 +1,75 @@
-import { navigationStrings } from '../../common/strings/navigation';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { commonStrings } from '../../common/strings/common';
+import { profileDetailStrings as strings } from '../../common/strings/discover';
+import { radius, space } from '../../common/theme';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { EmptyState, ErrorState } from '../../components/StateViews';
+import { selectCard } from '../../redux/discover/deckSlice';
+import { useGetProfileQuery } from '../../redux/discover/profileApi';
+import { useAppSelector } from '../../redux/hooks';
+import { isTemporary } from '../../utils/network/errors';
+import { SafetyMenu } from '../shared/SafetyMenu';
+import { NextStep } from './NextStep';
+import { ProfileStory } from './ProfileStory';
 
-export function ProfileDetailScreen() {
-  return <Screen title={navigationStrings.titles.ProfileDetail}>{null}</Screen>;
+/** @param {import('../../common/routes').ScreenProps<'ProfileDetail'>} props */
+export function ProfileDetailScreen({ navigation, route }) {
+  const { userId } = route.params;
+  const { data, error, refetch } = useGetProfileQuery(userId, { refetchOnMountOrArgChange: true });
+  // Kept from the first render, because a like takes it from the deck before this screen has closed.
+  const [deckCard] = useState(useAppSelector((state) => selectCard(state, userId)));
+  const [menuOpen, setMenuOpen] = useState(false);
+  const card = data ?? deckCard;
+
+  if (error && !isTemporary(error)) {
+    const { title, message, action } = strings.gone;
+    return (
+      <Screen>
+        <EmptyState
+          icon="leaf-outline"
+          title={title}
+          message={message}
+          action={{ label: action, onPress: navigation.goBack }}
+        />
+      </Screen>
+    );
+  }
+  if (!card) {
+    return (
+      <Screen>{error ? <ErrorState error={error} onRetry={refetch} /> : <StorySkeleton />}</Screen>
+    );
+  }
+  return (
+    <Screen
+      title={card.displayName}
+      actions={
+        <IconButton icon="flag-outline" label={strings.safety} onPress={() => setMenuOpen(true)} />
+      }
+      footer={<NextStep card={card} />}
+    >
+      <ProfileStory card={card} />
+      <SafetyMenu
+        person={card}
+        visible={menuOpen}
+        onClose={() => setMenuOpen(false)}
+        // The screen underneath may be the chat that the block has just closed.
+        onBlocked={navigation.popToTop}
+      />
+    </Screen>
+  );
 }
+
+function StorySkeleton() {
+  return (
+    <View accessible role="progressbar" aria-label={commonStrings.loading} style={styles.skeleton}>
+      <Skeleton height={380} round={radius.xl} />
+      <Skeleton width="50%" height={32} />
+      <Skeleton width="75%" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ skeleton: { gap: space.lg } });

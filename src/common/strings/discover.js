@@ -1,0 +1,70 @@
+export const discoverStrings = {
+  like: (/** @type {string} */ name) => `Like ${name}`,
+  pass: (/** @type {string} */ name) => `Pass on ${name}`,
+  gift: 'Send a gift',
+  giftTo: (/** @type {string} */ name) => `Send a gift to ${name}`,
+  giftsNeedConnection: 'Gifts need a connection. Likes and passes can wait.',
+  stamps: { like: 'Like', pass: 'Pass' },
+  card: {
+    nameAndAge: (/** @type {string} */ name, /** @type {number} */ age) => `${name}, ${age}`,
+    open: (/** @type {string} */ name) => `View ${name}’s profile`,
+    video: (/** @type {string} */ name) => `${name}’s video`,
+    play: (/** @type {string} */ name) => `Play ${name}’s video`,
+    photo: (/** @type {number} */ place, /** @type {number} */ count) =>
+      `Photo ${place} of ${count}`,
+    nextPhoto: 'Next photo',
+    previousPhoto: 'Previous photo',
+    giftWaiting: 'Your gift is waiting',
+  },
+  empty: {
+    title: 'No one new nearby — widen your filters.',
+    message: (/** @type {string} */ distance) =>
+      `You’re looking within ${distance}. A little further or a wider age range can bring new faces.`,
+    widen: 'Change filters',
+    lookAgain: 'Look again',
+  },
+  offline: {
+    title: 'That’s everyone we saved',
+    message: 'More people will appear, and your likes will be sent, once you’re back online.',
+  },
+  paused: { notice: 'You’re paused, so no one new can see you.', resume: 'Resume' },
+  filters: {
+    title: 'Filters',
+    youngest: 'Minimum age',
+    oldest: 'Maximum age',
+    distance: 'Maximum distance',
+    verifiedOnly: 'Verified only',
+    verifiedHint: 'People whose live selfie a moderator has matched to their photos.',
+    apply: 'Show people',
+    reset: 'Reset',
+  },
+};
+
+export const profileDetailStrings = {
+  about: 'About me',
+  causes: 'Causes I care about',
+  sharedCauses: (/** @type {number} */ count) =>
+    `You share ${count} ${count === 1 ? 'cause' : 'causes'}`,
+  video: 'In my own words',
+  genders: { woman: 'Woman', man: 'Man', nonbinary: 'Non-binary' },
+  usuallyReplies: 'Usually replies',
+  safety: 'Report or block',
+  openChat: 'Open chat',
+  giftFrom: (/** @type {string} */ name) => `${name} sent you a gift.`,
+  acceptGift: 'Accept gift',
+  gone: {
+    title: 'This profile is no longer available',
+    message: 'There are more people to meet in Discover.',
+    action: 'Go back',
+  },
+};
+
+export const matchMomentStrings = {
+  title: 'It’s a match',
+  likedEachOther: (/** @type {string} */ name) => `You and ${name} liked each other.`,
+  sharedCauses: 'You both care about',
+  sayHello: 'Say hello',
+  keepBrowsing: 'Keep browsing',
+  toast: (/** @type {string} */ name) => `It’s a match! ${name} likes you too.`,
+  ended: 'This match is no longer available',
+};

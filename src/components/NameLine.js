@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../common/theme';
+import { Text } from './Text';
+import { VerifiedBadge } from './VerifiedBadge';
+
+const LONG_NAME = 14;
+
+/**
+ * Someone's name, age and badge. A long name is set smaller and wraps; the age stays whole.
+ * @param {{ card: import('../common/rules').Card, onPhoto?: boolean }} props
+ */
+export function NameLine({ card, onPhoto }) {
+  const color = onPhoto ? 'onPhoto' : 'text';
+  const variant = card.displayName.length > LONG_NAME ? 'heading' : 'display';
+  return (
+    <View style={styles.line}>
+      <Text variant={variant} color={color} heading={2} align="left" style={styles.name}>
+        {card.displayName}
+      </Text>
+      <Text variant={variant} color={color} style={styles.age}>
+        {card.age}
+      </Text>
+      {card.verified && <VerifiedBadge size={22} onPhoto={onPhoto} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  name: { flexShrink: 1 },
+  age: { flexShrink: 0, opacity: 0.8 },
+});

@@ -1,0 +1,127 @@
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { Carousel } from 'react-native-reanimated-carousel';
+import { discoverStrings } from '../../common/strings/discover';
+import { makeStyles } from '../../common/theme';
+import { Photo } from '../Photo';
+import { TAP } from './tap';
+
+/** @import { SharedValue } from 'react-native-reanimated' */
+/** @import { CarouselRef } from 'react-native-reanimated-carousel' */
+
+const strings = discoverStrings.card;
+
+/** The share of the width, on each side, where a tap turns the page. */
+const EDGE = 0.35;
+const TURN = /** @type {const} */ ({ type: 'timing', duration: 180 });
+const ACTIONS = [
+  { name: 'next', label: strings.nextPhoto },
+  { name: 'previous', label: strings.previousPhoto },
+];
+
+/** @param {{ index: number, progress: SharedValue<number> }} props */
+function PageMark({ index, progress }) {
+  const styles = useStyles();
+  const lit = useAnimatedStyle(() => ({
+    opacity: Math.max(0, 1 - Math.abs(progress.get() - index)),
+  }));
+  return (
+    <View style={styles.mark}>
+      <Animated.View style={[styles.light, lit]} />
+    </View>
+  );
+}
+
+/**
+ * Fills its parent with someone's photos. They turn by a tap on an edge and never by a drag,
+ * which belongs to the card.
+ * @param {{ photos: import('../../common/rules').Photo[], onPressMiddle: () => void }} props
+ */
+export function PhotoCarousel({ photos, onPressMiddle }) {
+  const styles = useStyles();
+  const carousel = useRef(/** @type {CarouselRef | null} */ (null));
+  const width = useRef(0);
+  const page = useRef(0);
+  const progress = useSharedValue(0);
+
+  /** @param {number} step */
+  function turn(step) {
+    page.current = Math.max(0, Math.min(photos.length - 1, page.current + step));
+    carousel.current?.scrollTo({ index: page.current, animated: true });
+  }
+
+  const tap = useTapGesture({
+    ...TAP,
+    onActivate({ x }) {
+      const across = x / width.current;
+      if (photos.length > 1 && across < EDGE) turn(-1);
+      else if (photos.length > 1 && across > 1 - EDGE) turn(1);
+      else onPressMiddle();
+    },
+  });
+
+  return (
+    <GestureDetector gesture={tap}>
+      <View
+        collapsable={false}
+        onLayout={({ nativeEvent }) => (width.current = nativeEvent.layout.width)}
+        style={StyleSheet.absoluteFill}
+      >
+        <Carousel
+          ref={carousel}
+          data={photos}
+          loop={false}
+          scrollEnabled={false}
+          renderWindowSize={3}
+          animation={TURN}
+          progress={progress}
+          style={styles.pages}
+          renderItem={({ item, index }) => (
+            <View
+              accessible
+              role="img"
+              aria-label={strings.photo(index + 1, photos.length)}
+              accessibilityActions={photos.length > 1 ? ACTIONS : []}
+              onAccessibilityAction={({ nativeEvent }) =>
+                turn(nativeEvent.actionName === 'next' ? 1 : -1)
+              }
+              style={styles.fill}
+            >
+              <Photo url={item.url} style={styles.fill} />
+            </View>
+          )}
+        />
+        {photos.length > 1 && (
+          <View style={styles.marks}>
+            {photos.map((_photo, index) => (
+              <PageMark key={index} index={index} progress={progress} />
+            ))}
+          </View>
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  fill: { flex: 1 },
+  pages: { width: '100%', height: '100%' },
+  marks: {
+    position: 'absolute',
+    top: space.md,
+    left: space.xl,
+    right: space.xl,
+    flexDirection: 'row',
+    gap: space.xs,
+    pointerEvents: 'none',
+  },
+  mark: {
+    flex: 1,
+    height: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.photoControl,
+  },
+  light: { flex: 1, borderRadius: radius.pill, backgroundColor: colors.onPhoto },
+}));

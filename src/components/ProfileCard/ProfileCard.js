@@ -1,0 +1,155 @@
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
+import { commonStrings } from '../../common/strings/common';
+import { discoverStrings } from '../../common/strings/discover';
+import { makeStyles, useTheme } from '../../common/theme';
+import { formatDistance } from '../../utils/format';
+import { CauseChips } from '../CauseChips';
+import { Chip } from '../Chip';
+import { Gradient } from '../Gradient';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { NameLine } from '../NameLine';
+import { NoPortrait } from '../NoPortrait';
+import { Text } from '../Text';
+import { PhotoCarousel } from './PhotoCarousel';
+import { TAP } from './tap';
+
+/** @import { Card, CauseId } from '../../common/rules' */
+
+const strings = discoverStrings.card;
+
+/** Below this window height, counted in the member's text size, words give way to the face. */
+const ROOMY_HEIGHT = 720;
+const CAUSES_WHEN_TIGHT = 2;
+
+/**
+ * Someone as Discover shows them. It fills its parent.
+ * @param {object} props
+ * @param {Card} props.card
+ * @param {CauseId[]} props.viewerCauseIds
+ * @param {() => void} props.onOpen
+ * @param {() => void} props.onPlay
+ * @param {{ label: string, run: () => void }[]} props.spokenActions a screen reader's stand-ins for gestures
+ */
+export function ProfileCard({ card, viewerCauseIds, onOpen, onPlay, spokenActions }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { height, fontScale } = useWindowDimensions();
+  const isRoomy = height / fontScale >= ROOMY_HEIGHT;
+  const tap = useTapGesture({ ...TAP, onActivate: onOpen });
+  const { displayName, photos } = card;
+  const distance = formatDistance(card.distanceKm);
+  const summary = [
+    strings.nameAndAge(displayName, card.age),
+    card.verified && commonStrings.verified,
+    distance,
+  ];
+
+  return (
+    <View style={styles.card}>
+      {photos.length > 0 ? (
+        <PhotoCarousel key={photos.length} photos={photos} onPressMiddle={onOpen} />
+      ) : (
+        <NoPortrait style={StyleSheet.absoluteFill} />
+      )}
+      <View style={styles.top}>
+        <View style={styles.mark}>
+          {card.giftPending && <Chip tone="accent" icon="gift" label={strings.giftWaiting} />}
+        </View>
+        {Boolean(card.videoUrl) && (
+          <IconButton
+            icon="play"
+            variant="onPhoto"
+            label={strings.play(displayName)}
+            onPress={onPlay}
+          />
+        )}
+      </View>
+      <View style={styles.bottom}>
+        <Gradient
+          colors={[colors.photoClear, colors.photoControl, colors.photoShade]}
+          locations={[0, 0.4, 1]}
+          style={styles.shade}
+        />
+        <GestureDetector gesture={tap}>
+          <View collapsable={false} style={styles.words}>
+            <View
+              accessible
+              role="group"
+              aria-label={summary.filter(Boolean).join(', ')}
+              accessibilityActions={spokenActions.map(({ label }) => ({ name: label, label }))}
+              onAccessibilityAction={({ nativeEvent }) =>
+                spokenActions.find(({ label }) => label === nativeEvent.actionName)?.run()
+              }
+              style={styles.who}
+            >
+              <NameLine card={card} onPhoto />
+              <View style={styles.place}>
+                <Icon name="location" size={15} color="onPhoto" />
+                <Text variant="label" color="onPhoto" style={styles.distance}>
+                  {distance}
+                </Text>
+                <Text variant="small" color="onPhoto" numberOfLines={1} style={styles.city}>
+                  {card.city}
+                </Text>
+              </View>
+            </View>
+            {isRoomy && Boolean(card.bio) && (
+              <Text color="onPhoto" numberOfLines={2}>
+                {card.bio}
+              </Text>
+            )}
+            <CauseChips
+              causeIds={card.causeIds}
+              viewerCauseIds={viewerCauseIds}
+              limit={isRoomy ? undefined : CAUSES_WHEN_TIGHT}
+              onPhoto
+            />
+          </View>
+        </GestureDetector>
+        <View style={styles.open}>
+          <IconButton
+            icon="chevron-forward"
+            variant="onPhoto"
+            label={strings.open(displayName)}
+            onPress={onOpen}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+  card: {
+    flex: 1,
+    justifyContent: 'space-between',
+    overflow: 'hidden',
+    borderRadius: radius.xl,
+    backgroundColor: colors.surfaceMuted,
+  },
+  top: {
+    flexDirection: 'row',
+    gap: space.sm,
+    padding: space.lg,
+    paddingTop: space.xl + space.xs,
+    pointerEvents: 'box-none',
+  },
+  mark: { flex: 1, alignItems: 'flex-start', pointerEvents: 'none' },
+  bottom: { position: 'absolute', right: 0, bottom: 0, left: 0 },
+  shade: {
+    position: 'absolute',
+    top: -2 * space.xxxl,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    pointerEvents: 'none',
+  },
+  words: { gap: space.md, padding: space.lg, paddingTop: 0 },
+  who: { gap: space.xxs, paddingEnd: size.touch + space.sm },
+  place: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  distance: { flexShrink: 0 },
+  city: { flexShrink: 1, marginStart: space.xs },
+  open: { position: 'absolute', top: space.xs, right: space.lg },
+}));

@@ -1,0 +1,85 @@
+import { api } from '../api';
+import { selectIsOnline } from '../connection/slice';
+import { selectProfile } from '../me/slice';
+import { serverEvent, socketConnected } from '../realtime/events';
+import { refetchOn } from '../realtime/refetchOn';
+import { deckApi } from './deckApi';
+import { CARDS_IN_VIEW, cardOf, searchChanged, selectCards, selectNextCursor } from './deckSlice';
+import { fullCardApi } from './profileApi';
+
+/** @import { Listen, RootState } from '../types' */
+
+const FETCH_MORE_BELOW = 10;
+const ONCE = { subscribe: false, forceRefetch: true };
+
+/** The parts of a member's profile that decide whom they see, and in what order. */
+const SEARCH_FIELDS = /** @type {const} */ ([
+  'ageMin',
+  'ageMax',
+  'maxDistanceKm',
+  'verifiedOnly',
+  'gender',
+  'seekingGenders',
+  'birthDate',
+  'causeIds',
+  'lat',
+  'lng',
+]);
+
+/** @type {(state: RootState, before: RootState) => boolean} */
+function hasSearchChanged(state, before) {
+  const [now, then] = [selectProfile(state), selectProfile(before)];
+  if (!now || !then || now === then) return false;
+  return SEARCH_FIELDS.some((field) => String(now[field]) !== String(then[field]));
+}
+
+/**
+ * Keeps the deck full and true.
+ * @param {Listen} listen
+ */
+export function listenToDeck(listen) {
+  refetchOn(listen, ['Discover', 'Profile'], [socketConnected]);
+  refetchOn(
+    listen,
+    ['Profile'],
+    [
+      serverEvent['gift:received'],
+      serverEvent['gift:updated'],
+      serverEvent['match:new'],
+      serverEvent['match:closed'],
+    ],
+  );
+
+  listen({
+    predicate: (_action, state, before) => hasSearchChanged(state, before),
+    effect(_action, { dispatch }) {
+      dispatch(searchChanged());
+      dispatch(api.util.invalidateTags(['Discover']));
+    },
+  });
+
+  const { getDeck, getMoreCards } = deckApi.endpoints;
+  listen({
+    predicate: (_action, state, before) =>
+      selectCards(state) !== selectCards(before) ||
+      selectNextCursor(state) !== selectNextCursor(before),
+    effect(_action, { dispatch, getState }) {
+      const cursor = selectNextCursor(getState());
+      const isLow = selectCards(getState()).length < FETCH_MORE_BELOW;
+      // Saved cards come back before the session does, and then the first page is fetched anyway.
+      const canAsk = selectIsOnline(getState()) && getDeck.select()(getState()).isSuccess;
+      if (cursor && isLow && canAsk) dispatch(getMoreCards.initiate(cursor, ONCE));
+    },
+  });
+
+  // A card that kept its place without being on the new page may belong to someone who has gone.
+  listen({
+    matcher: getDeck.matchFulfilled,
+    effect({ payload: page }, { dispatch, getState }) {
+      for (const { userId } of selectCards(getState()).slice(0, CARDS_IN_VIEW)) {
+        if (!cardOf(page.items, userId))
+          dispatch(fullCardApi.endpoints.getProfile.initiate(userId, ONCE));
+      }
+    },
+  });
+}

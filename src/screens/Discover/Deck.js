@@ -1,0 +1,114 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { discoverStrings as strings } from '../../common/strings/discover';
+import { space } from '../../common/theme';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { selectIsOnline } from '../../redux/connection/slice';
+import { CARDS_IN_VIEW, selectCards } from '../../redux/discover/deckSlice';
+import { deckBusyChanged } from '../../redux/discover/matchNewsSlice';
+import { swiped } from '../../redux/discover/swipesSlice';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { useArrowKeys } from '../../utils/device/useArrowKeys';
+import { DecisionBar } from '../shared/DecisionBar';
+import { SwipeCard } from './SwipeCard';
+import { PEEK } from './useCardMotion';
+import { usePhotosAhead } from './usePhotosAhead';
+
+/** @import { Card, CauseId } from '../../common/rules' */
+/** @import { Navigation } from '../../common/routes' */
+/** @import { SwipeAction } from '../../redux/discover/swipesSlice' */
+
+/** One more than can be seen, so that a card is laid out before a drag uncovers it. */
+const CARDS_DRAWN = CARDS_IN_VIEW + 1;
+
+/**
+ * The stack of cards and its buttons. A swipe counts at once, and its card flies off afterwards,
+ * so the next one never waits for an animation.
+ * @param {object} props
+ * @param {CauseId[]} props.viewerCauseIds
+ * @param {boolean} props.covered a sheet is open over it
+ * @param {(card: Card) => void} props.onPlay
+ * @param {import('react').ReactNode} props.whenEmpty
+ */
+export function Deck({ viewerCauseIds, covered, onPlay, whenEmpty }) {
+  const dispatch = useAppDispatch();
+  /** @type {Navigation} */
+  const navigation = useNavigation();
+  const focused = useIsFocused();
+  const online = useAppSelector(selectIsOnline);
+  const cards = useAppSelector(selectCards);
+  const [leaving, setLeaving] = useState(/** @type {{ card: Card, exit: SwipeAction }[]} */ ([]));
+  const pull = useSharedValue({ userId: '', amount: 0 });
+  const top = cards.at(0);
+
+  /** @type {import('./SwipeCard').CardActions} */
+  const actions = useMemo(
+    () => ({
+      swipe(card, exit) {
+        setLeaving((others) => [
+          ...others.filter((other) => other.card.userId !== card.userId),
+          { card, exit },
+        ]);
+        dispatch(swiped(card.userId, exit));
+      },
+      gift: ({ userId }) => void (online && navigation.navigate('SendGift', { userId })),
+      open: ({ userId }) => navigation.navigate('ProfileDetail', { userId }),
+      play: onPlay,
+      hold: (held) => void dispatch(deckBusyChanged(held)),
+      gone: (card) => setLeaving((all) => all.filter((other) => other.card !== card)),
+    }),
+    [dispatch, navigation, online, onPlay],
+  );
+
+  // A card can be taken from under the finger, and then no gesture ends.
+  useEffect(() => void dispatch(deckBusyChanged(covered)), [covered, dispatch, top?.userId]);
+  usePhotosAhead(cards);
+  useAnnouncement(top && focused ? strings.card.nameAndAge(top.displayName, top.age) : undefined);
+  useArrowKeys(
+    top && focused && !covered
+      ? {
+          ArrowLeft: () => actions.swipe(top, 'pass'),
+          ArrowRight: () => actions.swipe(top, 'like'),
+          ArrowUp: () => actions.gift(top),
+          ArrowDown: () => actions.open(top),
+        }
+      : {},
+  );
+
+  const waiting = cards
+    .filter(({ userId }) => !leaving.some(({ card }) => card.userId === userId))
+    .slice(0, CARDS_DRAWN)
+    .map((card, index, all) => ({ card, coveredBy: all[index - 1]?.userId }));
+  const bottomFirst = [...leaving, ...waiting].reverse();
+
+  return (
+    <View style={styles.deck}>
+      <View style={styles.stack}>
+        {!top && whenEmpty}
+        {bottomFirst.map((place) => (
+          <SwipeCard
+            key={place.card.userId}
+            {...place}
+            viewerCauseIds={viewerCauseIds}
+            pull={pull}
+            actions={actions}
+          />
+        ))}
+      </View>
+      {top && (
+        <DecisionBar
+          name={top.displayName}
+          onSwipe={(action) => actions.swipe(top, action)}
+          onGift={() => actions.gift(top)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  deck: { flex: 1, gap: PEEK + space.md, padding: space.md, paddingTop: space.xs },
+  stack: { flex: 1, zIndex: 1 },
+});

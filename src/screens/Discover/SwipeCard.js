@@ -1,0 +1,79 @@
+import { memo, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { discoverStrings as strings } from '../../common/strings/discover';
+import { radius, shadow } from '../../common/theme';
+import { ProfileCard } from '../../components/ProfileCard';
+import { webProps } from '../../components/webProps';
+import { Stamp } from './Stamp';
+import { useCardMotion } from './useCardMotion';
+
+/** @import { Card, CauseId } from '../../common/rules' */
+/** @import { SwipeAction } from '../../redux/discover/swipesSlice' */
+
+/**
+ * @typedef {object} CardActions
+ * @property {(card: Card, action: SwipeAction) => void} swipe
+ * @property {(card: Card) => void} gift
+ * @property {(card: Card) => void} open
+ * @property {(card: Card) => void} play
+ * @property {(held: boolean) => void} hold
+ * @property {(card: Card) => void} gone it has flown out of sight
+ */
+
+/**
+ * @param {object} props
+ * @param {Card} props.card
+ * @param {CauseId[]} props.viewerCauseIds
+ * @param {string} [props.coveredBy]
+ * @param {SwipeAction} [props.exit]
+ * @param {import('react-native-reanimated').SharedValue<import('./useCardMotion').Pull>} props.pull
+ * @param {CardActions} props.actions
+ */
+function MovingCard({ card, viewerCauseIds, coveredBy, exit, pull, actions }) {
+  const { userId, displayName } = card;
+  const { pan, lean, style } = useCardMotion({
+    userId,
+    coveredBy,
+    exit,
+    pull,
+    onHold: actions.hold,
+    onSwipe: (action) => actions.swipe(card, action),
+    onGone: useCallback(() => actions.gone(card), [actions, card]),
+  });
+  const outOfReach = Boolean(coveredBy || exit);
+
+  return (
+    <View
+      aria-hidden={outOfReach}
+      {...webProps({ inert: outOfReach })}
+      style={[StyleSheet.absoluteFill, outOfReach && styles.untouchable]}
+    >
+      <GestureDetector gesture={pan}>
+        <Animated.View testID={outOfReach ? undefined : 'top-card'} style={[styles.card, style]}>
+          <ProfileCard
+            card={card}
+            viewerCauseIds={viewerCauseIds}
+            onOpen={() => actions.open(card)}
+            onPlay={() => actions.play(card)}
+            spokenActions={[
+              { label: strings.like(displayName), run: () => actions.swipe(card, 'like') },
+              { label: strings.pass(displayName), run: () => actions.swipe(card, 'pass') },
+              { label: strings.giftTo(displayName), run: () => actions.gift(card) },
+            ]}
+          />
+          <Stamp action="like" lean={lean} />
+          <Stamp action="pass" lean={lean} />
+        </Animated.View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+export const SwipeCard = memo(MovingCard);
+
+const styles = StyleSheet.create({
+  card: { flex: 1, borderRadius: radius.xl, boxShadow: shadow.card, transformOrigin: 'bottom' },
+  untouchable: { pointerEvents: 'none' },
+});

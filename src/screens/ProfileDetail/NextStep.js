@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { profileDetailStrings as strings } from '../../common/strings/discover';
+import { Button } from '../../components/Button';
+import { Text } from '../../components/Text';
+import { swiped } from '../../redux/discover/swipesSlice';
+import { useAcceptGiftMutation } from '../../redux/gifts/giftsApi';
+import { useAppDispatch } from '../../redux/hooks';
+import { errorShown } from '../../redux/toasts/slice';
+import { DecisionBar } from '../shared/DecisionBar';
+
+/** @import { Card, FullCard } from '../../common/rules' */
+
+/**
+ * What can be done about this person: chat with a match, accept their gift, or else decide.
+ * @param {{ card: Card & Partial<FullCard> }} props
+ */
+export function NextStep({ card: { userId, displayName, matchId, giftFromThemId } }) {
+  const dispatch = useAppDispatch();
+  /** @type {import('../../common/routes').Navigation} */
+  const navigation = useNavigation();
+  const [acceptGift, { isLoading }] = useAcceptGiftMutation();
+
+  /** @param {string} giftId */
+  async function accept(giftId) {
+    const { data, error } = await acceptGift(giftId);
+    if (!data) dispatch(errorShown(error));
+    else if (navigation.isFocused()) navigation.replace('Chat', { matchId: data.match.id });
+  }
+
+  if (matchId) {
+    return (
+      <Button
+        icon="chatbubble"
+        label={strings.openChat}
+        onPress={() => navigation.popTo('Chat', { matchId })}
+      />
+    );
+  }
+  if (giftFromThemId) {
+    return (
+      <>
+        <Text variant="small" color="textMuted" align="center">
+          {strings.giftFrom(displayName)}
+        </Text>
+        <Button
+          icon="gift"
+          label={strings.acceptGift}
+          busy={isLoading}
+          onPress={() => accept(giftFromThemId)}
+        />
+      </>
+    );
+  }
+  return (
+    <DecisionBar
+      name={displayName}
+      onGift={() => navigation.navigate('SendGift', { userId })}
+      onSwipe={(action) => {
+        // The buttons stay under the thumb while the screen slides away.
+        if (!navigation.isFocused()) return;
+        dispatch(swiped(userId, action));
+        navigation.goBack();
+      }}
+    />
+  );
+}

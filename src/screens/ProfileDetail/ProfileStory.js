@@ -1,0 +1,94 @@
+import { StyleSheet, View } from 'react-native';
+import { discoverStrings, profileDetailStrings as strings } from '../../common/strings/discover';
+import { radius, space } from '../../common/theme';
+import { Card } from '../../components/Card';
+import { CauseChips } from '../../components/CauseChips';
+import { Chip, ChipRow } from '../../components/Chip';
+import { NameLine } from '../../components/NameLine';
+import { NoPortrait } from '../../components/NoPortrait';
+import { Photo } from '../../components/Photo';
+import { Text } from '../../components/Text';
+import { VideoPlayer } from '../../components/VideoPlayer';
+import { useAppSelector } from '../../redux/hooks';
+import { selectProfile } from '../../redux/me/slice';
+import { formatDistance } from '../../utils/format';
+
+/** @import * as Rules from '../../common/rules' */
+
+/** A bio up to this long is set large, like a quotation. */
+const SHORT_BIO = 160;
+
+/** @param {{ title: string, children: import('react').ReactNode }} props */
+function Section({ title, children }) {
+  return (
+    <Card>
+      <Text variant="label" color="textMuted" heading={3}>
+        {title}
+      </Text>
+      {children}
+    </Card>
+  );
+}
+
+/**
+ * Someone's whole profile, to be read from top to bottom, with photos between the words.
+ * @param {{ card: Rules.Card & Partial<Rules.FullCard> }} props
+ */
+export function ProfileStory({ card }) {
+  const viewerCauseIds = useAppSelector(selectProfile)?.causeIds ?? [];
+  const sharedCount = card.causeIds.filter((id) => viewerCauseIds.includes(id)).length;
+  const [first, second, ...others] = card.photos.map(({ url }, index) => (
+    <Photo
+      key={index}
+      url={url}
+      label={discoverStrings.card.photo(index + 1, card.photos.length)}
+      style={styles.picture}
+    />
+  ));
+
+  return (
+    <>
+      {first ?? <NoPortrait style={styles.picture} />}
+      <View style={styles.who}>
+        <NameLine card={card} />
+        <ChipRow>
+          <Chip icon="location-outline" label={formatDistance(card.distanceKm)} />
+          {Boolean(card.city) && <Chip icon="home-outline" label={card.city} />}
+          <Chip icon="person-outline" label={strings.genders[card.gender]} />
+          {card.usuallyReplies && (
+            <Chip tone="success" icon="chatbubble-ellipses" label={strings.usuallyReplies} />
+          )}
+          {card.giftPending && (
+            <Chip tone="accent" icon="gift" label={discoverStrings.card.giftWaiting} />
+          )}
+        </ChipRow>
+      </View>
+      {Boolean(card.bio) && (
+        <Section title={strings.about}>
+          <Text variant={card.bio.length > SHORT_BIO ? 'body' : 'heading'}>{card.bio}</Text>
+        </Section>
+      )}
+      <Section title={strings.causes}>
+        {sharedCount > 0 && <Text variant="heading">{strings.sharedCauses(sharedCount)}</Text>}
+        <CauseChips causeIds={card.causeIds} viewerCauseIds={viewerCauseIds} />
+      </Section>
+      {second}
+      {card.videoUrl && (
+        <Section title={strings.video}>
+          <VideoPlayer
+            url={card.videoUrl}
+            label={discoverStrings.card.video(card.displayName)}
+            style={styles.video}
+          />
+        </Section>
+      )}
+      {others}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { width: '100%', aspectRatio: 4 / 5, borderRadius: radius.xl },
+  video: { width: '100%', aspectRatio: 4 / 5 },
+  who: { gap: space.md },
+});

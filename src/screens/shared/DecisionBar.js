@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+import { discoverStrings as strings } from '../../common/strings/discover';
+import { space } from '../../common/theme';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { selectIsOnline } from '../../redux/connection/slice';
+import { useAppSelector } from '../../redux/hooks';
+
+const ROUND = 58;
+
+/**
+ * Pass, Gift and Like. A swipe can wait for a connection; a gift spends credits, so it cannot.
+ * @param {object} props
+ * @param {string} props.name
+ * @param {(action: import('../../redux/discover/swipesSlice').SwipeAction) => void} props.onSwipe
+ * @param {() => void} props.onGift
+ */
+export function DecisionBar({ name, onSwipe, onGift }) {
+  const online = useAppSelector(selectIsOnline);
+  return (
+    <View style={styles.bar}>
+      <View style={styles.buttons}>
+        <IconButton
+          icon="close"
+          variant="raised"
+          size={ROUND}
+          label={strings.pass(name)}
+          onPress={() => onSwipe('pass')}
+        />
+        <Button
+          icon="gift"
+          label={strings.gift}
+          spokenLabel={strings.giftTo(name)}
+          disabled={!online}
+          onPress={onGift}
+          style={styles.gift}
+        />
+        <IconButton
+          icon="heart"
+          variant="raised"
+          color="accent"
+          size={ROUND}
+          label={strings.like(name)}
+          onPress={() => onSwipe('like')}
+        />
+      </View>
+      {!online && (
+        <Text variant="caption" color="textMuted" align="center">
+          {strings.giftsNeedConnection}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: space.sm },
+  buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.md },
+  gift: { flex: 1, maxWidth: 220, minHeight: ROUND, paddingHorizontal: space.md },
+});
