@@ -1,12 +1,12 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { Carousel } from 'react-native-reanimated-carousel';
 import { discoverStrings } from '../../common/strings/discover';
 import { makeStyles } from '../../common/theme';
 import { Photo } from '../Photo';
-import { TAP } from './tap';
+import { useTap } from './useTap';
 
 /** @import { SharedValue } from 'react-native-reanimated' */
 /** @import { CarouselRef } from 'react-native-reanimated-carousel' */
@@ -52,14 +52,11 @@ export function PhotoCarousel({ photos, onPressMiddle }) {
     carousel.current?.scrollTo({ index: page.current, animated: true });
   }
 
-  const tap = useTapGesture({
-    ...TAP,
-    onActivate({ x }) {
-      const across = x / width.current;
-      if (photos.length > 1 && across < EDGE) turn(-1);
-      else if (photos.length > 1 && across > 1 - EDGE) turn(1);
-      else onPressMiddle();
-    },
+  const tap = useTap(({ x }) => {
+    const across = x / width.current;
+    if (photos.length > 1 && across < EDGE) turn(-1);
+    else if (photos.length > 1 && across > 1 - EDGE) turn(1);
+    else onPressMiddle();
   });
 
   return (

@@ -1,5 +1,5 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { commonStrings } from '../../common/strings/common';
 import { discoverStrings } from '../../common/strings/discover';
 import { makeStyles, useTheme } from '../../common/theme';
@@ -13,7 +13,7 @@ import { NameLine } from '../NameLine';
 import { NoPortrait } from '../NoPortrait';
 import { Text } from '../Text';
 import { PhotoCarousel } from './PhotoCarousel';
-import { TAP } from './tap';
+import { useTap } from './useTap';
 
 /** @import { Card, CauseId } from '../../common/rules' */
 
@@ -37,7 +37,7 @@ export function ProfileCard({ card, viewerCauseIds, onOpen, onPlay, spokenAction
   const { colors } = useTheme();
   const { height, fontScale } = useWindowDimensions();
   const isRoomy = height / fontScale >= ROOMY_HEIGHT;
-  const tap = useTapGesture({ ...TAP, onActivate: onOpen });
+  const tap = useTap(onOpen);
   const { displayName, photos } = card;
   const distance = formatDistance(card.distanceKm);
   const summary = [

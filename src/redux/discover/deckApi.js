@@ -1,30 +1,44 @@
+import { toFailure } from '../../utils/network/errors';
 import { api } from '../api';
 import { selectQueuedSwipes } from './swipesSlice';
 
+/** @import { BaseQueryApi } from '@reduxjs/toolkit/query' */
 /** @import { Card, Page } from '../../common/rules' */
-/** @import { Query } from '../api' */
+/** @import { Query, Services } from '../api' */
+/** @import { Swipe } from './swipesSlice' */
 
-/** @type {NonNullable<Query<Page<Card>, string | void>['queryFn']>} */
-const fetchCards = async (cursor, { getState }, _options, request) => {
-  const { data, error } = await request({ url: '/discover', params: { cursor } });
-  if (error) return { error };
-  const { items, nextCursor } = /** @type {Page<Card>} */ (data);
-  // The server still offers people whose swipes have not reached it.
-  const queued = selectQueuedSwipes(
-    /** @type {Parameters<typeof selectQueuedSwipes>[0]} */ (getState()),
-  );
-  const swipedIds = new Set(queued.map((swipe) => swipe.targetId));
-  return { data: { items: items.filter((card) => !swipedIds.has(card.userId)), nextCursor } };
-};
+/**
+ * A page of Discover, less the people whose swipes have not reached the server yet.
+ * @param {BaseQueryApi} context
+ * @param {string} [cursor]
+ */
+async function fetchCards({ extra, getState, signal }, cursor) {
+  const { network } = /** @type {Services} */ (extra);
+  try {
+    const answer = await network.request({ url: '/discover', params: { cursor }, signal });
+    const { items, nextCursor } = /** @type {Page<Card>} */ (answer);
+    const queued = selectQueuedSwipes(/** @type {{ swipes: Swipe[] }} */ (getState()));
+    const swipedIds = new Set(queued.map((swipe) => swipe.targetId));
+    return { data: { items: items.filter((card) => !swipedIds.has(card.userId)), nextCursor } };
+  } catch (error) {
+    return { error: toFailure(error) };
+  }
+}
 
 /** Both answers are folded into the deck's slice, which is what screens read and the device saves. */
 export const deckApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** @type {Query<Page<Card>>} */
-    getDeck: build.query({ queryFn: fetchCards, providesTags: ['Discover'] }),
+    getDeck: build.query({
+      queryFn: (_arg, context) => fetchCards(context),
+      providesTags: ['Discover'],
+    }),
 
     /** @type {Query<Page<Card>, string>} */
-    getMoreCards: build.query({ queryFn: fetchCards, keepUnusedDataFor: 0 }),
+    getMoreCards: build.query({
+      queryFn: (cursor, context) => fetchCards(context, cursor),
+      keepUnusedDataFor: 0,
+    }),
   }),
 });
 

@@ -15,7 +15,8 @@ const button = (name) => screen.findByRole('button', { name });
 const press = async (name) => fireEvent.press(await button(name));
 const isOnTop = async (name) => expect(await button(`Like ${name}`)).toBeOnTheScreen();
 const swipesSent = () => network.requests.filter((line) => line === 'POST /api/swipes');
-const likes = (member, target) => member.call('POST', '/swipes', { targetId: target.id, action: 'like' });
+const likes = (member, target) =>
+  member.call('POST', '/swipes', { targetId: target.id, action: 'like' });
 const nearby = (displayName, km, fields) =>
   createMember({ displayName, lat: here().lat + km / KM_PER_DEGREE, ...fields });
 const offeredTo = async (member) =>
@@ -168,7 +169,9 @@ describe('a like from the other side', () => {
     expect(await screen.findByText('You both care about')).toBeOnTheScreen();
 
     await press('Say hello');
-    await waitFor(() => expect(network.requests).toContain(`GET /api/matches/${match.id}/messages`));
+    await waitFor(() =>
+      expect(network.requests).toContain(`GET /api/matches/${match.id}/messages`),
+    );
   });
 
   test('is only a toast for someone in the middle of something', async () => {
@@ -210,7 +213,9 @@ describe('Profile Detail', () => {
     await openAda(me);
     await press('Accept gift');
 
-    await waitFor(() => expect(network.requests).toContainEqual(expect.stringMatching(/messages$/)));
+    await waitFor(() =>
+      expect(network.requests).toContainEqual(expect.stringMatching(/messages$/)),
+    );
     expect((await ada.call('GET', '/matches')).items).toMatchObject([{ origin: 'gift' }]);
     expect(screen.queryByText('Say hello')).toBeNull();
   });
