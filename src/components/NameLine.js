@@ -14,7 +14,14 @@ export function NameLine({ card, onPhoto }) {
   const variant = card.displayName.length > LONG_NAME ? 'heading' : 'display';
   return (
     <View style={styles.line}>
-      <Text variant={variant} color={color} heading={2} align="left" style={styles.name}>
+      <Text
+        variant={variant}
+        color={color}
+        heading={2}
+        align="left"
+        numberOfLines={onPhoto ? 2 : undefined}
+        style={styles.name}
+      >
         {card.displayName}
       </Text>
       <Text variant={variant} color={color} style={styles.age}>

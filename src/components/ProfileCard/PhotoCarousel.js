@@ -1,10 +1,11 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { Carousel } from 'react-native-reanimated-carousel';
 import { discoverStrings } from '../../common/strings/discover';
 import { makeStyles } from '../../common/theme';
+import { Decoration } from '../Decoration';
 import { Photo } from '../Photo';
 import { useTap } from './useTap';
 
@@ -43,13 +44,14 @@ export function PhotoCarousel({ photos, onPressMiddle }) {
   const styles = useStyles();
   const carousel = useRef(/** @type {CarouselRef | null} */ (null));
   const width = useRef(0);
-  const page = useRef(0);
+  const [page, setPage] = useState(0);
   const progress = useSharedValue(0);
 
   /** @param {number} step */
   function turn(step) {
-    page.current = Math.max(0, Math.min(photos.length - 1, page.current + step));
-    carousel.current?.scrollTo({ index: page.current, animated: true });
+    const index = Math.max(0, Math.min(photos.length - 1, page + step));
+    setPage(index);
+    carousel.current?.scrollTo({ index, animated: true });
   }
 
   const tap = useTap(({ x }) => {
@@ -62,41 +64,36 @@ export function PhotoCarousel({ photos, onPressMiddle }) {
   return (
     <GestureDetector gesture={tap}>
       <View
-        collapsable={false}
+        accessible
+        role="img"
+        aria-label={strings.photo(page + 1, photos.length)}
+        accessibilityActions={photos.length > 1 ? ACTIONS : []}
+        onAccessibilityAction={({ nativeEvent }) =>
+          turn(nativeEvent.actionName === 'next' ? 1 : -1)
+        }
         onLayout={({ nativeEvent }) => (width.current = nativeEvent.layout.width)}
         style={StyleSheet.absoluteFill}
       >
-        <Carousel
-          ref={carousel}
-          data={photos}
-          loop={false}
-          scrollEnabled={false}
-          renderWindowSize={3}
-          animation={TURN}
-          progress={progress}
-          style={styles.pages}
-          renderItem={({ item, index }) => (
-            <View
-              accessible
-              role="img"
-              aria-label={strings.photo(index + 1, photos.length)}
-              accessibilityActions={photos.length > 1 ? ACTIONS : []}
-              onAccessibilityAction={({ nativeEvent }) =>
-                turn(nativeEvent.actionName === 'next' ? 1 : -1)
-              }
-              style={styles.fill}
-            >
-              <Photo url={item.url} style={styles.fill} />
+        <Decoration style={styles.fill}>
+          <Carousel
+            ref={carousel}
+            data={photos}
+            loop={false}
+            scrollEnabled={false}
+            renderWindowSize={3}
+            animation={TURN}
+            progress={progress}
+            style={styles.pages}
+            renderItem={({ item }) => <Photo url={item.url} style={styles.fill} />}
+          />
+          {photos.length > 1 && (
+            <View style={styles.marks}>
+              {photos.map((_photo, index) => (
+                <PageMark key={index} index={index} progress={progress} />
+              ))}
             </View>
           )}
-        />
-        {photos.length > 1 && (
-          <View style={styles.marks}>
-            {photos.map((_photo, index) => (
-              <PageMark key={index} index={index} progress={progress} />
-            ))}
-          </View>
-        )}
+        </Decoration>
       </View>
     </GestureDetector>
   );
@@ -112,7 +109,6 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     right: space.xl,
     flexDirection: 'row',
     gap: space.xs,
-    pointerEvents: 'none',
   },
   mark: {
     flex: 1,

@@ -22,6 +22,7 @@ const strings = discoverStrings.card;
 /** Below this window height, counted in the member's text size, words give way to the face. */
 const ROOMY_HEIGHT = 720;
 const CAUSES_WHEN_TIGHT = 2;
+const SHADE_RISE = 72;
 
 /**
  * Someone as Discover shows them. It fills its parent.
@@ -69,7 +70,7 @@ export function ProfileCard({ card, viewerCauseIds, onOpen, onPlay, spokenAction
       <View style={styles.bottom}>
         <Gradient
           colors={[colors.photoClear, colors.photoControl, colors.photoShade]}
-          locations={[0, 0.4, 1]}
+          locations={[0, 0.38, 1]}
           style={styles.shade}
         />
         <GestureDetector gesture={tap}>
@@ -110,7 +111,7 @@ export function ProfileCard({ card, viewerCauseIds, onOpen, onPlay, spokenAction
         </GestureDetector>
         <View style={styles.open}>
           <IconButton
-            icon="chevron-forward"
+            icon="arrow-up"
             variant="onPhoto"
             label={strings.open(displayName)}
             onPress={onOpen}
@@ -140,13 +141,13 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   bottom: { position: 'absolute', right: 0, bottom: 0, left: 0 },
   shade: {
     position: 'absolute',
-    top: -2 * space.xxxl,
+    top: -SHADE_RISE,
     right: 0,
     bottom: 0,
     left: 0,
     pointerEvents: 'none',
   },
-  words: { gap: space.md, padding: space.lg, paddingTop: 0 },
+  words: { gap: space.sm, padding: space.lg, paddingTop: 0 },
   who: { gap: space.xxs, paddingEnd: size.touch + space.sm },
   place: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   distance: { flexShrink: 0 },

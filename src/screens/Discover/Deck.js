@@ -13,7 +13,6 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { useArrowKeys } from '../../utils/device/useArrowKeys';
 import { DecisionBar } from '../shared/DecisionBar';
 import { SwipeCard } from './SwipeCard';
-import { PEEK } from './useCardMotion';
 import { usePhotosAhead } from './usePhotosAhead';
 
 /** @import { Card, CauseId } from '../../common/rules' */
@@ -109,6 +108,12 @@ export function Deck({ viewerCauseIds, covered, onPlay, whenEmpty }) {
 }
 
 const styles = StyleSheet.create({
-  deck: { flex: 1, gap: PEEK + space.md, padding: space.md, paddingTop: space.xs },
+  deck: {
+    flex: 1,
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.md,
+  },
   stack: { flex: 1, zIndex: 1 },
 });

@@ -65,6 +65,6 @@ export function NoCards({ maxDistanceKm, onChangeFilters }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
-  skeleton: { flex: 1, gap: space.lg + space.xs },
+  skeleton: { flex: 1, gap: space.md },
   buttons: { flexDirection: 'row', justifyContent: 'center', gap: space.md, overflow: 'hidden' },
 });

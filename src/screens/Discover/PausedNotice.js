@@ -37,7 +37,7 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    marginHorizontal: space.md,
+    marginHorizontal: space.lg,
     marginVertical: space.xs,
     paddingStart: space.md,
     borderRadius: radius.md,

@@ -74,6 +74,6 @@ function MovingCard({ card, viewerCauseIds, coveredBy, exit, pull, actions }) {
 export const SwipeCard = memo(MovingCard);
 
 const styles = StyleSheet.create({
-  card: { flex: 1, borderRadius: radius.xl, boxShadow: shadow.card, transformOrigin: 'bottom' },
+  card: { flex: 1, borderRadius: radius.xl, boxShadow: shadow.card },
   untouchable: { pointerEvents: 'none' },
 });

@@ -19,10 +19,7 @@ import { COMMIT_DISTANCE, swipeOf } from './swipeOf';
 
 /** @typedef {{ userId: string, amount: number }} Pull how far a card has left its place, from 0 to 1 */
 
-/** How far the card underneath shows below the top one. */
-export const PEEK = 8;
-
-const RESTING_SCALE = 0.93;
+const RESTING_SCALE = 0.9;
 const DEGREES_PER_POINT = 0.05;
 const SETTLE = { duration: 420, dampingRatio: 0.72 };
 const THROWN = { duration: 260, easing: Easing.out(Easing.quad) };
@@ -112,7 +109,7 @@ export function useCardMotion({ userId, coveredBy, exit, pull, onHold, onSwipe, 
       opacity: Math.min(1, 5 * (1 - Math.abs(x.get()) / offScreen)),
       transform: [
         { translateX: x.get() },
-        { translateY: y.get() + sunk * PEEK },
+        { translateY: y.get() },
         { rotate: `${(x.get() * DEGREES_PER_POINT).toFixed(2)}deg` },
         { scale: 1 - sunk * (1 - RESTING_SCALE) },
       ],

@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   moment: {
     flexGrow: 1,
     justifyContent: 'center',
-    gap: space.xl,
+    gap: space.lg,
     padding: space.lg,
     paddingTop: space.xl,
     overflow: 'hidden',

@@ -18,6 +18,9 @@ import { Photo } from '../../components/Photo';
 
 const MEET_MS = 380;
 const SEAL = 60;
+const SMALLEST = 80;
+/** About what the words and buttons need; the prints shrink to leave it. */
+const WORDS_HEIGHT = 380;
 const HEARTS = Array.from({ length: 14 }, (_, index) => index);
 
 /** @param {{ url?: string, side: -1 | 1, width: number, arrival: SharedValue<number> }} props */
@@ -40,7 +43,7 @@ function Portrait({ url, side, width, arrival }) {
 /** @param {{ index: number, reach: number, burst: SharedValue<number> }} props */
 function FlyingHeart({ index, reach, burst }) {
   const angle = (index / HEARTS.length) * 2 * Math.PI;
-  const distance = reach * (index % 2 ? 1.25 : 1);
+  const distance = reach * (index % 2 ? 1.5 : 1.2);
   const moving = useAnimatedStyle(() => ({
     opacity: interpolate(burst.get(), [0, 0.1, 0.8, 1], [0, 1, 0.9, 0]),
     transform: [
@@ -63,7 +66,10 @@ function FlyingHeart({ index, reach, burst }) {
 export function Portraits({ mine, theirs }) {
   const styles = useStyles();
   const window = useWindowDimensions();
-  const width = Math.min(Math.min(window.width, size.column) * 0.41, window.height * 0.2);
+  const width = Math.min(
+    Math.min(window.width, size.column) * 0.41,
+    Math.max(SMALLEST, (window.height - WORDS_HEIGHT) / 2.2),
+  );
   const arrival = useSharedValue(0);
   const sealed = useSharedValue(0);
   const burst = useSharedValue(0);
@@ -80,11 +86,11 @@ export function Portraits({ mine, theirs }) {
   return (
     <Decoration style={[styles.stage, { height: width * 1.3 + SEAL }]}>
       <View style={[styles.glow, { width: width * 1.3 + SEAL, height: width * 1.3 + SEAL }]} />
-      <Portrait url={mine} side={-1} width={width} arrival={arrival} />
-      <Portrait url={theirs} side={1} width={width} arrival={arrival} />
       {HEARTS.map((index) => (
         <FlyingHeart key={index} index={index} reach={width} burst={burst} />
       ))}
+      <Portrait url={mine} side={-1} width={width} arrival={arrival} />
+      <Portrait url={theirs} side={1} width={width} arrival={arrival} />
       <Animated.View style={[styles.seal, popping]}>
         <Icon name="heart" size={28} color="onAccent" />
       </Animated.View>
