@@ -5,26 +5,40 @@ import { Chip, ChipRow } from './Chip';
 /** @import { CauseId } from '../common/rules' */
 
 /**
- * Someone's causes. Those that the viewer shares come first, with a heart.
- * @param {{ causeIds: CauseId[], viewerCauseIds?: CauseId[], onPhoto?: boolean }} props
+ * Someone's causes. Those that the viewer shares come first, with a heart. Any past `limit` are counted.
+ * @param {{ causeIds: CauseId[], viewerCauseIds?: CauseId[], onPhoto?: boolean, limit?: number }} props
  */
-export function CauseChips({ causeIds, viewerCauseIds = [], onPhoto }) {
+export function CauseChips({ causeIds, viewerCauseIds = [], onPhoto, limit = Infinity }) {
   const shared = causeIds.filter((id) => viewerCauseIds.includes(id));
-  const others = causeIds.filter((id) => !shared.includes(id));
+  const ordered = [...shared, ...causeIds.filter((id) => !shared.includes(id))];
+  const rest = ordered.slice(limit);
+  const plain = onPhoto ? 'onPhoto' : 'neutral';
   return (
     <ChipRow>
-      {shared.map((id) => (
+      {ordered
+        .slice(0, limit)
+        .map((id) =>
+          shared.includes(id) ? (
+            <Chip
+              key={id}
+              label={causeName(id)}
+              spokenLabel={commonStrings.sharedCause(causeName(id))}
+              icon="heart"
+              tone={onPhoto ? 'strong' : 'accent'}
+              small={onPhoto}
+            />
+          ) : (
+            <Chip key={id} label={causeName(id)} tone={plain} small={onPhoto} />
+          ),
+        )}
+      {rest.length > 0 && (
         <Chip
-          key={id}
-          label={causeName(id)}
-          spokenLabel={commonStrings.sharedCause(causeName(id))}
-          icon="heart"
-          tone={onPhoto ? 'strong' : 'accent'}
+          label={commonStrings.moreCauses(rest.length)}
+          spokenLabel={rest.map(causeName).join(', ')}
+          tone={plain}
+          small={onPhoto}
         />
-      ))}
-      {others.map((id) => (
-        <Chip key={id} label={causeName(id)} tone={onPhoto ? 'onPhoto' : 'neutral'} />
-      ))}
+      )}
     </ChipRow>
   );
 }

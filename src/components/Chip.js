@@ -28,6 +28,7 @@ const TONES = /** @type {const} */ ({
  * @param {'checkbox' | 'radio'} [props.choice] whether several can be selected, or one
  * @param {boolean} [props.disabled]
  * @param {string} [props.spokenLabel]
+ * @param {boolean} [props.small] for a tag that lies over a picture
  */
 export function Chip({
   label,
@@ -39,15 +40,16 @@ export function Chip({
   choice = 'checkbox',
   disabled,
   spokenLabel,
+  small,
 }) {
   const { colors } = useTheme();
   const { ground, ink } = TONES[selected ? 'strong' : tone];
-  const look = [styles.chip, { backgroundColor: colors[ground] }];
+  const look = [styles.chip, small && styles.small, { backgroundColor: colors[ground] }];
   const shownIcon = icon ?? (selected ? 'checkmark' : undefined);
   const content = (
     <>
-      {leading ?? (shownIcon && <Icon name={shownIcon} size={15} color={ink} />)}
-      <Text variant="label" color={ink} style={styles.label}>
+      {leading ?? (shownIcon && <Icon name={shownIcon} size={small ? 12 : 15} color={ink} />)}
+      <Text variant={small ? 'caption' : 'label'} color={ink} style={styles.label}>
         {label}
       </Text>
     </>
@@ -94,6 +96,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs + space.xxs,
     borderRadius: radius.pill,
   },
+  small: { gap: space.xs, paddingHorizontal: space.sm + space.xxs },
   pressable: { minHeight: size.touch, paddingHorizontal: space.lg },
   label: { flexShrink: 1 },
 });

@@ -17,6 +17,7 @@ import { selectToast, toastDismissed } from '../redux/toasts/slice';
 import { AccountLoading } from './AccountLoading';
 import { linkingFrom } from './linking';
 import { RootStack } from './RootStack';
+import { useMatchNews } from './useMatchNews';
 import { usePushTaps } from './usePushTaps';
 
 /** @import { NavigationContainerRefWithCurrent } from '@react-navigation/native' */
@@ -47,6 +48,7 @@ function Routes({ home }) {
   const navigation = useNavigationContainerRef();
   const [ready, setReady] = useState(false);
   usePushTaps(navigation, { ready, hasProfile: home === 'Tabs' });
+  useMatchNews(navigation);
   const linking = useMemo(() => linkingFrom(home), [home]);
   const theme = useMemo(() => {
     const { accent, background, border, text } = colors;

@@ -51,7 +51,12 @@ export function RootStack({ home, isModerator }) {
           <Stack.Screen name="SendGift" component={screens.SendGiftScreen} getId={byUser} />
           <Stack.Screen name="Report" component={screens.ReportScreen} getId={byUser} />
           <Stack.Screen name="Chat" component={screens.ChatScreen} getId={byMatch} />
-          <Stack.Screen name="MatchMoment" component={screens.MatchMomentScreen} getId={byMatch} />
+          <Stack.Screen
+            name="MatchMoment"
+            component={screens.MatchMomentScreen}
+            getId={byMatch}
+            options={{ animation: 'fade' }}
+          />
           <Stack.Screen name="Store" component={screens.StoreScreen} />
           <Stack.Screen name="Causes" component={screens.CausesScreen} />
           <Stack.Screen name="EditProfile" component={screens.EditProfileScreen} />

@@ -3,6 +3,8 @@ import { listenToConnection } from './connection/listeners';
 import { listenToPurchases } from './credits/listeners';
 import { listenToGifts } from './gifts/listeners';
 import { listenToMatches } from './matches/listeners';
+import { listenToDeck } from './discover/deckListeners';
+import { listenToSwipes } from './discover/swipeListeners';
 import { listenToMe } from './me/listeners';
 import { listenToPush } from './push/listeners';
 import { listenToRealtime } from './realtime/listeners';
@@ -24,5 +26,7 @@ export const LISTENERS = [
   listenToChat,
   listenToPurchases,
   listenToPush,
+  listenToDeck,
+  listenToSwipes,
   // One feature a line.
 ];

@@ -6,6 +6,9 @@ import { chatsSlice } from './chat/slice';
 import { connectionSlice } from './connection/slice';
 import { purchasesSlice } from './credits/slice';
 import { matchesSlice } from './matches/slice';
+import { deckSlice } from './discover/deckSlice';
+import { matchNewsSlice } from './discover/matchNewsSlice';
+import { swipesSlice } from './discover/swipesSlice';
 import { meSlice } from './me/slice';
 import { moderationSlice } from './moderation/slice';
 import { profileDraftSlice } from './profile/draftSlice';
@@ -29,6 +32,9 @@ const combined = combineSlices(
   moderationSlice,
   profileDraftSlice,
   pushSlice,
+  deckSlice,
+  swipesSlice,
+  matchNewsSlice,
   // One slice a line.
 );
 
@@ -47,6 +53,8 @@ export const SAVED = [
   'matches',
   'profileDraft',
   'push',
+  'deck',
+  'swipes',
   // One name a line.
 ];
 
@@ -54,7 +62,7 @@ export const SAVED = [
  * Unsent work, which waits through an expired sign-in for the same account to come back.
  * @type {(keyof State)[]}
  */
-const KEPT_AFTER_EXPIRY = ['drafts', 'outbox', 'profileDraft'];
+const KEPT_AFTER_EXPIRY = ['swipes', 'drafts', 'outbox', 'profileDraft'];
 
 /**
  * What is not an account's data. The API cache is emptied by its own action.

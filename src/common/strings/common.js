@@ -25,5 +25,6 @@ export const commonStrings = {
   credits: (/** @type {number} */ count) =>
     `${count.toLocaleString('en')} ${Math.abs(count) === 1 ? 'credit' : 'credits'}`,
   sharedCause: (/** @type {string} */ cause) => `${cause}, a cause you share`,
+  moreCauses: (/** @type {number} */ count) => `+${count}`,
   charactersUsed: (/** @type {number} */ used, /** @type {number} */ max) => `${used} / ${max}`,
 };
