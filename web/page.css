@@ -56,3 +56,8 @@ select:focus-visible {
 input {
   accent-color: var(--focus);
 }
+
+/* A phone's multiline input grows with its text. */
+textarea[data-grows] {
+  field-sizing: content;
+}

@@ -11,6 +11,7 @@ export const causesStrings = {
   share: (/** @type {number} */ total, /** @type {number} */ count) =>
     `${credits(total)} from your ${count === 1 ? 'gift' : gifts(count)}`,
   all: 'All charities',
+  others: 'More charities',
   tally: (/** @type {number} */ total) => `${credits(total)} from all members`,
   inactive: 'No longer takes gifts',
   howItWorks: 'We give to these charities from our own revenue, guided by these tallies.',

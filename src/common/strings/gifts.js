@@ -22,8 +22,12 @@ export const sendGiftStrings = {
     `${giftNames[id].title}, ${credits(cost)}`,
   needsCredits: 'Opens the Store, as you need more credits',
   charity: 'It counts toward',
-  sharedCause: (/** @type {string} */ cause) => `${cause} · You both care`,
-  theirCause: (/** @type {string} */ cause) => `${cause} · Their cause`,
+  /** @type {Record<'shared' | 'theirs' | 'none', (cause: string) => string>} */
+  bonds: {
+    shared: (cause) => `${cause} · You both care`,
+    theirs: (cause) => `${cause} · Their cause`,
+    none: (cause) => cause,
+  },
   allCharities: 'See all charities',
   pickerTitle: 'Choose a charity',
   noCharities: 'No charities are listed yet',
@@ -32,7 +36,7 @@ export const sendGiftStrings = {
   note: 'Add a note (optional)',
   notePlaceholder: 'What made you stop and look?',
   terms: {
-    declined: 'A declined gift is not refunded. It still counts toward the charity.',
+    declined: 'A declined gift is not refunded, but still counts.',
     unanswered: `An unanswered gift is refunded after ${GIFT_LIFETIME_DAYS} days.`,
     tax: 'Purchases are not tax-deductible donations.',
   },
@@ -54,10 +58,8 @@ export const sendGiftStrings = {
   goneMessage: 'No gift was sent, and no credits were spent.',
   goBack: 'Go back',
   leave: {
-    title: 'Discard your note?',
-    message: 'The gift has not been sent.',
-    confirm: 'Discard',
-    cancel: 'Keep writing',
+    title: 'Leave without sending?',
+    message: 'Your note will be lost.',
   },
 };
 

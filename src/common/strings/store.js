@@ -25,7 +25,8 @@ export const storeStrings = {
   noPacks: 'The store isn’t selling credits right now. Try again later.',
   unreachable: 'We can’t reach the store. Check your connection and try again.',
   restore: 'Restore purchases',
-  granted: (/** @type {number} */ count) => `${credits(count)} added.`,
+  granted: (/** @type {number | undefined} */ count) =>
+    `${count ? credits(count) : 'Credits'} added.`,
   progress: {
     confirming: 'Payment received. Adding your credits…',
     cancelled: 'Purchase cancelled. You weren’t charged.',

@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { matchEnded } from '../matches/slice';
+import { matchEnded, selectHasEnded } from '../matches/slice';
+import { messageQueued } from './outbox';
 
 /** @import { PayloadAction } from '@reduxjs/toolkit' */
 
@@ -15,11 +16,24 @@ export const draftsSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(matchEnded, (drafts, { payload: matchId }) => void delete drafts[matchId]),
+    builder
+      .addCase(messageQueued, (drafts, { payload }) => void delete drafts[payload.matchId])
+      .addCase(matchEnded, (drafts, { payload: matchId }) => void delete drafts[matchId]),
   selectors: {
     selectDraft: (drafts, /** @type {string} */ matchId) => drafts[matchId] ?? '',
   },
 });
 
-export const { draftChanged } = draftsSlice.actions;
 export const { selectDraft } = draftsSlice.selectors;
+
+/**
+ * A send box saves as it goes away, which must not bring back what a sign-out or an unmatch cleared.
+ * @param {string} matchId
+ * @param {string} text
+ * @returns {import('../types').Thunk}
+ */
+export const saveDraft = (matchId, text) => (dispatch, getState) => {
+  const { session } = getState();
+  if (!session.userId || selectHasEnded(getState(), matchId)) return;
+  dispatch(draftsSlice.actions.draftChanged({ matchId, text }));
+};

@@ -60,6 +60,8 @@ export const outboxSlice = createSlice({
       ),
   selectors: {
     selectNextToSend: (outbox) => outbox.find(({ failure }) => !failure),
+    selectLastUnsent: (outbox, /** @type {string} */ matchId) =>
+      outbox.filter((unsent) => unsent.matchId === matchId).at(-1),
     selectUnsent: createSelector(
       [(/** @type {Unsent[]} */ outbox) => outbox, (_, /** @type {string} */ matchId) => matchId],
       (outbox, matchId) => outbox.filter((unsent) => unsent.matchId === matchId),
@@ -69,7 +71,7 @@ export const outboxSlice = createSlice({
 
 export const { messageQueued, messageDelivered, messageFailed, messageRetried, messageDiscarded } =
   outboxSlice.actions;
-export const { selectNextToSend, selectUnsent } = outboxSlice.selectors;
+export const { selectNextToSend, selectLastUnsent, selectUnsent } = outboxSlice.selectors;
 
 /** A message that the server has stored, whether from this device or any other. */
 export const isNewMessage = isAnyOf(serverEvent['message:new'], messageDelivered);

@@ -30,10 +30,10 @@ const paidFor = (results) =>
 export function listenToPurchases(listen) {
   const till = createTill();
 
-  /** @type {Thunk<Promise<void>>} */
-  const retryUnfinished = async (dispatch, getState) => {
+  /** @returns {Thunk<Promise<void>>} */
+  const retryUnfinished = () => async (dispatch, getState) => {
     if (!selectIsSignedIn(getState())) return;
-    const results = await dispatch(till.redeemUnfinished).catch(() => []);
+    const results = await dispatch(till.redeemUnfinished()).catch(() => []);
     // Nobody asked, so a refusal is not news. Restore explains those.
     const news = paidFor(results);
     if (news && !selectIsPurchasing(getState())) dispatch(purchaseProgressed(news));
@@ -48,7 +48,7 @@ export function listenToPurchases(listen) {
   // The socket connects at launch, after signing in, and whenever the app or its network is back.
   listen({
     matcher: isAnyOf(socketConnected, storeOpened),
-    effect: (_action, { dispatch }) => dispatch(retryUnfinished),
+    effect: (_action, { dispatch }) => dispatch(retryUnfinished()),
   });
 
   listen({
@@ -56,7 +56,7 @@ export function listenToPurchases(listen) {
     async effect(_action, { cancelActiveListeners, delay, dispatch }) {
       cancelActiveListeners();
       await delay(RETRY_AFTER_MS);
-      await dispatch(retryUnfinished);
+      await dispatch(retryUnfinished());
     },
   });
 
@@ -64,7 +64,7 @@ export function listenToPurchases(listen) {
     actionCreator: storeOpened,
     async effect(_action, { dispatch }) {
       try {
-        const { kind, billing } = await dispatch(till.connect);
+        const { kind, billing } = await dispatch(till.connect());
         dispatch(
           shopFound(billing ? { kind, prices: await billing.prices(CREDIT_PACK_IDS) } : { kind }),
         );
@@ -77,7 +77,7 @@ export function listenToPurchases(listen) {
   listen({
     actionCreator: packChosen,
     async effect({ payload: productId }, { dispatch, getState }) {
-      const { billing } = await dispatch(till.connect);
+      const { billing } = await dispatch(till.connect());
       const userId = selectUserId(getState());
       if (userId) await billing?.buy(productId, userId);
     },
@@ -100,7 +100,7 @@ export function listenToPurchases(listen) {
   listen({
     actionCreator: restoreAsked,
     async effect(_action, { dispatch }) {
-      const results = await dispatch(till.redeemUnfinished).catch(() => [UNREACHABLE]);
+      const results = await dispatch(till.redeemUnfinished()).catch(() => [UNREACHABLE]);
       dispatch(purchaseProgressed(paidFor(results) ?? results[0] ?? { step: 'nothingToRestore' }));
     },
   });

@@ -13,15 +13,17 @@ import { paymentEnded } from './slice';
 
 /** @typedef {{ kind: 'phone' | 'sandbox', billing: Billing } | { kind: 'none', billing?: never }} Connection */
 
-/** @type {Thunk<Promise<Connection>>} */
-const openConnection = async (dispatch, _getState, { network }) => {
-  const config = configApi.endpoints.getConfig.initiate(undefined, { subscribe: false });
-  const { demo } = await dispatch(config).unwrap();
-  const onOutcome = (/** @type {PurchaseOutcome} */ outcome) => dispatch(paymentEnded(outcome));
-  if (demo) return { kind: 'sandbox', billing: sandboxBilling(network, onOutcome) };
-  if (!billingAvailable) return { kind: 'none' };
-  return { kind: 'phone', billing: await connectBilling(onOutcome) };
-};
+/** @returns {Thunk<Promise<Connection>>} */
+const openConnection =
+  () =>
+  async (dispatch, _getState, { network }) => {
+    const config = configApi.endpoints.getConfig.initiate(undefined, { subscribe: false });
+    const { demo } = await dispatch(config).unwrap();
+    const onOutcome = (/** @type {PurchaseOutcome} */ outcome) => dispatch(paymentEnded(outcome));
+    if (demo) return { kind: 'sandbox', billing: sandboxBilling(network, onOutcome) };
+    if (!billingAvailable) return { kind: 'none' };
+    return { kind: 'phone', billing: await connectBilling(onOutcome) };
+  };
 
 /** @type {(error: unknown) => Progress} */
 function progressAfter(error) {
@@ -57,16 +59,16 @@ export function createTill() {
   /** @type {Map<string, Promise<Progress>>} */
   const redeeming = new Map();
 
-  /** @type {Thunk<Promise<Connection>>} */
-  const connect = (dispatch) =>
-    (connection ??= dispatch(openConnection).catch((error) => {
+  /** @returns {Thunk<Promise<Connection>>} */
+  const connect = () => (dispatch) =>
+    (connection ??= dispatch(openConnection()).catch((error) => {
       connection = undefined;
       throw error;
     }));
 
   /** @type {(purchase: StorePurchase) => Thunk<Promise<Progress>>} */
   const redeem = (purchase) => async (dispatch) => {
-    const { billing } = await dispatch(connect);
+    const { billing } = await dispatch(connect());
     if (!billing) return { step: 'unreachable' };
     const result =
       redeeming.get(purchase.id) ??
@@ -75,9 +77,9 @@ export function createTill() {
     return result;
   };
 
-  /** @type {Thunk<Promise<Progress[]>>} */
-  const redeemUnfinished = async (dispatch) => {
-    const { billing } = await dispatch(connect);
+  /** @returns {Thunk<Promise<Progress[]>>} */
+  const redeemUnfinished = () => async (dispatch) => {
+    const { billing } = await dispatch(connect());
     const results = [];
     // One at a time, so that the last balance to arrive is the latest.
     for (const purchase of (await billing?.unfinished()) ?? []) {

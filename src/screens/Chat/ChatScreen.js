@@ -1,6 +1,38 @@
+import { chatStrings } from '../../common/strings/chat';
 import { navigationStrings } from '../../common/strings/navigation';
 import { Screen } from '../../components/Screen';
+import { EmptyState, ErrorState } from '../../components/StateViews';
+import { useAppSelector } from '../../redux/hooks';
+import { useGetMatchQuery } from '../../redux/matches/matchesApi';
+import { selectHasEnded, selectRecentMatch } from '../../redux/matches/slice';
+import { ChatSkeleton } from './ChatSkeleton';
+import { Conversation } from './Conversation';
 
-export function ChatScreen() {
-  return <Screen title={navigationStrings.titles.Chat}>{null}</Screen>;
+/** @param {import('../../common/routes').ScreenProps<'Chat'>} props */
+export function ChatScreen({ navigation, route }) {
+  const { matchId } = route.params;
+  const { data, error, isFetching, refetch } = useGetMatchQuery(matchId);
+  const saved = useAppSelector((state) => selectRecentMatch(state, matchId));
+  const hasEnded = useAppSelector((state) => selectHasEnded(state, matchId));
+  const match = saved ?? data;
+  const toMatches = () => navigation.popTo('Tabs', { screen: 'Matches' });
+
+  if (match && !hasEnded) return <Conversation match={match} onLeft={toMatches} />;
+
+  const notLoaded =
+    error && !isFetching ? <ErrorState error={error} onRetry={refetch} /> : <ChatSkeleton />;
+  return (
+    <Screen title={navigationStrings.titles.Chat} padded={false}>
+      {hasEnded ? (
+        <EmptyState
+          icon="leaf-outline"
+          title={chatStrings.endedTitle}
+          message={chatStrings.endedMessage}
+          action={{ label: chatStrings.backToMatches, onPress: toMatches }}
+        />
+      ) : (
+        notLoaded
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,58 @@
+import { View } from 'react-native';
+import { causesStrings } from '../../common/strings/causes';
+import { commonStrings } from '../../common/strings/common';
+import { makeStyles } from '../../common/theme';
+import { Button } from '../../components/Button';
+import { CharityLogo } from '../../components/CharityLogo';
+import { Notice } from '../../components/Notice';
+import { Skeleton } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { toFailure } from '../../utils/network/errors';
+
+/** @import { CharityShare } from '../../common/rules' */
+
+/** @param {{ query: { data?: CharityShare[], error?: unknown, refetch: () => void } }} props */
+export function MyShare({ query: { data: shares, error, refetch } }) {
+  const styles = useStyles();
+  if (!shares && error) {
+    return (
+      <Notice tone="error" message={toFailure(error).message}>
+        <Button variant="secondary" compact label={commonStrings.retry} onPress={refetch} />
+      </Notice>
+    );
+  }
+
+  const total = shares?.reduce((sum, { credits }) => sum + credits, 0) ?? 0;
+  return (
+    <View style={styles.card}>
+      <Text variant="label" color="accent" heading={2}>
+        {causesStrings.mine}
+      </Text>
+      {!shares && <Skeleton height={34} />}
+      {shares?.length === 0 && <Text>{causesStrings.mineEmpty}</Text>}
+      {shares && total > 0 && (
+        <Text variant="title">{causesStrings.mineTotal(total, shares.length)}</Text>
+      )}
+      {shares?.map(({ charity, credits }) => (
+        <View key={charity.id} style={styles.row}>
+          <CharityLogo charity={charity} size={32} />
+          <Text variant="small" align="left" style={styles.name}>
+            {charity.name}
+          </Text>
+          <Text variant="label">{commonStrings.credits(credits)}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  card: {
+    gap: space.md,
+    padding: space.xl,
+    borderRadius: radius.xl,
+    backgroundColor: colors.accentSoft,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  name: { flex: 1 },
+}));

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { giftsStrings } from '../../common/strings/gifts';
+import { radius, size, space } from '../../common/theme';
+import { Avatar } from '../../components/Avatar';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { VerifiedBadge } from '../../components/VerifiedBadge';
+import { ChatMenu } from './ChatMenu';
+import { MessageList } from './MessageList';
+import { SendBox } from './SendBox';
+
+/** @param {{ match: import('../../common/rules').Match, onLeft: () => void }} props */
+export function Conversation({ match, onLeft }) {
+  /** @type {import('../../common/routes').Navigation} */
+  const navigation = useNavigation();
+  const sendBox = useRef(/** @type {import('./SendBox').SendBoxHandle | null} */ (null));
+  const fillSendBox = useCallback((/** @type {string} */ text) => sendBox.current?.fill(text), []);
+  const { profile } = match;
+
+  const person = (
+    <Touchable
+      aria-label={giftsStrings.viewProfile(profile.displayName)}
+      onPress={() => navigation.navigate('ProfileDetail', { userId: profile.userId })}
+      style={styles.person}
+    >
+      <Avatar photo={profile.photos[0]} size={40} />
+      <Text variant="heading" numberOfLines={1} style={styles.name}>
+        {profile.displayName}
+      </Text>
+      {profile.verified && <VerifiedBadge size={18} />}
+    </Touchable>
+  );
+
+  return (
+    <Screen
+      title={person}
+      actions={<ChatMenu match={match} onLeft={onLeft} />}
+      scroll={false}
+      padded={false}
+      footer={<SendBox ref={sendBox} matchId={match.id} />}
+    >
+      <MessageList match={match} onOpener={fillSendBox} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  person: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    borderRadius: radius.pill,
+  },
+  name: { flexShrink: 1 },
+});

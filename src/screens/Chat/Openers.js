@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+import { chatStrings } from '../../common/strings/chat';
+import { makeStyles } from '../../common/theme';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useAppSelector } from '../../redux/hooks';
+import { selectProfile } from '../../redux/me/slice';
+import { suggestOpeners } from './suggestOpeners';
+
+/** @param {{ match: import('../../common/rules').Match, onChoose: (text: string) => void }} props */
+export function Openers({ match, onChoose }) {
+  const styles = useStyles();
+  const myCauseIds = useAppSelector((state) => selectProfile(state)?.causeIds);
+  return (
+    <View role="group" aria-label={chatStrings.openersTitle} style={styles.openers}>
+      <Text variant="caption" color="textMuted">
+        {chatStrings.openersTitle}
+      </Text>
+      {suggestOpeners(match, myCauseIds ?? []).map((opener) => (
+        <Touchable key={opener} onPress={() => onChoose(opener)} style={styles.opener}>
+          <Text variant="small" color="accent">
+            {opener}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+  openers: {
+    alignItems: 'flex-end',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+  },
+  opener: {
+    maxWidth: '92%',
+    minHeight: size.touch,
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.lg,
+    borderBottomRightRadius: space.xs,
+    backgroundColor: colors.accentSoft,
+  },
+}));

@@ -1,0 +1,123 @@
+import { StyleSheet, View } from 'react-native';
+import { giftsStrings } from '../../common/strings/gifts';
+import { makeStyles, useTheme } from '../../common/theme';
+import { Button } from '../../components/Button';
+import { Card as Surface } from '../../components/Card';
+import { CauseChips } from '../../components/CauseChips';
+import { GiftMedallion } from '../../components/GiftMedallion';
+import { Gradient } from '../../components/Gradient';
+import { IconButton } from '../../components/IconButton';
+import { Photo } from '../../components/Photo';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { VerifiedBadge } from '../../components/VerifiedBadge';
+import { selectIsOnline } from '../../redux/connection/slice';
+import { useAppSelector } from '../../redux/hooks';
+import { selectProfile } from '../../redux/me/slice';
+import { formatDistance } from '../../utils/format';
+import { GiftCharity } from '../shared/GiftCharity';
+import { timeLeft } from './timeLeft';
+
+/** @import { Card, Gift } from '../../common/rules' */
+
+/**
+ * @param {{ gift: Gift, sender: Card, accepting: boolean }
+ *   & Record<'onOpen' | 'onMore' | 'onAccept' | 'onDecline', () => void>} props
+ */
+export function ReceivedGift({ gift, sender, accepting, onOpen, onMore, onAccept, onDecline }) {
+  const styles = useStyles();
+  const isOnline = useAppSelector(selectIsOnline);
+  const name = sender.displayName;
+  return (
+    <Surface padded={false} style={styles.card}>
+      <Sender sender={sender} onPress={onOpen} />
+      <View style={styles.more}>
+        <IconButton
+          variant="onPhoto"
+          icon="ellipsis-horizontal"
+          label={giftsStrings.more(name)}
+          onPress={onMore}
+        />
+      </View>
+      <View style={styles.body}>
+        <View style={styles.row}>
+          <GiftMedallion giftTypeId={gift.giftTypeId} size={56} playing />
+          <View style={styles.fill}>
+            <Text variant="bodyStrong">{giftsStrings.sentYou(gift.giftTypeId)}</Text>
+            <Text variant="small" color="textMuted">
+              {timeLeft(gift)}
+            </Text>
+          </View>
+        </View>
+        {gift.note && <Text variant="heading">{gift.note}</Text>}
+        <GiftCharity charity={gift.charity} />
+        <View style={styles.row}>
+          <Button
+            variant="secondary"
+            label={giftsStrings.decline}
+            spokenLabel={giftsStrings.declineFrom(name)}
+            disabled={!isOnline || accepting}
+            onPress={onDecline}
+            style={styles.answer}
+          />
+          <Button
+            label={giftsStrings.accept}
+            spokenLabel={giftsStrings.acceptFrom(name)}
+            busy={accepting}
+            disabled={!isOnline}
+            onPress={onAccept}
+            style={styles.answer}
+          />
+        </View>
+      </View>
+    </Surface>
+  );
+}
+
+/** @param {{ sender: Card, onPress: () => void }} props */
+function Sender({ sender, onPress }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const myCauseIds = useAppSelector((state) => selectProfile(state)?.causeIds);
+  const shared = sender.causeIds.filter((id) => myCauseIds?.includes(id));
+  return (
+    <Touchable
+      accessibilityHint={giftsStrings.viewProfile(sender.displayName)}
+      onPress={onPress}
+      style={styles.sender}
+    >
+      <Photo url={sender.photos[0]?.url} fallbackIcon="person" style={StyleSheet.absoluteFill} />
+      <Gradient
+        colors={[colors.photoClear, colors.photoShade]}
+        locations={[0, 0.75]}
+        style={styles.caption}
+      >
+        <View style={styles.name}>
+          <Text variant="title" color="onPhoto" align="left" style={styles.shrink}>
+            {giftsStrings.nameAndAge(sender.displayName, sender.age)}
+          </Text>
+          {sender.verified && <VerifiedBadge onPhoto />}
+        </View>
+        <Text variant="small" color="onPhoto">
+          {[formatDistance(sender.distanceKm), sender.city].filter(Boolean).join(' · ')}
+        </Text>
+        {shared.length > 0 && (
+          <CauseChips causeIds={shared.slice(0, 2)} viewerCauseIds={shared} onPhoto />
+        )}
+      </Gradient>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ radius, space }) => ({
+  card: { borderRadius: radius.xl, overflow: 'hidden' },
+  sender: { minHeight: 300, justifyContent: 'flex-end', outlineOffset: -space.xs },
+  caption: { gap: space.xs, padding: space.lg, paddingTop: space.xxl },
+  name: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  more: { position: 'absolute', top: space.md, end: space.md },
+  body: { gap: space.md, padding: space.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  answer: { flex: 1, paddingHorizontal: space.sm },
+}));

@@ -1,0 +1,110 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { causeName } from '../../common/rules';
+import { sendGiftStrings as strings } from '../../common/strings/gifts';
+import { makeStyles } from '../../common/theme';
+import { Card } from '../../components/Card';
+import { CharityLogo } from '../../components/CharityLogo';
+import { Icon } from '../../components/Icon';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+
+/** @import { RankedCharity } from './rankCharities' */
+
+const SUGGESTIONS = 2;
+
+/** @param {{ ranked: RankedCharity[], value: string, onChange: (id: string) => void }} props */
+export function CharityPicker({ ranked, value, onChange }) {
+  const styles = useStyles();
+  const [browsing, setBrowsing] = useState(false);
+  const shown = ranked.filter(({ charity }, index) => index < SUGGESTIONS || charity.id === value);
+
+  /** @type {(detailed: boolean) => (option: RankedCharity) => import('react').ReactNode} */
+  const toOption = (detailed) =>
+    function option({ charity, bond }) {
+      return (
+        <CharityOption
+          key={charity.id}
+          charity={charity}
+          bond={bond}
+          detailed={detailed}
+          chosen={charity.id === value}
+          onPress={() => {
+            onChange(charity.id);
+            setBrowsing(false);
+          }}
+        />
+      );
+    };
+
+  return (
+    <View>
+      <View style={styles.labelRow}>
+        <Text variant="label" style={styles.words}>
+          {strings.charity}
+        </Text>
+        <Touchable onPress={() => setBrowsing(true)} style={styles.all}>
+          <Text variant="label" color="accent">
+            {strings.allCharities}
+          </Text>
+        </Touchable>
+      </View>
+      <Card padded={false} role="radiogroup" aria-label={strings.charity}>
+        {shown.map(toOption(false))}
+      </Card>
+      <Sheet
+        visible={browsing}
+        title={strings.pickerTitle}
+        padded={false}
+        onClose={() => setBrowsing(false)}
+      >
+        <View role="radiogroup" aria-label={strings.pickerTitle}>
+          {ranked.map(toOption(true))}
+        </View>
+      </Sheet>
+    </View>
+  );
+}
+
+/** @param {RankedCharity & { detailed: boolean, chosen: boolean, onPress: () => void }} props */
+function CharityOption({ charity, bond, detailed, chosen, onPress }) {
+  const styles = useStyles();
+  return (
+    <Touchable role="radio" aria-checked={chosen} onPress={onPress} style={styles.option}>
+      <CharityLogo charity={charity} />
+      <View style={styles.words}>
+        <Text variant="bodyStrong" align="left">
+          {charity.name}
+        </Text>
+        <Text variant="small" color={bond === 'none' ? 'textMuted' : 'accent'}>
+          {strings.bonds[bond](causeName(charity.cause))}
+        </Text>
+        {detailed && (
+          <Text variant="small" color="textMuted">
+            {charity.description}
+          </Text>
+        )}
+      </View>
+      <Icon
+        name={chosen ? 'checkmark-circle' : 'ellipse-outline'}
+        size={24}
+        color={chosen ? 'accent' : 'borderStrong'}
+      />
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ radius, size, space }) => ({
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginTop: -space.sm },
+  all: { minHeight: size.touch, justifyContent: 'center', borderRadius: radius.sm },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.lg,
+  },
+  words: { flex: 1 },
+}));

@@ -1,0 +1,45 @@
+import { View } from 'react-native';
+import { storeStrings } from '../../common/strings/store';
+import { makeStyles } from '../../common/theme';
+import { GiftMedallion } from '../../components/GiftMedallion';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { formatDay, formatTime } from '../../utils/format';
+
+const PICTURE = 40;
+
+/** @param {{ entry: import('../../common/rules').LedgerEntry }} props */
+export function LedgerRow({ entry: { kind, delta, giftTypeId, createdAt } }) {
+  const styles = useStyles();
+  const picture = giftTypeId ? (
+    <GiftMedallion giftTypeId={giftTypeId} size={PICTURE} />
+  ) : (
+    <View style={styles.coin}>
+      <Icon name={kind === 'store_refund' ? 'arrow-undo' : 'sparkles'} size={18} color="credit" />
+    </View>
+  );
+  return (
+    <ListRow
+      leading={picture}
+      title={storeStrings.entries[kind]}
+      subtitle={`${formatDay(createdAt)}, ${formatTime(createdAt)}`}
+      trailing={
+        <Text variant="bodyStrong" color={delta > 0 ? 'credit' : 'textMuted'}>
+          {storeStrings.change(delta)}
+        </Text>
+      }
+    />
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius }) => ({
+  coin: {
+    width: PICTURE,
+    height: PICTURE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.creditSoft,
+  },
+}));
