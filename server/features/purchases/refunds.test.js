@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 import { sql } from 'kysely';
 import { DAY } from '../../platform/clock.js';
@@ -9,6 +8,7 @@ import { startServerWithStores } from '../../testing/stores/index.js';
 const server = await startServerWithStores();
 const { apple, play, buy, redeem, deliver, ledgerOf } = server;
 
+const entries = () => server.db.selectFrom('creditLedger').selectAll();
 const balanceOf = async (member) => (await ok(member.get('/credits'))).balance;
 const giftStatuses = async (member) =>
   (await ok(member.get('/gifts?box=sent'))).items.map(({ status }) => status).reverse();
@@ -128,9 +128,13 @@ for (const store of [apple, play]) {
       const [used, unused] = [await buy(store, ada), await store.sell(ada.id)];
       const unbound = await store.sell(null);
       await ok(redeem(ada, unbound));
-      const erased = { id: randomUUID(), status: 'deleted', authSubject: null, email: null };
-      await server.db.deleteFrom('sessions').where('userId', '=', ada.id).execute();
-      await server.db.updateTable('users').set(erased).where('id', '=', ada.id).execute();
+      await ok(ada.delete('/me'));
+      await deliver(store.charge(unused));
+      assert.deepEqual(await ledgerOf(ada), ['pack 30', 'pack 30']);
+      const { id: entryId } = await entries().where('userId', '=', ada.id).executeTakeFirst();
+      server.clock.advance(30 * DAY);
+      await server.runJobs();
+      const erased = { id: (await entries().where('id', '=', entryId).executeTakeFirst()).userId };
 
       const again = await server.signIn(ada.email);
       for (const sale of [used, unused, unbound]) {
