@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { sql } from 'kysely';
 import { parse } from 'csv-parse/sync';
 import { NEEDS_POSTGRES, adminOf, runAdmin } from '../testing/admin.js';
 import { ok } from '../testing/server.js';
@@ -50,7 +49,7 @@ test(
 test('the audit exits with 0, or with 2 and the mismatch', NEEDS_POSTGRES, async () => {
   assert.equal((await admin('audit')).code, 0);
   const { id } = await server.charity();
-  await sql`update charities set tally = 7 where id = ${id}`.execute(server.db);
+  await server.db.insertInto('tallyParts').values({ charityId: id, credits: 7 }).execute();
   const { code, stdout } = await admin('audit');
   assert.equal(code, 2);
   assert.match(stdout, new RegExp(`FAILED .*tally.*\\n +${id}: expected 0, found 7`));

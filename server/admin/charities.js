@@ -1,7 +1,7 @@
 import { statSync } from 'node:fs';
 import { InvalidArgumentError } from 'commander';
 import { CAUSES, CAUSE_IDS, checkText, cleanText } from '../../src/common/rules/index.js';
-import { addCharity, editCharity } from '../features/charities/charities.js';
+import { addCharity, editCharity, selectCharities } from '../features/charities/charities.js';
 import { Refusal, SetupError } from '../platform/errors.js';
 import { withContext } from './context.js';
 import { printTable } from './output.js';
@@ -57,9 +57,11 @@ export function charityCommands(admin) {
     .description('List every charity, with its tally')
     .action(() =>
       withContext(async (context) => {
-        const rows = (await allCharities(context)).map(({ id, name, cause, active, tally }) => {
-          return [id, name, cause, active ? 'active' : 'deactivated', tally];
-        });
+        const rows = (await selectCharities(context).execute()).map(
+          ({ id, name, cause, active, tally }) => {
+            return [id, name, cause, active ? 'active' : 'deactivated', tally];
+          },
+        );
         if (rows.length) printTable(['Id', 'Name', 'Cause', 'Status', 'Tally'], rows);
         else console.log('There are no charities yet. Add one with: gift-dating admin charity add');
       }),
@@ -102,16 +104,13 @@ function change(which, changes, done) {
   return withContext(work, { storage: Boolean(changes.logo) });
 }
 
-/** @param {Context} context */
-const allCharities = ({ db }) => db.selectFrom('charities').selectAll().orderBy('seq').execute();
-
 /**
  * @param {Context} context
  * @param {string} which an id or a name, in any case
  */
 async function findCharity(context, which) {
   const wanted = cleanText(which).toLowerCase();
-  return (await allCharities(context)).find(
+  return (await selectCharities(context).execute()).find(
     ({ id, name }) => id === wanted || name.toLowerCase() === wanted,
   );
 }

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { renderLogo } from '../media/images.js';
 import { setMediaState, storeImage } from '../media/library.js';
 import { logoUrl } from '../media/urls.js';
@@ -6,6 +7,17 @@ import { logoUrl } from '../media/urls.js';
 /** @import { Context, Scope } from '../../platform/context.js' */
 
 /** @typedef {{ name: string, cause: CauseId, description: string, logo: string | Buffer }} CharityDetails */
+
+/**
+ * Charities with their tallies, oldest first.
+ * @param {Pick<Scope, 'db'>} scope
+ */
+export function selectCharities({ db }) {
+  const tally = /** @type {import('kysely').RawBuilder<number>} */ (
+    sql`(select coalesce(sum(credits), 0)::bigint from tally_parts where charity_id = charities.id)`
+  );
+  return db.selectFrom('charities').selectAll().select(tally.as('tally')).orderBy('seq');
+}
 
 /**
  * @template {{ logoPath: string }} Row

@@ -4,12 +4,12 @@ import { Refusal } from '../../platform/errors.js';
 import { memberOf } from '../../platform/http/access.js';
 import { PageOf, pageFields, toPage, wholeList } from '../../platform/http/paging.js';
 import { IdParams } from '../../platform/http/schemas.js';
-import { withLogoUrl } from './charities.js';
+import { selectCharities, withLogoUrl } from './charities.js';
 import { Charity, CharityShare } from './schemas.js';
 import { listShares } from './shares.js';
 
 /** @type {import('../index.js').Routes} */
-export function charityRoutes(api, { db, scope }) {
+export function charityRoutes(api, { scope }) {
   api.get('/causes', {
     schema: {
       summary: 'The causes that members match on',
@@ -25,12 +25,9 @@ export function charityRoutes(api, { db, scope }) {
       response: { 200: PageOf(Charity) },
     },
     async handler({ query: { cursor, limit } }) {
-      const rows = await db
-        .selectFrom('charities')
-        .selectAll()
+      const rows = await selectCharities(scope())
         .where('active', '=', true)
         .where('seq', '>', Number(cursor ?? 0))
-        .orderBy('seq')
         .limit(limit + 1)
         .execute();
       const moment = scope();
@@ -49,9 +46,7 @@ export function charityRoutes(api, { db, scope }) {
       response: { 200: Charity },
     },
     async handler({ params }) {
-      const row = await db
-        .selectFrom('charities')
-        .selectAll()
+      const row = await selectCharities(scope())
         .where('id', '=', params.id)
         .executeTakeFirstOrThrow(() => new Refusal('not_found'));
       return withLogoUrl(scope(), row);

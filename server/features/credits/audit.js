@@ -40,8 +40,10 @@ const RULES = {
   ),
 
   "Each charity's tally is the sum of its sent, accepted and declined gifts": sql`
-    select charities.id::text, counted.total, charities.tally
+    select charities.id::text, counted.total, kept.tally
     from charities
+    left join (select charity_id, sum(credits)::bigint as tally from tally_parts group by 1) kept
+      on kept.charity_id = charities.id
     left join (
       select charity_id, sum(credits_spent) as total from gifts where status <> 'expired' group by 1
     ) counted on counted.charity_id = charities.id`,

@@ -16,7 +16,14 @@ await server.deliver(apple.refund(refunded));
 await server.buy(server.play, ada);
 await server.grant(ben, 3);
 
-const TABLES = ['users', 'charities', 'gifts', 'credit_ledger', 'store_purchases', 'store_refunds'];
+const TABLES = [
+  'users',
+  'tally_parts',
+  'gifts',
+  'credit_ledger',
+  'store_purchases',
+  'store_refunds',
+];
 
 /** Runs SQL with every trigger off, as a bad restore or a careless repair would. */
 const tamper = (statements) =>
@@ -27,13 +34,12 @@ const tamper = (statements) =>
 await tamper(TABLES.map((table) => `create table saved_${table} as table ${table}`).join(';'));
 const RESTORE = `
   update users set balance = saved.balance from saved_users saved where saved.id = users.id;
-  update charities set tally = (select tally from saved_charities);
   update installation set purpose = 'test';
   delete from credit_ledger;
   insert into credit_ledger (id, user_id, delta, kind, gift_id, store_transaction_id, created_at)
     overriding system value
     select id, user_id, delta, kind, gift_id, store_transaction_id, created_at from saved_credit_ledger;
-  ${['gifts', 'store_purchases', 'store_refunds']
+  ${['tally_parts', 'gifts', 'store_purchases', 'store_refunds']
     .map((t) => `delete from ${t}; insert into ${t} overriding system value table saved_${t}`)
     .join(';')}`;
 
@@ -45,7 +51,7 @@ const FAULTS = [
   [/charged to its sender/, `update credit_ledger set user_id = '${ben.id}' where kind = 'gift'`],
   [/expired gift is refunded/, "delete from credit_ledger where kind = 'gift_refund'"],
   [/expired gift is refunded/, "update gifts set status = 'sent' where status = 'expired'"],
-  [/tally/, 'update charities set tally = 0'],
+  [/tally/, 'delete from tally_parts'],
   [/credited once/, "delete from store_purchases where id like 'android%'"],
   [/credited once/, "update credit_ledger set delta = 300 where kind = 'pack'"],
   [/refund took/, "delete from credit_ledger where kind = 'store_refund'"],

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { createDice } from '../../demo/samples/dice.js';
 import { HOUR } from '../../platform/clock.js';
 import { startServerWithStores } from '../../testing/stores/index.js';
+import { selectCharities } from '../charities/charities.js';
 import { monthlyStatement } from '../charities/statement.js';
 import { expireGifts } from '../gifts/jobs.js';
 import { createBuyer } from './testing/buyer.js';
@@ -24,7 +25,7 @@ function createRecipients() {
 }
 
 async function checkTallies(books) {
-  for (const { id, tally } of await db.selectFrom('charities').selectAll().execute()) {
+  for (const { id, tally } of await selectCharities({ db }).execute()) {
     assert.equal(tally, books.tallies.get(id) ?? 0);
   }
 }

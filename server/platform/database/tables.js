@@ -65,7 +65,6 @@
  * @property {string} description
  * @property {string} logoPath
  * @property {Generated<boolean>} active
- * @property {GeneratedAlways<number>} tally
  */
 
 /**
@@ -151,6 +150,7 @@
  * @property {{ swiperId: string, targetId: string, action: 'like' | 'pass', createdAt: Date }} swipes
  * @property {{ blockerId: string, blockedId: string, seq: GeneratedAlways<number>, createdAt: Date }} blocks
  * @property {CharitiesTable} charities
+ * @property {{ id: GeneratedAlways<number>, charityId: string, credits: number }} tallyParts
  * @property {GiftsTable} gifts
  * @property {CreditLedgerTable} creditLedger
  * @property {StorePurchasesTable} storePurchases

@@ -5,10 +5,18 @@ create table charities (
   cause text not null,
   description text not null,
   logo_path text not null references media,
-  active boolean not null default true,
-  -- Credits spent on its sent, accepted and declined gifts, kept by a trigger.
-  tally bigint not null default 0 check (tally >= 0)
+  active boolean not null default true
 );
+
+-- A charity's tally is the sum of its parts, kept by a trigger. A transaction takes a part that is
+-- free, or adds one, and so never waits. With one counter, gifts to a popular charity would queue,
+-- and two transactions that each touch two charities would deadlock.
+create table tally_parts (
+  id bigint generated always as identity primary key,
+  charity_id uuid not null references charities,
+  credits bigint not null
+) with (fillfactor = 50);
+create index on tally_parts (charity_id);
 
 -- Gifts and ledger rows outlive an account: erasing one gives it a new, unrelated id.
 create table gifts (
@@ -40,10 +48,16 @@ create index on gifts (recipient_id, seq) where status = 'sent';
 create index on gifts (expires_at) where status = 'sent';
 
 create function keep_tally() returns trigger language plpgsql as $$
+declare
+  change integer := case tg_op when 'INSERT' then new.credits_spent else -new.credits_spent end;
 begin
-  update charities
-  set tally = tally + case tg_op when 'INSERT' then new.credits_spent else -new.credits_spent end
-  where id = new.charity_id;
+  update tally_parts set credits = credits + change
+  where id = (
+    select id from tally_parts where charity_id = new.charity_id limit 1 for update skip locked
+  );
+  if not found then
+    insert into tally_parts (charity_id, credits) values (new.charity_id, change);
+  end if;
   return null;
 end $$;
 create trigger count_gift after insert on gifts
