@@ -26,7 +26,7 @@ function setOnline(online) {
   emit('netInfo.networkStatusDidChange', connectivity());
 }
 
-export const network = controls(() => ({ online: true, requests: [], faults: [] }), {
+export const network = controls(() => ({ online: true, requests: [], faults: [], edits: [] }), {
   /** Airplane mode: NetInfo says so, open connections drop and new ones fail. */
   goOffline: () => setOnline(false),
   goOnline: () => setOnline(true),
@@ -36,9 +36,11 @@ export const network = controls(() => ({ online: true, requests: [], faults: [] 
   failNext: (pattern) => void network.faults.push({ pattern, stage: 'request' }),
   /** The server handles the next matching request, but its reply is lost. */
   loseNextReply: (pattern) => void network.faults.push({ pattern, stage: 'reply' }),
+  /** Every matching reply has these fields laid over its JSON. */
+  amendReplies: (pattern, fields) => void network.edits.push({ pattern, fields }),
   reset() {
     dropConnections();
-    Object.assign(network, { requests: [], faults: [] });
+    Object.assign(network, { requests: [], faults: [], edits: [] });
     if (!network.online) setOnline(true);
   },
 });
@@ -58,6 +60,11 @@ function assertReachable(url) {
 function takeFault(line) {
   const index = network.faults.findIndex(({ pattern }) => line.match(pattern));
   return index < 0 ? null : network.faults.splice(index, 1)[0].stage;
+}
+
+function amend(line, body) {
+  const edit = network.edits.find(({ pattern }) => line.match(pattern));
+  return edit ? Buffer.from(JSON.stringify({ ...JSON.parse(body), ...edit.fields })) : body;
 }
 
 async function upload(id, request, body) {
@@ -84,7 +91,7 @@ async function exchange(id, { method, url, headers, data, responseType, incremen
   const response = await new Promise((resolve, reject) =>
     request.on('response', resolve).on('error', reject),
   );
-  const body = Buffer.concat(await response.toArray());
+  const body = amend(line, Buffer.concat(await response.toArray()));
   if (fault === 'reply') throw new Error('The network connection was lost.');
 
   emit('didReceiveNetworkResponse', [id, response.statusCode, response.headers, url]);
