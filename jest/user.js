@@ -8,3 +8,7 @@ export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
 export const sees = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+
+/** A tab's label also counts its news, as in "Gifts, 2 new". */
+export const openTab = async (title) =>
+  fireEvent.press(await screen.findByLabelText(new RegExp(`^${title}(, \\d+ new)?$`)));
