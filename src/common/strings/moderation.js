@@ -48,6 +48,7 @@ export const moderationStrings = {
   block: 'Block account',
   skip: 'Skip',
   play: 'Play or pause',
+  scroll: 'Scroll',
   nextQueue: 'Next tab',
   write: 'Write another reason',
   rejectTitle: 'Why reject it?',

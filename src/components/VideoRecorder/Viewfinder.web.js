@@ -10,7 +10,8 @@ const MIRROR = {
   position: 'absolute',
   width: '100%',
   height: '100%',
-  objectFit: 'cover',
+  // Uncropped, so that nothing is recorded that the member could not see.
+  objectFit: 'contain',
   transform: 'scaleX(-1)',
 };
 

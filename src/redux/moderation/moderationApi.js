@@ -23,12 +23,14 @@ export const moderationApi = api.injectEndpoints({
     getQueueCounts: build.query({
       query: () => '/moderation/counts',
       providesTags: ['Moderation'],
+      keepUnusedDataFor: 0,
     }),
 
     /** @type {Query<Page<Item>, ModerationQueue>} */
     getQueue: build.query({
       query: (queue) => ({ url: `/moderation/${queue}`, params: { limit: ITEMS_AHEAD } }),
       providesTags: ['Moderation'],
+      keepUnusedDataFor: 0,
     }),
 
     /** @type {Mutation<null, Decision>} */

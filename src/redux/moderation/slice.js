@@ -49,6 +49,8 @@ export const moderationSlice = createSlice({
 
     decisionFailed(state, /** @type {PayloadAction<FailedDecision>} */ { payload }) {
       const { queue, item } = payload;
+      // The queue was closed meanwhile, and will be fetched afresh.
+      if (!state.settled[subjectOf(payload)]) return;
       delete state.settled[subjectOf(payload)];
       state.failed[item.id] = payload;
       state.queues[queue].splice(1, 0, item);

@@ -30,19 +30,21 @@ export function Evidence({ report }) {
         </Section>
       </Card>
       <Section title={moderationStrings.earlierReports(earlierReports.length)}>
-        <ChipRow>
-          {earlierReports.map(({ reason: earlier, outcome, createdAt }, index) => (
-            <Chip
-              key={index}
-              tone={outcome === 'upheld' ? 'danger' : 'neutral'}
-              label={[
-                safetyStrings.reasons[earlier].title,
-                moderationStrings.outcomes[outcome],
-                formatDay(createdAt),
-              ].join(' · ')}
-            />
-          ))}
-        </ChipRow>
+        {earlierReports.length > 0 && (
+          <ChipRow>
+            {earlierReports.map(({ reason: earlier, outcome, createdAt }, index) => (
+              <Chip
+                key={index}
+                tone={outcome === 'upheld' ? 'danger' : 'neutral'}
+                label={[
+                  safetyStrings.reasons[earlier].title,
+                  moderationStrings.outcomes[outcome],
+                  formatDay(createdAt),
+                ].join(' · ')}
+              />
+            ))}
+          </ChipRow>
+        )}
       </Section>
       {Boolean(evidence.giftNote) && (
         <Section title={moderationStrings.giftNote}>

@@ -5,7 +5,7 @@ import { space } from '../../common/theme';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useShortcuts } from '../../components/useShortcuts';
-import { VideoPlayer } from '../../components/VideoPlayer';
+import { VideoPlayer } from '../../components/VideoPlayer/VideoPlayer';
 import { formatDuration } from '../../utils/format';
 import { KEYS } from './keyMap';
 import { useLayout } from './layout';

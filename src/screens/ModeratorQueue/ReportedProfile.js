@@ -4,7 +4,7 @@ import { moderationStrings } from '../../common/strings/moderation';
 import { Chip } from '../../components/Chip';
 import { Text } from '../../components/Text';
 import { hasKeyboard, useShortcuts } from '../../components/useShortcuts';
-import { VideoPlayer } from '../../components/VideoPlayer';
+import { VideoPlayer } from '../../components/VideoPlayer/VideoPlayer';
 import { KEYS } from './keyMap';
 import { KeyCap } from './Keys';
 import { useLayout } from './layout';

@@ -1,9 +1,11 @@
+import { useRef } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { moderationStrings } from '../../common/strings/moderation';
 import { space } from '../../common/theme';
 import { Chip } from '../../components/Chip';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
+import { useShortcuts } from '../../components/useShortcuts';
 import { VerifiedBadge } from '../../components/VerifiedBadge';
 import { formatDay, formatTime } from '../../utils/format';
 import { Evidence } from './Evidence';
@@ -24,12 +26,24 @@ import { ReportedProfile } from './ReportedProfile';
  * @param {(removal: Removal) => void} props.onRemovalChange
  */
 export function Review({ item, shown, takesKeys, failure, removal, onRemovalChange }) {
-  const { wide } = useLayout();
+  const { wide, mediaHeight } = useLayout();
+  const scroller = useRef(/** @type {ScrollView | null} */ (null));
+  const offset = useRef(0);
+  const scrollBy = (/** @type {number} */ y) =>
+    scroller.current?.scrollTo({ y: offset.current + y, animated: false });
+  useShortcuts(
+    { arrowdown: () => scrollBy(mediaHeight), arrowup: () => scrollBy(-mediaHeight) },
+    takesKeys,
+  );
+
   const { member, createdAt } = item;
   const column = [styles.stack, wide && styles.fill];
   return (
     <View aria-hidden={!shown} style={shown ? styles.fill : styles.waiting}>
       <ScrollView
+        ref={scroller}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
         role="group"
         aria-label={moderationStrings.item}
         tabIndex={0}

@@ -71,7 +71,7 @@ export function Verdicts({ on, removals, takesKeys }) {
           />
         </View>
       </View>
-      {wide && <KeyLegend keys={LEGEND} />}
+      {wide && <KeyLegend keys={[...LEGEND, { name: '↑ ↓', label: moderationStrings.scroll }]} />}
     </View>
   );
 }

@@ -1,7 +1,6 @@
 import { verificationStrings } from '../../common/strings/verification';
 import { Chip } from '../../components/Chip';
 import { Points, PortraitHero } from '../shared/Explainer';
-import { RejectionReason } from '../shared/RejectionReason';
 
 const LOOKS = /** @type {const} */ ({
   none: { tone: 'neutral', icon: 'shield-outline' },
@@ -17,13 +16,12 @@ export function Standing({ status, reason }) {
   return (
     <>
       <PortraitHero
-        key={status}
+        reason={status === 'rejected' ? reason : null}
         icon={icon}
         status={<Chip tone={tone} label={verificationStrings.status[status]} />}
         title={verificationStrings.titles[status]}
         message={verificationStrings.messages[status]}
       />
-      {status === 'rejected' && <RejectionReason reason={reason} />}
       {(status === 'none' || status === 'pending') && (
         <Points
           points={[

@@ -3,9 +3,8 @@ import { videoStrings } from '../../common/strings/video';
 import { space } from '../../common/theme';
 import { Chip } from '../../components/Chip';
 import { Text } from '../../components/Text';
-import { VideoPlayer } from '../../components/VideoPlayer';
+import { VideoPlayer } from '../../components/VideoPlayer/VideoPlayer';
 import { Points, PortraitHero } from '../shared/Explainer';
-import { RejectionReason } from '../shared/RejectionReason';
 
 const LOOKS = /** @type {const} */ ({
   in_review: { tone: 'neutral', icon: 'time-outline' },
@@ -38,15 +37,13 @@ export function CurrentVideo({ video }) {
   const status = <Chip {...LOOKS[video.status]} label={videoStrings.status[video.status]} />;
   if (video.status === 'rejected') {
     return (
-      <>
-        <PortraitHero
-          icon="videocam-off"
-          status={status}
-          title={videoStrings.rejectedTitle}
-          message={videoStrings.rejectedMessage}
-        />
-        <RejectionReason reason={video.rejectReason} />
-      </>
+      <PortraitHero
+        icon="videocam-off"
+        status={status}
+        title={videoStrings.rejectedTitle}
+        message={videoStrings.rejectedMessage}
+        reason={video.rejectReason}
+      />
     );
   }
   return (

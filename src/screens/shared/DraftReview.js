@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { VideoPlayer } from '../../components/VideoPlayer';
+import { VideoPlayer } from '../../components/VideoPlayer/VideoPlayer';
 import { isTemporary } from '../../utils/network/errors';
 import { UploadProgress } from './UploadProgress';
 

@@ -1,5 +1,6 @@
 // The parts with which Video and Verification say what they are for and where things stand.
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
+import { draftStrings } from '../../common/strings/video';
 import { makeStyles } from '../../common/theme';
 import { Appear } from '../../components/Appear';
 import { Card } from '../../components/Card';
@@ -12,6 +13,8 @@ import { selectProfile } from '../../redux/me/slice';
 
 /** @import { IconName } from '../../components/Icon' */
 
+const SHORT_SCREEN = 700;
+
 /**
  * The member's own portrait with an emblem, over a heading.
  * @param {object} props
@@ -19,14 +22,20 @@ import { selectProfile } from '../../redux/me/slice';
  * @param {string} props.title
  * @param {string} props.message
  * @param {import('react').ReactNode} [props.status]
+ * @param {string | null} [props.reason] why a moderator said no
  */
-export function PortraitHero({ icon, title, message, status }) {
+export function PortraitHero({ icon, title, message, status, reason }) {
   const styles = useStyles();
   const photo = useAppSelector(selectProfile)?.photos[0];
+  const side = useWindowDimensions().height < SHORT_SCREEN ? 72 : 120;
   return (
     <Appear style={styles.hero}>
       <View style={styles.halo}>
-        <Photo url={photo?.url} fallbackIcon="person" style={styles.portrait} />
+        <Photo
+          url={photo?.url}
+          fallbackIcon="person"
+          style={[styles.portrait, { width: side, height: side }]}
+        />
         <View style={styles.emblem}>
           <Icon name={icon} color="onAccent" />
         </View>
@@ -36,6 +45,14 @@ export function PortraitHero({ icon, title, message, status }) {
         <Text variant="title" heading={2} align="center">
           {title}
         </Text>
+        {Boolean(reason) && (
+          <Card style={styles.reason}>
+            <Text variant="label" color="textMuted">
+              {draftStrings.reason}
+            </Text>
+            <Text>{reason}</Text>
+          </Card>
+        )}
         <Text color="textMuted" align="center">
           {message}
         </Text>
@@ -64,13 +81,14 @@ export function Points({ points }) {
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   hero: { alignItems: 'center', gap: space.lg, paddingVertical: space.sm },
   halo: { padding: space.sm, borderRadius: radius.pill, backgroundColor: colors.accentSoft },
-  portrait: { width: 120, height: 120, borderRadius: radius.pill },
+  reason: { alignSelf: 'stretch', gap: space.xs, marginVertical: space.xs },
+  portrait: { borderRadius: radius.pill },
   emblem: {
     position: 'absolute',
-    end: 0,
-    bottom: 0,
-    width: 48,
-    height: 48,
+    end: -space.xs,
+    bottom: -space.xs,
+    width: 44,
+    height: 44,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 3,
