@@ -74,8 +74,7 @@ export async function buildApp(parts) {
       return /** @type {AddressInfo} */ (http.server.address()).port;
     },
     async close() {
-      realtime.close();
-      await Promise.all([http.close(), jobs.stop()]);
+      await Promise.all([realtime.close(), http.close(), jobs.stop()]);
       await pushes.close();
     },
   };

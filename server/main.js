@@ -1,55 +1,66 @@
-import { object, string } from 'yup';
-import { ffmpegTranscoder, isFfmpegInstalled } from './adapters/ffmpeg.js';
+import { randomUUID } from 'node:crypto';
+import { ffmpegTranscoder } from './adapters/ffmpeg.js';
 import { smtpMail } from './adapters/mail.js';
 import { signInAndPushAdapters } from './adapters/signInAndPush.js';
-import { diskStorage } from './adapters/storage/disk.js';
-import { STORE_SETTINGS, storeAdapters } from './adapters/stores.js';
+import { openStorage } from './adapters/storage/index.js';
+import { storeAdapters } from './adapters/stores.js';
 import { buildApp, prepareDatabase } from './app.js';
 import { systemClock } from './platform/clock.js';
-import { SETTINGS, readSettings } from './platform/config.js';
 import { connectPostgres } from './platform/database/connect.js';
-import { SetupError } from './platform/errors.js';
+import { watchDatabase } from './platform/database/watch.js';
 import { createLog } from './platform/log.js';
 import { closeOnSignal } from './platform/shutdown.js';
+import { readProductionSettings } from './productionSettings.js';
 
-const PRODUCTION_SETTINGS = SETTINGS.concat(
-  object({
-    DATABASE_URL: string().required(),
-    SMTP_URL: string().required(),
-    MAIL_FROM: string().required(),
-    MEDIA_DIR: string().required(),
-    ...STORE_SETTINGS,
-  }),
-);
+/** @import { Adapters, Storage } from './adapters/types.js' */
 
 /**
- * The production server's parts, which the operator's commands share.
+ * Runs the production server until it is told to stop.
  * @param {Record<string, string | undefined>} env
- * @returns {Promise<import('./platform/context.js').Parts>}
+ * @param {Partial<Adapters>} [replacements] for the fault run, which cannot reach a real store
  */
-export async function openProduction(env) {
-  const config = readSettings(PRODUCTION_SETTINGS, env);
-  if (!(await isFfmpegInstalled(config.FFMPEG_PATH))) {
-    throw new SetupError('Videos need ffmpeg. Install it, or set FFMPEG_PATH to the program.');
-  }
+export async function serve(env, replacements) {
+  const config = await readProductionSettings(env);
   const log = createLog(config.LOG_LEVEL);
-  const db = connectPostgres(config.DATABASE_URL, log);
-  await prepareDatabase(db, 'production');
+  const mail = smtpMail(config);
   const adapters = {
+    mail,
+    storage: openStorage(config),
     stores: await storeAdapters(config),
-    mail: smtpMail({ url: config.SMTP_URL, from: config.MAIL_FROM }),
-    storage: diskStorage(config.MEDIA_DIR),
     transcoder: ffmpegTranscoder(config.FFMPEG_PATH),
     ...(await signInAndPushAdapters(config)),
+    ...replacements,
   };
-  return { config, db, log, adapters, clock: systemClock, appFlags: { demo: false } };
-}
 
-/** @param {Record<string, string | undefined>} env */
-export async function serve(env) {
-  const parts = await openProduction(env);
-  const app = await buildApp(parts);
+  const { DATABASE_URL, REDIS_URL } = config;
+  const redis = REDIS_URL
+    ? await (await import('./platform/redis.js')).connectRedis(REDIS_URL, log)
+    : undefined;
+  const watch = await watchDatabase(DATABASE_URL, { isShared: Boolean(redis), log });
+  const db = connectPostgres(DATABASE_URL, log);
+  await prepareDatabase(db, 'production');
+
+  const clock = systemClock;
+  const appFlags = { demo: false };
+  const app = await buildApp({ config, db, redis, watch, log, adapters, clock, appFlags });
   await app.listen();
   app.jobs.start();
-  closeOnSignal(() => app.close().then(() => parts.db.destroy()));
+  closeOnSignal(async () => {
+    await app.close();
+    redis?.close();
+    await Promise.all([watch.close(), db.destroy()]);
+  }, log);
+
+  // Chat needs neither, so an outage of theirs must not keep a server from starting.
+  mail.check().catch((err) => log.error({ err }, 'Mail cannot be sent. Check SMTP_URL'));
+  checkStorage(adapters.storage).catch(({ cause }) =>
+    log.error({ err: cause }, 'Media cannot be stored. Check the storage settings'),
+  );
+}
+
+/** @param {Storage} storage */
+async function checkStorage(storage) {
+  const key = `check-${randomUUID()}`;
+  await storage.put(key, Buffer.from('check'));
+  await storage.remove(key);
 }

@@ -1,29 +1,64 @@
 import { createTransport } from 'nodemailer';
+import { boolean, string } from 'yup';
 import { CODE_MINUTES } from '../../src/common/rules/index.js';
+import { isLoopback, urlSetting } from '../platform/settingTypes.js';
 
 const TIMEOUT_MS = 8000;
 
+export const MAIL_SETTINGS = {
+  SMTP_URL: urlSetting(['smtp:', 'smtps:']).required(),
+  SMTP_ALLOW_CLEAR_TEXT: boolean().typeError('${path} must be true or false').default(false),
+  MAIL_FROM: string()
+    .required()
+    .matches(/\S@\S/, '${path} must be an address, such as "Name <hello@example.com>"'),
+};
+
 /**
- * @param {{ url: string, from: string }} settings
- * @returns {import('./types.js').Mail}
+ * A code is as good as a password, so mail leaves this machine only encrypted, unless the operator
+ * says otherwise.
+ * @param {{ SMTP_URL: string, SMTP_ALLOW_CLEAR_TEXT: boolean }} settings
  */
-export function smtpMail({ url, from }) {
-  const transport = createTransport({
-    url,
+export function smtpOptions({ SMTP_URL, SMTP_ALLOW_CLEAR_TEXT }) {
+  const { protocol, hostname, port, username, password } = new URL(SMTP_URL);
+  const isLocal = isLoopback(hostname);
+  return {
+    host: hostname.replace(/^\[|\]$/g, ''),
+    port: Number(port) || (protocol === 'smtps:' ? 465 : 587),
+    secure: protocol === 'smtps:',
+    requireTLS: !isLocal && !SMTP_ALLOW_CLEAR_TEXT,
+    // A local relay rarely has a certificate for "localhost".
+    ignoreTLS: isLocal,
+    ...(username && {
+      auth: { user: decodeURIComponent(username), pass: decodeURIComponent(password) },
+    }),
+    dnsTimeout: TIMEOUT_MS,
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,
-  });
+  };
+}
+
+/**
+ * @param {Parameters<typeof smtpOptions>[0] & { MAIL_FROM: string }} settings
+ * @returns {import('./types.js').Mail & { check: () => Promise<unknown> }}
+ */
+export function smtpMail(settings) {
+  const transport = createTransport(smtpOptions(settings));
   return {
+    check: () => transport.verify(),
     async sendSignInCode(email, code) {
-      await transport.sendMail({
-        from,
+      const mail = {
+        from: settings.MAIL_FROM,
         to: { name: '', address: email },
         subject: `${code} is your Gift Dating code`,
         text: [
           `Your sign-in code is ${code}. It works once, for ${CODE_MINUTES} minutes.`,
           'If you did not ask for it, you can ignore this message.',
         ].join('\n\n'),
+      };
+      await transport.sendMail(mail).catch(({ code: kind, command, responseCode = '' }) => {
+        // A mail server's own words may quote the address or the subject, and errors are logged.
+        throw new Error(`SMTP failed at ${command}: ${kind} ${responseCode}`.trim());
       });
     },
   };

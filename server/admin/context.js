@@ -1,12 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
 import { object, string } from 'yup';
-import { diskStorage } from '../adapters/storage/disk.js';
+import { STORAGE_SETTINGS, openStorage } from '../adapters/storage/index.js';
 import { systemClock } from '../platform/clock.js';
 import { SETTINGS, readSettings } from '../platform/config.js';
 import { createContext } from '../platform/context.js';
 import { connectPostgres } from '../platform/database/connect.js';
 import { sqlState } from '../platform/database/sql.js';
+import { forwardNotices } from '../platform/database/watch.js';
 import { Refusal, SetupError } from '../platform/errors.js';
 import { createLog } from '../platform/log.js';
 
@@ -27,11 +28,11 @@ export async function withContext(work, { storage = false, secret = false } = {}
   const settings = readSettings(
     object({
       DATABASE_URL: string().required(),
-      MEDIA_DIR: storage ? string().required() : string(),
       APP_SECRET: secret ? string().required() : string().default(randomBytes(32).toString('hex')),
     }),
     process.env,
   );
+  const media = storage && openStorage(readSettings(object(STORAGE_SETTINGS), process.env));
   const log = createLog('error', process.stderr);
   const db = connectPostgres(settings.DATABASE_URL, log);
   try {
@@ -40,11 +41,10 @@ export async function withContext(work, { storage = false, secret = false } = {}
       db,
       log,
       clock: systemClock,
-      adapters: /** @type {Adapters} */ ({
-        storage: settings.MEDIA_DIR && diskStorage(settings.MEDIA_DIR),
-      }),
+      adapters: /** @type {Adapters} */ ({ storage: media }),
       appFlags: { demo: (await purposeOf(db)) === 'demo' },
     });
+    forwardNotices(context);
     await work(context);
   } catch (error) {
     throw error instanceof Refusal ? new SetupError(error.message) : error;

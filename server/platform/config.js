@@ -15,6 +15,8 @@ const link = () => string().required();
 export const SETTINGS = object({
   HOST: string().default('127.0.0.1'),
   PORT: count(4000).min(0).max(65535),
+  PUBLIC_URL: string(),
+  TRUST_PROXY: string(),
   LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   APP_SECRET: string().required().min(MIN_SECRET_LENGTH),
   FFMPEG_PATH: string().default('ffmpeg'),
@@ -40,19 +42,23 @@ export const SETTINGS = object({
  * @template {import('yup').AnyObjectSchema} Schema
  * @param {Schema} schema
  * @param {Record<string, string | undefined>} env
+ * @param {string[]} [otherProblems] found elsewhere, to be named with these
  * @returns {import('yup').InferType<Schema>}
  */
-export function readSettings(schema, env) {
+export function readSettings(schema, env, otherProblems = []) {
   const given = Object.entries(env).filter(([, value]) => value);
+  const problems = [...otherProblems];
   try {
-    return schema.validateSync(Object.fromEntries(given), {
+    const settings = schema.validateSync(Object.fromEntries(given), {
       abortEarly: false,
       stripUnknown: true,
     });
+    if (!problems.length) return settings;
   } catch (error) {
     if (!(error instanceof ValidationError)) throw error;
-    throw new SetupError(['Check these settings:', ...error.errors].join('\n- '));
+    problems.push(...error.errors);
   }
+  throw new SetupError(['Check these settings:', ...problems.sort()].join('\n- '));
 }
 
 /** @param {Record<string, string | undefined>} env */

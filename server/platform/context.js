@@ -46,6 +46,8 @@ import { createRateLimits } from './rateLimits.js';
  * @typedef {object} Parts
  * @property {Config} config
  * @property {Database} db
+ * @property {import('./database/watch.js').DatabaseWatch} [watch] where other processes share it
+ * @property {import('./redis.js').SharedRedis} [redis]
  * @property {Clock} clock
  * @property {Adapters} adapters
  * @property {Logger} log
@@ -105,5 +107,13 @@ export function createContext(parts) {
     }
   }
 
-  return { ...parts, keys, events, limits: createRateLimits(config), scope, announce, transact };
+  return {
+    ...parts,
+    keys,
+    events,
+    limits: createRateLimits(config, parts.redis),
+    scope,
+    announce,
+    transact,
+  };
 }

@@ -1,4 +1,5 @@
 import { ERRORS } from '../../src/common/rules/index.js';
+import { isOutage } from './database/outage.js';
 
 /** @import { ErrorBody, ErrorCode } from '../../src/common/rules/index.js' */
 
@@ -44,7 +45,10 @@ export function assertValid(checks) {
  * @param {Pick<import('pino').Logger, 'error'>} log
  */
 export function toRefusal(error, log) {
-  const refusal = error instanceof Refusal ? error : new Refusal('internal', {}, { cause: error });
+  const refusal =
+    error instanceof Refusal
+      ? error
+      : new Refusal(isOutage(error) ? 'unavailable' : 'internal', {}, { cause: error });
   if (refusal.status >= 500) log.error({ err: refusal.cause ?? refusal }, refusal.message);
   return refusal;
 }

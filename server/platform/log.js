@@ -2,6 +2,16 @@ import { pino } from 'pino';
 
 /** @import { FastifyRequest } from 'fastify' */
 
+/** PostgreSQL's class of data errors, whose messages quote the value. */
+const DATA_EXCEPTION = /^22...$/;
+
+/** @param {NodeJS.ErrnoException} error */
+function describeError({ name, code, message, stack }) {
+  const quotesInput = name === 'SyntaxError' || DATA_EXCEPTION.test(String(code));
+  if (!quotesInput) return { name, code, message, stack };
+  return { name, code, stack: stack?.replace(message, '') };
+}
+
 /**
  * JSON lines. Requests are logged by route and errors by kind, because URLs, bodies and a database
  * error's details can hold tokens, codes, messages and positions.
@@ -14,12 +24,9 @@ export function createLog(level, destination) {
       method,
       route: routeOptions.url,
     }),
-    err: (/** @type {NodeJS.ErrnoException} */ { name, code, message, stack }) => ({
-      name,
-      code,
-      message,
-      stack,
-    }),
+    err: (/** @type {Error | undefined} */ error) => error && describeError(error),
   };
-  return pino({ level, serializers }, destination);
+  const formatters = { level: (/** @type {string} */ label) => ({ level: label }) };
+  const timestamp = pino.stdTimeFunctions.isoTime;
+  return pino({ level, serializers, formatters, timestamp }, destination);
 }

@@ -1,4 +1,4 @@
-import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimiterMemory, RateLimiterRedis, RateLimiterRes } from 'rate-limiter-flexible';
 import { Refusal } from './errors.js';
 
 /** @import { Config } from './config.js' */
@@ -7,17 +7,24 @@ import { Refusal } from './errors.js';
 const SECONDS_IN = { 'a minute': 60, 'an hour': 3600, 'a day': 86400 };
 
 /**
- * Each limit is a function that counts one use by a member or address, or refuses it.
+ * Each limit is a function that counts one use by a member or address, or refuses it. With Redis
+ * the processes count together, and while it is away each counts alone.
  * @param {Config} config
+ * @param {import('./redis.js').SharedRedis} [redis]
  */
-export function createRateLimits(config) {
+export function createRateLimits(config, redis) {
   /**
-   * @param {number} points
+   * @param {keyof Config & `${string}_PER_${'MINUTE' | 'HOUR' | 'DAY'}`} setting
    * @param {string} what
    * @param {keyof typeof SECONDS_IN} period
    */
-  function limit(points, what, period) {
-    const limiter = new RateLimiterMemory({ points, duration: SECONDS_IN[period] });
+  function limit(setting, what, period) {
+    const points = config[setting];
+    const rule = { points, duration: SECONDS_IN[period], keyPrefix: `gift-dating:${setting}` };
+    const local = new RateLimiterMemory(rule);
+    const limiter = redis
+      ? new RateLimiterRedis({ ...rule, storeClient: redis.commands, insuranceLimiter: local })
+      : local;
     return async (/** @type {string} */ who) => {
       try {
         await limiter.consume(who);
@@ -32,10 +39,10 @@ export function createRateLimits(config) {
   }
 
   return {
-    memberRequests: limit(config.MEMBER_REQUESTS_PER_MINUTE, 'requests', 'a minute'),
-    addressRequests: limit(config.ADDRESS_REQUESTS_PER_MINUTE, 'requests', 'a minute'),
-    messages: limit(config.MESSAGES_PER_MINUTE, 'messages', 'a minute'),
-    uploads: limit(config.UPLOADS_PER_HOUR, 'uploads', 'an hour'),
-    reports: limit(config.REPORTS_PER_DAY, 'reports', 'a day'),
+    memberRequests: limit('MEMBER_REQUESTS_PER_MINUTE', 'requests', 'a minute'),
+    addressRequests: limit('ADDRESS_REQUESTS_PER_MINUTE', 'requests', 'a minute'),
+    messages: limit('MESSAGES_PER_MINUTE', 'messages', 'a minute'),
+    uploads: limit('UPLOADS_PER_HOUR', 'uploads', 'an hour'),
+    reports: limit('REPORTS_PER_DAY', 'reports', 'a day'),
   };
 }

@@ -1,6 +1,9 @@
 import { Server } from 'socket.io';
 import { MAX_JSON_BYTES } from '../../src/common/rules/index.js';
-import { toRefusal } from './errors.js';
+import { SECOND } from './clock.js';
+import { Refusal, toRefusal } from './errors.js';
+import { isOwnOrigin } from './http/origins.js';
+import { createRelay } from './relay.js';
 import { parserFor } from './validation.js';
 
 /** @import { Static, TSchema } from 'typebox' */
@@ -11,8 +14,8 @@ import { parserFor } from './validation.js';
 /** @typedef {ReturnType<typeof createRealtime>} Realtime */
 /** @typedef {{ member: Member, socketId: string }} Caller */
 
-const userRoom = (/** @type {string} */ id) => `user:${id}`;
-const sessionRoom = (/** @type {string} */ id) => `session:${id}`;
+/** A phone that has lost its network never answers a goodbye. */
+const GOODBYE_MS = SECOND;
 
 /**
  * Socket.IO for signed-in members: it relays notices to their devices and takes their events.
@@ -20,19 +23,31 @@ const sessionRoom = (/** @type {string} */ id) => `session:${id}`;
  * @param {Context} context
  * @param {Authenticate} authenticate
  */
-export function createRealtime(httpServer, { events, clock, log }, authenticate) {
+export function createRealtime(httpServer, context, authenticate) {
+  const { config, clock, log, redis } = context;
+  let isClosing = false;
   const io = new Server(httpServer, {
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_JSON_BYTES,
+    adapter: redis?.adapter,
+    allowRequest: ({ headers }, decide) => decide(null, !isClosing && isOwnOrigin(config, headers)),
   });
+  const { admit, isConnectedHere, whoIsConnected } = createRelay(io, context, authenticate);
   /** @type {Map<string, (caller: Caller, payload: unknown) => Promise<object>>} */
   const handlers = new Map();
+  /** @type {Set<Promise<void>>} */
+  const answering = new Set();
+  /** @type {Set<import('node:stream').Duplex>} */
+  const upgraded = new Set();
+  httpServer.on('upgrade', (_request, connection) => {
+    upgraded.add(connection.once('close', () => upgraded.delete(connection)));
+  });
 
   io.use((socket, next) => {
-    authenticate(socket.handshake.auth.token).then(
-      (member) => {
-        socket.data = { member, socketId: socket.id };
+    admit(socket).then(
+      (admitted) => {
+        socket.data = { ...admitted, socketId: socket.id };
         next();
       },
       (error) => {
@@ -43,12 +58,17 @@ export function createRealtime(httpServer, { events, clock, log }, authenticate)
   });
 
   io.on('connection', (socket) => {
-    const { id, sessionId, expiresAt } = /** @type {Caller} */ (socket.data).member;
-    socket.join([userRoom(id), sessionRoom(sessionId)]);
+    const { member, rooms } = /** @type {Awaited<ReturnType<typeof admit>>} */ (socket.data);
+    socket.join(rooms);
     // The token is checked only at the handshake, so the socket must not outlive it.
-    const expiry = setTimeout(() => socket.disconnect(true), +expiresAt - +clock.realNow());
+    const expiry = setTimeout(() => socket.disconnect(true), +member.expiresAt - +clock.realNow());
     socket.on('disconnect', () => clearTimeout(expiry));
-    for (const name of handlers.keys()) socket.on(name, (...args) => answer(socket, name, args));
+    for (const name of handlers.keys()) {
+      socket.on(name, (...args) => {
+        const work = answer(socket, name, args).finally(() => answering.delete(work));
+        answering.add(work);
+      });
+    }
   });
 
   /**
@@ -58,28 +78,17 @@ export function createRealtime(httpServer, { events, clock, log }, authenticate)
    */
   async function answer(socket, name, args) {
     const acknowledge = args.at(-1);
-    const outcome = await handlers
-      .get(name)?.(socket.data, args[0])
-      .catch((error) => ({ error: toRefusal(error, log).body }));
+    const outcome = isClosing
+      ? { error: new Refusal('unavailable').body }
+      : await handlers
+          .get(name)?.(socket.data, args[0])
+          .catch((error) => ({ error: toRefusal(error, log).body }));
     if (typeof acknowledge === 'function') acknowledge(outcome);
   }
 
-  events.on('notice', ({ userId, name, payload, exceptSocketId }) => {
-    io.to(userRoom(userId))
-      .except(exceptSocketId ?? [])
-      .emit(name, payload);
-  });
-  events.on('signedOut', ({ userId, sessionId }) => {
-    io.in(sessionId ? sessionRoom(sessionId) : userRoom(userId)).disconnectSockets(true);
-  });
-
-  const isConnectedHere = (/** @type {string} */ userId) =>
-    io.sockets.adapter.rooms.has(userRoom(userId));
-
   return {
     isConnectedHere,
-    whoIsConnected: async (/** @type {string[]} */ userIds) =>
-      new Set(userIds.filter(isConnectedHere)),
+    whoIsConnected,
     /**
      * Answers a client event. A refusal is acknowledged as `{error}`.
      * @template {TSchema} Schema
@@ -91,7 +100,12 @@ export function createRealtime(httpServer, { events, clock, log }, authenticate)
       const parse = parserFor(schema);
       handlers.set(name, async (caller, payload) => handler(caller, parse(payload)));
     },
-    /** Closes the transports, which tells apps to reconnect by themselves. */
-    close: () => io.engine.close(),
+    /** Answers the events under way, then closes the transports, so apps reconnect by themselves. */
+    async close() {
+      isClosing = true;
+      await Promise.all(answering);
+      for (const { conn } of io.sockets.sockets.values()) conn.close();
+      setTimeout(() => upgraded.forEach((connection) => connection.destroy()), GOODBYE_MS).unref();
+    },
   };
 }

@@ -31,3 +31,17 @@ export function fileSetting(what, read) {
     },
   );
 }
+
+/**
+ * @param {string[]} protocols
+ */
+export function urlSetting(protocols) {
+  return string().test(
+    'url',
+    `\${path} must be a URL that starts with ${protocols.join(' or ')}`,
+    (url) => url === undefined || (URL.canParse(url) && protocols.includes(new URL(url).protocol)),
+  );
+}
+
+/** @param {string} host */
+export const isLoopback = (host) => /^(localhost|127(\.\d+){3}|\[?::1\]?)$/.test(host);

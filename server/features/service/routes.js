@@ -1,7 +1,14 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'kysely';
 import { Type } from 'typebox';
+import { SECOND } from '../../platform/clock.js';
+import { Refusal } from '../../platform/errors.js';
 import { ANYONE, UNMETERED } from '../../platform/http/access.js';
 import { Nullable } from '../../platform/http/schemas.js';
 
+const READY_WITHIN_MS = 3 * SECOND;
+
+const Status = Type.Object({ status: Type.String() });
 const Link = Type.String();
 
 const PublicConfig = Type.Object({
@@ -22,15 +29,34 @@ const PublicConfig = Type.Object({
 });
 
 /** @type {import('../index.js').Routes} */
-export function serviceRoutes(api, { adapters, config, appFlags }) {
+export function serviceRoutes(api, { adapters, config, appFlags, db, redis }) {
   api.get('/health', {
     config: UNMETERED,
+    logLevel: 'warn',
     schema: {
       summary: 'Whether the process is alive',
       security: ANYONE,
-      response: { 200: Type.Object({ status: Type.String() }) },
+      response: { 200: Status },
     },
     handler: async () => ({ status: 'ok' }),
+  });
+
+  api.get('/ready', {
+    config: UNMETERED,
+    logLevel: 'warn',
+    schema: {
+      summary: 'Whether the process can serve: "ok", or "degraded" while Redis is away',
+      security: ANYONE,
+      response: { 200: Status },
+    },
+    async handler() {
+      const answered = await Promise.race([
+        sql`select`.execute(db),
+        sleep(READY_WITHIN_MS, false, { ref: false }),
+      ]);
+      if (!answered) throw new Refusal('unavailable');
+      return { status: redis?.isReady() === false ? 'degraded' : 'ok' };
+    },
   });
 
   api.get('/openapi.json', {

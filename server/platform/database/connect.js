@@ -46,6 +46,7 @@ export function connectPostgres(url, log) {
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     types,
   });
   // Unheard, a dropped connection's error would end the process. The pool opens another.

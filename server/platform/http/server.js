@@ -1,11 +1,13 @@
 import cookie from '@fastify/cookie';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import { MAX_JSON_BYTES } from '../../../src/common/rules/index.js';
 import { Refusal, toRefusal } from '../errors.js';
 import { parserFor } from '../validation.js';
+import { TIMEOUTS, manageConnections } from './connections.js';
 import { ErrorBody } from './schemas.js';
+import { addSecurityHeaders } from './securityHeaders.js';
 
 /** @import { FastifyBaseLogger, FastifyError, FastifyInstance, FastifyReply, FastifyRequest, RawReplyDefaultExpression, RawRequestDefaultExpression, RawServerDefault } from 'fastify' */
 /** @import { TypeBoxTypeProvider } from '@fastify/type-provider-typebox' */
@@ -18,13 +20,26 @@ import { ErrorBody } from './schemas.js';
  * @param {Context} context
  * @returns {Promise<Api>}
  */
-export async function createHttpServer({ log }) {
+export async function createHttpServer({ config, log }) {
   /** @type {Api} */
   const http = Fastify({
     loggerInstance: /** @type {FastifyBaseLogger} */ (log),
     bodyLimit: MAX_JSON_BYTES,
     frameworkErrors: sendError,
+    trustProxy: config.TRUST_PROXY,
+    logController: new LogController({ disableRequestLogging: true }),
+    // A request that arrives on an open connection during a shutdown is served, and then closes it.
+    return503OnClosing: false,
+    ...TIMEOUTS,
   }).withTypeProvider();
+
+  manageConnections(http);
+  await addSecurityHeaders(http, config);
+  http.addHook('onResponse', (request, reply, done) => {
+    const ms = Math.round(reply.elapsedTime);
+    request.log.info({ req: request, status: reply.statusCode, ms }, 'Answered');
+    done();
+  });
 
   http.setErrorHandler(sendError);
   http.setValidatorCompiler(({ schema, httpPart }) => {

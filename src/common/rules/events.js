@@ -26,4 +26,5 @@
  * }} ClientEvents
  */
 
-export {};
+/** Sent when events may have been lost although the socket stayed up. The app fetches afresh. */
+export const EVENTS_MISSED = 'events:missed';

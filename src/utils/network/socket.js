@@ -1,4 +1,5 @@
 import { io } from 'socket.io-client';
+import { EVENTS_MISSED } from '../../common/rules';
 import { ApiError, offlineError } from './errors';
 
 /** @import { ClientEvents, ErrorBody, ServerEvents } from '../../common/rules' */
@@ -57,7 +58,7 @@ export function createSocket(serverUrl, auth, { onConnect, onDisconnect, onEvent
     retry = setTimeout(() => socket.connect(), delay);
   }
 
-  socket.onAny(onEvent);
+  socket.onAny((name, payload) => (name === EVENTS_MISSED ? onConnect() : onEvent(name, payload)));
   socket.on('connect', () => {
     onReachable(true);
     onConnect();

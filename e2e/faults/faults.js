@@ -1,0 +1,37 @@
+import { randomInt } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const awhile = () => sleep(randomInt(1000, 3000));
+
+/** Kills a server in each round, and takes one of the services away in turn. */
+export async function causeFaults({ deployment, servers, count }, kills) {
+  const { postgres, redis, storage, mail } = deployment;
+
+  async function restart(name, service) {
+    await service.crash();
+    await awhile();
+    await service.start();
+    count(`${name} outages`);
+  }
+  const outages = [
+    () => restart('PostgreSQL', postgres),
+    () => restart('Redis', redis),
+    () => Promise.all([restart('storage', storage), restart('mail', mail)]),
+    async () => {
+      redis.freeze();
+      await sleep(4000);
+      redis.thaw();
+      count('Redis freezes');
+    },
+  ];
+
+  for (let round = 0; round < kills; round++) {
+    await awhile();
+    const server = servers[randomInt(servers.length)];
+    await server.stop('SIGKILL');
+    await server.start();
+    count('kills');
+    await awhile();
+    await outages[round % outages.length]();
+  }
+}

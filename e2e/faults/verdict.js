@@ -1,0 +1,51 @@
+import assert from 'node:assert/strict';
+import { isDeepStrictEqual } from 'node:util';
+import pg from 'pg';
+import { eventually } from '../serve/deployment.js';
+
+const sortedBy = (key, items) => items.toSorted((a, b) => (a[key] < b[key] ? -1 : 1));
+
+/** Holds what was acknowledged against what the database has and what each device shows. */
+export async function checkOutcome({ acknowledged, chats, deployment, servers }) {
+  const db = new pg.Client(deployment.postgres.url);
+  await db.connect();
+  const rows = async (query, ...values) => (await db.query(query, values)).rows;
+  const MESSAGES = 'select seq, id, client_id as "clientId", body from messages';
+  const same = (stored, expected, what) =>
+    assert.ok(
+      isDeepStrictEqual(stored, expected),
+      `The ${stored.length} stored ${what} are not the ${expected.length} acknowledged`,
+    );
+
+  same(sortedBy('id', await rows(MESSAGES)), sortedBy('id', acknowledged.messages), 'messages');
+  const gifts = await rows('select id, sender_id as "senderId", status from gifts');
+  same(sortedBy('id', gifts), sortedBy('id', acknowledged.gifts), 'gifts');
+  const packs = await rows("select user_id from credit_ledger where kind = 'pack'");
+  same(packs.map((row) => row.user_id).sort(), acknowledged.purchases.toSorted(), 'purchases');
+
+  for (const { matchId, pair } of chats) {
+    const stored = await rows(`${MESSAGES} where match_id = $1 order by seq`, matchId);
+    for (const { id, history, insist } of pair) {
+      // Nothing prompts the device here: it has to have caught up by itself.
+      await eventually('a device shows its whole chat', () =>
+        isDeepStrictEqual(sortedBy('seq', [...history.values()]), stored),
+      );
+      const bought = acknowledged.purchases.filter((buyerId) => buyerId === id).length;
+      const given = acknowledged.gifts.filter(({ senderId }) => senderId === id).length;
+      const { balance } = await insist((client) => client.get('/me'));
+      assert.equal(balance, 30 * bought - 10 * given);
+    }
+  }
+  await db.end();
+
+  for (const url of acknowledged.photos) {
+    const response = await fetch(servers[0].url + url);
+    assert.ok(response.ok && (await response.arrayBuffer()).byteLength, 'A photo was lost');
+  }
+  assert.ok(acknowledged.mails.every((email) => deployment.mail.codes.has(email)));
+  for (const { child, log } of servers) {
+    assert.equal(child.exitCode, null, `A server ended by itself:\n${log.slice(-2000)}`);
+    assert.equal(/.*went wrong on our side.*/.exec(log)?.[0], undefined);
+  }
+  await deployment.command(['admin', 'audit']);
+}

@@ -1,0 +1,95 @@
+import { EVENTS_MISSED } from '../../src/common/rules/index.js';
+import { SECOND } from './clock.js';
+import { Refusal } from './errors.js';
+
+/** @import { Server, Socket } from 'socket.io' */
+/** @import { Context } from './context.js' */
+/** @import { Authenticate } from './http/access.js' */
+
+const userRoom = (/** @type {string} */ id) => `user:${id}`;
+const sessionRoom = (/** @type {string} */ id) => `session:${id}`;
+const WHO_IS_CONNECTED = 'who is connected';
+
+/**
+ * Gets what happened, in this process or any other, to the sockets that it concerns.
+ * @param {Server} io
+ * @param {Context} context
+ * @param {Authenticate} authenticate
+ */
+export function createRelay(io, { events, redis, watch }, authenticate) {
+  const isConnectedHere = (/** @type {string} */ userId) =>
+    io.sockets.adapter.rooms.has(userRoom(userId));
+
+  let endings = 0;
+  /** @param {string} room */
+  function end(room) {
+    endings++;
+    io.local.in(room).disconnectSockets(true);
+  }
+
+  /** @param {Socket} socket */
+  const recheck = (socket) =>
+    authenticate(socket.handshake.auth.token).catch((error) =>
+      error instanceof Refusal ? socket.disconnect(true) : socket.conn.close(),
+    );
+
+  events.on('notice', ({ userId, name, payload, exceptSocketId }) => {
+    io.to(userRoom(userId))
+      .except(exceptSocketId ?? [])
+      .emit(name, payload);
+  });
+  // Other processes hear of it from the database, so this holds while Redis is away too.
+  events.on('signedOut', ({ userId, sessionId }) =>
+    end(sessionId ? sessionRoom(sessionId) : userRoom(userId)),
+  );
+  watch?.signals
+    .on('session_ended', (sessionId) => end(sessionRoom(sessionId)))
+    .on('member_changed', (userId) => io.local.to(userRoom(userId)).emit(EVENTS_MISSED))
+    .on('reconnected', async () => {
+      // A commit whose answer was lost with the connection was never announced.
+      io.emit(EVENTS_MISSED);
+      for (const socket of [...io.sockets.sockets.values()]) await recheck(socket);
+    });
+  // A process that has just started may replace one that died between a commit and its event.
+  redis?.onJoined(() => io.emit(EVENTS_MISSED));
+  io.on(WHO_IS_CONNECTED, (userIds, answer) => answer(userIds.filter(isConnectedHere)));
+
+  /**
+   * @param {string[]} userIds
+   * @returns {Promise<string[][]>} from each process that answers in time
+   */
+  const askOthers = (userIds) =>
+    new Promise((resolve) => {
+      // The adapter never calls back if Redis goes away just now.
+      setTimeout(resolve, 2 * SECOND, []).unref();
+      io.serverSideEmit(
+        WHO_IS_CONNECTED,
+        userIds,
+        /** @type {(late: unknown, answers: string[][]) => void} */ (
+          (_late, answers) => resolve(answers)
+        ),
+      );
+    });
+
+  return {
+    isConnectedHere,
+    /** @param {string[]} userIds */
+    async whoIsConnected(userIds) {
+      const elsewhere = redis?.isReady() ? await askOthers(userIds) : [];
+      return new Set([...userIds.filter(isConnectedHere), ...elsewhere.flat()]);
+    },
+    /**
+     * Checks a handshake, and again if a session ended meanwhile: the socket was in no room yet,
+     * so the ending would have passed it by.
+     * @param {Socket} socket
+     */
+    async admit(socket) {
+      for (;;) {
+        const endingsBefore = endings;
+        const member = await authenticate(socket.handshake.auth.token);
+        if (endings !== endingsBefore) continue;
+        return { member, rooms: [userRoom(member.id), sessionRoom(member.sessionId)] };
+      }
+    },
+  };
+}
