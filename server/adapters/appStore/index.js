@@ -47,13 +47,14 @@ export function appStore(trust, history) {
     },
 
     async *reportsBetween(from, until) {
+      let unverified = 0;
       for await (const signedPayload of history(from, until)) {
         const { genuine, report } = await openNotification(signedPayload);
-        // Apple's own history failing to verify means that our settings are wrong. Passing over
-        // it would lose a refund for good.
-        if (!genuine) throw new Error("A notification in the App Store's history did not verify");
+        if (!genuine) unverified += 1;
         if (report) yield report;
       }
+      // Most likely our settings are wrong. Failing keeps the period open, so no refund is lost.
+      if (unverified) throw new Error(`${unverified} of the App Store's history did not verify`);
     },
   };
 }

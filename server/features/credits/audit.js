@@ -109,13 +109,14 @@ export function auditBooks(db) {
     /** @type {Finding[]} */
     const findings = [];
     for (const [rule, amounts] of Object.entries(RULES)) {
+      // Materialised, or the planner counts on reaching the limit early and joins row by row.
       const { rows } = await sql`
-        select id, coalesce(expected, 0) as expected, coalesce(found, 0) as found,
-          count(*) over () as total
-        from (${amounts}) amounts (id, expected, found)
-        where coalesce(expected, 0) <> coalesce(found, 0)
-        order by id
-        limit ${MAX_EXAMPLES}
+        with wrong as materialized (
+          select id, coalesce(expected, 0) as expected, coalesce(found, 0) as found
+          from (${amounts}) amounts (id, expected, found)
+          where coalesce(expected, 0) <> coalesce(found, 0)
+        )
+        select *, count(*) over () as total from wrong order by id limit ${MAX_EXAMPLES}
       `.execute(trx);
       const found = /** @type {(Mismatch & { total: number })[]} */ (rows);
       const examples = found.map(({ total, ...mismatch }) => mismatch);

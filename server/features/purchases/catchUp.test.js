@@ -46,3 +46,12 @@ test("a lost purchase and a lost reversal are found in the App Store's history",
   assert.deepEqual((await ledgerOf(ada)).slice(2), ['refund_reversal 30', 'pack 100']);
   await server.assertBooksAgree();
 });
+
+test('a notification that does not verify fails the run, but holds up no other', async () => {
+  const ada = await server.signIn();
+  const sale = await buy(apple, ada);
+  await apple.notification('REFUND', sale, { data: { appAppleId: 42 } });
+  await apple.refund(sale);
+  await assert.rejects(server.runJobs(), /1 of the App Store's history did not verify/);
+  assert.deepEqual(await ledgerOf(ada), ['pack 30', 'store_refund -30']);
+});
