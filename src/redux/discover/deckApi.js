@@ -4,6 +4,7 @@ import { selectQueuedSwipes } from './swipesSlice';
 
 /** @import { BaseQueryApi } from '@reduxjs/toolkit/query' */
 /** @import { Card, Page } from '../../common/rules' */
+/** @import { Failure } from '../../utils/network/errors' */
 /** @import { Query, Services } from '../api' */
 /** @import { Swipe } from './swipesSlice' */
 
@@ -11,6 +12,7 @@ import { selectQueuedSwipes } from './swipesSlice';
  * A page of Discover, less the people whose swipes have not reached the server yet.
  * @param {BaseQueryApi} context
  * @param {string} [cursor]
+ * @returns {Promise<{ data: Page<Card> } | { error: Failure }>}
  */
 async function fetchCards({ extra, getState, signal }, cursor) {
   const { network } = /** @type {Services} */ (extra);
