@@ -39,7 +39,7 @@ export const isFfmpegInstalled = (command) =>
   );
 
 /**
- * Makes H.264/AAC MP4s of at most 720p, a few at a time and at the lowest priority.
+ * Makes H.264/AAC MP4s of at most 720p, a few at a time and at a low priority.
  * @param {string} command
  * @returns {Transcoder}
  */
@@ -49,7 +49,7 @@ export function ffmpegTranscoder(command) {
   /** @param {string[]} args */
   async function convert(args) {
     const running = run(command, args, { timeout: TIME_LIMIT, killSignal: 'SIGKILL' });
-    if (running.child.pid) setPriority(running.child.pid, constants.priority.PRIORITY_LOW);
+    if (running.child.pid) setPriority(running.child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
     await running.catch((cause) => {
       if (cause.killed) {
         const message = 'That video took too long to prepare. Try a shorter or smaller one.';

@@ -34,7 +34,7 @@ export function decisionCommands(admin) {
           decision.email ?? decision.moderatorId ?? 'operator',
           decision.action,
           decision.userId ?? '',
-          decision.reason ?? '',
+          decision.reason?.replace(/\p{Cc}+/gu, ' ') ?? '',
         ]);
         (csv ? printCsv : printTable)(COLUMNS, rows);
       }),
