@@ -17,7 +17,7 @@ import { readProductionSettings } from './productionSettings.js';
 /**
  * Runs the production server until it is told to stop.
  * @param {Record<string, string | undefined>} env
- * @param {Partial<Adapters>} [replacements] for the fault run, which cannot reach a real store
+ * @param {Partial<Adapters>} [replacements] for tests, which cannot reach the real services
  */
 export async function serve(env, replacements) {
   const config = await readProductionSettings(env);

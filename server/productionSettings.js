@@ -33,9 +33,11 @@ function isAddressRange(text) {
 /** What `serve` asks for beyond, or more strictly than, the demo. */
 const PRODUCTION_SETTINGS = SETTINGS.concat(
   object({
-    APP_SECRET: string()
-      .required()
-      .test('strength', '${path} is easy to guess. Use: openssl rand -hex 32', isHardToGuess),
+    APP_SECRET: /** @type {import('yup').StringSchema<string>} */ (SETTINGS.fields.APP_SECRET).test(
+      'strength',
+      '${path} is easy to guess. Use: openssl rand -hex 32',
+      isHardToGuess,
+    ),
     PUBLIC_URL: string()
       .required()
       .test('origin', '${path} must be an https: address with no path', isPublicOrigin),

@@ -36,7 +36,7 @@ const count = (name) => (counts[name] = (counts[name] ?? 0) + 1);
 const acknowledged = { messages: [], gifts: [], purchases: [], photos: [], mails: [] };
 
 async function runFaults(deployment) {
-  const start = () => deployment.startServer({ testStore: true, env: UNLIMITED });
+  const start = () => deployment.startServer({ standIns: true, env: UNLIMITED });
   const servers = await Promise.all([start(), start()]);
   const urls = servers.map(({ url }) => url);
   await deployment.addCharity();
@@ -60,7 +60,7 @@ async function runFaults(deployment) {
     count,
     deployment,
     servers,
-    progress: () => ((counts.kills ?? 0) + 1) / options.kills,
+    progress: () => Math.min(1, ((counts.kills ?? 0) + 1) / options.kills),
     isOver: () => areFaultsOver && acknowledged.messages.length >= options.messages,
   };
   const activity = chats.flatMap(({ matchId, pair }, index) => {

@@ -17,7 +17,7 @@ import { PROFILE, SMALL_PHOTO } from '../../server/testing/server.js';
 import { startMailServer } from './mailServer.js';
 
 const CLI = fileURLToPath(new URL('../../server/cli.js', import.meta.url));
-const WITH_TEST_STORE = fileURLToPath(new URL('serverWithTestStore.js', import.meta.url));
+const WITH_STAND_INS = fileURLToPath(new URL('serverWithStandIns.js', import.meta.url));
 const STORE_APP = { bundleId: 'example.giftdating', appAppleId: 1 };
 const LINKS = ['TERMS', 'PRIVACY', 'COMMUNITY_RULES', 'CHILD_SAFETY', 'SUPPORT'];
 
@@ -64,13 +64,13 @@ export async function startDeployment() {
     });
 
   /** A server process that can be stopped, and started again on its port. */
-  async function startServer({ env, testStore = false } = {}) {
+  async function startServer({ env, standIns = false } = {}) {
     const port = await freePort();
     const url = `http://127.0.0.1:${port}`;
     const server = { url, log: '', stranger: createClient(url) };
     servers.push(server);
     server.start = async () => {
-      const entry = testStore ? [WITH_TEST_STORE] : [CLI, 'serve'];
+      const entry = standIns ? [WITH_STAND_INS] : [CLI, 'serve'];
       const program = await startProgram([process.execPath, ...entry], {
         env: { ...settings, PORT: String(port), ...env },
         isReady: async () => (await fetch(`${url}/api/health`)).ok,

@@ -9,6 +9,7 @@ import pg from 'pg';
 import { freePort } from '../../scripts/services/freePort.mjs';
 import { s3Storage } from '../../server/adapters/storage/s3.js';
 import { createClient, ok, refused } from '../../server/testing/client.js';
+import { startFcm } from '../../server/testing/fcm.js';
 import { SMALL_PHOTO } from '../../server/testing/server.js';
 import { EVENTS_MISSED } from '../../src/common/rules/index.js';
 import { eventually, startDeployment } from './deployment.js';
@@ -16,12 +17,13 @@ import { eventually, startDeployment } from './deployment.js';
 const deployment = await startDeployment();
 after(deployment.remove);
 const { command, mail, postgres, redis, signIn, signUp, storage } = deployment;
+const fcm = await startFcm();
 
 // Both start at once on an empty database. The first is the real command, unchanged.
-const env = { REPORTS_PER_DAY: '2' };
+const env = { REPORTS_PER_DAY: '2', TEST_FCM_URL: fcm.baseUrl };
 const [one, two] = await Promise.all([
   deployment.startServer({ env }),
-  deployment.startServer({ env, testStore: true }),
+  deployment.startServer({ env, standIns: true }),
 ]);
 
 const via = (server, { accessToken }) => createClient(server.url, accessToken);
@@ -94,6 +96,25 @@ test('a further process is refused without Redis, or with one it cannot reach', 
     code: 1,
     stderr: /^Cannot connect to Redis/,
   });
+});
+
+test('a member who is in the app on another process gets no push', async () => {
+  const [here, away] = [await chatAcrossProcesses(), await chatAcrossProcesses()];
+  await ok(here.ada.put('/me/device', { token: 'here', platform: 'ios' }));
+  await ok(away.ada.put('/me/device', { token: 'away', platform: 'ios' }));
+  away.ada.disconnect();
+  for (const { bos, id } of [here, away]) await say(bos, id, 'Are you there?');
+  await eventually('a push is sent', () =>
+    fcm.accepted.some(({ data }) => data.kind === 'message'),
+  );
+  const db = new pg.Client(postgres.url);
+  await db.connect();
+  await eventually(
+    'no more wait',
+    async () => !(await db.query('select from push_queue')).rowCount,
+  );
+  await db.end();
+  assert.deepEqual([...new Set(fcm.accepted.map(({ token }) => token))], ['away']);
 });
 
 test('a limit is counted across processes', async () => {

@@ -19,6 +19,7 @@ export async function startSeaweedFs() {
     ip: '127.0.0.1',
     'ip.bind': '127.0.0.1',
     'master.telemetry': 'false',
+    'master.electionTimeout': '1s',
     'master.volumeSizeLimitMB': 1024,
     'volume.max': 32,
     'filer.localSocket': join(folder, 'filer.sock'),

@@ -28,5 +28,13 @@ export function createLog(level, destination) {
   };
   const formatters = { level: (/** @type {string} */ label) => ({ level: label }) };
   const timestamp = pino.stdTimeFunctions.isoTime;
-  return pino({ level, serializers, formatters, timestamp }, destination);
+  /** @type {import('pino').LoggerOptions['hooks']} */
+  const hooks = {
+    // Given no message, pino would use the error's own.
+    logMethod(args, write) {
+      const isBare = args.length === 1 && typeof args[0] === 'object';
+      write.apply(this, isBare ? [args[0], 'An error'] : args);
+    },
+  };
+  return pino({ level, serializers, formatters, hooks, timestamp }, destination);
 }

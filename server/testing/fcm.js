@@ -31,5 +31,5 @@ export async function startFcm() {
     return { json: { name: `projects/example/messages/${accepted.length}` } };
   });
   const push = fcmPush({ projectId: 'example', accessToken: async () => 'access', baseUrl });
-  return { push, accepted, refusals };
+  return { push, baseUrl, accepted, refusals };
 }
