@@ -1,4 +1,4 @@
-import { Text as NativeText } from 'react-native';
+import { Platform, Text as NativeText } from 'react-native';
 import { useTheme } from '../common/theme';
 import { webProps } from './webProps';
 
@@ -7,6 +7,9 @@ import { webProps } from './webProps';
 
 /** @type {Partial<Record<TypeName, number>>} */
 const LARGEST_SCALE = { display: 1.4, title: 1.5, heading: 1.8 };
+
+/** A browser lets one long word push a text past its parent, where a phone breaks the word. */
+const FITS = Platform.OS === 'web' && /** @type {const} */ ({ maxWidth: '100%' });
 
 /**
  * All text. It follows the system's text size and takes its direction from what it says.
@@ -24,7 +27,7 @@ export function Text({ variant = 'body', color = 'text', align, heading, style, 
       maxFontSizeMultiplier={LARGEST_SCALE[variant] ?? 2}
       {...(heading && { role: 'heading', ...webProps({ 'aria-level': heading }) })}
       {...rest}
-      style={[type[variant], { color: colors[color], textAlign: align }, style]}
+      style={[FITS, type[variant], { color: colors[color], textAlign: align }, style]}
     />
   );
 }
