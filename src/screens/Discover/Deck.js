@@ -5,12 +5,12 @@ import { useSharedValue } from 'react-native-reanimated';
 import { discoverStrings as strings } from '../../common/strings/discover';
 import { space } from '../../common/theme';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useShortcuts } from '../../components/useShortcuts';
 import { selectIsOnline } from '../../redux/connection/slice';
 import { CARDS_IN_VIEW, selectCards } from '../../redux/discover/deckSlice';
 import { deckBusyChanged } from '../../redux/discover/matchNewsSlice';
 import { swiped } from '../../redux/discover/swipesSlice';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { useArrowKeys } from '../../utils/device/useArrowKeys';
 import { DecisionBar } from '../shared/DecisionBar';
 import { SwipeCard } from './SwipeCard';
 import { usePhotosAhead } from './usePhotosAhead';
@@ -65,15 +65,16 @@ export function Deck({ viewerCauseIds, covered, onPlay, whenEmpty }) {
   useEffect(() => void dispatch(deckBusyChanged(covered)), [covered, dispatch, top?.userId]);
   usePhotosAhead(cards);
   useAnnouncement(top && focused ? strings.card.nameAndAge(top.displayName, top.age) : undefined);
-  useArrowKeys(
-    top && focused && !covered
+  useShortcuts(
+    top
       ? {
-          ArrowLeft: () => actions.swipe(top, 'pass'),
-          ArrowRight: () => actions.swipe(top, 'like'),
-          ArrowUp: () => actions.gift(top),
-          ArrowDown: () => actions.open(top),
+          arrowleft: () => actions.swipe(top, 'pass'),
+          arrowright: () => actions.swipe(top, 'like'),
+          arrowup: () => actions.gift(top),
+          arrowdown: () => actions.open(top),
         }
       : {},
+    focused && !covered,
   );
 
   const waiting = cards

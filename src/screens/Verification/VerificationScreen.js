@@ -9,6 +9,7 @@ import { selectMe } from '../../redux/me/slice';
 import { uploadSelfie } from '../../redux/video/uploads';
 import { DraftReview } from '../shared/DraftReview';
 import { LeaveGuard } from '../shared/LeaveGuard';
+import { useHardwareBack } from '../shared/useHardwareBack';
 import { useVideoDraft } from '../shared/useVideoDraft';
 import { SelfieCamera } from './SelfieCamera';
 import { Standing } from './Standing';
@@ -22,6 +23,8 @@ export function VerificationScreen() {
   const draft = useVideoDraft(uploadSelfie);
   // A selfie of the last pose would be judged against the new one.
   const pose = usePose({ filming, onRenew: () => draft.replace(null) });
+  const closeCamera = () => setFilming(false);
+  useHardwareBack(filming ? closeCamera : undefined);
 
   function start() {
     pose.renew();
@@ -31,12 +34,12 @@ export function VerificationScreen() {
   function step() {
     if (filming) {
       return (
-        <Screen title={TITLE} scroll={false} onBack={() => setFilming(false)}>
+        <Screen title={TITLE} scroll={false} onBack={closeCamera}>
           <SelfieCamera
             pose={pose}
             onRecorded={(video) => {
               draft.replace(video);
-              setFilming(false);
+              closeCamera();
             }}
           />
         </Screen>

@@ -9,6 +9,7 @@ import { selectMe } from '../../redux/me/slice';
 import { uploadVideo } from '../../redux/video/uploads';
 import { DraftReview } from '../shared/DraftReview';
 import { LeaveGuard } from '../shared/LeaveGuard';
+import { useHardwareBack } from '../shared/useHardwareBack';
 import { useVideoDraft } from '../shared/useVideoDraft';
 import { CurrentVideo } from './CurrentVideo';
 import { DeleteVideo } from './DeleteVideo';
@@ -21,6 +22,8 @@ export function VideoScreen() {
   const draft = useVideoDraft(uploadVideo);
   const gallery = useGallery(draft.replace);
   const hasVideo = Boolean(current && current.status !== 'rejected');
+  const closeCamera = () => setFilming(false);
+  useHardwareBack(filming ? closeCamera : undefined);
 
   function record() {
     gallery.dismiss();
@@ -30,12 +33,12 @@ export function VideoScreen() {
   function step() {
     if (filming) {
       return (
-        <Screen title={videoStrings.record} scroll={false} onBack={() => setFilming(false)}>
+        <Screen title={videoStrings.record} scroll={false} onBack={closeCamera}>
           <VideoRecorder
             limitSeconds={MAX_VIDEO_SECONDS}
             onRecorded={(video) => {
               draft.replace(video);
-              setFilming(false);
+              closeCamera();
             }}
           />
         </Screen>

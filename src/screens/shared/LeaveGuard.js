@@ -7,9 +7,9 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 
 /**
  * Asks before any way of leaving a screen that holds something unsent.
- * @param {{ when: boolean, title: string, message: string }} props
+ * @param {{ when: boolean, title: string, message: string, cancelLabel?: string, confirmLabel?: string }} props
  */
-export function LeaveGuard({ when, title, message }) {
+export function LeaveGuard({ when, ...question }) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState(/** @type {NavigationAction | null} */ (null));
   usePreventRemove(when, ({ data }) => setLeaving(data.action));
@@ -24,10 +24,9 @@ export function LeaveGuard({ when, title, message }) {
     <ConfirmDialog
       destructive
       visible={Boolean(leaving)}
-      title={title}
-      message={message}
       cancelLabel={commonStrings.stay}
       confirmLabel={commonStrings.leave}
+      {...question}
       onConfirm={leave}
       onCancel={() => setLeaving(null)}
     />

@@ -3,6 +3,8 @@ import { Bar } from 'react-native-progress';
 import { useReducedMotion } from 'react-native-reanimated';
 import { draftStrings } from '../../common/strings/video';
 import { radius, space, useTheme } from '../../common/theme';
+import { Decoration } from '../../components/Decoration';
+import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 
 /** @param {{ progress: number }} props at 1 the file is sent, and the server is working on it */
@@ -21,12 +23,18 @@ export function UploadProgress({ progress }) {
       aria-valuetext={text}
       style={styles.progress}
     >
-      <Text variant="label" align="center">
-        {text}
-      </Text>
+      <View style={styles.row}>
+        {processing && (
+          <Decoration>
+            <Spinner />
+          </Decoration>
+        )}
+        <Text variant="label" style={styles.text}>
+          {text}
+        </Text>
+      </View>
       <Bar
         progress={progress}
-        indeterminate={processing && animated}
         animated={animated}
         width={null}
         height={space.sm}
@@ -39,4 +47,8 @@ export function UploadProgress({ progress }) {
   );
 }
 
-const styles = StyleSheet.create({ progress: { gap: space.sm, paddingVertical: space.sm } });
+const styles = StyleSheet.create({
+  progress: { gap: space.sm, paddingVertical: space.sm },
+  row: { flexDirection: 'row', justifyContent: 'center', gap: space.sm },
+  text: { flexShrink: 1 },
+});
