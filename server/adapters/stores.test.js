@@ -8,7 +8,7 @@ import { object } from 'yup';
 import { sandboxAppStore } from '../demo/store/apple.js';
 import { createChain, rootOf } from '../demo/store/chain.js';
 import { sandboxPlay } from '../demo/store/google.js';
-import { openProduction } from '../main.js';
+import { serve } from '../main.js';
 import { readSettings } from '../platform/config.js';
 import { createLog } from '../platform/log.js';
 import { ok, refused, startServer } from '../testing/server.js';
@@ -69,7 +69,7 @@ test('one store can be set up without the other', async () => {
 
 test("production will not start with the demo's root certificate in Apple's place", async () => {
   await assert.rejects(
-    openProduction({ APP_STORE_ROOT_CERT_FILE: file('root.cer', rootOf(demoChain)) }),
+    serve({ APP_STORE_ROOT_CERT_FILE: file('root.cer', rootOf(demoChain)) }),
     /APP_STORE_ROOT_CERT_FILE must be .*Apple Root CA - G3/,
   );
 });
