@@ -1,3 +1,5 @@
+import { accessTokensOf } from './serviceAccount.js';
+
 /** @import { Push, PushOutcome } from './types.js' */
 
 const BASE_URL = 'https://fcm.googleapis.com';
@@ -16,14 +18,7 @@ const QUOTA_WAIT_SECONDS = 60;
  * @returns {Promise<Push>}
  */
 export async function fcmPushAs(account) {
-  const { JWT } = await import('google-auth-library');
-  const client = new JWT({
-    email: account.client_email,
-    key: account.private_key,
-    scopes: [SCOPE],
-    transporterOptions: { timeout: TIMEOUT_MS },
-  });
-  const accessToken = async () => String((await client.getAccessToken()).token);
+  const accessToken = await accessTokensOf(account, SCOPE);
   return fcmPush({ projectId: account.project_id, accessToken });
 }
 

@@ -6,8 +6,9 @@ import { fileSetting, requiredWith } from '../platform/settingTypes.js';
 import { notificationHistory } from './appStore/history.js';
 import { appStore } from './appStore/index.js';
 import { readAppleKey, readServiceAccount } from './keyFiles.js';
-import { TIMEOUT_MS, playApi } from './play/api.js';
+import { playApi } from './play/api.js';
 import { playStore } from './play/index.js';
+import { accessTokensOf } from './serviceAccount.js';
 
 /** @typedef {Record<keyof typeof STORE_SETTINGS, string>} Settings */
 
@@ -84,14 +85,7 @@ function realAppStore(settings) {
 async function realPlay(settings) {
   const { PLAY_PACKAGE_NAME: packageName, PLAY_PUSH_AUDIENCE: audience } = settings;
   const account = readServiceAccount(settings.PLAY_SERVICE_ACCOUNT_FILE);
-  const { JWT } = await import('google-auth-library');
-  const client = new JWT({
-    email: account.client_email,
-    key: account.private_key,
-    scopes: [PLAY_SCOPE],
-    transporterOptions: { timeout: TIMEOUT_MS },
-  });
-  const accessToken = async () => String((await client.getAccessToken()).token);
+  const accessToken = await accessTokensOf(account, PLAY_SCOPE);
   const keys = createRemoteJWKSet(new URL(GOOGLE_KEYS));
   return playStore({
     packageName,

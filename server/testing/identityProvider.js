@@ -1,6 +1,6 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { SignJWT, UnsecuredJWT, jwtVerify } from 'jose';
-import { serveOnLoopback } from './loopback.js';
+import { startLoopback } from './loopback.js';
 
 export const APPLE_ISSUER = 'https://appleid.apple.com';
 
@@ -16,7 +16,6 @@ export async function startIdentityProvider() {
   const codes = new Map();
   const provider = {
     key: newSigningKey(),
-    isDown: false,
     revoked: [],
     sign: (claims, key = provider.key) =>
       new SignJWT({ exp: Math.floor(Date.now() / 1000) + 3600, ...claims })
@@ -39,29 +38,27 @@ export async function startIdentityProvider() {
     return protectedHeader?.kid === apple.keyId && form.get('client_id') === apple.clientId;
   }
 
-  const url = await serveOnLoopback(async ({ path, body }) => {
-    if (provider.isDown) return { status: 503 };
+  const service = await startLoopback(async ({ url: { pathname: path }, body }) => {
     if (path === '/auth/keys') {
       const { kid, publicKey } = provider.key;
-      return { json: { keys: [{ ...publicKey.export({ format: 'jwk' }), kid, alg: 'RS256' }] } };
+      return [200, { keys: [{ ...publicKey.export({ format: 'jwk' }), kid, alg: 'RS256' }] }];
     }
     const form = new URLSearchParams(body);
-    if (!(await isOurClient(form))) return { status: 400, json: { error: 'invalid_client' } };
+    if (!(await isOurClient(form))) return [400, { error: 'invalid_client' }];
     if (path === '/auth/revoke') {
       provider.revoked.push(form.get('token'));
-      return {};
+      return [200];
     }
     const sub = codes.get(form.get('code'));
     if (!codes.delete(form.get('code')) || form.get('grant_type') !== 'authorization_code') {
-      return { status: 400, json: { error: 'invalid_grant' } };
+      return [400, { error: 'invalid_grant' }];
     }
-    return {
-      json: { refresh_token: `refresh-${sub}`, id_token: new UnsecuredJWT({ sub }).encode() },
-    };
+    return [200, { refresh_token: `refresh-${sub}`, id_token: new UnsecuredJWT({ sub }).encode() }];
   });
 
   return Object.assign(provider, {
-    keysUrl: `${url}/auth/keys`,
-    appleSettings: { ...apple, privateKey: client.privateKey, baseUrl: url },
+    service,
+    keysUrl: `${service.url}/auth/keys`,
+    appleSettings: { ...apple, privateKey: client.privateKey, baseUrl: service.url },
   });
 }

@@ -5,7 +5,7 @@ import { createChain, rootOf } from '../../demo/store/chain.js';
 import { ok, refused } from '../../testing/server.js';
 import { APP } from '../../testing/stores/appStore.js';
 import { startServerWithStores } from '../../testing/stores/index.js';
-import { startLoopback } from '../../testing/stores/loopback.js';
+import { startLoopback } from '../../testing/loopback.js';
 import { appStore } from './index.js';
 
 const server = await startServerWithStores();

@@ -11,7 +11,7 @@ import { Refusal } from '../../platform/errors.js';
  * @property {(from: Date, until: Date, page?: string) => Promise<Publisher.Schema$VoidedPurchasesListResponse>} listVoided
  */
 
-export const TIMEOUT_MS = 10_000;
+const TIMEOUT_MS = 10_000;
 /** A 401 or 403 is our own misconfiguration, and must not cost a member their purchase. */
 const UNKNOWN_TOKEN = [400, 404, 410];
 

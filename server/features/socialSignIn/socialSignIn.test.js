@@ -155,9 +155,9 @@ test('a new key is picked up, and the retired one stops working', async (t) => {
 test('unreachable keys mean "try again", and leave the nonce unspent', async () => {
   context.adapters.googleSignIn = newGoogle();
   const nonce = await newNonce();
-  provider.isDown = true;
+  provider.service.failWith = 503;
   await refused(withGoogle({ nonce }, nonce), 503, 'unavailable');
-  provider.isDown = false;
+  provider.service.failWith = null;
   await ok(withGoogle({ nonce }, nonce));
 });
 
@@ -170,9 +170,9 @@ test("Apple's token is kept encrypted, and revoked after deletion once Apple ans
   assert.ok(parts.every((part) => !Buffer.from(part, 'base64url').includes('refresh-')));
 
   await setStatus(tokens, 'deleted');
-  provider.isDown = true;
+  provider.service.failWith = 503;
   await server.runJobs();
-  provider.isDown = false;
+  provider.service.failWith = null;
   await server.runJobs();
   assert.deepEqual(provider.revoked, []);
   clock.advanceReal(MINUTE);

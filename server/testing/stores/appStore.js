@@ -3,7 +3,7 @@ import { jwtVerify } from 'jose';
 import { notificationHistory } from '../../adapters/appStore/history.js';
 import { appStore } from '../../adapters/appStore/index.js';
 import { createChain, rootOf, signWith } from '../../demo/store/chain.js';
-import { pageOf, startLoopback } from './loopback.js';
+import { pageOf, startLoopback } from '../loopback.js';
 
 export const APP = { bundleId: 'example.giftdating', appAppleId: 1234567890 };
 const ISSUER_ID = randomUUID();

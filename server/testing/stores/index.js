@@ -5,7 +5,7 @@ import { ok, startServer } from '../server.js';
 import { startAppStore } from './appStore.js';
 import { startPlay } from './play.js';
 
-export { whileFailing } from './loopback.js';
+export { whileFailing } from '../loopback.js';
 
 /** `startServer`, with both real store adapters talking to stand-ins. `logged` holds its log. */
 export async function startServerWithStores({ env } = {}) {

@@ -3,7 +3,7 @@ import { SignJWT, createRemoteJWKSet, exportJWK, generateKeyPair } from 'jose';
 import { playApi } from '../../adapters/play/api.js';
 import { playStore } from '../../adapters/play/index.js';
 import { DAY } from '../../platform/clock.js';
-import { pageOf, startLoopback } from './loopback.js';
+import { pageOf, startLoopback } from '../loopback.js';
 
 export const PACKAGE = 'example.giftdating';
 export const SENDER = { audience: 'https://api.example/google', email: 'push@project.example' };
