@@ -72,15 +72,21 @@ test('a short drag springs back, taps turn photos, and arrow keys decide', async
   await ok(ada.patch('/me/profile', { photoPaths: [...ada.profile.photoPaths, path] }));
   const bea = await member({ displayName: 'Bea', ...away(town, 5) });
   const page = await open(me);
-  const photo = (name) => topCard(page).getByRole('img', { name });
+  const { photos } = await ok(me.get(`/profiles/${ada.id}`));
+  async function expectPhoto(index) {
+    const drawn = (at) => topCard(page).locator(`img[src^="${photos[at].url.split('?')[0]}"]`);
+    await expect(drawn(index)).toBeInViewport({ ratio: 0.9 });
+    await expect(drawn(1 - index)).not.toBeInViewport({ ratio: 0.1 });
+    await expect(topCard(page).getByRole('img', { name: `Photo ${index + 1} of 2` })).toBeVisible();
+  }
 
   await swipe(page, 36);
   await expect.poll(() => shiftOf(page)).toBeCloseTo(0, 0);
-  await expect(photo('Photo 1 of 2')).toBeVisible();
+  await expectPhoto(0);
   await topCard(page).click({ position: { x: 330, y: 200 } });
-  await expect(photo('Photo 2 of 2')).toBeVisible();
+  await expectPhoto(1);
   await topCard(page).click({ position: { x: 30, y: 200 } });
-  await expect(photo('Photo 1 of 2')).toBeVisible();
+  await expectPhoto(0);
 
   await page.keyboard.press('ArrowDown');
   await expect(page.getByText('You share 1 cause')).toBeVisible();

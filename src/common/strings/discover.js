@@ -46,8 +46,6 @@ export const profileDetailStrings = {
   sharedCauses: (/** @type {number} */ count) =>
     `You share ${count} ${count === 1 ? 'cause' : 'causes'}`,
   video: 'In my own words',
-  genders: { woman: 'Woman', man: 'Man', nonbinary: 'Non-binary' },
-  usuallyReplies: 'Usually replies',
   safety: 'Report or block',
   openChat: 'Open chat',
   giftFrom: (/** @type {string} */ name) => `${name} sent you a gift.`,

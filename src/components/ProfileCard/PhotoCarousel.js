@@ -43,7 +43,8 @@ function PageMark({ index, progress }) {
 export function PhotoCarousel({ photos, onPressMiddle }) {
   const styles = useStyles();
   const carousel = useRef(/** @type {CarouselRef | null} */ (null));
-  const width = useRef(0);
+  // Left to measure itself, the carousel can miss its size in a browser and pile up its pages.
+  const [width, setWidth] = useState(0);
   const [page, setPage] = useState(0);
   const progress = useSharedValue(0);
 
@@ -55,7 +56,7 @@ export function PhotoCarousel({ photos, onPressMiddle }) {
   }
 
   const tap = useTap(({ x }) => {
-    const across = x / width.current;
+    const across = x / width;
     if (photos.length > 1 && across < EDGE) turn(-1);
     else if (photos.length > 1 && across > 1 - EDGE) turn(1);
     else onPressMiddle();
@@ -71,21 +72,25 @@ export function PhotoCarousel({ photos, onPressMiddle }) {
         onAccessibilityAction={({ nativeEvent }) =>
           turn(nativeEvent.actionName === 'next' ? 1 : -1)
         }
-        onLayout={({ nativeEvent }) => (width.current = nativeEvent.layout.width)}
+        onLayout={({ nativeEvent }) => setWidth((known) => nativeEvent.layout.width || known)}
         style={StyleSheet.absoluteFill}
       >
         <Decoration style={styles.fill}>
-          <Carousel
-            ref={carousel}
-            data={photos}
-            loop={false}
-            scrollEnabled={false}
-            renderWindowSize={3}
-            animation={TURN}
-            progress={progress}
-            style={styles.pages}
-            renderItem={({ item }) => <Photo url={item.url} style={styles.fill} />}
-          />
+          {width > 0 && (
+            <Carousel
+              key={width}
+              defaultIndex={page}
+              ref={carousel}
+              data={photos}
+              loop={false}
+              scrollEnabled={false}
+              renderWindowSize={3}
+              animation={TURN}
+              progress={progress}
+              style={[styles.pages, { width }]}
+              renderItem={({ item }) => <Photo url={item.url} style={styles.fill} />}
+            />
+          )}
           {photos.length > 1 && (
             <View style={styles.marks}>
               {photos.map((_photo, index) => (
@@ -101,7 +106,7 @@ export function PhotoCarousel({ photos, onPressMiddle }) {
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   fill: { flex: 1 },
-  pages: { width: '100%', height: '100%' },
+  pages: { height: '100%' },
   marks: {
     position: 'absolute',
     top: space.md,

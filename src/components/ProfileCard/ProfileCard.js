@@ -22,7 +22,7 @@ const strings = discoverStrings.card;
 /** Below this window height, counted in the member's text size, words give way to the face. */
 const ROOMY_HEIGHT = 720;
 const CAUSES_WHEN_TIGHT = 2;
-const SHADE_RISE = 72;
+const SHADE_RISE = 80;
 
 /**
  * Someone as Discover shows them. It fills its parent.
@@ -70,7 +70,7 @@ export function ProfileCard({ card, viewerCauseIds, onOpen, onPlay, spokenAction
       <View style={styles.bottom}>
         <Gradient
           colors={[colors.photoClear, colors.photoControl, colors.photoShade]}
-          locations={[0, 0.38, 1]}
+          locations={[0, 0.32, 1]}
           style={styles.shade}
         />
         <GestureDetector gesture={tap}>

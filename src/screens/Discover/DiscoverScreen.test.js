@@ -64,7 +64,7 @@ describe('the deck', () => {
     for (const [index, name] of names.entries()) await nearby(name, 2 * (index + 1));
     await launchApp({ as: me });
 
-    for (const name of names) await press(`Pass on ${name}`);
+    for (const name of names) fireEvent.press(await screen.findByLabelText(`Pass on ${name}`));
     expect(await screen.findByText(EMPTY)).toBeOnTheScreen();
   }, 180_000);
 

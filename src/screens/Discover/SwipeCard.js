@@ -1,4 +1,4 @@
-import { memo, useCallback } from 'react';
+import { memo, useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -33,12 +33,22 @@ import { useCardMotion } from './useCardMotion';
  */
 function MovingCard({ card, viewerCauseIds, coveredBy, exit, pull, actions }) {
   const { userId, displayName } = card;
+  const dragging = useRef(false);
+
+  /** @param {boolean} held */
+  function onHold(held) {
+    actions.hold(held);
+    // A mouse that drags from one of the card's buttons also clicks it, just after letting go.
+    if (held) dragging.current = true;
+    else setTimeout(() => (dragging.current = false));
+  }
+
   const { pan, lean, style } = useCardMotion({
     userId,
     coveredBy,
     exit,
     pull,
-    onHold: actions.hold,
+    onHold,
     onSwipe: (action) => actions.swipe(card, action),
     onGone: useCallback(() => actions.gone(card), [actions, card]),
   });
@@ -55,8 +65,8 @@ function MovingCard({ card, viewerCauseIds, coveredBy, exit, pull, actions }) {
           <ProfileCard
             card={card}
             viewerCauseIds={viewerCauseIds}
-            onOpen={() => actions.open(card)}
-            onPlay={() => actions.play(card)}
+            onOpen={() => dragging.current || actions.open(card)}
+            onPlay={() => dragging.current || actions.play(card)}
             spokenActions={[
               { label: strings.like(displayName), run: () => actions.swipe(card, 'like') },
               { label: strings.pass(displayName), run: () => actions.swipe(card, 'pass') },

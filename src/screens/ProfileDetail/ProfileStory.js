@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { discoverStrings, profileDetailStrings as strings } from '../../common/strings/discover';
+import { sendGiftStrings } from '../../common/strings/gifts';
+import { profileStrings } from '../../common/strings/profile';
 import { radius, space } from '../../common/theme';
 import { Card } from '../../components/Card';
 import { CauseChips } from '../../components/CauseChips';
@@ -54,9 +56,13 @@ export function ProfileStory({ card }) {
         <ChipRow>
           <Chip icon="location-outline" label={formatDistance(card.distanceKm)} />
           {Boolean(card.city) && <Chip icon="home-outline" label={card.city} />}
-          <Chip icon="person-outline" label={strings.genders[card.gender]} />
+          <Chip icon="person-outline" label={profileStrings.genders[card.gender]} />
           {card.usuallyReplies && (
-            <Chip tone="success" icon="chatbubble-ellipses" label={strings.usuallyReplies} />
+            <Chip
+              tone="success"
+              icon="chatbubble-ellipses"
+              label={sendGiftStrings.usuallyReplies}
+            />
           )}
           {card.giftPending && (
             <Chip tone="accent" icon="gift" label={discoverStrings.card.giftWaiting} />
