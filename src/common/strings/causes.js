@@ -12,7 +12,8 @@ export const causesStrings = {
     `${credits(total)} from your ${count === 1 ? 'gift' : gifts(count)}`,
   all: 'All charities',
   others: 'More charities',
-  tally: (/** @type {number} */ total) => `${credits(total)} from all members`,
+  tally: (/** @type {number} */ total) =>
+    total ? `${credits(total)} from all members` : 'Waiting for its first gift',
   inactive: 'No longer takes gifts',
   howItWorks: 'We give to these charities from our own revenue, guided by these tallies.',
   emptyTitle: 'No charities are listed yet',

@@ -1,4 +1,5 @@
 import { giftNames } from './gifts';
+import { inSentence } from './inSentence';
 
 /** @import { GiftTypeId } from '../rules' */
 
@@ -19,7 +20,7 @@ export const chatStrings = {
   messages: 'Messages',
   giftFromMe: (/** @type {GiftTypeId} */ id) => `You sent a ${giftNames[id].one}`,
   giftFrom: (/** @type {string} */ name, /** @type {GiftTypeId} */ id) =>
-    `${name} sent you a ${giftNames[id].one}`,
+    `${inSentence(name)} sent you a ${giftNames[id].one}`,
   liked: 'You liked each other',
   me: 'You',
   said: (/** @type {string} */ name, /** @type {string} */ body) => `${name}: ${body}`,

@@ -1,5 +1,6 @@
 import { GIFT_LIFETIME_DAYS } from '../rules';
 import { commonStrings } from './common';
+import { inSentence } from './inSentence';
 
 /** @import { Gift, GiftTypeId } from '../rules' */
 
@@ -46,10 +47,11 @@ export const sendGiftStrings = {
   offline: 'Gifts need a connection. Yours stays as it is until you’re back.',
   unconfirmed: 'We couldn’t confirm your gift. Send it again: you won’t be charged twice.',
   sent: (/** @type {GiftTypeId} */ id) => `Your ${giftNames[id].one} is on its way`,
-  sentTo: (/** @type {string} */ name) => `${name} has ${GIFT_LIFETIME_DAYS} days to answer.`,
+  sentTo: (/** @type {string} */ name) =>
+    `${inSentence(name)} has ${GIFT_LIFETIME_DAYS} days to answer.`,
   waitingMessage: (/** @type {string} */ name) =>
-    `${name} hasn’t answered yet. If they don’t within ${GIFT_LIFETIME_DAYS} days, your credits come back.`,
-  fromThem: (/** @type {string} */ name) => `${name} got there first`,
+    `${inSentence(name)} hasn’t answered yet. If they don’t within ${GIFT_LIFETIME_DAYS} days, your credits come back.`,
+  fromThem: (/** @type {string} */ name) => `${inSentence(name)} got there first`,
   acceptTheirs: 'Accept their gift',
   seeTheirs: 'See it first',
   matchedMessage: 'No gift needed. Go and say hello.',
@@ -67,7 +69,6 @@ export const giftsStrings = {
   boxes: { received: 'Received', sent: 'Sent' },
   countsToward: 'Counts toward',
   sentYou: (/** @type {GiftTypeId} */ id) => `Sent you a ${giftNames[id].one}`,
-  nameAndAge: (/** @type {string} */ name, /** @type {number} */ age) => `${name}, ${age}`,
   viewProfile: (/** @type {string} */ name) => `View ${name}’s profile`,
   more: (/** @type {string} */ name) => `More about ${name}’s gift`,
   timeLeft(/** @type {number} */ hours) {

@@ -10,7 +10,7 @@ export const storeStrings = {
   balanceIs: (/** @type {number} */ count) => `Your balance: ${credits(count)}`,
   neverExpire: 'Credits never expire.',
   missing: (/** @type {GiftTypeId} */ id, /** @type {number} */ count) =>
-    `You need ${credits(count)} more for the ${giftNames[id].one}.`,
+    `You need ${count} more ${count === 1 ? 'credit' : 'credits'} for the ${giftNames[id].one}.`,
   enough: (/** @type {GiftTypeId} */ id) => `You have enough for the ${giftNames[id].one}.`,
   backToGift: 'Back to your gift',
   packs: 'Add credits',

@@ -7,10 +7,10 @@ import { CauseChips } from '../../components/CauseChips';
 import { GiftMedallion } from '../../components/GiftMedallion';
 import { Gradient } from '../../components/Gradient';
 import { IconButton } from '../../components/IconButton';
+import { NameLine } from '../../components/NameLine';
 import { Photo } from '../../components/Photo';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { VerifiedBadge } from '../../components/VerifiedBadge';
 import { selectIsOnline } from '../../redux/connection/slice';
 import { useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/me/slice';
@@ -79,7 +79,6 @@ function Sender({ sender, onPress }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const myCauseIds = useAppSelector((state) => selectProfile(state)?.causeIds);
-  const shared = sender.causeIds.filter((id) => myCauseIds?.includes(id));
   return (
     <Touchable
       accessibilityHint={giftsStrings.viewProfile(sender.displayName)}
@@ -92,18 +91,11 @@ function Sender({ sender, onPress }) {
         locations={[0, 0.75]}
         style={styles.caption}
       >
-        <View style={styles.name}>
-          <Text variant="title" color="onPhoto" align="left" style={styles.shrink}>
-            {giftsStrings.nameAndAge(sender.displayName, sender.age)}
-          </Text>
-          {sender.verified && <VerifiedBadge onPhoto />}
-        </View>
+        <NameLine card={sender} onPhoto />
         <Text variant="small" color="onPhoto">
           {[formatDistance(sender.distanceKm), sender.city].filter(Boolean).join(' · ')}
         </Text>
-        {shared.length > 0 && (
-          <CauseChips causeIds={shared.slice(0, 2)} viewerCauseIds={shared} onPhoto />
-        )}
+        <CauseChips causeIds={sender.causeIds} viewerCauseIds={myCauseIds} limit={2} onPhoto />
       </Gradient>
     </Touchable>
   );
@@ -113,11 +105,9 @@ const useStyles = makeStyles(({ radius, space }) => ({
   card: { borderRadius: radius.xl, overflow: 'hidden' },
   sender: { minHeight: 300, justifyContent: 'flex-end', outlineOffset: -space.xs },
   caption: { gap: space.xs, padding: space.lg, paddingTop: space.xxl },
-  name: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   more: { position: 'absolute', top: space.md, end: space.md },
   body: { gap: space.md, padding: space.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
   answer: { flex: 1, paddingHorizontal: space.sm },
 }));

@@ -44,6 +44,7 @@ export function GiftForm({ person, charities, ...events }) {
           {strings.offline}
         </Text>
       )}
+      <GiftTerms />
       <Button
         icon={affordable ? 'gift' : 'sparkles'}
         label={
@@ -55,7 +56,6 @@ export function GiftForm({ person, charities, ...events }) {
         disabled={!isOnline}
         onPress={affordable ? gift.submit : gift.openStore}
       />
-      <GiftTerms />
     </>
   );
 

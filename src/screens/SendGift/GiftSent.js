@@ -36,5 +36,5 @@ export function GiftSent({ gift, person, onDone }) {
 
 const styles = StyleSheet.create({
   moment: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.xxxl },
-  words: { alignSelf: 'stretch', alignItems: 'center', gap: space.md },
+  words: { marginTop: space.xl, alignSelf: 'stretch', alignItems: 'center', gap: space.md },
 });

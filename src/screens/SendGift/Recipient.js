@@ -9,7 +9,8 @@ import { Text } from '../../components/Text';
 
 /** @import { FullCard, GiftTypeId } from '../../common/rules' */
 
-const PORTRAIT = 104;
+const PORTRAIT = 124;
+const GIFT = 76;
 
 /** @param {{ person: FullCard, giftTypeId: GiftTypeId }} props the person, with the gift held out */
 export function Recipient({ person, giftTypeId }) {
@@ -19,7 +20,7 @@ export function Recipient({ person, giftTypeId }) {
       <View style={styles.pair}>
         <Avatar photo={person.photos[0]} size={PORTRAIT} />
         <Appear key={giftTypeId} from={10} style={styles.gift}>
-          <GiftMedallion giftTypeId={giftTypeId} size={PORTRAIT} playing />
+          <GiftMedallion giftTypeId={giftTypeId} size={GIFT} playing />
         </Appear>
       </View>
       <Text variant="title" heading={2} align="center">
@@ -36,9 +37,10 @@ export function Recipient({ person, giftTypeId }) {
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   recipient: { alignItems: 'center', gap: space.sm },
-  pair: { flexDirection: 'row', alignItems: 'center' },
+  pair: { flexDirection: 'row', alignItems: 'flex-end' },
   gift: {
-    marginStart: -space.xl,
+    marginStart: -space.xxl,
+    marginBottom: -space.xs,
     padding: space.xs,
     borderRadius: radius.pill,
     backgroundColor: colors.background,

@@ -1,0 +1,87 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { launchApp } from '../../../jest/app';
+import { network } from '../../../jest/fakes';
+import { createMember, sendGift } from '../../../jest/members';
+import { server, setUpServer } from '../../../jest/server';
+import { openTab, press, sees } from '../../../jest/user';
+
+setUpServer();
+
+/** A dialog's button comes after the one of the same name that opened it. */
+const confirm = (name) => fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+
+async function openGifts() {
+  const me = await createMember({ credits: 100 });
+  const them = await createMember({ displayName: 'Noor', credits: 100 });
+  await launchApp({ as: me });
+  await openTab('Gifts');
+  await sees('No gifts waiting');
+  return { me, them };
+}
+
+test('a gift arrives live with its note and time left, and Accept opens the chat', async () => {
+  const { me, them } = await openGifts();
+  await sendGift(them, me, { note: 'Hello from the harbour' });
+  await sees('Hello from the harbour');
+  await sees('7 days left');
+  await press('Accept Noor’s gift');
+
+  await sees('Noor sent you a rose');
+  expect((await them.call('GET', '/matches')).items).toMatchObject([{ origin: 'gift' }]);
+});
+
+test('declining asks first, and a failure can be tried again', async () => {
+  const { me, them } = await openGifts();
+  await sendGift(them, me);
+  await press('Decline Noor’s gift');
+  await sees('Decline Noor’s gift?');
+  network.failNext(/decline/);
+  confirm('Decline');
+  await sees(/can’t reach the server/);
+  confirm('Decline');
+
+  await sees('No gifts waiting');
+  expect((await them.call('GET', '/gifts?box=sent')).items).toMatchObject([{ status: 'declined' }]);
+});
+
+test('blocking the sender takes the gift away', async () => {
+  const { me, them } = await openGifts();
+  await sendGift(them, me);
+  await press('More about Noor’s gift');
+  await press('Block');
+  await sees(/Block Noor/);
+  confirm('Block');
+
+  await sees('No gifts waiting');
+});
+
+test('a charity chip opens Causes at that charity, with its tally and my share', async () => {
+  const { me, them } = await openGifts();
+  const charity = (await me.call('GET', '/charities')).items.at(-1);
+  await sendGift(me, await createMember(), { charityId: charity.id, giftTypeId: 'diamond' });
+  await sendGift(them, me, { charityId: charity.id });
+  await press(charity.name);
+
+  await sees(charity.description);
+  await sees('60 credits from all members');
+  await sees('50 credits for 1 charity');
+  await sees('50 credits from your gift');
+});
+
+test('Sent follows each gift to its end, and names nobody who has gone', async () => {
+  const { me, them } = await openGifts();
+  const gone = await createMember({ displayName: 'Gone' });
+  const accepted = await sendGift(me, them);
+  await sendGift(me, gone);
+  await sendGift(me, await createMember(), { giftTypeId: 'cocktail' });
+  await press('Sent', 'tab');
+  await sees('Gone');
+
+  await them.call('POST', `/gifts/${accepted.id}/accept`);
+  await sees('Accepted');
+  await gone.call('POST', '/blocks', { targetId: me.id });
+  await sees('No longer available');
+  expect(screen.queryByText('Gone')).toBeNull();
+  await server.advanceClock(7 * 86400);
+  await sees('20 credits refunded');
+});
