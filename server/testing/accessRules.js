@@ -50,6 +50,7 @@ const queueWith = (addItem) => async (cast) => {
 /** Each entry is the statuses, then a function from the cast to `{body, query, ...pathParams}`. */
 export const ROUTE_RULES = {
   'GET /health': [everyone(200)],
+  'GET /ready': [everyone(200)],
   'GET /openapi.json': [everyone(200)],
   'GET /config': [everyone(200)],
   'POST /auth/email': [everyone(202), () => ({ body: { email: `${randomUUID()}@example.com` } })],
