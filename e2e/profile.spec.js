@@ -27,6 +27,22 @@ test('a searched city serves in place of the location', async ({ open }) => {
   await expectAccessible(page);
 });
 
+test('with the location refused, the keyboard alone leads to a city', async ({ open, member }) => {
+  const robin = await member();
+  const page = await open(robin, { path: '/me/edit', permissions: [] });
+  await button(page, 'Use my location').press('Enter');
+  await expect(page.getByText('Search for your city instead')).toBeVisible();
+  await expect(page.getByLabel('City name')).toBeFocused();
+
+  await page.keyboard.type('sao paulo');
+  await expect(button(page, 'São Paulo, São Paulo, Brazil')).toBeVisible();
+  await expectAccessible(page);
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('Enter');
+  await button(page, 'Save changes').press('Enter');
+  await expect.poll(async () => (await profileOf(robin)).city).toBe('São Paulo');
+});
+
 test('acceptance check 1: a birth date 17 years ago blocks onboarding', async ({
   open,
   member,

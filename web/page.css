@@ -61,3 +61,8 @@ input {
 textarea[data-grows] {
   field-sizing: content;
 }
+
+/* Each paragraph of a bio or a message takes its own direction, as it does on a phone. */
+div[dir='auto'] {
+  unicode-bidi: plaintext;
+}

@@ -65,7 +65,8 @@ export async function signUp(page, details) {
 }
 
 export async function chooseCity(page, city) {
-  await page.getByLabel('Or search for your city').fill(city.split(',')[0]);
+  await button(page, 'Choose a city').click();
+  await page.getByLabel('City name').fill(city.split(',')[0]);
   await button(page, city).click();
 }
 

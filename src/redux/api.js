@@ -1,5 +1,6 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
-import { toFailure } from '../utils/network/errors';
+import { reportError } from '../utils/device/crashReports';
+import { ApiError, toFailure } from '../utils/network/errors';
 
 /** @import { BaseQueryApi, QueryReturnValue } from '@reduxjs/toolkit/query' */
 /** @import { Page } from '../common/rules' */
@@ -23,6 +24,7 @@ const baseQuery = async (request, { extra, signal }) => {
     const details = typeof request === 'string' ? { url: request } : request;
     return { data: await network.request({ signal, ...details }) };
   } catch (error) {
+    if (!(error instanceof ApiError || signal.aborted)) reportError(error);
     return { error: toFailure(error) };
   }
 };

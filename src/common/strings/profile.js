@@ -17,7 +17,8 @@ export const profileStrings = {
   photos: {
     add: 'Add photos',
     main: 'Main',
-    hint: `Up to ${PHOTO_COUNT.max}. Tap one to move or remove it, or hold it and drag.`,
+    emptyHint: `Add at least one, and up to ${PHOTO_COUNT.max}.`,
+    hint: 'Tap a photo to move or remove it, or hold and drag.',
     place: (/** @type {number} */ place, /** @type {number} */ count) =>
       `Photo ${place} of ${count}`,
     makeMain: 'Make this my main photo',
@@ -56,7 +57,8 @@ export const profileStrings = {
     denied: 'Location is off, and that’s fine. Search for your city instead.',
     unavailable: 'We couldn’t find your location. Try again, or search for your city.',
     missing: 'Share your location or choose a city.',
-    search: 'Or search for your city',
+    chooseCity: 'Choose a city',
+    search: 'City name',
     searchPlaceholder: 'Lisbon, or Portland, Maine',
     results: 'Matching cities',
     noResults: 'No city by that name. Check the spelling, or try a larger place nearby.',

@@ -8,13 +8,13 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useAppSelector } from '../../redux/hooks';
 import { selectMe } from '../../redux/me/slice';
-import { LeaveGuard } from '../shared/LeaveGuard';
 import { BasicsFields } from '../shared/profile/BasicsFields';
 import { BioField } from '../shared/profile/BioField';
 import { PhotosField } from '../shared/profile/PhotosField';
 import { PlaceField } from '../shared/profile/PlaceField';
 import { Section } from '../shared/profile/Section';
 import { CausesField } from './CausesField';
+import { DiscardGuard } from './DiscardGuard';
 import { useEditProfile } from './useEditProfile';
 
 /** @import { Me, OwnProfile } from '../../common/rules' */
@@ -62,7 +62,7 @@ function Editor({ me, profile }) {
       <Section title={strings.place}>
         <PlaceField control={control} />
       </Section>
-      <LeaveGuard when={editing.unsaved} {...strings.discard} />
+      <DiscardGuard control={control} hasUnsaved={editing.hasUnsaved} />
       <ConfirmDialog
         visible={Boolean(badge.warning)}
         title={

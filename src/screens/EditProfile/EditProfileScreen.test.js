@@ -78,6 +78,8 @@ test('one move too many is explained, and the rest is saved', async () => {
 
   await sees(/location has changed too often today/);
   expect((await profileOf(member)).bio).toBe('On the move');
+  await press('Back');
+  await editorIsGone();
 });
 
 describe('a verified member', () => {

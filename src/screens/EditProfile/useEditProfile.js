@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { changesBetween, inFormTerms, toValues } from '../../common/forms/profile';
 import { showFieldErrors } from '../../common/forms/showFieldErrors';
 import { editProfileStrings as strings } from '../../common/strings/myProfile';
@@ -37,14 +36,11 @@ export function useEditProfile(me, profile) {
   const [update, { isLoading: saving }] = useUpdateProfileMutation();
   const form = useProfileForm(saved);
   const queue = usePhotoUploads(form);
-  const changed = useWatch({
-    control: form.control,
-    compute: (values) => Object.keys(changesBetween(saved, values)).length > 0,
-  });
+  const changes = () => changesBetween(saved, form.getValues());
 
   async function save() {
     setWarning(undefined);
-    const { data, error } = await update(changesBetween(saved, form.getValues()));
+    const { data, error } = await update(changes());
     if (!data) return showFieldErrors(form, inFormTerms(toFailure(error)));
     const values = toValues(data);
     setSaved(values);
@@ -57,7 +53,7 @@ export function useEditProfile(me, profile) {
     setOutcome(null);
     setHeldUp(Boolean(queue.holdUp));
     if (queue.holdUp) return;
-    const loss = badgeWarning(me, changesBetween(saved, form.getValues()));
+    const loss = badgeWarning(me, changes());
     if (loss) setWarning(loss);
     else await save();
   });
@@ -67,7 +63,7 @@ export function useEditProfile(me, profile) {
     queue,
     outcome,
     saving,
-    unsaved: outcome !== 'saved' && (changed || queue.uploads.length > 0),
+    hasUnsaved: () => Object.keys(changes()).length > 0 || queue.uploads.length > 0,
     holdUp: heldUp ? queue.holdUp : undefined,
     submit,
     badge: { warning, accept: save, decline: () => setWarning(undefined) },

@@ -5,6 +5,7 @@ import { navigationStrings } from '../../common/strings/navigation';
 import { space } from '../../common/theme';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { CauseChips } from '../../components/CauseChips';
 import { CreditsPill } from '../../components/CreditsPill';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
@@ -73,6 +74,7 @@ export function MyProfileScreen({ navigation }) {
       </View>
       <Section title={strings.about}>
         <Text color={profile.bio ? 'text' : 'textMuted'}>{profile.bio || strings.noBio}</Text>
+        <CauseChips causeIds={profile.causeIds} />
       </Section>
       <Card padded={false}>
         <ListRow

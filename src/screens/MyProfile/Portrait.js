@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { ageOn } from '../../common/rules';
 import { myProfileStrings as strings } from '../../common/strings/myProfile';
 import { makeStyles, useTheme } from '../../common/theme';
-import { CauseChips } from '../../components/CauseChips';
 import { Gradient } from '../../components/Gradient';
 import { Icon } from '../../components/Icon';
 import { Photo } from '../../components/Photo';
@@ -13,7 +12,7 @@ import { VerifiedBadge } from '../../components/VerifiedBadge';
 export function Portrait({ profile, verified }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { photos, displayName, birthDate, city, causeIds } = profile;
+  const { photos, displayName, birthDate, city } = profile;
   return (
     <View style={styles.portrait}>
       <Photo
@@ -39,7 +38,6 @@ export function Portrait({ profile, verified }) {
             {city}
           </Text>
         </View>
-        <CauseChips causeIds={causeIds} onPhoto />
       </Gradient>
     </View>
   );
@@ -54,7 +52,7 @@ const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
     backgroundColor: colors.surfaceMuted,
     boxShadow: shadow.card,
   },
-  caption: { gap: space.sm, padding: space.lg, paddingTop: space.xxxl },
+  caption: { gap: space.xs, padding: space.lg, paddingTop: space.xxxl },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs + space.xxs },
   shrink: { flexShrink: 1 },
 }));

@@ -27,9 +27,12 @@ export function OnboardingScreen({ navigation }) {
   const { errors } = formState;
   const { name } = STEPS[step];
 
-  // These steps are one long control each, so their problem goes where it is always in view.
+  // What may be scrolled out of sight is said in the footer, which never is.
+  const unanswered =
+    !errors.displayName && !errors.birthDate && (errors.gender || errors.seekingGenders);
   /** @type {Partial<Record<typeof name, string>>} */
   const stepProblems = {
+    basics: unanswered ? strings.unanswered : undefined,
     photos: holdUp ?? errors.photos?.message,
     causes: errors.causeIds?.message,
     place: errors.place?.message,

@@ -92,7 +92,7 @@ test('refusing the location leads to a search for the city', async () => {
   permissions.refuse('location');
   await press('Use my location');
   await sees(/Search for your city instead/);
-  await type('Or search for your city', ' portland');
+  await type('City name', ' portland');
   await press('Portland, Maine, United States');
   await press('Start meeting people');
 

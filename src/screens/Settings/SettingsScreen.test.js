@@ -82,7 +82,8 @@ test('someone with no profile can read the policies and sign out', async () => {
   expect(Linking.openURL).toHaveBeenCalledWith(expect.stringMatching(/^http.*child/));
   expect(screen.queryByText('Blocked people')).toBeNull();
 
-  await press(/^Sign out.*Signed in as/);
   await press('Sign out');
+  await sees('Sign out?');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
   expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { commonStrings } from '../../../common/strings/common';
 import { profileStrings } from '../../../common/strings/profile';
 import { Button } from '../../../components/Button';
@@ -24,9 +25,9 @@ const areaOf = ({ region, country }) => [region, country].filter(Boolean).join('
 /**
  * @param {object} props
  * @param {(place: import('../../../common/forms/profile').Place) => void} props.onChoose
- * @param {import('react').Ref<import('react-native').TextInput>} props.ref
+ * @param {string} [props.reason] why the search opened by itself
  */
-export function CitySearch({ onChoose, ref }) {
+export function CitySearch({ onChoose, reason }) {
   const [typed, setTyped] = useState('');
   const [query, setQuery] = useState('');
   useEffect(() => {
@@ -36,14 +37,13 @@ export function CitySearch({ onChoose, ref }) {
 
   /** @param {City} city */
   function choose(city) {
-    setTyped('');
     onChoose({ label: `${city.name}, ${areaOf(city)}`, sent: { cityId: city.id } });
   }
 
   return (
     <>
       <TextField
-        ref={ref}
+        autoFocus
         label={strings.search}
         placeholder={strings.searchPlaceholder}
         value={typed}
@@ -53,7 +53,9 @@ export function CitySearch({ onChoose, ref }) {
         autoCorrect={false}
         enterKeyHint="search"
       />
-      {Boolean(typed && query) && <Candidates query={query} onChoose={choose} />}
+      <View style={styles.results}>
+        {query ? <Candidates query={query} onChoose={choose} /> : <Notice message={reason} />}
+      </View>
       <Text variant="caption" color="textMuted">
         {strings.credit.before}
         <TextLink url="https://www.geonames.org" label={strings.credit.source} />
@@ -91,3 +93,6 @@ function Candidates({ query, onChoose }) {
     </Card>
   );
 }
+
+// Tall even when empty, so that the field does not jump as candidates come and go.
+const styles = StyleSheet.create({ results: { minHeight: 300 } });

@@ -54,7 +54,8 @@ export function PhotosField({ control, queue }) {
       >
         {photos.map((photo, index) => (
           <PhotoTile
-            key={photo.path}
+            // A tile glides between cells, but starts afresh when the grid is measured.
+            key={`${photo.path} ${width}`}
             url={photo.url}
             label={strings.place(index + 1, photos.length)}
             main={index === 0}
@@ -104,7 +105,7 @@ export function PhotosField({ control, queue }) {
         </Notice>
       )}
       <Text variant="small" color="textMuted">
-        {strings.hint}
+        {photos.length > 0 ? strings.hint : strings.emptyHint}
       </Text>
       {menuIndex !== null && (
         <PhotoMenu

@@ -1,52 +1,64 @@
 import { useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import { profileStrings } from '../../../common/strings/profile';
 import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
-import { Text } from '../../../components/Text';
+import { Sheet } from '../../../components/Sheet';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { locate } from '../../../utils/device/location';
 import { CitySearch } from './CitySearch';
 
-/** @import { TextInput } from 'react-native' */
 /** @import { Place, ProfileControl } from '../../../common/forms/profile' */
 
 const strings = profileStrings.place;
 
-/** @typedef {'idle' | 'locating' | 'denied' | 'unavailable'} Status */
+/**
+ * The last three show the city search: by choice, or because there is no location to be had.
+ * @typedef {'idle' | 'locating' | 'searching' | 'denied' | 'unavailable'} Status
+ */
 
 /** @param {{ control: ProfileControl }} props */
 export function PlaceField({ control }) {
   const { field } = useController({ control, name: 'place' });
   const [status, setStatus] = useState(/** @type {Status} */ ('idle'));
-  const search = useRef(/** @type {TextInput | null} */ (null));
-  const choices = useRef(0);
+  const wantsFix = useRef(false);
+  useAnnouncement(field.value?.label);
 
   /** @param {Place} place */
   function choose(place) {
-    choices.current += 1;
-    Keyboard.dismiss();
     setStatus('idle');
     field.onChange(place);
   }
 
   async function findMe() {
-    const choicesBefore = choices.current;
+    wantsFix.current = true;
     setStatus('locating');
     const fix = await locate();
-    // A slow fix must not replace a city that was chosen while waiting for it.
-    if (choices.current !== choicesBefore) return;
-    if (fix.status === 'found') {
-      choose({ label: strings.located, sent: { lat: fix.lat, lng: fix.lng } });
-    } else {
-      setStatus(fix.status);
-      search.current?.focus();
-    }
+    if (!wantsFix.current) return;
+    if (fix.status !== 'found') setStatus(fix.status);
+    else choose({ label: strings.located, sent: { lat: fix.lat, lng: fix.lng } });
+  }
+
+  function search() {
+    // A slow fix must not replace the city of someone who gave up waiting for it.
+    wantsFix.current = false;
+    setStatus('searching');
   }
 
   return (
     <>
-      <Notice tone="success" icon="location" message={field.value?.label} />
+      {field.value && (
+        <Card padded={false} role="status">
+          <ListRow
+            leading={<Icon name="location" color="accent" />}
+            title={field.value.label}
+            trailing={<Icon name="checkmark-circle" color="success" />}
+          />
+        </Card>
+      )}
       <Button
         variant="secondary"
         icon="navigate-outline"
@@ -54,11 +66,24 @@ export function PlaceField({ control }) {
         busy={status === 'locating'}
         onPress={findMe}
       />
-      <Text variant="small" color="textMuted">
-        {strings.privacy}
-      </Text>
-      {(status === 'denied' || status === 'unavailable') && <Notice message={strings[status]} />}
-      <CitySearch ref={search} onChoose={choose} />
+      <Button
+        variant="secondary"
+        icon="search-outline"
+        label={strings.chooseCity}
+        onPress={search}
+      />
+      <Notice icon="lock-closed-outline" message={strings.privacy} />
+      {/* In a sheet, so that the candidates have room above the keyboard. */}
+      <Sheet
+        visible={status !== 'idle' && status !== 'locating'}
+        title={strings.chooseCity}
+        onClose={() => setStatus('idle')}
+      >
+        <CitySearch
+          reason={status === 'denied' || status === 'unavailable' ? strings[status] : undefined}
+          onChoose={choose}
+        />
+      </Sheet>
     </>
   );
 }
