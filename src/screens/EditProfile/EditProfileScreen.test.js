@@ -112,6 +112,7 @@ describe('a verified member', () => {
       profile: { birthDate: '1990-01-02' },
       verification: { status: 'none' },
     });
+    expect(await screen.findByLabelText(/^Verification\. Earn the badge/)).toBeOnTheScreen();
   });
 
   test('is warned before removing the last verified photo, but not for adding one', async () => {
@@ -119,6 +120,7 @@ describe('a verified member', () => {
     await addPhoto();
     await press('Save changes');
     await editorIsGone();
+    expect(await screen.findByLabelText(/^Verification\. Verified/)).toBeOnTheScreen();
 
     await press('Edit profile');
     await press('Photo 1 of 2');

@@ -95,4 +95,4 @@ function Candidates({ query, onChoose }) {
 }
 
 // Tall even when empty, so that the field does not jump as candidates come and go.
-const styles = StyleSheet.create({ results: { minHeight: 300 } });
+const styles = StyleSheet.create({ results: { minHeight: 550 } });
