@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { commonStrings } from '../../common/strings/common';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { useUnloadWarning } from '../../components/useUnloadWarning';
 
 /** @import { NavigationAction } from '@react-navigation/native' */
 
@@ -12,6 +13,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 export function LeaveGuard({ when, ...question }) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState(/** @type {NavigationAction | null} */ (null));
+  useUnloadWarning(when);
   usePreventRemove(when, ({ data }) => setLeaving(data.action));
   if (leaving && !when) setLeaving(null);
 
