@@ -25,7 +25,9 @@ create type discovery_search as (
   -- The last rank of the page before, or nulls.
   after_id uuid,
   after_score integer,
-  after_active_at timestamptz
+  after_active_at timestamptz,
+  -- A hint that there are too many people in range to score them all.
+  is_crowded boolean
 );
 
 -- Whom a viewer must not be shown, in order: themselves, recent swipes, matches and blocks.
@@ -40,111 +42,87 @@ language sql stable as $$
   order by 1
 $$;
 
--- A box around all that is shown as radius_km away or less, in millionths of a degree. East is
--- exclusive. There are two boxes where it crosses the antimeridian.
-create function discovery_boxes(lat float8, lng float8, radius_km integer)
-returns table (south integer, north integer, west integer, east integer)
-language plpgsql immutable rows 1 as $$
-declare
-  -- Distances round to whole kilometres. A degree is a little over 111.19 km.
-  half_height float8 := (radius_km + 0.501::float8) / 111.19::float8;
-  half_width float8;
-begin
-  south := microdegrees(greatest(-90, lat - half_height));
-  north := microdegrees(least(90, lat + half_height));
-  if abs(lat) + half_height >= 90 then
-    -- Around a pole, every longitude is near.
-    west := -180000000;
-    east := 180000001;
-    return next;
-    return;
-  end if;
-  half_width := asind(sind(half_height) / cosd(lat));
-  west := microdegrees(lng - half_width);
-  east := microdegrees(lng + half_width) + 1;
-  return next;
-  if abs(lng) + half_width >= 180 then
-    west := west - sign(lng) * 360000000;
-    east := east - sign(lng) * 360000000;
-    return next;
-  end if;
-end $$;
-
--- Everyone the viewer may be shown who is within radius_km, shares between min_shared and
--- max_shared causes, and ranks after the page before. Only list 0 can serve a range of counts.
+-- Everyone in a ring whom the viewer may be shown, and who ranks after the page before. It is for
+-- those who share exactly `shared` causes, or with null for everyone.
 create function discovery_candidates(
-  search discovery_search, min_shared integer, max_shared integer, radius_km integer
+  search discovery_search, shared integer, whole discovery_box, hole discovery_box
 ) returns setof discovery_candidate
 language sql stable as $$
-  select them.user_id, score
-  from discovery_boxes(search.lat, search.lng, radius_km) box,
-    -- Each stretch of the B-tree to read. "offset 0" keeps the planner to this order of loops.
+  select user_id, score
+  -- Each "offset 0" keeps the planner from merging a step into the next, and so fixes their order.
+  from (select (search).* offset 0) me,
+    -- The stretches of the B-tree to read.
     lateral (
-      select list, gender,
-        generate_series(discovery_band(min_shared, box.south)::integer, discovery_band(min_shared, box.north))::smallint band
-      from unnest(search.lists) list, unnest('{1, 2, 4}'::smallint[]) gender
-      where count_causes(list) = case when min_shared >= 2 then min_shared else 0 end
-        and gender & search.seeking <> 0
+      select list, gender, generate_series(first_band, last_band)::smallint band, west, east
+      from discovery_ring(whole, hole), unnest(me.lists) list, unnest('{1, 2, 4}'::smallint[]) gender
+      where count_causes(list) = case when shared >= 2 then shared else 0 end
+        and gender & me.seeking <> 0
       offset 0
     ) stretch,
+    -- Those in a stretch who pass both people's filters, with the dearest tests last.
     lateral (
-      select user_id, count_causes(cause_mask & search.cause_mask) shared,
-        round(distance_km(search.lat, search.lng, lat / 1e6::float8, lng / 1e6::float8))::integer km
+      select user_id, count_causes(cause_mask & me.cause_mask) in_common,
+        round(distance_km(me.lat, me.lng, lat / 1e6::float8, lng / 1e6::float8))::integer km
       from discovery_index
       where (list, gender, band) = (stretch.list, stretch.gender, stretch.band)
-        and lng >= box.west and lng < box.east and lat between box.south and box.north
-        and birth_date > search.born_after and birth_date <= search.born_by
-        and search.age between age_min and age_max
-        and seeking & search.gender <> 0 and verified >= search.verified_only
-        and count_causes(cause_mask & search.cause_mask) between min_shared and max_shared
-        -- width_bucket is a binary search.
-        and search.hidden[greatest(1, width_bucket(user_id, search.hidden))] <> user_id
+        and lng >= stretch.west and lng < stretch.east
+        and birth_date > me.born_after and birth_date <= me.born_by
+        and me.age between age_min and age_max
+        and case
+          when shared = 1 and cause_mask & me.cause_mask = 0 then false
+          when seeking & me.gender = 0 or verified < me.verified_only then false
+          when count_causes(cause_mask & me.cause_mask) <> shared then false
+          -- width_bucket is a binary search.
+          else me.hidden[greatest(1, width_bucket(user_id, me.hidden))] <> user_id
+        end
       offset 0
     ) them,
-    lateral (select 100 * shared - km) scored (score)
-  where km <= radius_km and (
-    search.after_score is null or score < search.after_score or score = search.after_score and (
-      select (search.after_active_at, id) > (last_active_at, search.after_id)
-      from users where id = them.user_id
+    lateral (select 100 * in_common - km) scored (score)
+  where km <= me.max_km and (
+    me.after_score is null or score < me.after_score or score = me.after_score and (
+      select (me.after_active_at, id) > (last_active_at, me.after_id) from users where id = user_id
     )
   )
 $$;
 
 -- The best `wanted` candidates and all who tie with the last of them, without reading the rest.
 --
--- It takes those who share all of the viewer's causes, then one fewer, and so on, each in a growing
--- circle. Once there are enough, the last one's score says how far away someone could be and still
--- equal it. The circle grows no further than that, and the walk ends when no distance would do.
+-- It takes those who share all of the viewer's causes, then one fewer, and so on, each in rings
+-- from the viewer outward. Once there are enough, the last one's score says how far away someone
+-- could be and still equal it. The rings stop there, and soon no distance would do.
 create function discovery_walk(search discovery_search, wanted integer)
 returns discovery_candidate[] language plpgsql stable as $$
 declare
   best discovery_candidate[] := '{}';
-  from_more_causes discovery_candidate[];
   -- Anyone nearer than this was on an earlier page.
   start_km integer;
   reach_km integer;
   radius_km integer;
   step_km integer;
+  whole discovery_box;
+  hole discovery_box;
 begin
   for shared in reverse count_causes(search.cause_mask)..0 loop
-    from_more_causes := best;
     start_km := greatest(0, 100 * shared - search.after_score);
     radius_km := start_km - 1;
-    -- These only set the pace: the more causes, the further apart the people who share them.
-    step_km := ('{0, 0, 1, 4, 20, 160}'::integer[])[shared + 1];
+    -- This only sets the pace: the more causes, the further apart the people who share them.
+    step_km := ('{0, 0, 2, 7, 160, 160}'::integer[])[shared + 1];
+    hole := null;
     loop
-      -- least() ignores the null that stands for the last score until there are enough.
+      -- Until there are enough the last score is null, which least() ignores.
       reach_km := least(search.max_km, 100 * shared - (best[wanted]).score);
       exit when radius_km >= reach_km;
       radius_km := least(reach_km, start_km + step_km);
       step_km := 2 * step_km + 1;
+      whole := discovery_box_around(search.lat, search.lng, shared, radius_km);
       best := array(
         select candidate::discovery_candidate from (
-          select * from unnest(from_more_causes)
-          union all select * from discovery_candidates(search, shared, shared, radius_km)
+          select * from unnest(best)
+          union all select * from discovery_candidates(search, shared, whole, hole)
         ) candidate
         order by score desc fetch first (wanted) rows with ties
       );
+      hole := whole;
     end loop;
   end loop;
   return best;
@@ -163,6 +141,7 @@ declare
   -- Up to this many candidates, scoring them all is quicker than the walk.
   few constant integer := 200;
   search discovery_search;
+  in_range discovery_box;
   finalists discovery_candidate[];
 begin
   select lat, lng, max_distance_km, cause_mask, discovery_lists(cause_mask),
@@ -170,19 +149,34 @@ begin
     (today - make_interval(years => age_max + 1))::date,
     (today - make_interval(years => age_min))::date,
     verified_only, array(select * from discovery_hidden(viewer, swiped_since)),
-    after_id, after_score, after_active_at
-  into search from profiles where user_id = viewer;
+    after_id, after_score, after_active_at,
+    -- Over 200 women in the viewer's own band, within a tenth of a degree.
+    exists (
+      select from discovery_index
+      where list = 0 and gender = 1 and band = discovery_band(0, microdegrees(me.lat))
+        and lng between microdegrees(me.lng) - 100000 and microdegrees(me.lng) + 100000
+      offset 200
+    )
+  into search from profiles me where user_id = viewer;
   if not found then
     return;
   end if;
 
-  finalists := array(
-    select candidate from discovery_candidates(search, 0, 5, search.max_km) candidate limit few + 1
-  );
-  if cardinality(finalists) > few then
+  if not search.is_crowded then
+    in_range := discovery_box_around(search.lat, search.lng, 0, search.max_km);
+    finalists := array(
+      select candidate from discovery_candidates(search, null, in_range, null) candidate
+      limit few + 1
+    );
+  end if;
+  if search.is_crowded or cardinality(finalists) > few then
     finalists := discovery_walk(search, wanted);
   end if;
+  if cardinality(finalists) = 0 then
+    return;
+  end if;
 
+  -- Activity is read only now, for those who could be on the page.
   return query
     select user_id, score, (select last_active_at from users where id = user_id)
     from (select * from unnest(finalists) order by score desc fetch first (wanted) rows with ties) best
