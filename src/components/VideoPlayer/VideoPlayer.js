@@ -33,9 +33,12 @@ import { Text } from '../Text';
  */
 export function VideoPlayer({ url, label, style, ...playback }) {
   const styles = useStyles();
+  // A browser loads a video that React has yet to mount, and its "loaded" event is then lost.
+  const [mounted, setMounted] = useState(false);
+  useEffect(() => setMounted(true), []);
   return (
     <View role="group" aria-label={label} style={[styles.frame, style]}>
-      <Playback key={url} url={url} {...playback} />
+      {mounted && <Playback key={url} url={url} {...playback} />}
     </View>
   );
 }

@@ -1,15 +1,17 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm } from 'react-hook-form';
+import { useRef } from 'react';
+import { useController, useForm } from 'react-hook-form';
 import { decisionSchema } from '../../common/forms/report';
 import { TEXT_LIMITS } from '../../common/rules';
 import { moderationStrings } from '../../common/strings/moderation';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { FormTextField } from '../../components/FormTextField';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
 import { useShortcuts } from '../../components/useShortcuts';
+import { webProps } from '../../components/webProps';
 import { KEYS } from './keyMap';
 import { KeyCap, KeyLegend } from './Keys';
 
@@ -28,11 +30,14 @@ export function ReasonSheet({ title, confirmLabel, reasons, lastReason = '', onR
     resolver: yupResolver(decisionSchema),
     defaultValues: { reason: lastReason },
   });
+  const { field, fieldState } = useController({ control: form.control, name: 'reason' });
+  // The form's own `setFocus` waits a tick, in which a quick typist's digit would pick a reason.
+  const input = useRef(/** @type {import('react-native').TextInput | null} */ (null));
   const submit = form.handleSubmit(({ reason }) => onReason(reason));
   useShortcuts(
     {
       ...Object.fromEntries(reasons.common.map((reason, at) => [at + 1, () => onReason(reason)])),
-      [KEYS.write]: () => form.setFocus('reason'),
+      [KEYS.write]: () => input.current?.focus(),
     },
     true,
   );
@@ -59,13 +64,16 @@ export function ReasonSheet({ title, confirmLabel, reasons, lastReason = '', onR
           />
         ))}
       </Card>
-      <FormTextField
-        control={form.control}
-        name="reason"
+      <TextField
+        ref={input}
+        value={field.value}
+        onChangeText={field.onChange}
+        error={fieldState.error?.message}
         label={moderationStrings.ownReason}
         limit={TEXT_LIMITS.decisionReason}
         enterKeyHint="done"
         submitBehavior="submit"
+        {...webProps({ blurOnSubmit: false })}
         onSubmitEditing={() => submit()}
       />
     </Sheet>
