@@ -98,6 +98,9 @@ export const test = base.extend({
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => errors.push(error));
+      page.on('console', (message) => {
+        if (message.text().includes('Content Security Policy')) errors.push(message.text());
+      });
       await page.goto('/');
       if (member) await signIn(page, member.email);
       if (path) await page.goto(path);
