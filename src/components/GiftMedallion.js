@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 import { makeStyles } from '../common/theme';
 import { GiftArt } from './GiftArt';
@@ -8,10 +9,16 @@ const ART_SHARE = 0.8;
  * A gift on a soft round ground.
  * @param {{ giftTypeId: import('../common/rules').GiftTypeId, size: number, playing?: boolean }} props
  */
-export function GiftMedallion({ size, ...art }) {
+export function GiftMedallion({ giftTypeId, size, playing }) {
+  // Covered screens stay mounted, and would go on spending the battery.
+  const inView = useIsFocused();
   return (
     <View style={[useStyles().medallion, { width: size, height: size }]}>
-      <GiftArt {...art} size={Math.round(size * ART_SHARE)} />
+      <GiftArt
+        giftTypeId={giftTypeId}
+        playing={playing && inView}
+        size={Math.round(size * ART_SHARE)}
+      />
     </View>
   );
 }

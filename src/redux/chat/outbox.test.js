@@ -136,3 +136,14 @@ test('a message for a chat that ended meanwhile closes it', async () => {
   await emptied(app);
   expect(app.store.getState().matches).toEqual({ recent: [], endedIds: [match.id] });
 });
+
+test('a chat that ended while the app was closed is erased from the device', async () => {
+  const { app, them, match } = await startChat();
+  await say(them, match, 'Between us');
+  await waitFor(() => expect(asyncStorage.dump()).toMatch(/recent.*Between us/));
+  await app.close();
+  await them.call('DELETE', `/matches/${match.id}`);
+
+  await startStore();
+  await waitFor(() => expect(asyncStorage.dump()).not.toContain('Between us'));
+});

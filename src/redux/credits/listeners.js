@@ -9,6 +9,7 @@ import {
   purchaseProgressed,
   restoreAsked,
   selectIsPurchasing,
+  selectProgress,
   shopFound,
   storeOpened,
 } from './slice';
@@ -34,8 +35,9 @@ export function listenToPurchases(listen) {
   const retryUnfinished = () => async (dispatch, getState) => {
     if (!selectIsSignedIn(getState())) return;
     const results = await dispatch(till.redeemUnfinished()).catch(() => []);
-    // Nobody asked, so a refusal is not news. Restore explains those.
-    const news = paidFor(results);
+    // A refusal is news only to someone who was told to wait. Restore explains the others.
+    const isAwaited = selectProgress(getState()).step === 'delayed';
+    const news = paidFor(results) ?? (isAwaited ? results[0] : undefined);
     if (news && !selectIsPurchasing(getState())) dispatch(purchaseProgressed(news));
   };
 

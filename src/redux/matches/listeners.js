@@ -125,7 +125,15 @@ function saveList(listen) {
     predicate: (_action, state, before) => selectList(state) !== selectList(before),
     effect(_action, { dispatch, getState }) {
       const list = selectList(getState());
-      if (list) dispatch(matchesListed(itemsOf(list)));
+      if (!list) return;
+      const listed = itemsOf(list);
+      const missing = selectRecentMatches(getState()).filter(
+        (saved) => !listed.some(({ id }) => id === saved.id),
+      );
+      dispatch(matchesListed(listed));
+      // It ended while the app was away, or it only slipped to a later page. The server knows which.
+      for (const { id } of missing)
+        dispatch(matchesApi.util.prefetch('getMatch', id, { force: true }));
     },
   });
 }

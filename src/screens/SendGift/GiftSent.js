@@ -17,7 +17,7 @@ export function GiftSent({ gift, person, onDone }) {
   const news = sendGiftStrings.sent(gift.giftTypeId);
   useAnnouncement(news);
   return (
-    <Screen scroll={false} onBack={null}>
+    <Screen scroll={false}>
       <View style={styles.moment}>
         <GiftBurst giftTypeId={gift.giftTypeId} size={GIFT_SIZE} onDone={onDone} />
         <Appear role="alert" aria-live="polite" style={styles.words}>
