@@ -34,6 +34,6 @@ export function NameLine({ card, onPhoto }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
   age: { flexShrink: 0, opacity: 0.8 },
 });

@@ -11,6 +11,7 @@ import { Text } from '../../components/Text';
 
 const PORTRAIT = 124;
 const GIFT = 76;
+const LONG_NAME = 14;
 
 /** @param {{ person: FullCard, giftTypeId: GiftTypeId }} props the person, with the gift held out */
 export function Recipient({ person, giftTypeId }) {
@@ -23,7 +24,11 @@ export function Recipient({ person, giftTypeId }) {
           <GiftMedallion giftTypeId={giftTypeId} size={GIFT} playing />
         </Appear>
       </View>
-      <Text variant="title" heading={2} align="center">
+      <Text
+        variant={person.displayName.length > LONG_NAME ? 'heading' : 'title'}
+        heading={2}
+        align="center"
+      >
         {sendGiftStrings.recipient(person.displayName)}
       </Text>
       {person.usuallyReplies && (
