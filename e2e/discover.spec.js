@@ -74,7 +74,7 @@ test('a short drag springs back, taps turn photos, and arrow keys decide', async
   const page = await open(me);
   const { photos } = await ok(me.get(`/profiles/${ada.id}`));
   async function expectPhoto(index) {
-    const drawn = (at) => topCard(page).locator(`img[src^="${photos[at].url.split('?')[0]}"]`);
+    const drawn = (at) => topCard(page).locator(`img[src*="${photos[at].url.split('?')[0]}"]`);
     await expect(drawn(index)).toBeInViewport({ ratio: 0.9 });
     await expect(drawn(1 - index)).not.toBeInViewport({ ratio: 0.1 });
     await expect(topCard(page).getByRole('img', { name: `Photo ${index + 1} of 2` })).toBeVisible();
@@ -87,6 +87,15 @@ test('a short drag springs back, taps turn photos, and arrow keys decide', async
   await expectPhoto(1);
   await topCard(page).click({ position: { x: 30, y: 200 } });
   await expectPhoto(0);
+
+  // A drag that starts on a button is still only a drag.
+  const { x, y } = await button(page, 'View Ada’s profile').boundingBox();
+  await page.mouse.move(x + 20, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(x - 16, y + 20, { steps: 6 });
+  await page.mouse.up();
+  await expect.poll(() => shiftOf(page)).toBeCloseTo(0, 0);
+  await expect(page).toHaveURL(/discover/);
 
   await page.keyboard.press('ArrowDown');
   await expect(page.getByText('You share 1 cause')).toBeVisible();
