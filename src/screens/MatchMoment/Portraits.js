@@ -42,10 +42,11 @@ function Portrait({ url, side, width, arrival }) {
 
 /** @param {{ index: number, reach: number, burst: SharedValue<number> }} props */
 function FlyingHeart({ index, reach, burst }) {
-  const angle = (index / HEARTS.length) * 2 * Math.PI;
+  // They fan out upward, clear of the words below.
+  const angle = (index / (HEARTS.length - 1) - 0.5) * Math.PI;
   const distance = reach * (index % 2 ? 1.5 : 1.2);
   const moving = useAnimatedStyle(() => ({
-    opacity: interpolate(burst.get(), [0, 0.1, 0.8, 1], [0, 1, 0.9, 0]),
+    opacity: interpolate(burst.get(), [0, 0.1, 0.95, 1], [0, 1, 1, 0]),
     transform: [
       { translateX: Math.sin(angle) * distance * burst.get() },
       { translateY: -Math.cos(angle) * distance * burst.get() },
@@ -78,7 +79,7 @@ export function Portraits({ mine, theirs }) {
     arrival.set(withSpring(1, { duration: 700, dampingRatio: 0.7 }));
     sealed.set(withDelay(MEET_MS, withSpring(1, { duration: 600, dampingRatio: 0.45 })));
     burst.set(
-      withDelay(MEET_MS, withTiming(1, { duration: 1800, easing: Easing.out(Easing.cubic) })),
+      withDelay(MEET_MS, withTiming(1, { duration: 2400, easing: Easing.out(Easing.cubic) })),
     );
   }, [arrival, burst, sealed]);
   const popping = useAnimatedStyle(() => ({ transform: [{ scale: sealed.get() }] }));

@@ -11,6 +11,7 @@ import { NoPortrait } from '../../components/NoPortrait';
 import { Photo } from '../../components/Photo';
 import { Text } from '../../components/Text';
 import { VideoPlayer } from '../../components/VideoPlayer';
+import { webProps } from '../../components/webProps';
 import { useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/me/slice';
 import { formatDistance } from '../../utils/format';
@@ -49,7 +50,8 @@ export function ProfileStory({ card }) {
   ));
 
   return (
-    <>
+    // It has no controls, so it takes the focus itself to let the keyboard scroll it.
+    <View role="article" {...webProps({ tabIndex: 0 })} style={styles.story}>
       {first ?? <NoPortrait style={styles.picture} />}
       <View style={styles.who}>
         <NameLine card={card} />
@@ -89,12 +91,13 @@ export function ProfileStory({ card }) {
         </Section>
       )}
       {others}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   picture: { width: '100%', aspectRatio: 4 / 5, borderRadius: radius.xl },
   video: { width: '100%', aspectRatio: 4 / 5 },
+  story: { gap: space.lg, borderRadius: radius.xl },
   who: { gap: space.md },
 });
