@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { CompiledQuery } from 'kysely';
 import pg from 'pg';
 import { prepareDatabase } from '../app.js';
 import { openEmbeddedDatabase } from '../demo/embeddedDatabase.js';
@@ -11,9 +12,10 @@ export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
 const log = createLog('error');
 
-/** A new database, migrated and holding the cities. `close` also removes it. */
-export async function createTestDatabase() {
+/** A new database, loaded from any `dump`, migrated and holding the cities. `close` removes it. */
+export async function createTestDatabase(dump) {
   const database = POSTGRES_URL ? await createOnPostgres() : await createEmbedded();
+  if (dump) await database.db.executeQuery(CompiledQuery.raw(`${dump}; reset all`));
   await prepareDatabase(database.db, 'test');
   return database;
 }

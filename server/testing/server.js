@@ -40,21 +40,24 @@ export const PROFILE = {
 function createTestClock() {
   let now = Date.parse('2030-06-15T12:00:00Z');
   let realAheadMs = 0;
+  let realStoppedAt;
   return {
     now: () => new Date(now),
-    realNow: () => new Date(Date.now() + realAheadMs),
+    realNow: () => new Date((realStoppedAt ?? Date.now()) + realAheadMs),
     set: (time) => void (now = Date.parse(time)),
     advance: (milliseconds) => void (now += milliseconds),
     advanceReal: (milliseconds) => void (realAheadMs += milliseconds),
+    stopReal: (time = Date.now()) => void (realStoppedAt = time),
   };
 }
 
 /**
  * The production app on a loopback port, with its own database, closed when the file's tests end.
- * Its jobs run only through `runJobs`. `env` and `adapters` add to or replace the defaults.
+ * Its jobs run only through `runJobs`. `env` and `adapters` add to or replace the defaults,
+ * and `dump` is SQL that the database starts from.
  */
-export async function startServer({ env, adapters, log } = {}) {
-  const database = await createTestDatabase();
+export async function startServer({ env, adapters, log, dump } = {}) {
+  const database = await createTestDatabase(dump);
   const mediaDir = await mkdtemp(join(tmpdir(), 'gift-dating-test-'));
   const clock = createTestClock();
   const inbox = createInbox();
@@ -141,6 +144,7 @@ export async function startServer({ env, adapters, log } = {}) {
     url,
     context,
     db: database.db,
+    databaseUrl: database.url,
     clock,
     inbox,
     mediaDir,

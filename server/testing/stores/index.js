@@ -8,12 +8,12 @@ import { startPlay } from './play.js';
 export { whileFailing } from '../loopback.js';
 
 /** `startServer`, with both real store adapters talking to stand-ins. `logged` holds its log. */
-export async function startServerWithStores({ env } = {}) {
+export async function startServerWithStores({ adapters, ...options } = {}) {
   const [apple, play] = await Promise.all([startAppStore(), startPlay()]);
   const logged = [];
   const server = await startServer({
-    env,
-    adapters: { stores: { ios: apple.adapter, android: play.adapter } },
+    ...options,
+    adapters: { ...adapters, stores: { ios: apple.adapter, android: play.adapter } },
     log: createLog('warn', { write: (line) => logged.push(line) }),
   });
 
