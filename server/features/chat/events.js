@@ -1,10 +1,8 @@
-import { Type } from 'typebox';
 import { checkMessage, cleanText } from '../../../src/common/rules/index.js';
 import { Refusal, assertValid } from '../../platform/errors.js';
-import { Id } from '../../platform/http/schemas.js';
 import { markRead } from './markRead.js';
 import { createMessageWriter } from './messageWriter.js';
-import { OutgoingMessage } from './schemas.js';
+import { OutgoingMessage, ReadMark } from './schemas.js';
 
 /** @import { Context } from '../../platform/context.js' */
 /** @import { Realtime } from '../../platform/realtime.js' */
@@ -34,7 +32,7 @@ export function chatEvents(realtime, context) {
     return receipt;
   });
 
-  realtime.on('message:read', Type.Object({ matchId: Id }), async ({ member }, { matchId }) => {
+  realtime.on('message:read', ReadMark, async ({ member }, { matchId }) => {
     await limits.memberRequests(member.id);
     await transact((tx) => markRead(tx, member.id, matchId));
     return {};

@@ -7,6 +7,8 @@ export const OutgoingMessage = Type.Object({
   body: Type.String(),
 });
 
+export const ReadMark = Type.Object({ matchId: Id });
+
 export const Message = Type.Object({
   id: Id,
   ...OutgoingMessage.properties,
