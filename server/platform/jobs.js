@@ -47,6 +47,7 @@ export function createJobRunner(context, jobs) {
   }
 
   return {
+    all: jobs,
     start() {
       timer = setInterval(tick, TICK_MS);
     },
