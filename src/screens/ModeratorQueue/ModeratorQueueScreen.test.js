@@ -3,12 +3,11 @@ import { launchApp } from '../../../jest/app';
 import { network, videoPlayers } from '../../../jest/fakes';
 import { createAccount, createMember, sendGift } from '../../../jest/members';
 import { setUpServer } from '../../../jest/server';
+import { press } from '../../../jest/user';
 import { sampleVideo } from '../../../jest/videos';
 
 setUpServer();
 
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 const itemAbout = (name) => screen.findByRole('heading', { name: new RegExp(`^${name}, \\d+`) });
 const eventually = (member, expected) =>
   waitFor(async () => expect(await member.call('GET', '/me')).toMatchObject(expected));

@@ -1,0 +1,11 @@
+import { MODERATION_QUEUES } from '../src/common/rules/index.js';
+import { ok } from './fixtures.js';
+
+/** The queues are the whole server's, so a test first clears what earlier ones left. */
+export async function emptyQueues({ member }) {
+  const moderator = await member({ moderator: true, profile: null });
+  for (const queue of MODERATION_QUEUES) {
+    const { items } = await ok(moderator.get(`/moderation/${queue}?limit=100`));
+    for (const { id } of items) await ok(moderator.post(`/moderation/${queue}/${id}/approve`, {}));
+  }
+}
