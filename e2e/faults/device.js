@@ -18,6 +18,7 @@ export function createDevice(member, urls, count) {
   let { accessToken, refreshToken } = member;
   let refreshing;
   let socket;
+  let nextUrl;
   let isClosed = false;
   /** The chat as this device knows it, by message number. */
   const history = new Map();
@@ -58,12 +59,13 @@ export function createDevice(member, urls, count) {
   async function stayConnected(matchId) {
     while (!isClosed) {
       const auth = { token: accessToken };
-      socket = io(anyUrl(), {
+      socket = io(nextUrl ?? anyUrl(), {
         transports: ['websocket'],
         auth,
         reconnection: false,
         forceNew: true,
       });
+      nextUrl = undefined;
       socket.on('message:new', remember);
       for (const name of ['connect', EVENTS_MISSED]) socket.on(name, () => catchUp(matchId));
       const cause = await new Promise((end) =>
@@ -71,7 +73,7 @@ export function createDevice(member, urls, count) {
       );
       socket.close();
       if (isClosed) return;
-      if (typeof cause === 'string') count('connections lost');
+      if (typeof cause === 'string' && !nextUrl) count('connections lost');
       if (cause.data?.code === 'unauthorized') await refresh();
       await sleep(RETRY_MS);
     }
@@ -99,6 +101,10 @@ export function createDevice(member, urls, count) {
     insist,
     stayConnected,
     send,
+    moveTo(url) {
+      nextUrl = url;
+      if (socket.connected) socket.close();
+    },
     close() {
       isClosed = true;
       socket?.close();

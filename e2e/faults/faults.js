@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 const awhile = () => sleep(randomInt(1000, 3000));
 
 /** Kills a server in each round, and takes one of the services away in turn. */
-export async function causeFaults({ deployment, servers, count }, kills) {
+export async function causeFaults({ chats, deployment, servers, count }, kills) {
   const { postgres, redis, storage, mail } = deployment;
 
   async function restart(name, service) {
@@ -31,6 +31,8 @@ export async function causeFaults({ deployment, servers, count }, kills) {
     await server.stop('SIGKILL');
     await server.start();
     count('kills');
+    // The kill left everyone on the other server, where no chat would need Redis.
+    for (const { pair } of chats) pair.forEach((device, side) => device.moveTo(servers[side].url));
     await awhile();
     await outages[round % outages.length]();
   }
