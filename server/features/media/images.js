@@ -66,11 +66,10 @@ export function renderLogo(source) {
  * @param {(upright: import('sharp').Sharp) => Promise<Files>} draw
  */
 async function render(source, draw) {
-  const { format, compression, width, height, exif } = await sharp(source, {
-    limitInputPixels: false,
-  })
+  const metadata = await sharp(source, { limitInputPixels: false })
     .metadata()
     .catch(() => Promise.reject(new Refusal('invalid_photo')));
+  const { format, compression, width, height } = metadata;
   if (!FORMATS.has(format)) throw new Refusal('invalid_photo');
   if (width * height > MAX_PHOTO_PIXELS) {
     const message = `A photo can be at most ${MAX_PHOTO_PIXELS / 1e6} megapixels.`;
@@ -78,7 +77,9 @@ async function render(source, draw) {
   }
   try {
     const isHeic = compression === 'hevc';
-    return await draw(isHeic ? await openHeic(source, exif) : sharp(source, LENIENT).autoOrient());
+    return await draw(
+      isHeic ? await openHeic(source, metadata) : sharp(source, LENIENT).autoOrient(),
+    );
   } catch (cause) {
     const message = 'That photo is damaged or incomplete. Try another.';
     throw new Refusal('invalid_photo', { message }, { cause });
@@ -89,13 +90,12 @@ async function render(source, draw) {
  * Phones put a HEIC's rotation in an `irot` box, which the decoder applies. Some converters
  * leave only the EXIF tag.
  * @param {string | Buffer} source
- * @param {Buffer} [exif]
+ * @param {import('sharp').Metadata} metadata
  */
-async function openHeic(source, exif) {
+async function openHeic(source, { width, height, exif, icc }) {
   const contents = typeof source === 'string' ? await readFile(source) : source;
-  const { data, width, height } = await heicDecoder.run(contents);
+  const heic = { contents, pixels: width * height, icc, longestSide: CARD.height };
+  const png = await heicDecoder.run(heic);
   const orientation = exif && !contents.includes('irot') && readExif(exif).Image?.Orientation;
-  return sharp(data, { raw: { width, height, channels: 4 } }).rotate(
-    EXIF_TURNS.get(orientation || 1) ?? 0,
-  );
+  return sharp(png).rotate(EXIF_TURNS.get(orientation || 1) ?? 0);
 }

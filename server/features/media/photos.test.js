@@ -54,6 +54,29 @@ for (const [format, original] of Object.entries({
   });
 }
 
+/** The card's width and its first pixel, for a HEIC that heif-enc made of flat colours. */
+async function uploadHeic(name, alter = () => {}) {
+  const heic = await readFile(new URL(`../../testing/${name}.heic`, import.meta.url));
+  alter(heic);
+  const { url } = await ok((await server.signIn()).upload('/me/photos', heic));
+  const { data, info } = await sharp(await download(url))
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return { width: info.width, colour: [...data.subarray(0, 3)] };
+}
+
+test('a Display P3 HEIC, as iPhones take, keeps its colours', async () => {
+  const { colour } = await uploadHeic('display-p3');
+  const errors = [200, 60, 80].map((expected, channel) => Math.abs(colour[channel] - expected));
+  assert.ok(Math.max(...errors) <= 4, `Got ${colour}`);
+});
+
+test("of a HEIC's pictures only the main one, whose size was checked, is decoded", async () => {
+  const makeSecondMain = (heic) => heic.writeUInt16BE(2, heic.indexOf('pitm') + 8);
+  assert.equal((await uploadHeic('two-pictures')).width, 256);
+  assert.equal((await uploadHeic('two-pictures', makeSecondMain)).width, 64);
+});
+
 test('PNG, WebP, AVIF, greyscale and CMYK are taken', async () => {
   const ada = await server.signIn();
   const image = () => plain(60, 80, 'teal');
