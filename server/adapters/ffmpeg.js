@@ -1,16 +1,14 @@
 import { execFile } from 'node:child_process';
 import { constants, setPriority } from 'node:os';
 import { promisify } from 'node:util';
-import pLimit from 'p-limit';
 import { MINUTE } from '../platform/clock.js';
 import { Refusal } from '../platform/errors.js';
+import { workQueue } from '../platform/workQueue.js';
 
 /** @import { Transcoder, VideoFacts } from './types.js' */
 
 const run = promisify(execFile);
 
-const AT_ONCE = 2;
-const MAX_WAITING = 16;
 const THREADS = 2;
 const TIME_LIMIT = 5 * MINUTE;
 const MAX_SOURCE_PIXELS = 8192 * 4352;
@@ -44,7 +42,11 @@ export const isFfmpegInstalled = (command) =>
  * @returns {Transcoder}
  */
 export function ffmpegTranscoder(command) {
-  const inTurn = pLimit(AT_ONCE);
+  const inTurn = workQueue({
+    atOnce: 2,
+    maxWaiting: 16,
+    whenFull: 'Many videos are being prepared right now. Try again in a few minutes.',
+  });
 
   /** @param {string[]} args */
   async function convert(args) {
@@ -61,13 +63,7 @@ export function ffmpegTranscoder(command) {
   }
 
   return {
-    async prepare(source, target, facts) {
-      if (inTurn.pendingCount >= MAX_WAITING) {
-        const message = 'Many videos are being prepared right now. Try again in a few minutes.';
-        throw new Refusal('unavailable', { message });
-      }
-      await inTurn(convert, argumentsFor(source, target, facts));
-    },
+    prepare: (source, target, facts) => inTurn(() => convert(argumentsFor(source, target, facts))),
   };
 }
 

@@ -5,9 +5,12 @@ import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { Refusal, invalid } from '../../platform/errors.js';
 import { memberOf } from '../../platform/http/access.js';
+import { inOwnLane } from './lanes.js';
 
 /** @import { FastifyRequest } from 'fastify' */
 /** @import { Context } from '../../platform/context.js' */
+
+/** @typedef {Pick<FastifyRequest, 'id' | 'headers' | 'file' | 'isMultipart'>} UploadRequest */
 
 export const SCRATCH_PREFIX = 'gift-dating-upload-';
 
@@ -24,28 +27,32 @@ export const UPLOAD = {
  * Streams the request's file to a scratch folder, hands it to `use`, and removes the folder.
  * @template Result
  * @param {Context} context
- * @param {Pick<FastifyRequest, 'id' | 'headers' | 'file' | 'isMultipart'>} request
- * @param {{ what: string, maxBytes: number }} limit
+ * @param {UploadRequest} request
+ * @param {{ what: string, maxBytes: number, atOnce: number }} limit
  * @param {(filePath: string) => Promise<Result>} use
  */
-export async function receiveUpload({ limits }, request, { what, maxBytes }, use) {
+export async function receiveUpload({ limits }, request, limit, use) {
+  const { what, maxBytes } = limit;
+  const { id } = memberOf(request);
   const tooLarge = () =>
     new Refusal('too_large', { message: `A ${what} can be at most ${maxBytes / 2 ** 20} MB.` });
   if (Number(request.headers['content-length']) > maxBytes + ENVELOPE_BYTES) throw tooLarge();
-  await limits.uploads(memberOf(request).id);
 
-  const folder = await mkdtemp(join(tmpdir(), SCRATCH_PREFIX));
-  try {
-    const filePath = join(folder, 'upload');
-    await saveFile(request, filePath, maxBytes, tooLarge);
-    return await use(filePath);
-  } finally {
-    await rm(folder, { recursive: true, force: true });
-  }
+  return inOwnLane(id, limit, async (inTurn) => {
+    await limits.uploads(id);
+    const folder = await mkdtemp(join(tmpdir(), SCRATCH_PREFIX));
+    try {
+      const filePath = join(folder, 'upload');
+      await saveFile(request, filePath, maxBytes, tooLarge);
+      return await inTurn(() => use(filePath));
+    } finally {
+      await rm(folder, { recursive: true, force: true });
+    }
+  });
 }
 
 /**
- * @param {Pick<FastifyRequest, 'file' | 'isMultipart'>} request
+ * @param {UploadRequest} request
  * @param {string} filePath
  * @param {number} fileSize
  * @param {() => Refusal} tooLarge

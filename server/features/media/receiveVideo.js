@@ -12,9 +12,11 @@ import { receiveUpload } from './receiveUpload.js';
 
 /** @import { VideoFacts } from '../../adapters/types.js' */
 /** @import { Context } from '../../platform/context.js' */
+/** @import { UploadRequest } from './receiveUpload.js' */
 
 /** @typedef {{ path: string, durationSec: number }} StoredVideo */
 
+const LIMIT = { what: 'video', maxBytes: MAX_VIDEO_BYTES, atOnce: 3 };
 const MAX_SECONDS = { video: MAX_VIDEO_SECONDS, selfie: MAX_SELFIE_SECONDS };
 
 // A file's own tables say how much there is to parse, so that happens where it can be stopped.
@@ -29,11 +31,11 @@ const inspector = new Piscina({
 /**
  * Takes a request's video and stores it as it will be served. It is swept unless put to use.
  * @param {Context} context
- * @param {Parameters<typeof receiveUpload>[1]} request
+ * @param {UploadRequest} request
  * @param {'video' | 'selfie'} kind
  */
 export function receiveVideo(context, request, kind) {
-  return receiveUpload(context, request, { what: 'video', maxBytes: MAX_VIDEO_BYTES }, (filePath) =>
+  return receiveUpload(context, request, LIMIT, (filePath) =>
     storeVideo(context, kind, memberOf(request).id, filePath),
   );
 }
@@ -45,7 +47,7 @@ export function receiveVideo(context, request, kind) {
  * @param {string} filePath in a scratch folder
  * @returns {Promise<StoredVideo>}
  */
-export async function storeVideo({ adapters, scope }, kind, ownerId, filePath) {
+async function storeVideo({ adapters, scope }, kind, ownerId, filePath) {
   const facts = await inspect(filePath);
   const durationSec = Math.round(facts.seconds);
   if (durationSec > MAX_SECONDS[kind]) {

@@ -1,13 +1,12 @@
 import { extname } from 'node:path';
 import parseRange from 'range-parser';
 import { Type } from 'typebox';
-import { MAX_PHOTO_BYTES } from '../../../src/common/rules/index.js';
 import { Refusal } from '../../platform/errors.js';
-import { ANYONE, UNMETERED, memberOf } from '../../platform/http/access.js';
+import { ANYONE, UNMETERED } from '../../platform/http/access.js';
 import { Id, OneOf } from '../../platform/http/schemas.js';
-import { renderPhoto } from './images.js';
-import { FILES, storageKey, storeImage } from './library.js';
-import { UPLOAD, receiveUpload } from './receiveUpload.js';
+import { FILES, storageKey } from './library.js';
+import { receivePhoto } from './receivePhoto.js';
+import { UPLOAD } from './receiveUpload.js';
 import { OwnPhoto } from './schemas.js';
 import { eraseRemovedMedia } from './sweep.js';
 import { isValidPass, photoWithPath } from './urls.js';
@@ -26,9 +25,7 @@ export function mediaRoutes(api, context) {
   api.post('/me/photos', {
     schema: { summary: 'Upload a photo for the profile', ...UPLOAD, response: { 200: OwnPhoto } },
     async handler(request) {
-      const limit = { what: 'photo', maxBytes: MAX_PHOTO_BYTES };
-      const files = await receiveUpload(context, request, limit, renderPhoto);
-      const path = await storeImage(context, 'photo', memberOf(request).id, files);
+      const path = await receivePhoto(context, request);
       return photoWithPath(context.scope(), path);
     },
   });

@@ -27,7 +27,7 @@ function sign({ keys }, path, { expires, audience }) {
  * @param {string} path
  * @param {Audience} [audience]
  */
-export function signedUrls(scope, path, audience = 'member') {
+function signedUrls(scope, path, audience = 'member') {
   const expires = ((Math.floor(+scope.realNow / WINDOW) + 2) * WINDOW) / 1000;
   const signature = sign(scope, path, { expires, audience });
   const query = `expires=${expires}&audience=${audience}&signature=${signature}`;

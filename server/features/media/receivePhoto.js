@@ -1,0 +1,31 @@
+import { MAX_PHOTO_BYTES } from '../../../src/common/rules/index.js';
+import { memberOf } from '../../platform/http/access.js';
+import { workQueue } from '../../platform/workQueue.js';
+import { renderPhoto } from './images.js';
+import { storeImage } from './library.js';
+import { receiveUpload } from './receiveUpload.js';
+
+/** @import { Context } from '../../platform/context.js' */
+/** @import { UploadRequest } from './receiveUpload.js' */
+
+const LIMIT = { what: 'photo', maxBytes: MAX_PHOTO_BYTES, atOnce: 60 };
+
+// The largest photos take hundreds of megabytes to decode.
+const inTurn = workQueue({
+  atOnce: 2,
+  maxWaiting: 200,
+  whenFull: 'Many photos are being prepared right now. Try again in a minute.',
+});
+
+/**
+ * Takes a request's photo and stores it as it will be served. It is swept unless put to use.
+ * @param {Context} context
+ * @param {UploadRequest} request
+ * @returns {Promise<string>} its path
+ */
+export async function receivePhoto(context, request) {
+  const files = await receiveUpload(context, request, LIMIT, (filePath) =>
+    inTurn(() => renderPhoto(filePath)),
+  );
+  return storeImage(context, 'photo', memberOf(request).id, files);
+}
