@@ -25,7 +25,10 @@ export async function deliverBatch(context, push, realtime) {
   if (!claimed.length) return false;
   const inTheApp = await realtime.whoIsConnected(claimed.map(({ userId }) => userId));
   const isWanted = (/** @type {ClaimedPush} */ item) =>
-    item.isSignedIn && item[KINDS[item.data.kind].setting] !== false && !inTheApp.has(item.userId);
+    item.isSignedIn &&
+    item.isStillNews &&
+    item[KINDS[item.data.kind].setting] !== false &&
+    !inTheApp.has(item.userId);
 
   const willRetry = await Promise.all(
     claimed.map((item) => isWanted(item) && attempt(context, push, item)),

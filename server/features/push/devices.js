@@ -40,7 +40,5 @@ export const forgetEndedDevices = {
   async run({ db, clock }) {
     const ended = db.selectFrom('sessions').select('id').where('expiresAt', '<=', clock.realNow());
     await db.deleteFrom('devices').where('sessionId', 'in', ended).execute();
-    const deleted = db.selectFrom('users').select('id').where('status', '=', 'deleted');
-    await db.deleteFrom('notificationSettings').where('userId', 'in', deleted).execute();
   },
 };

@@ -7,6 +7,7 @@ import { createLog } from '../../platform/log.js';
 import { fcmError, startFcm } from '../../testing/fcm.js';
 import { ok, refused, startServer } from '../../testing/server.js';
 import { endAllSessions } from '../auth/sessions.js';
+import { markRead } from '../chat/markRead.js';
 
 const fcm = await startFcm();
 const server = await startServer({ adapters: { push: fcm.push }, log: createLog('silent') });
@@ -38,6 +39,7 @@ const hasDevice = async ({ token }) =>
 test('a gift and its match reach the other person, and never the one who acted', async () => {
   const [ada, bo] = [await memberWithPhone({ credits: 10 }), await memberWithPhone()];
   const gift = await ok(server.gift(ada, bo));
+  await server.runJobs();
   const { match } = await ok(bo.post(`/gifts/${gift.id}/accept`));
   assert.deepEqual(await pushesTo(bo), [{ kind: 'gift' }]);
   assert.deepEqual(await pushesTo(ada), [{ kind: 'match', matchId: match.id }]);
@@ -87,6 +89,26 @@ test('a member who is in the app, or opens it before a retry, gets none', async 
   assert.deepEqual([await pushesTo(ada), await pushesTo(bo)], [[], []]);
 });
 
+test('a waiting push is dropped after a block, and once its messages are read', async () => {
+  const [ada, bo] = [await memberWithPhone(), await memberWithPhone()];
+  const [suitor, pest] = [await server.member({ credits: 10 }), await server.member()];
+  for (const { token } of [ada, bo]) fcm.refusals.set(token, fcmError(503, 'UNAVAILABLE'));
+  await ok(server.gift(suitor, ada));
+  const chats = [await server.match(ada, pest), await server.match(bo, pest)];
+  const socket = await pest.connect();
+  for (const { id } of chats) {
+    await socket.emitWithAck('message:send', { matchId: id, clientId: id, body: 'Hi' });
+  }
+  await server.runJobs();
+
+  for (const { id } of [suitor, pest]) await ok(ada.post('/blocks', { targetId: id }));
+  await context.transact((tx) => markRead(tx, bo.id, chats[1].id));
+  fcm.refusals.clear();
+  clock.advanceReal(MINUTE);
+  assert.deepEqual(await pushesTo(ada), []);
+  assert.deepEqual(await pushesTo(bo), [{ kind: 'match', matchId: chats[1].id }]);
+});
+
 test('work that is rolled back sends none', async () => {
   const ada = await memberWithPhone();
   const failing = context.transact(async (tx) => {
@@ -104,13 +126,13 @@ for (const [setting, kind] of Object.entries({
   reviews: 'review',
 })) {
   test(`the ${setting} switch silences that kind alone`, async () => {
-    const [ada, bo] = [await memberWithPhone(), await server.member({ credits: 10 })];
+    const [ada, bo] = [await memberWithPhone(), await server.member()];
     const allOn = { gifts: true, matches: true, messages: true, reviews: true };
     assert.deepEqual(await ok(ada.get('/me/notifications')), allOn);
     await ok(ada.patch('/me/notifications', { [setting]: false }));
     assert.deepEqual(await ok(ada.patch('/me/notifications', {})), { ...allOn, [setting]: false });
 
-    await ok(server.gift(bo, ada));
+    await ok(server.gift(await server.member({ credits: 10 }), ada));
     const { id: matchId } = await server.match(ada, bo);
     await (await bo.connect()).emitWithAck('message:send', { matchId, clientId: 'a', body: 'Hi' });
     await review(ada);

@@ -11,6 +11,25 @@ import { MINUTE, after } from '../../platform/clock.js';
 const LEASE = MINUTE;
 
 /**
+ * Whether a claimed push would still lead somewhere. While it waited, its gift may have been
+ * answered, its messages read, or the other person blocked.
+ * @param {Date} now
+ * @returns {import('kysely').RawBuilder<boolean>}
+ */
+const isStillNews = (now) => sql`
+  case data->>'kind'
+    when 'review' then true
+    when 'gift' then exists (
+      select from gifts where recipient_id = users.id and status = 'sent' and expires_at > ${now}
+    )
+    else exists (
+      select from match_sides
+      where id = (data->>'matchId')::uuid and user_id = users.id and status = 'active'
+        and (data->>'kind' = 'match' or unread_count > 0)
+    )
+  end`;
+
+/**
  * Queues each push for each of the member's devices. One that replaces a waiting push keeps its
  * turn, so a busy chat cannot hurry a retry.
  * @param {Scope} scope
@@ -35,7 +54,7 @@ export async function enqueue({ db, realNow }, pushes) {
  * @param {Scope} scope
  * @param {number} limit
  */
-export function claimDue({ db, realNow }, limit) {
+export function claimDue({ db, now, realNow }, limit) {
   return db
     .with(
       (cte) => cte('due').materialized(),
@@ -64,5 +83,6 @@ export function claimDue({ db, realNow }, limit) {
     .select(['claimed.id', 'topic', 'data', 'attempts', 'token', 'sessions.userId'])
     .select(['gifts', 'matches', 'messages', 'reviews'])
     .select((eb) => eb('status', '=', 'active').and('expiresAt', '>', realNow).as('isSignedIn'))
+    .select(isStillNews(now).as('isStillNews'))
     .execute();
 }
