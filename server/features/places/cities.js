@@ -8,6 +8,13 @@ import { areaNames, foldName } from './names.js';
 const CANDIDATES = 500;
 /** A shorter text matches whole names only: it starts too many to be of help. */
 const MIN_PREFIX_LENGTH = 2;
+/**
+ * A city weighs its population under its own name, or that name's first words. GeoNames' other
+ * names are local ("Roma"), foreign and former ones alike, so under those it weighs at most a town:
+ * enough to beat a village called Roma, but "Dili" must not mean Delhi.
+ */
+const OTHER_NAME = { share: 0.2, atMost: 40_000 };
+const UNFINISHED_SHARE = 0.05;
 const NEARBY_DEGREES = 0.5;
 
 /**
@@ -22,13 +29,19 @@ export async function findCities(scope, text, { partial }) {
     const cities = await citiesNamed(scope, name, partial && !areas.length);
     const found = cities.filter((city) =>
       areas.every((area) =>
-        areaNames(city).some((known) => (partial ? known.startsWith(area) : known === area)),
+        areaNames(city).some(
+          (known) =>
+            initialsOf(known) === area || (partial ? known.startsWith(area) : known === area),
+        ),
       ),
     );
     if (found.length) return found;
   }
   return [];
 }
+
+/** @param {string} name folded: "british columbia" gives "bc" */
+const initialsOf = (name) => name.includes(' ') && name.replace(/(\S)\S* ?/g, '$1');
 
 /**
  * The ways to split a text into a name and its areas, the plainest first.
@@ -50,29 +63,33 @@ function readings(text) {
 
 /**
  * @param {Scope} scope
- * @param {string} name folded, so it holds none of LIKE's wildcards
+ * @param {string} name folded
  * @param {boolean} partial
  */
 function citiesNamed({ db }, name, partial) {
-  const pattern = partial && name.length >= MIN_PREFIX_LENGTH ? `${name}%` : name;
-  // By population, discounted for an unfinished name and for a foreign or former one.
+  const isPrefix = partial && name.length >= MIN_PREFIX_LENGTH;
+  const isWhole = sql`name = ${name} or is_main and starts_with(name, ${`${name} `})`;
   const weight = sql`max(
-    (population + 1)::float8
-    * case when name = ${name} then 1 else 0.05 end
-    * case when is_main then 1 else 0.1 end
+    case when is_main then population + 1
+      else least((population + 1) * ${OTHER_NAME.share}::float8, ${OTHER_NAME.atMost}) end
+    * case when ${isWhole} then 1 else ${UNFINISHED_SHARE}::float8 end
   )`;
   const likeliest = db
     .selectFrom('cityNames')
     .select(['cityId', weight.as('weight')])
-    .where('name', 'like', pattern)
-    .groupBy('cityId')
+    // Names that go on after a space sort before "!", and every other that starts alike after it.
+    .where((eb) => eb.between('name', name, name + (isPrefix ? '\u{10FFFF}' : '!')))
+    .groupBy(['cityId', 'population'])
+    .$if(!isPrefix, (query) => query.having(sql`bool_or(name = ${name})`, '=', true))
     .orderBy('weight', 'desc')
+    .orderBy('population', 'desc')
     .limit(CANDIDATES);
   return db
     .selectFrom(likeliest.as('likeliest'))
     .innerJoin('cities', 'cities.id', 'cityId')
     .selectAll('cities')
     .orderBy('weight', 'desc')
+    .orderBy('population', 'desc')
     .orderBy('id')
     .execute();
 }

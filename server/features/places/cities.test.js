@@ -29,6 +29,9 @@ for (const [typed, expected] of [
   ['st louis', /^St. Louis, Missouri/],
   ['new york', /^New York City/],
   ['Washington, D.C.', /^Washington, .*United States/],
+  ['Vancouver, BC', /^Vancouver, British Columbia/],
+  ['sydney nsw', /^Sydney, New South Wales/],
+  ['Моск', /^Moscow/],
   ['san fr', /^San Francisco, California/],
   ['lon', /^London, England/],
 ]) {
@@ -49,6 +52,26 @@ test('a bare name means the most populous, and a search result is saved by its i
   );
   const [{ id }] = (await ok(ada.get('/cities?q=paris,+tx'))).items;
   assert.equal(Math.round((await ok(ada.patch('/me/profile', { cityId: id }))).lng), -96);
+});
+
+test("a city's own name beats a larger one's foreign or former name, and a village's does not", async () => {
+  const meant = {
+    Dili: 'Dili -9',
+    Petrópolis: 'Petrópolis -23',
+    Salisbury: 'Salisbury 51',
+    Porto: 'Porto 41',
+    Geneva: 'Genève 46',
+    Roma: 'Rome 42',
+    'New York': 'New York City 41',
+    Frankfurt: 'Frankfurt am Main 50',
+    León: 'León de los Aldama 21',
+  };
+  const found = {};
+  for (const typed of Object.keys(meant)) {
+    const { city, lat } = await ok(ada.patch('/me/profile', { city: typed }));
+    found[typed] = `${city} ${Math.round(lat)}`;
+  }
+  assert.deepEqual(found, meant);
 });
 
 test('an unknown or unfinished city is a clear error', async () => {
