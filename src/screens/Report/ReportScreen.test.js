@@ -65,7 +65,7 @@ test('blocking from a gift takes its sender out of Gifts and Discover, until the
 
   await screen.findByText('You blocked Dee.');
   await waitFor(() =>
-    expect(screen.queryAllByText(/^Dee/, { includeHiddenElements: true })).toEqual([]),
+    expect(screen.queryAllByText(/^Dee/, { includeHiddenElements: true }).length).toBe(0),
   );
 
   await openSetting(/^Blocked people/);

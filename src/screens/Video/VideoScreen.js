@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { MAX_VIDEO_SECONDS } from '../../common/rules';
 import { navigationStrings } from '../../common/strings/navigation';
-import { draftStrings, videoStrings } from '../../common/strings/video';
+import { videoStrings } from '../../common/strings/video';
 import { Screen } from '../../components/Screen';
 import { VideoRecorder } from '../../components/VideoRecorder';
 import { useAppSelector } from '../../redux/hooks';
 import { selectMe } from '../../redux/me/slice';
 import { uploadVideo } from '../../redux/video/uploads';
+import { CaptureSteps } from '../shared/CaptureSteps';
 import { DraftReview } from '../shared/DraftReview';
-import { LeaveGuard } from '../shared/LeaveGuard';
-import { useHardwareBack } from '../shared/useHardwareBack';
 import { useVideoDraft } from '../shared/useVideoDraft';
 import { CurrentVideo } from './CurrentVideo';
 import { DeleteVideo } from './DeleteVideo';
@@ -22,40 +21,33 @@ export function VideoScreen() {
   const draft = useVideoDraft(uploadVideo);
   const gallery = useGallery(draft.replace);
   const hasVideo = Boolean(current && current.status !== 'rejected');
-  const closeCamera = () => setFilming(false);
-  useHardwareBack(filming ? closeCamera : undefined);
 
   function record() {
     gallery.dismiss();
     setFilming(true);
   }
 
-  function step() {
-    if (filming) {
-      return (
-        <Screen title={videoStrings.record} scroll={false} onBack={closeCamera}>
-          <VideoRecorder
-            limitSeconds={MAX_VIDEO_SECONDS}
-            onRecorded={(video) => {
-              draft.replace(video);
-              closeCamera();
-            }}
-          />
-        </Screen>
-      );
-    }
-    if (draft.video) {
-      return (
-        <DraftReview
-          draft={draft}
-          sendLabel={videoStrings.upload}
-          note={hasVideo ? videoStrings.replaces : undefined}
-        >
-          <Sources another gallery={gallery} onRecord={record} />
-        </DraftReview>
-      );
-    }
-    return (
+  const review = (
+    <DraftReview
+      draft={draft}
+      sendLabel={videoStrings.upload}
+      note={hasVideo ? videoStrings.replaces : undefined}
+    >
+      <Sources another gallery={gallery} onRecord={record} />
+    </DraftReview>
+  );
+
+  return (
+    <CaptureSteps
+      draft={draft}
+      filming={filming}
+      onCloseCamera={() => setFilming(false)}
+      cameraTitle={videoStrings.record}
+      renderCamera={(onRecorded) => (
+        <VideoRecorder limitSeconds={MAX_VIDEO_SECONDS} onRecorded={onRecorded} />
+      )}
+      review={review}
+    >
       <Screen
         title={navigationStrings.titles.Video}
         actions={current && <DeleteVideo />}
@@ -63,17 +55,6 @@ export function VideoScreen() {
       >
         <CurrentVideo video={current} />
       </Screen>
-    );
-  }
-
-  return (
-    <>
-      {step()}
-      <LeaveGuard
-        when={Boolean(draft.video)}
-        title={draftStrings.leaveTitle}
-        message={draftStrings.leaveMessage}
-      />
-    </>
+    </CaptureSteps>
   );
 }
