@@ -34,6 +34,9 @@ export function createRelay(io, { events, redis, watch }, authenticate) {
     );
 
   events.on('notice', ({ userId, name, payload, exceptSocketId }) => {
+    // Most members have one device, and encoding an event for nobody is not free.
+    const [first, second] = io.sockets.adapter.rooms.get(userRoom(userId)) ?? [];
+    if (!redis && !second && first === exceptSocketId) return;
     io.to(userRoom(userId))
       .except(exceptSocketId ?? [])
       .emit(name, payload);

@@ -53,7 +53,8 @@ export function createMessageWriter({ scope }) {
     while (waiting.length) {
       const batch = takeBatch();
       await store(batch.map(({ draft }) => draft)).then(
-        (stored) => batch.forEach(({ resolve }, index) => resolve(stored[index])),
+        // Answering waits until the next write has left, so that the two overlap.
+        (stored) => setImmediate(() => batch.forEach(({ resolve }, i) => resolve(stored[i]))),
         (error) => batch.forEach(({ reject }) => reject(error)),
       );
     }

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { PREPARED } from '../../platform/database/prepared.js';
 
 /** @import { OutgoingMessage } from '../../../src/common/rules/index.js' */
 /** @import { Scope } from '../../platform/context.js' */
@@ -60,7 +61,7 @@ export async function storeMessages({ db, now }, drafts) {
     select place, id, seq, ${now}::timestamptz as sent_at, recipient_id from fresh
     union all
     select place, id, seq, sent_at, null from repeats
-  `;
+    ${PREPARED}`;
   const { rows } = await statement.execute(db);
   const byPlace = new Map(rows.map((row) => [row.place, row]));
   return drafts.map((_draft, index) => byPlace.get(index + 1));
