@@ -167,10 +167,13 @@ test('the download holds all that the member gave, and nobody else’s words', a
 
 test('a long history comes whole and in order, and so does an empty one', async () => {
   const her = await server.member();
-  const match = await server.match(await server.member(), her);
-  const bodies = Array.from({ length: 1000 }, (_, index) => `"Line" ${index}\n`);
-  const drafts = bodies.map((body) => ({
-    matchId: match.id,
+  const chats = [];
+  while (chats.length < 3) chats.push((await server.match(await server.member(), her)).id);
+  chats.sort();
+  // A page ends in the middle of a chat, and the next one at the end of another.
+  const bodies = Array.from({ length: 1500 }, (_, index) => `"Line" ${index}\n`);
+  const drafts = bodies.map((body, index) => ({
+    matchId: chats[(index >= 700) + (index >= 1000)],
     senderId: her.id,
     clientId: body,
     body,

@@ -6,12 +6,10 @@ import { loadMe } from './me.js';
 /** @import { RawBuilder } from 'kysely' */
 /** @import { Scope } from '../../platform/context.js' */
 
-/**
- * Rows of a table: those that fit `where`, paged by the unique column `key`.
- * @typedef {{ table: string, where: Record<string, unknown>, key: string, columns: string }} Rows
- */
+/** @typedef {Record<string, unknown>} Row */
 
 const PAGE_SIZE = 500;
+const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
 /**
  * A member's data as JSON text, a page at a time, so that memory use does not grow with it.
@@ -67,29 +65,35 @@ async function loadSummary(scope, userId) {
 function listsOf(scope, userId) {
   /** @type {(table: string, owner: string, key: string, columns: string) => ReturnType<typeof readPages>} */
   const own = (table, owner, key, columns) =>
-    readPages(scope, { table, where: { [owner]: userId }, key, columns });
+    readPages(
+      scope,
+      (last) => sql`
+        select ${sql.raw(columns)}, ${sql.ref(key)} as page_key from ${sql.table(table)}
+        where ${sql.ref(owner)} = ${userId} and ${last ? sql`${sql.ref(key)} > ${last.pageKey}` : sql`true`}
+        order by page_key`,
+    );
   const gift = 'id, gift_type_id, charity_id, credits_spent, status, created_at, responded_at';
 
-  async function* messages() {
-    for await (const matches of own('match_sides', 'user_id', 'id', 'id')) {
-      for (const { id } of matches) {
-        const where = { matchId: id, senderId: userId };
-        yield* readPages(scope, {
-          table: 'messages',
-          where,
-          key: 'seq',
-          columns: 'match_id, body, sent_at',
-        });
-      }
-    }
-  }
+  const messages = readPages(
+    scope,
+    ({ matchId = NIL_UUID, pageKey = 0 } = {}) => sql`
+      select match_id, body, sent_at, seq as page_key
+      from (select id from match_sides where user_id = ${userId} and id >= ${matchId} order by id) chat,
+      lateral (
+        select * from messages
+        where match_id = chat.id and sender_id = ${userId}
+          and seq > case chat.id when ${matchId} then ${pageKey}::int else 0 end
+        order by seq limit ${PAGE_SIZE}
+      ) sent
+      order by chat.id, seq`,
+  );
 
   return {
     swipes: own('swipes', 'swiper_id', 'target_id', 'target_id, action, created_at'),
     giftsSent: own('gifts', 'sender_id', 'seq', `${gift}, recipient_id, note`),
     giftsReceived: own('gifts', 'recipient_id', 'seq', `${gift}, sender_id`),
     matches: own('match_sides', 'user_id', 'id', 'id, other_id, origin, status, created_at'),
-    messages: messages(),
+    messages,
     credits: own('credit_ledger', 'user_id', 'id', 'delta, kind, gift_id, created_at'),
     purchases: own('store_purchases', 'user_id', 'id', 'id, credits, refunded_share, granted_at'),
     blocks: own('blocks', 'blocker_id', 'blocked_id', 'blocked_id, created_at'),
@@ -99,23 +103,17 @@ function listsOf(scope, userId) {
 
 /**
  * @param {Scope} scope
- * @param {Rows} rows
- * @returns {AsyncGenerator<Record<string, unknown>[]>}
+ * @param {(last?: Row) => RawBuilder<unknown>} rowsAfter an ordered query that has a `page_key`
+ * @returns {AsyncGenerator<Row[]>}
  */
-async function* readPages({ db }, { table, where, key, columns }) {
-  const filters = Object.entries(where).map(
-    ([column, value]) => sql`${sql.ref(column)} = ${value}`,
-  );
-  let pastLast = sql`true`;
-  for (;;) {
-    /** @type {RawBuilder<{ pageKey: unknown }>} */
-    const page = sql`
-      select ${sql.raw(columns)}, ${sql.ref(key)} as page_key from ${sql.table(table)}
-      where ${sql.join([...filters, pastLast], sql` and `)}
-      order by page_key limit ${PAGE_SIZE}`;
+async function* readPages({ db }, rowsAfter) {
+  /** @type {Row | undefined} */
+  let last;
+  do {
+    /** @type {RawBuilder<Row>} */
+    const page = sql`${rowsAfter(last)} limit ${PAGE_SIZE}`;
     const { rows } = await page.execute(db);
     if (rows.length) yield rows.map(({ pageKey: _, ...row }) => row);
-    if (rows.length < PAGE_SIZE) return;
-    pastLast = sql`${sql.ref(key)} > ${rows[PAGE_SIZE - 1].pageKey}`;
-  }
+    last = rows[PAGE_SIZE - 1];
+  } while (last);
 }

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+import { anyOf } from '../../platform/database/sql.js';
 import { toPage } from '../../platform/http/paging.js';
 
 /** @import { Insertable } from 'kysely' */
@@ -6,19 +8,36 @@ import { toPage } from '../../platform/http/paging.js';
 /** @import { CreditLedgerTable } from '../../platform/database/tables.js' */
 /** @import { PageRequest } from '../../platform/http/paging.js' */
 
+/** @typedef {Omit<Insertable<CreditLedgerTable>, 'createdAt'>} Entry */
+
 /**
  * The only way that a balance changes. The database refuses an entry that would make it negative.
  * @param {Tx} tx
- * @param {Omit<Insertable<CreditLedgerTable>, 'createdAt'>} entry
+ * @param {Entry[]} entries
+ * @returns the members concerned, with their new balances
+ */
+export async function postEntries({ db, now, notify }, entries) {
+  await sql`
+    insert into credit_ledger (user_id, delta, kind, gift_id, store_transaction_id, created_at)
+    select *, ${now} from json_to_recordset(${JSON.stringify(entries)}::json)
+      as entry ("userId" uuid, delta integer, kind text, "giftId" uuid, "storeTransactionId" text)
+  `.execute(db);
+  const members = await db
+    .selectFrom('users')
+    .select(['id', 'balance'])
+    .where('id', '=', anyOf(entries.map(({ userId }) => userId)))
+    .execute();
+  for (const { id, balance } of members) notify(id, 'credits:changed', { balance });
+  return members;
+}
+
+/**
+ * @param {Tx} tx
+ * @param {Entry} entry
  * @returns {Promise<number>} the new balance
  */
 export async function postEntry(tx, entry) {
-  await tx.db
-    .insertInto('creditLedger')
-    .values({ ...entry, createdAt: tx.now })
-    .execute();
-  const balance = await balanceOf(tx, entry.userId);
-  tx.notify(entry.userId, 'credits:changed', { balance });
+  const [{ balance }] = await postEntries(tx, [entry]);
   return balance;
 }
 

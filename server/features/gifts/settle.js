@@ -1,5 +1,5 @@
 import { anyOf } from '../../platform/database/sql.js';
-import { postEntry } from '../credits/ledger.js';
+import { postEntries } from '../credits/ledger.js';
 import { loadGifts, pendingGiftBetween } from '../giftRecords/records.js';
 
 /** @import { Tx } from '../../platform/context.js' */
@@ -29,13 +29,17 @@ export async function settleGifts(tx, giftIds, status) {
     tx,
     settled.map(({ id }) => id),
   );
+  if (status === 'expired') {
+    await postEntries(
+      tx,
+      gifts.map(({ id: giftId, senderId: userId, creditsSpent: delta }) => {
+        return { userId, delta, kind: 'gift_refund', giftId };
+      }),
+    );
+  }
   for (const gift of gifts) {
-    const { id: giftId, senderId, recipientId, creditsSpent } = gift;
-    if (status === 'expired') {
-      await postEntry(tx, { userId: senderId, delta: creditsSpent, kind: 'gift_refund', giftId });
-    }
-    tx.notify(senderId, 'gift:updated', gift);
-    tx.notify(recipientId, 'gift:updated', gift);
+    tx.notify(gift.senderId, 'gift:updated', gift);
+    tx.notify(gift.recipientId, 'gift:updated', gift);
   }
   return gifts;
 }

@@ -37,7 +37,7 @@ export async function closeMatches(tx, userId, which) {
     .where((eb) => eb.and({ userId, ...which }));
   const closed = await tx.db
     .updateTable('matches')
-    .set({ status: 'unmatched', closedAt: tx.now })
+    .set({ status: 'unmatched', closedAt: tx.now, activeAt: tx.now })
     .where('id', 'in', chosen)
     .where('status', '=', 'active')
     .returning(['id', 'userAId', 'userBId'])

@@ -36,7 +36,7 @@ export function matchBetween(viewerId, otherId) {
  * @param {string} viewerId
  * @param {Expression<unknown>} otherId
  */
-function isPair(viewerId, otherId) {
+export function isPair(viewerId, otherId) {
   return sql`user_a_id = least(${viewerId}::uuid, ${otherId})
     and user_b_id = greatest(${viewerId}::uuid, ${otherId})`;
 }

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
-import { REPORTABLE_DAYS } from '../../../src/common/rules/index.js';
+import { GIFT_LIFETIME_DAYS, REPORTABLE_DAYS } from '../../../src/common/rules/index.js';
 import { DAY, before } from '../../platform/clock.js';
 import { toPage } from '../../platform/http/paging.js';
+import { isPair } from '../profiles/visibility.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { Page, ReportableMember } from '../../../src/common/rules/index.js' */
@@ -10,6 +11,7 @@ import { toPage } from '../../platform/http/paging.js';
 
 /**
  * Recent past matches and gift senders, listed alike whether they unmatched, blocked or left.
+ * A match is dated by its end and a gift by its sending. Each source gives only its latest rows.
  * @param {Scope} scope
  * @param {string} userId
  * @param {PageRequest} page whose cursor is a count of rows to skip
@@ -17,21 +19,29 @@ import { toPage } from '../../platform/http/paging.js';
  */
 export async function listReportable({ db, now }, userId, { cursor, limit }) {
   const skip = Number(cursor ?? 0);
+  const wanted = skip + limit + 1;
+  const since = before(now, REPORTABLE_DAYS * DAY);
+  // A closed match's `active_at`, which is indexed, is when it closed.
+  const ended = sql`
+    select other_id as user_id, 'match' as connection, active_at as at from match_sides
+    where user_id = ${userId} and status = 'unmatched' and active_at > ${since}
+    order by at desc, other_id limit ${wanted}`;
+  const gifted = sql`
+    select sender_id, 'gift', created_at from gifts
+    where recipient_id = ${userId} and created_at > ${before(since, GIFT_LIFETIME_DAYS * DAY)}
+      and status <> 'accepted' and coalesce(responded_at, expires_at) > ${since}
+      and seq = (
+        select max(seq) filter (where status <> 'accepted') from gifts others
+        where sender_id = gifts.sender_id and recipient_id = gifts.recipient_id
+      )
+      and (
+        select closed_at > ${since} from matches where ${isPair(userId, sql.ref('sender_id'))}
+      ) is not true
+    order by created_at desc, sender_id limit ${wanted}`;
   /** @type {RawBuilder<Omit<ReportableMember, 'at'> & { at: Date }>} */
   const query = sql`
     select user_id, display_name, connection, at
-    from (
-      select distinct on (user_id) * from (
-        select other_id as user_id, 'match' as connection, closed_at as at
-        from match_sides where user_id = ${userId} and status = 'unmatched'
-        union all
-        select sender_id, 'gift', coalesce(responded_at, case when expires_at <= ${now} then expires_at end, created_at)
-        from gifts where recipient_id = ${userId} and status <> 'accepted'
-      ) contacts
-      where at > ${before(now, REPORTABLE_DAYS * DAY)}
-      order by user_id, connection desc, at desc
-    ) latest
-    join profiles using (user_id)
+    from ((${ended}) union all (${gifted})) contacts join profiles using (user_id)
     order by at desc, user_id
     offset ${skip} limit ${limit + 1}`;
   const { rows } = await query.execute(db);

@@ -48,6 +48,16 @@ test('blocking first or deleting the account does not prevent a report', async (
   }
 });
 
+test('someone is listed once, however many gifts they sent and whether or not a match ended', async () => {
+  const [her, him] = [await server.member(), await server.member({ credits: 30 })];
+  await ok(server.gift(him, her));
+  server.clock.advance(8 * DAY);
+  await ok(server.gift(him, her));
+  assert.deepEqual(await reportable(her), [[him.id, 'gift']]);
+  await ok(her.delete(`/matches/${(await server.match(her, him)).id}`));
+  assert.deepEqual(await reportable(her), [[him.id, 'match']]);
+});
+
 test('past matches and gift senders are listed for 30 days', async () => {
   const { her, him, match } = await chatAfterGift();
   assert.deepEqual(await reportable(her), []);

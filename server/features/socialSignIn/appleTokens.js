@@ -43,6 +43,7 @@ export const revokeAppleTokens = {
       .innerJoin('users', 'users.id', 'userId')
       .select(['userId', 'sealedToken', 'failures'])
       .where('status', '=', 'deleted')
+      .where('erasedAt', 'is', null)
       .where((eb) => eb('retryAt', 'is', null).or('retryAt', '<=', clock.realNow()))
       .limit(BATCH)
       .execute();
