@@ -57,6 +57,17 @@ test('the sample member has credits, gifts and a chat waiting, also after the gi
   assert.equal((await ok(maya.get('/me'))).balance, 30);
   assert.equal((await ok(maya.get('/charities'))).items.length, 24);
   assert.deepEqual(await ok(maya.get('/me/badges')), { giftsWaiting: 3, unreadChats: 1 });
+  const sent = (await ok(maya.get('/gifts?box=sent'))).items;
+  assert.deepEqual(
+    sent.map(({ status }) => status),
+    ['sent', 'accepted'],
+  );
+  const shares = (await ok(maya.get('/me/charities'))).items;
+  assert.equal(
+    shares.reduce((sum, { credits }) => sum + credits, 0),
+    15,
+  );
+
   await ok(client().post('/demo/clock', { advanceSeconds: 7 * 86400 }));
   assert.equal((await ok(maya.get('/me/badges'))).giftsWaiting, 0);
   await enter('member');
