@@ -20,7 +20,8 @@ const UNDEFINED_TABLE = '42P01';
 /**
  * Runs one operator's command on the database of a server or a demo. Beyond DATABASE_URL it asks
  * only for what the command `needs`: `storage` to write media, and `secret` to sign or hash
- * anything, since the context's keys are otherwise throwaway ones.
+ * anything, since the context's keys are otherwise throwaway ones. Nothing signed with those gets
+ * out: an event leaves as no more than the id of a member who should fetch afresh.
  * @param {(context: Context) => Promise<unknown>} work
  * @param {{ storage?: boolean, secret?: boolean }} [needs]
  */

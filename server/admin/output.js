@@ -12,7 +12,7 @@ export function printTable(headings, rows) {
     row.map((cell) => String(cell).replace(/\p{Cc}+/gu, ' ')),
   );
   const columns = headings.map((_, column) => ({
-    width: Math.max(...lines.map((cells) => cells[column].length)),
+    width: lines.reduce((widest, cells) => Math.max(widest, cells[column].length), 0),
     numeric: rows.some((row) => typeof row[column] === 'number'),
   }));
   for (const cells of lines) {

@@ -1,4 +1,5 @@
 import { createRemoteJWKSet, errors, jwtVerify } from 'jose';
+import { cleanEmail } from '../../../src/common/rules/index.js';
 import { Refusal } from '../../platform/errors.js';
 
 const CLOCK_TOLERANCE_SECONDS = 30;
@@ -38,7 +39,8 @@ export function idTokenVerifier({ name, keysUrl, issuer, audience }) {
     });
     // Apple may send the flag as text.
     const isVerified = String(payload.email_verified) === 'true';
-    const email = isVerified && typeof payload.email === 'string' ? payload.email : null;
+    const email =
+      isVerified && typeof payload.email === 'string' ? cleanEmail(payload.email) : null;
     return { sub: String(payload.sub), email, claims: payload };
   };
 }

@@ -73,6 +73,11 @@ test('an identity is the provider and its subject, never the e-mail address', as
   assert.equal(me.user.id, first.user.id);
 });
 
+test("a provider's address is kept in lower case, as the operator's commands look it up", async () => {
+  const tokens = await ok(withGoogle({ email: 'Ada.King@Example.com', email_verified: true }));
+  assert.equal(await emailOf(tokens), 'ada.king@example.com');
+});
+
 test('an address that the provider has not verified is not kept', async () => {
   const tokens = await ok(withGoogle({ email: 'a@example.com', email_verified: 'false' }));
   assert.equal(await emailOf(tokens), null);
