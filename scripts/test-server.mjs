@@ -25,4 +25,10 @@ const { status } = spawnSync(process.execPath, ['--test', '--test-reporter=spec'
   env: { ...process.env, ...(postgres && { TEST_DATABASE_URL: postgres.url }) },
 });
 postgres?.remove();
+if (!postgres && !process.env.TEST_DATABASE_URL) {
+  console.warn(
+    "\nOn the embedded database the operator's commands are skipped, and no requests really race." +
+      '\nTo test those too: npm run test:server -- --postgres\n',
+  );
+}
 process.exit(status ?? 1);
