@@ -4,7 +4,7 @@ import { memberOf } from '../../platform/http/access.js';
 import { NoContent, Nullable, OneOf } from '../../platform/http/schemas.js';
 import { User } from '../auth/tokenReply.js';
 import { OwnProfile } from '../profiles/schemas.js';
-import { OwnVideo } from '../videos/routes.js';
+import { OwnVideo } from '../videos/schemas.js';
 import { loadBadges } from './badges.js';
 import { downloadData } from './download.js';
 import { loadMe } from './me.js';

@@ -1,3 +1,4 @@
+import { lockUsers } from '../../platform/database/locks.js';
 import { Refusal } from '../../platform/errors.js';
 import { keyedHash } from '../../platform/keys.js';
 
@@ -48,4 +49,14 @@ export async function findOrCreateAccount({ db, keys, now }, { subject, email })
 /** @param {'active' | 'blocked' | 'deleted'} status */
 export function assertActive(status) {
   if (status !== 'active') throw new Refusal(status === 'blocked' ? 'blocked' : 'unauthorized');
+}
+
+/**
+ * Locks a member, and refuses if their account was blocked or deleted since the request began.
+ * @param {Tx} tx
+ * @param {string} userId
+ */
+export async function lockActiveUser(tx, userId) {
+  const [user] = await lockUsers(tx, [userId]);
+  assertActive(user.status);
 }

@@ -2,25 +2,8 @@ import { Type } from 'typebox';
 import { CREDIT_PACKS } from '../../../src/common/rules/index.js';
 import { memberOf } from '../../platform/http/access.js';
 import { PageOf, pageFields, wholeList } from '../../platform/http/paging.js';
-import { Nullable, OneOf, Time } from '../../platform/http/schemas.js';
 import { balanceOf, listEntries } from './ledger.js';
-
-export const Balance = Type.Object({ balance: Type.Integer() });
-
-const CreditPack = Type.Object({
-  id: Type.String(),
-  productId: Type.String(),
-  credits: Type.Integer(),
-});
-
-const LedgerEntry = Type.Object({
-  id: Type.String(),
-  delta: Type.Integer(),
-  reason: OneOf(['purchase', 'gift', 'refund']),
-  kind: OneOf(['pack', 'grant', 'gift', 'gift_refund', 'store_refund', 'refund_reversal']),
-  giftTypeId: Nullable(Type.String()),
-  createdAt: Time,
-});
+import { Balance, CreditPack, LedgerEntry } from './schemas.js';
 
 /** @type {import('../index.js').Routes} */
 export function creditRoutes(api, { scope }) {

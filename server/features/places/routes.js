@@ -1,17 +1,8 @@
 import { Type } from 'typebox';
 import { PageOf, pageFields, wholeList } from '../../platform/http/paging.js';
-import { Nullable } from '../../platform/http/schemas.js';
 import { findCities } from './cities.js';
 import { describeArea } from './names.js';
-
-export const CityText = Type.String({ maxLength: 200 });
-
-const City = Type.Object({
-  id: Type.String(),
-  name: Type.String(),
-  region: Nullable(Type.String()),
-  country: Type.String(),
-});
+import { City, CityText } from './schemas.js';
 
 /** @type {import('../index.js').Routes} */
 export function placeRoutes(api, { scope }) {

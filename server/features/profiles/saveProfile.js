@@ -4,9 +4,8 @@ import {
   PROFILE_CHECKS,
   cleanText,
 } from '../../../src/common/rules/index.js';
-import { lockUsers } from '../../platform/database/locks.js';
 import { Refusal, assertValid, invalid } from '../../platform/errors.js';
-import { assertActive } from '../auth/accounts.js';
+import { lockActiveUser } from '../auth/accounts.js';
 import { setMediaState } from '../media/library.js';
 import { checkLanguage } from './language.js';
 import { findProfile, toOwnProfile } from './ownProfile.js';
@@ -31,8 +30,7 @@ export const causeMask = (causeIds) =>
  * @returns {Promise<SavedProfile>}
  */
 export async function saveProfile(tx, userId, changes, { mayCreate }) {
-  const [user] = await lockUsers(tx, [userId]);
-  assertActive(user.status);
+  await lockActiveUser(tx, userId);
   const current = await findProfile(tx, userId);
   if (!current && !mayCreate) throw new Refusal('profile_required');
 

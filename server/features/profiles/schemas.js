@@ -7,7 +7,7 @@ import {
 } from '../../../src/common/rules/index.js';
 import { Id, Nullable, OneOf } from '../../platform/http/schemas.js';
 import { OwnPhoto, Photo } from '../media/schemas.js';
-import { CityText } from '../places/routes.js';
+import { CityText } from '../places/schemas.js';
 
 const Gender = OneOf(GENDERS);
 const CauseIds = Type.Array(OneOf(CAUSE_IDS));

@@ -12,7 +12,7 @@ const USER_ID = new RegExp(`^${UUID_PATTERN}$`);
 
 /**
  * Credits a purchase that has not been granted before. A blocked or deleted account gets nothing
- * that it could not spend: the purchase stays unfinished, for the store to refund.
+ * that it could not spend: the purchase stays unfinished, and is granted if a block is lifted.
  * @param {Tx} tx with the purchase locked
  * @param {{ id: string, userId: string, purchase: Purchase, sandboxCap: number }} sale
  * @returns {Promise<{ credits: number } | { refusal: ErrorCode }>}

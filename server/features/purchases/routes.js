@@ -1,16 +1,9 @@
 import { Type } from 'typebox';
 import { ANYONE, memberOf } from '../../platform/http/access.js';
-import { NoContent, OneOf } from '../../platform/http/schemas.js';
-import { Balance } from '../credits/routes.js';
-import { PLATFORMS, STORE_NAMES, receiveNotification, redeemReceipt } from './intake.js';
-
-export const Claim = Type.Object({
-  platform: OneOf(PLATFORMS),
-  receipt: Type.String({
-    minLength: 1,
-    description: "StoreKit's signed transaction, or Google Play's purchase token",
-  }),
-});
+import { NoContent } from '../../platform/http/schemas.js';
+import { Balance } from '../credits/schemas.js';
+import { STORE_NAMES, receiveNotification, redeemReceipt } from './intake.js';
+import { Claim } from './schemas.js';
 
 const NOTIFICATIONS = /** @type {const} */ ([
   { path: 'apple', platform: 'ios', body: Type.Object({ signedPayload: Type.String() }) },

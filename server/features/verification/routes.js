@@ -1,8 +1,7 @@
 import { Type } from 'typebox';
-import { lockUsers } from '../../platform/database/locks.js';
 import { memberOf } from '../../platform/http/access.js';
 import { Id, Time } from '../../platform/http/schemas.js';
-import { assertActive } from '../auth/accounts.js';
+import { lockActiveUser } from '../auth/accounts.js';
 import { UPLOAD } from '../media/receiveUpload.js';
 import { receiveVideo } from '../media/receiveVideo.js';
 import { issuePose, requirePose } from './poses.js';
@@ -37,8 +36,7 @@ export function verificationRoutes(api, context) {
       const posePrompt = await requirePose(scope(), id);
       const { path } = await receiveVideo(context, request, 'selfie');
       return transact(async (tx) => {
-        const [user] = await lockUsers(tx, [id]);
-        assertActive(user.status);
+        await lockActiveUser(tx, id);
         return submitRequest(tx, id, { posePrompt, selfieVideoPath: path });
       });
     },

@@ -1,21 +1,12 @@
-import { Type } from 'typebox';
 import { lockUsers } from '../../platform/database/locks.js';
 import { memberOf } from '../../platform/http/access.js';
-import { Id, NoContent, Nullable, OneOf } from '../../platform/http/schemas.js';
-import { assertActive } from '../auth/accounts.js';
+import { NoContent } from '../../platform/http/schemas.js';
+import { lockActiveUser } from '../auth/accounts.js';
 import { UPLOAD } from '../media/receiveUpload.js';
 import { receiveVideo } from '../media/receiveVideo.js';
 import { requireProfile } from '../profiles/ownProfile.js';
+import { OwnVideo } from './schemas.js';
 import { deleteVideo, submitVideo } from './videos.js';
-
-export const OwnVideo = Type.Object({
-  id: Id,
-  storagePath: Type.String(),
-  status: OneOf(['in_review', 'approved', 'rejected']),
-  durationSec: Type.Integer(),
-  rejectReason: Nullable(Type.String()),
-  url: Nullable(Type.String()),
-});
 
 /** @type {import('../index.js').Routes} */
 export function videoRoutes(api, context) {
@@ -30,8 +21,7 @@ export function videoRoutes(api, context) {
       await requireProfile(context.scope(), id);
       const video = await receiveVideo(context, request, 'video');
       return context.transact(async (tx) => {
-        const [user] = await lockUsers(tx, [id]);
-        assertActive(user.status);
+        await lockActiveUser(tx, id);
         return submitVideo(tx, id, video);
       });
     },
