@@ -1,7 +1,10 @@
-import { FilePathSource, Input, MATROSKA, MP4, QTFF, WEBM } from 'mediabunny';
+import { FilePathSource, Input, LogLevel, Logging, MATROSKA, MP4, QTFF, WEBM } from 'mediabunny';
 import { isCutOff } from './isCutOff.js';
 
 /** @import { VideoFacts } from '../../adapters/types.js' */
+
+// Its remarks on a damaged file would be lines of plain text in the JSON log.
+Logging.level = LogLevel.Silent;
 
 /**
  * Reads a video's facts from its streams, not from what its header claims.

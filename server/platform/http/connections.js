@@ -1,4 +1,6 @@
+import { STATUS_CODES, maxHeaderSize } from 'node:http';
 import { HOUR, MINUTE, SECOND } from '../clock.js';
+import { Refusal } from '../errors.js';
 
 /** @import { Api } from './server.js' */
 
@@ -27,4 +29,34 @@ export function manageConnections(http) {
     const sweep = setInterval(() => http.server.closeIdleConnections(), 50).unref();
     http.server.once('close', () => clearInterval(sweep));
   });
+}
+
+/** @type {Record<string, [status: number, refusal: Refusal]>} */
+const UNREADABLE = {
+  HPE_HEADER_OVERFLOW: [
+    431,
+    new Refusal('too_large', {
+      message: `An address and its headers can be at most ${maxHeaderSize / 1024} KB.`,
+    }),
+  ],
+  ERR_HTTP_REQUEST_TIMEOUT: [408, new Refusal('bad_request', { message: 'The request stalled.' })],
+};
+
+/**
+ * Answers what is not valid HTTP. Fastify's own answer does not say that the connection ends, so
+ * a proxy would send someone else's request down it.
+ * @param {{ code: string }} error
+ * @param {import('node:net').Socket} socket
+ */
+export function refuseUnreadable({ code }, socket) {
+  const [status, refusal] = UNREADABLE[code] ?? [400, new Refusal('bad_request')];
+  const body = JSON.stringify(refusal.body);
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    'Connection: close',
+    'Content-Type: application/json',
+    `Content-Length: ${Buffer.byteLength(body)}`,
+  ];
+  if (socket.writable) socket.write([...head, '', body].join('\r\n'));
+  socket.destroy();
 }

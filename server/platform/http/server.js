@@ -5,7 +5,7 @@ import Fastify, { LogController } from 'fastify';
 import { MAX_JSON_BYTES } from '../../../src/common/rules/index.js';
 import { Refusal, toRefusal } from '../errors.js';
 import { parserFor } from '../validation.js';
-import { TIMEOUTS, manageConnections } from './connections.js';
+import { TIMEOUTS, manageConnections, refuseUnreadable } from './connections.js';
 import { ErrorBody } from './schemas.js';
 import { addSecurityHeaders } from './securityHeaders.js';
 
@@ -26,6 +26,7 @@ export async function createHttpServer({ config, log }) {
     loggerInstance: /** @type {FastifyBaseLogger} */ (log),
     bodyLimit: MAX_JSON_BYTES,
     frameworkErrors: sendError,
+    clientErrorHandler: refuseUnreadable,
     trustProxy: config.TRUST_PROXY,
     logController: new LogController({ disableRequestLogging: true }),
     // A request that arrives on an open connection during a shutdown is served, and then closes it.

@@ -95,3 +95,9 @@ test(
     assert.match(await send(body), /^HTTP\/1.1 202/);
   },
 );
+
+test('an oversized address is refused by name, on a connection that says it is closing', async () => {
+  const answer = await ada.get(`/cities?q=${'a'.repeat(20_000)}`);
+  assert.match((await refused(answer, 431, 'too_large')).message, /16 KB/);
+  assert.equal(answer.headers.get('connection'), 'close');
+});
