@@ -105,11 +105,11 @@ export async function startDeployment() {
       await ok(member.put('/me/profile', { ...PROFILE, photoPaths: [member.photo.path] }));
       return member;
     },
-    async addCharity() {
+    async addCharity(env) {
       const logo = join(folder, 'logo.jpg');
       writeFileSync(logo, SMALL_PHOTO);
       const details = ['--cause', 'animals', '--description', 'For tests.', '--logo', logo];
-      await command(['admin', 'charity', 'add', '--name', 'Imaginary Otters', ...details]);
+      await command(['admin', 'charity', 'add', '--name', 'Imaginary Otters', ...details], env);
     },
     /** The body of `POST /purchases` for a new pack of 30 credits. */
     async receiptFor({ id }) {
