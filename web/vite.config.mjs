@@ -1,8 +1,11 @@
+import { readFileSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { transformAsync } from '@babel/core';
 import { defineConfig, normalizePath } from 'vite';
 
 const project = normalizePath(join(import.meta.dirname, '..'));
+const outDir = join(project, 'dist/web');
 const extensions = ['.web.js', '.web.mjs', '.mjs', '.js', '.json'];
 
 /** Our source, and the libraries that ship JSX or worklets uncompiled. */
@@ -35,14 +38,30 @@ const reactNativeSource = {
   },
 };
 
+/**
+ * The server sends these copies to browsers that take them.
+ * @type {import('vite').Plugin}
+ */
+const compressedCopies = {
+  name: 'compressed-copies',
+  writeBundle() {
+    const assets = join(outDir, 'assets');
+    for (const name of readdirSync(assets).filter((file) => /\.(js|css|svg|ttf)$/.test(file))) {
+      const contents = readFileSync(join(assets, name));
+      writeFileSync(join(assets, `${name}.br`), brotliCompressSync(contents));
+      writeFileSync(join(assets, `${name}.gz`), gzipSync(contents));
+    }
+  },
+};
+
 export default defineConfig({
   root: import.meta.dirname,
   cacheDir: join(project, 'dist/.vite'),
-  plugins: [reactNativeSource],
+  plugins: [reactNativeSource, compressedCopies],
   define: { __DEV__: 'false', global: 'globalThis' },
   resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
   build: {
-    outDir: join(project, 'dist/web'),
+    outDir,
     emptyOutDir: true,
     // The server's content security policy admits files, not data URLs.
     assetsInlineLimit: 0,

@@ -1,0 +1,50 @@
+# One server with its PostgreSQL and Redis. Settings come from .env; see docs/deployment.md.
+name: gift-dating
+
+services:
+  server:
+    build: .
+    init: true
+    restart: unless-stopped
+    stop_grace_period: 30s
+    env_file: .env
+    environment:
+      APP_SECRET: ${APP_SECRET:?Set it in .env, from openssl rand -hex 32}
+      DATABASE_URL: postgres://dating:${POSTGRES_PASSWORD:?Set it in .env, from openssl rand -hex 32}@postgres/dating
+      REDIS_URL: redis://redis
+      MEDIA_DIR: /var/lib/gift-dating/media
+      # A proxy on the host arrives from Docker's private network.
+      TRUST_PROXY: ${TRUST_PROXY:-uniquelocal}
+    ports:
+      - 127.0.0.1:4000:4000
+    volumes:
+      - media:/var/lib/gift-dating/media
+    depends_on:
+      postgres: { condition: service_healthy }
+      redis: { condition: service_healthy }
+
+  postgres:
+    image: postgres:15-bookworm
+    restart: unless-stopped
+    shm_size: 256mb
+    environment:
+      POSTGRES_USER: dating
+      POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?Set it in .env, from openssl rand -hex 32}
+    volumes:
+      - database:/var/lib/postgresql/data
+    healthcheck:
+      test: [CMD, pg_isready, --host=127.0.0.1, --username=dating]
+      interval: 5s
+      start_period: 1m
+
+  redis:
+    image: redis:7-bookworm
+    restart: unless-stopped
+    command: [redis-server, --save, '']
+    healthcheck:
+      test: [CMD, redis-cli, ping]
+      interval: 5s
+
+volumes:
+  database:
+  media:
