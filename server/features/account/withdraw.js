@@ -1,6 +1,6 @@
 import { lockUsers } from '../../platform/database/locks.js';
 import { endAllSessions } from '../auth/sessions.js';
-import { settleGifts } from '../gifts/settle.js';
+import { refundGifts } from '../gifts/settle.js';
 import { closeMatches } from '../matches/lifecycle.js';
 import { findRequest, withdrawRequest } from '../verification/requests.js';
 import { deleteVideo, findOwnVideo } from '../videos/videos.js';
@@ -24,15 +24,7 @@ export async function withdrawAccount(tx, userId, status) {
     .where('status', '=', 'sent')
     .where((eb) => eb.or({ senderId: userId, recipientId: userId }))
     .execute();
-  await lockUsers(
-    tx,
-    waiting.map((gift) => gift.senderId),
-  );
-  await settleGifts(
-    tx,
-    waiting.map((gift) => gift.id),
-    'expired',
-  );
+  await refundGifts(tx, waiting);
   await closeMatches(tx, userId, {});
 
   if ((await findRequest(tx, userId))?.status === 'pending') await withdrawRequest(tx, userId);

@@ -1,5 +1,4 @@
-import { lockUsers } from '../../platform/database/locks.js';
-import { settleGifts } from './settle.js';
+import { refundGifts } from './settle.js';
 
 const BATCH_SIZE = 100;
 
@@ -19,15 +18,7 @@ export const expireGifts = {
           .orderBy('expiresAt')
           .limit(BATCH_SIZE)
           .execute();
-        await lockUsers(
-          tx,
-          overdue.map((gift) => gift.senderId),
-        );
-        await settleGifts(
-          tx,
-          overdue.map((gift) => gift.id),
-          'expired',
-        );
+        await refundGifts(tx, overdue);
         return overdue.length;
       });
     } while (found === BATCH_SIZE);

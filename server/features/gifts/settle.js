@@ -1,3 +1,4 @@
+import { lockUsers } from '../../platform/database/locks.js';
 import { anyOf } from '../../platform/database/sql.js';
 import { postEntries } from '../credits/ledger.js';
 import { loadGifts, pendingGiftBetween } from '../giftRecords/records.js';
@@ -55,6 +56,18 @@ export async function settleGiftBetween(tx, pair, status) {
   const pending = await pendingGiftBetween(tx, pair);
   const [gift] = await settleGifts(tx, pending ? [pending.id] : [], status);
   return gift?.id ?? null;
+}
+
+/**
+ * Expires waiting gifts, whoever sent them, and refunds their senders.
+ * @param {Tx} tx
+ * @param {{ id: string, senderId: string }[]} gifts
+ */
+export async function refundGifts(tx, gifts) {
+  const senderIds = gifts.map((gift) => gift.senderId);
+  const giftIds = gifts.map((gift) => gift.id);
+  await lockUsers(tx, senderIds);
+  await settleGifts(tx, giftIds, 'expired');
 }
 
 /**
