@@ -57,6 +57,33 @@ input {
   accent-color: var(--focus);
 }
 
+input[type='date'] {
+  font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+}
+
+select {
+  appearance: none;
+}
+
+input[type='range'] {
+  margin: 0;
+  appearance: none;
+  cursor: pointer;
+}
+
+input[type='range']::-webkit-slider-thumb {
+  width: 24px;
+  height: 24px;
+  border: 2px solid var(--focus);
+  border-radius: 50%;
+  appearance: none;
+  background: #fff;
+}
+
+div:has(> [data-cell]) {
+  reading-flow: source-order;
+}
+
 /* A phone's multiline input grows with its text. */
 textarea[data-grows] {
   field-sizing: content;

@@ -11,9 +11,13 @@ import { Touchable } from './Touchable';
 const INK = /** @type {const} */ ({
   primary: 'onAccent',
   secondary: 'text',
+  tinted: 'accent',
   quiet: 'accent',
   danger: 'danger',
 });
+
+/** Buttons stand in footers, which must leave room for the content above them. */
+const LARGEST_SCALE = 1.5;
 
 /**
  * @param {object} props
@@ -58,6 +62,7 @@ export function Button({
         variant={compact ? 'label' : 'bodyStrong'}
         color={ink}
         align="center"
+        maxFontSizeMultiplier={LARGEST_SCALE}
         style={styles.label}
       >
         {label}
@@ -81,6 +86,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.borderStrong },
+  tinted: { backgroundColor: colors.accentSoft },
   quiet: {},
   danger: { backgroundColor: colors.dangerSoft },
 }));

@@ -28,7 +28,7 @@ const TONES = /** @type {const} */ ({
  * @param {'checkbox' | 'radio'} [props.choice] whether several can be selected, or one
  * @param {boolean} [props.disabled]
  * @param {string} [props.spokenLabel]
- * @param {boolean} [props.small] for a tag that lies over a picture
+ * @param {boolean} [props.small] for a tag that lies over a picture, where it keeps to one line
  */
 export function Chip({
   label,
@@ -49,7 +49,12 @@ export function Chip({
   const content = (
     <>
       {leading ?? (shownIcon && <Icon name={shownIcon} size={small ? 12 : 15} color={ink} />)}
-      <Text variant={small ? 'caption' : 'label'} color={ink} style={styles.label}>
+      <Text
+        variant={small ? 'caption' : 'label'}
+        color={ink}
+        numberOfLines={small ? 1 : undefined}
+        style={styles.label}
+      >
         {label}
       </Text>
     </>
@@ -94,9 +99,9 @@ const styles = StyleSheet.create({
     gap: space.xs + space.xxs,
     paddingHorizontal: space.md,
     paddingVertical: space.xs + space.xxs,
-    borderRadius: radius.pill,
+    borderRadius: radius.xl,
   },
-  small: { gap: space.xs, paddingHorizontal: space.sm + space.xxs },
+  small: { flexShrink: 1, gap: space.xs, paddingHorizontal: space.sm + space.xxs },
   pressable: { minHeight: size.touch, paddingHorizontal: space.lg },
   label: { flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { commonStrings } from '../common/strings/common';
 import { makeStyles } from '../common/theme';
 import { Button } from './Button';
@@ -35,20 +35,24 @@ export function ConfirmDialog({
   const styles = useStyles();
   return (
     <Overlay visible={visible} label={title} onClose={onCancel} place="center">
-      <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
-        <Text variant="heading" heading={2}>
-          {title}
-        </Text>
-        <Text color="textMuted">{message}</Text>
-        <Notice tone="error" message={error} />
-        <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
-        <Button
-          variant={destructive ? 'danger' : 'primary'}
-          label={confirmLabel}
-          busy={busy}
-          onPress={onConfirm}
-        />
-      </ScrollView>
+      <View style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.words}>
+          <Text variant="heading" heading={2}>
+            {title}
+          </Text>
+          <Text color="textMuted">{message}</Text>
+        </ScrollView>
+        <View style={styles.answers}>
+          <Notice tone="error" message={error} />
+          <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
+          <Button
+            variant={destructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            busy={busy}
+            onPress={onConfirm}
+          />
+        </View>
+      </View>
     </Overlay>
   );
 }
@@ -57,10 +61,13 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
   dialog: {
     width: '88%',
     maxWidth: 380,
-    flexGrow: 0,
+    flexShrink: 1,
+    borderWidth: 1,
+    borderColor: colors.border,
     marginBottom: space.xl,
     borderRadius: radius.xl,
     backgroundColor: colors.surface,
   },
-  content: { padding: space.xl, gap: space.md },
+  words: { gap: space.sm, padding: space.xl, paddingBottom: 0 },
+  answers: { gap: space.sm, padding: space.xl, paddingTop: space.lg },
 }));

@@ -26,7 +26,7 @@ export const DateField = ({ value, onChange, label, hint, error }) => {
           borderRadius: radius.md,
           background: colors.surface,
           color: colors.text,
-          font: `${type.body.fontSize}px system-ui, sans-serif`,
+          fontSize: type.body.fontSize,
         }}
       />
     </Field>

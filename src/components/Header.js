@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { commonStrings } from '../common/strings/common';
-import { space } from '../common/theme';
+import { size, space } from '../common/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -16,7 +16,13 @@ export function Header({ title, onBack, actions }) {
       {onBack && <IconButton icon="chevron-back" label={commonStrings.back} onPress={onBack} />}
       <View style={styles.title}>
         {typeof title === 'string' ? (
-          <Text variant={onBack ? 'heading' : 'title'} heading={1} align="left" numberOfLines={1}>
+          <Text
+            variant={onBack ? 'heading' : 'title'}
+            heading={1}
+            align="left"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
             {title}
           </Text>
         ) : (
@@ -30,7 +36,7 @@ export function Header({ title, onBack, actions }) {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 56,
+    minHeight: size.header,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

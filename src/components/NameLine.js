@@ -7,7 +7,9 @@ const LONG_NAME = 14;
 
 /**
  * Someone's name, age and badge. A long name is set smaller and wraps; the age stays whole.
- * @param {{ card: import('../common/rules').Card, onPhoto?: boolean }} props
+ * @param {object} props
+ * @param {Pick<import('../common/rules').Card, 'displayName' | 'age' | 'verified'>} props.card
+ * @param {boolean} [props.onPhoto]
  */
 export function NameLine({ card, onPhoto }) {
   const color = onPhoto ? 'onPhoto' : 'text';

@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { commonStrings } from '../common/strings/common';
 import { space } from '../common/theme';
 import { Button } from './Button';
+import { ListCell } from './ListCell';
 import { SkeletonRows } from './Skeleton';
 import { Spinner } from './Spinner';
 import { ErrorState } from './StateViews';
+import { useScrollEdge } from './useScrollEdge';
 
 /** @import { FlashListProps } from '@shopify/flash-list' */
 /** @import { ReactElement } from 'react' */
@@ -37,6 +39,7 @@ import { ErrorState } from './StateViews';
 export function PagedList({ query, empty, loading = <SkeletonRows />, saved, ...list }) {
   const { currentData, error, isFetching, hasNextPage, fetchNextPage, refetch } = query;
   const [refreshing, setRefreshing] = useState(false);
+  const edge = useScrollEdge();
   const items = useMemo(
     () => currentData?.pages.flatMap((page) => page.items) ?? saved,
     [currentData, saved],
@@ -62,7 +65,10 @@ export function PagedList({ query, empty, loading = <SkeletonRows />, saved, ...
 
   return (
     <FlashList
+      {...edge}
       data={items}
+      CellRendererComponent={ListCell}
+      contentContainerStyle={styles.grow}
       keyboardShouldPersistTaps="handled"
       // New rows arrive at the top of these lists and should come into view.
       maintainVisibleContentPosition={{ disabled: true }}
@@ -70,7 +76,7 @@ export function PagedList({ query, empty, loading = <SkeletonRows />, saved, ...
       onRefresh={refresh}
       onEndReachedThreshold={1}
       onEndReached={() => hasNextPage && !failed && fetchNextPage()}
-      ListEmptyComponent={<View style={styles.empty}>{currentData ? empty : notLoaded}</View>}
+      ListEmptyComponent={<View style={styles.grow}>{currentData ? empty : notLoaded}</View>}
       ListFooterComponent={hasNextPage ? more : null}
       {...list}
     />
@@ -78,6 +84,6 @@ export function PagedList({ query, empty, loading = <SkeletonRows />, saved, ...
 }
 
 const styles = StyleSheet.create({
-  empty: { minHeight: 380 },
+  grow: { flexGrow: 1 },
   more: { alignItems: 'center', padding: space.lg },
 });

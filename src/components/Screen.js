@@ -7,6 +7,7 @@ import { makeStyles, space } from '../common/theme';
 import { Header } from './Header';
 import { KeyboardAvoider, KeyboardFooter, KeyboardScrollView } from './keyboard';
 import { OfflineNotice } from './OfflineNotice';
+import { useScrollEdge } from './useScrollEdge';
 
 /** @import { ReactNode } from 'react' */
 
@@ -45,6 +46,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const stackBack = useStackBack();
+  const edge = useScrollEdge();
   const [footerHeight, setFooterHeight] = useState(0);
 
   const back = onBack === undefined ? stackBack : (onBack ?? undefined);
@@ -52,7 +54,9 @@ export function Screen({
   const inset = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
   const column = [styles.column, wide && styles.wide];
   const sides = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
-  const footerContent = footer && <View style={[column, styles.footer]}>{footer}</View>;
+  const footerContent = footer && (
+    <View style={[column, styles.footer, Boolean(title) && styles.ruled]}>{footer}</View>
+  );
 
   return (
     <View style={[styles.screen, sides]}>
@@ -66,7 +70,8 @@ export function Screen({
         <>
           <KeyboardScrollView
             clearance={footerHeight + space.xxxl}
-            style={styles.fill}
+            {...edge}
+            style={[styles.fill, edge.style]}
             contentContainerStyle={[styles.grow, !footer && { paddingBottom: inset }]}
           >
             <View style={[column, styles.grow, padded && styles.padded]}>{children}</View>
@@ -101,5 +106,6 @@ const useStyles = makeStyles(({ colors, size }) => ({
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
   wide: { maxWidth: size.wideColumn },
   padded: { padding: space.lg, paddingTop: space.sm, gap: space.lg },
+  ruled: { borderTopWidth: 1, borderColor: colors.border },
   footer: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.sm },
 }));

@@ -24,7 +24,12 @@ export function SegmentedTabs({ tabs, value, onChange }) {
             onPress={() => onChange(tab.value)}
             style={[styles.tab, selected && styles.selected]}
           >
-            <Text variant="label" color={selected ? 'onInverse' : 'textMuted'} align="center">
+            <Text
+              variant="label"
+              color={selected ? 'onInverse' : 'textMuted'}
+              align="center"
+              maxFontSizeMultiplier={1.5}
+            >
               {tab.count ? `${tab.label} ${tab.count}` : tab.label}
             </Text>
           </Touchable>
@@ -35,13 +40,18 @@ export function SegmentedTabs({ tabs, value, onChange }) {
 }
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
-  track: { flexDirection: 'row', borderRadius: radius.pill, backgroundColor: colors.surfaceMuted },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: size.touch / 2,
+    backgroundColor: colors.surfaceMuted,
+  },
   tab: {
     flexGrow: 1,
     flexShrink: 1,
     minHeight: size.touch,
     justifyContent: 'center',
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs + space.xxs,
     borderRadius: radius.pill,
   },
   selected: { backgroundColor: colors.inverse },

@@ -1,8 +1,9 @@
 import { Picker } from '@react-native-picker/picker';
 import { Platform, StyleSheet, View } from 'react-native';
 import { commonStrings } from '../common/strings/common';
-import { useTheme } from '../common/theme';
+import { space, useTheme } from '../common/theme';
 import { Field, useFieldStyles } from './Field';
+import { Icon } from './Icon';
 
 /**
  * One of a few options, in the platform's own picker: a wheel on iOS and a menu elsewhere.
@@ -38,6 +39,11 @@ export function Select({ options, value, onChange, ...text }) {
             <Picker.Item key={option.value} value={option.value} label={option.label} />
           ))}
         </Picker>
+        {isBrowser && (
+          <View style={styles.arrow}>
+            <Icon name="chevron-down" size={18} color="textMuted" />
+          </View>
+        )}
       </View>
     </Field>
   );
@@ -45,5 +51,13 @@ export function Select({ options, value, onChange, ...text }) {
 
 const styles = StyleSheet.create({
   frame: { paddingHorizontal: 0, paddingVertical: 0, overflow: 'hidden' },
+  arrow: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    end: space.lg,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   wheel: { height: 132 },
 });

@@ -1,16 +1,18 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings } from '../common/strings/common';
-import { makeStyles } from '../common/theme';
+import { makeStyles, size, space } from '../common/theme';
 import { Appear } from './Appear';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { useScrollEdge } from './useScrollEdge';
 
 /** @import { ReactNode } from 'react' */
 
 /**
- * A panel that rises from the bottom. Its content mounts afresh each time that it opens.
+ * A panel that rises from the bottom, or floats in the middle of a wide window. Its content mounts
+ * afresh each time that it opens.
  * @param {object} props
  * @param {boolean} props.visible
  * @param {string} props.title
@@ -22,28 +24,46 @@ import { Text } from './Text';
 export function Sheet({ visible, title, onClose, children, footer, padded = true }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const floats = useWindowDimensions().width > size.column + 2 * space.xxxl;
   return (
-    <Overlay visible={visible} label={title} onClose={onClose} place="flex-end">
-      <Appear from={80} style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+    <Overlay
+      visible={visible}
+      label={title}
+      onClose={onClose}
+      place={floats ? 'center' : 'flex-end'}
+    >
+      <Appear
+        from={80}
+        style={[styles.sheet, floats ? styles.floating : { paddingBottom: insets.bottom }]}
+      >
         <View style={styles.header}>
-          <Text variant="heading" heading={2} style={styles.title}>
+          <Text variant="heading" heading={2} align="left" style={styles.title}>
             {title}
           </Text>
           <IconButton icon="close" label={commonStrings.close} onPress={onClose} />
         </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, padded && styles.padded]}
-        >
-          {children}
-        </ScrollView>
+        <Body padded={padded}>{children}</Body>
         {footer && <View style={styles.footer}>{footer}</View>}
       </Appear>
     </Overlay>
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+/** @param {{ padded: boolean, children: ReactNode }} props */
+function Body({ padded, children }) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      {...useScrollEdge()}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, padded && styles.padded]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius }) => ({
   sheet: {
     width: '100%',
     maxWidth: size.column,
@@ -51,10 +71,12 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
     backgroundColor: colors.background,
+    boxShadow: `0 0 0 1px ${colors.border}`,
   },
+  floating: { marginBottom: space.xl, borderRadius: radius.xl },
   header: { flexDirection: 'row', alignItems: 'center', padding: space.md, paddingStart: space.lg },
   title: { flex: 1 },
   content: { paddingTop: space.xs, paddingBottom: space.lg },
   padded: { paddingHorizontal: space.lg, gap: space.lg },
-  footer: { padding: space.lg, paddingTop: space.sm, gap: space.sm },
+  footer: { padding: space.lg, paddingTop: space.md, gap: space.sm },
 }));

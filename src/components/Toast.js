@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles, space } from '../common/theme';
+import { makeStyles, size, space } from '../common/theme';
 import { Appear } from './Appear';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -16,7 +16,7 @@ const ICONS = /** @type {const} */ ({
 const readingTimeMs = (/** @type {string} */ message) => 3000 + message.length * 50;
 
 /**
- * A passing message at the top, where no keyboard hides it. It never takes a touch.
+ * A passing message under the header, clear of its buttons and of the keyboard. It takes no touch.
  * @param {object} props
  * @param {{ id: string, message: string, tone: keyof typeof ICONS } | null} props.toast
  * @param {() => void} props.onDone
@@ -33,9 +33,9 @@ export function Toast({ toast, onDone }) {
 
   // The live region stays mounted, because screen readers only report changes within one.
   return (
-    <View aria-live="polite" style={[styles.region, { top: insets.top + space.sm }]}>
+    <View aria-live="polite" style={[styles.region, { top: insets.top + size.header }]}>
       {toast && (
-        <Appear key={toast.id} from={-24} style={styles.toast}>
+        <Appear key={toast.id} from={-12} style={styles.toast}>
           <Icon name={ICONS[toast.tone]} size={20} color="onInverse" />
           <Text variant="label" color="onInverse" style={styles.message}>
             {toast.message}
@@ -46,23 +46,25 @@ export function Toast({ toast, onDone }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, shadow, size }) => ({
+const useStyles = makeStyles(({ colors, radius, shadow }) => ({
   region: {
     position: 'absolute',
     left: space.lg,
     right: space.lg,
-    alignItems: 'center',
+    flexDirection: 'row',
+    justifyContent: 'center',
     pointerEvents: 'none',
   },
   toast: {
-    width: '100%',
+    flexShrink: 1,
     maxWidth: size.column - space.xxl,
     flexDirection: 'row',
     gap: space.sm,
-    padding: space.lg,
-    borderRadius: radius.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.lg,
     backgroundColor: colors.inverse,
     boxShadow: shadow.floating,
   },
-  message: { flex: 1 },
+  message: { flexShrink: 1 },
 }));

@@ -91,6 +91,14 @@ export function Tabs() {
 
 const useStyles = makeStyles(({ colors, size, type }) => ({
   bar: { width: '100%', maxWidth: size.column, alignSelf: 'center', elevation: 0 },
-  label: type.caption,
-  badge: { backgroundColor: colors.accent, color: colors.onAccent, fontWeight: '600' },
+  label: { ...type.caption, fontFamily: 'System' },
+  badge: {
+    top: -2,
+    end: -10,
+    backgroundColor: colors.accent,
+    color: colors.onAccent,
+    fontSize: 11,
+    fontWeight: '600',
+    boxShadow: `0 0 0 2px ${colors.background}`,
+  },
 }));

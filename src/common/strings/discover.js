@@ -1,14 +1,16 @@
+import { inSentence } from './inSentence';
+
 export const discoverStrings = {
   like: (/** @type {string} */ name) => `Like ${name}`,
   pass: (/** @type {string} */ name) => `Pass on ${name}`,
   gift: 'Send a gift',
   giftTo: (/** @type {string} */ name) => `Send a gift to ${name}`,
-  giftsNeedConnection: 'Gifts need a connection. Likes and passes can wait.',
+  giftsNeedConnection: 'Gifts need a connection. Likes are sent later.',
   stamps: { like: 'Like', pass: 'Pass' },
   card: {
     nameAndAge: (/** @type {string} */ name, /** @type {number} */ age) => `${name}, ${age}`,
     open: (/** @type {string} */ name) => `View ${name}’s profile`,
-    video: (/** @type {string} */ name) => `${name}’s video`,
+    video: (/** @type {string} */ name) => `${inSentence(name)}’s video`,
     play: (/** @type {string} */ name) => `Play ${name}’s video`,
     photo: (/** @type {number} */ place, /** @type {number} */ count) =>
       `Photo ${place} of ${count}`,
@@ -48,7 +50,7 @@ export const profileDetailStrings = {
   video: 'In my own words',
   safety: 'Report or block',
   openChat: 'Open chat',
-  giftFrom: (/** @type {string} */ name) => `${name} sent you a gift.`,
+  giftFrom: (/** @type {string} */ name) => `${inSentence(name)} sent you a gift.`,
   acceptGift: 'Accept gift',
   gone: {
     title: 'This profile is no longer available',
@@ -59,10 +61,10 @@ export const profileDetailStrings = {
 
 export const matchMomentStrings = {
   title: 'It’s a match',
-  likedEachOther: (/** @type {string} */ name) => `You and ${name} liked each other.`,
+  likedEachOther: (/** @type {string} */ name) => `You and ${inSentence(name)} liked each other.`,
   sharedCauses: 'You both care about',
   sayHello: 'Say hello',
   keepBrowsing: 'Keep browsing',
-  toast: (/** @type {string} */ name) => `It’s a match! ${name} likes you too.`,
+  toast: (/** @type {string} */ name) => `It’s a match! ${inSentence(name)} likes you too.`,
   ended: 'This match is no longer available',
 };

@@ -1,11 +1,10 @@
 export const myProfileStrings = {
-  nameAndAge: (/** @type {string} */ name, /** @type {number} */ age) => `${name}, ${age}`,
   mainPhoto: 'Your main photo',
   edit: 'Edit profile',
   about: 'About me',
   noBio: 'No bio yet. A few lines make it easier for someone to say hello.',
   noPhotos: 'A moderator removed your last photo. Edit your profile to add another.',
-  paused: 'Your profile is paused, so nobody new can see you.',
+  paused: 'Your profile is paused, so nobody new can see you. Resume it in Settings.',
   video: {
     none: { hint: 'Let people hear your voice. It’s free.' },
     in_review: { state: 'In review', hint: 'Others see it once it’s approved.' },

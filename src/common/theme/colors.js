@@ -45,7 +45,7 @@ export const darkColors = {
   accentSoft: '#47192F',
   onAccent: '#2E0A1B',
   credit: '#F0C75E',
-  creditSoft: '#3D2F12',
+  creditSoft: '#3E2A1C',
   danger: '#FF9E94',
   dangerSoft: '#47191A',
   success: '#8BD6A5',

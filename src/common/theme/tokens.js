@@ -17,6 +17,7 @@ export const size = /** @type {const} */ ({
   /** The smallest thing that a thumb is asked to hit. */
   touch: 44,
   control: 52,
+  header: 56,
   /** The widest that a screen's content grows: the member app, and the moderator's. */
   column: 520,
   wideColumn: 1200,

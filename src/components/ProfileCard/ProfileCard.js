@@ -2,15 +2,15 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { commonStrings } from '../../common/strings/common';
 import { discoverStrings } from '../../common/strings/discover';
-import { makeStyles, useTheme } from '../../common/theme';
+import { makeStyles } from '../../common/theme';
 import { formatDistance } from '../../utils/format';
 import { CauseChips } from '../CauseChips';
 import { Chip } from '../Chip';
-import { Gradient } from '../Gradient';
-import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { NameLine } from '../NameLine';
 import { NoPortrait } from '../NoPortrait';
+import { PhotoShade } from '../PhotoShade';
+import { PlaceLine } from '../PlaceLine';
 import { Text } from '../Text';
 import { PhotoCarousel } from './PhotoCarousel';
 import { useTap } from './useTap';
@@ -21,8 +21,7 @@ const strings = discoverStrings.card;
 
 /** Below this window height, counted in the member's text size, words give way to the face. */
 const ROOMY_HEIGHT = 720;
-const CAUSES_WHEN_TIGHT = 2;
-const SHADE_RISE = 80;
+const CAUSES_SHOWN = { roomy: 3, tight: 1 };
 
 /**
  * Someone as Discover shows them. It fills its parent.
@@ -35,7 +34,6 @@ const SHADE_RISE = 80;
  */
 export function ProfileCard({ card, viewerCauseIds, onOpen, onPlay, spokenActions }) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const { height, fontScale } = useWindowDimensions();
   const isRoomy = height / fontScale >= ROOMY_HEIGHT;
   const tap = useTap(onOpen);
@@ -68,11 +66,7 @@ export function ProfileCard({ card, viewerCauseIds, onOpen, onPlay, spokenAction
         )}
       </View>
       <View style={styles.bottom}>
-        <Gradient
-          colors={[colors.photoClear, colors.photoControl, colors.photoShade]}
-          locations={[0, 0.32, 1]}
-          style={styles.shade}
-        />
+        <PhotoShade />
         <GestureDetector gesture={tap}>
           <View collapsable={false} style={styles.words}>
             <View
@@ -86,15 +80,7 @@ export function ProfileCard({ card, viewerCauseIds, onOpen, onPlay, spokenAction
               style={styles.who}
             >
               <NameLine card={card} onPhoto />
-              <View style={styles.place}>
-                <Icon name="location" size={15} color="onPhoto" />
-                <Text variant="label" color="onPhoto" style={styles.distance}>
-                  {distance}
-                </Text>
-                <Text variant="small" color="onPhoto" numberOfLines={1} style={styles.city}>
-                  {card.city}
-                </Text>
-              </View>
+              <PlaceLine city={card.city} distanceKm={card.distanceKm} />
             </View>
             {isRoomy && Boolean(card.bio) && (
               <Text color="onPhoto" numberOfLines={2}>
@@ -104,7 +90,7 @@ export function ProfileCard({ card, viewerCauseIds, onOpen, onPlay, spokenAction
             <CauseChips
               causeIds={card.causeIds}
               viewerCauseIds={viewerCauseIds}
-              limit={isRoomy ? undefined : CAUSES_WHEN_TIGHT}
+              limit={isRoomy ? CAUSES_SHOWN.roomy : CAUSES_SHOWN.tight}
               onPhoto
             />
           </View>
@@ -139,18 +125,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   },
   mark: { flex: 1, alignItems: 'flex-start', pointerEvents: 'none' },
   bottom: { position: 'absolute', right: 0, bottom: 0, left: 0 },
-  shade: {
-    position: 'absolute',
-    top: -SHADE_RISE,
-    right: 0,
-    bottom: 0,
-    left: 0,
-    pointerEvents: 'none',
-  },
   words: { gap: space.sm, padding: space.lg, paddingTop: 0 },
   who: { gap: space.xxs, paddingEnd: size.touch + space.sm },
-  place: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  distance: { flexShrink: 0 },
-  city: { flexShrink: 1, marginStart: space.xs },
   open: { position: 'absolute', top: space.xs, right: space.lg },
 }));

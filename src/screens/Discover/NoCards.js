@@ -5,7 +5,7 @@ import { commonStrings } from '../../common/strings/common';
 import { discoverStrings as strings } from '../../common/strings/discover';
 import { radius, space } from '../../common/theme';
 import { Button } from '../../components/Button';
-import { GiftArt } from '../../components/GiftArt';
+import { GiftMedallion } from '../../components/GiftMedallion';
 import { Skeleton } from '../../components/Skeleton';
 import { EmptyState, ErrorState } from '../../components/StateViews';
 import { selectIsOnline } from '../../redux/connection/slice';
@@ -19,7 +19,7 @@ function DeckSkeleton() {
     <View accessible role="progressbar" aria-label={commonStrings.loading} style={styles.skeleton}>
       <Skeleton height="auto" round={radius.xl} style={styles.fill} />
       <View style={styles.buttons}>
-        {[58, 160, 58].map((width, index) => (
+        {[58, 140, 58].map((width, index) => (
           <Skeleton key={index} width={width} height={58} round={radius.pill} />
         ))}
       </View>
@@ -45,7 +45,7 @@ export function NoCards({ maxDistanceKm, onChangeFilters }) {
       {online && error && <ErrorState error={error} onRetry={refetch} />}
       {online && !error && (
         <EmptyState
-          art={<GiftArt giftTypeId="kitten" size={120} />}
+          art={<GiftMedallion giftTypeId="cocktail" size={120} />}
           title={strings.empty.title}
           message={strings.empty.message(formatDistance(maxDistanceKm))}
           action={{ label: strings.empty.widen, onPress: onChangeFilters }}

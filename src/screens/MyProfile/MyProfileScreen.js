@@ -14,7 +14,6 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../redux/hooks';
 import { selectMe } from '../../redux/me/slice';
-import { PauseRow } from '../shared/profile/PauseRow';
 import { Section } from '../shared/profile/Section';
 import { Portrait } from './Portrait';
 import { StatusTile } from './StatusTile';
@@ -83,7 +82,6 @@ export function MyProfileScreen({ navigation }) {
           {...wayTo('Store')}
         />
         <ListRow icon="heart-outline" subtitle={strings.causesHint} {...wayTo('Causes')} />
-        <PauseRow />
       </Card>
     </Screen>
   );

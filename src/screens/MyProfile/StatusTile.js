@@ -1,9 +1,11 @@
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { makeStyles } from '../../common/theme';
 import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+
+const NARROWEST = 136;
 
 const TONES = /** @type {const} */ ({
   none: 'neutral',
@@ -26,11 +28,12 @@ const TONES = /** @type {const} */ ({
  */
 export function StatusTile({ icon, title, status, state, hint, onPress }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       aria-label={[title, state, hint].filter(Boolean).join('. ')}
       onPress={onPress}
-      style={styles.tile}
+      style={[styles.tile, { flexBasis: NARROWEST * fontScale }]}
     >
       <View style={styles.top}>
         <Icon name={icon} size={26} color="accent" />
@@ -51,7 +54,7 @@ export function StatusTile({ icon, title, status, state, hint, onPress }) {
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   tile: {
     flexGrow: 1,
-    flexBasis: 136,
+    flexShrink: 1,
     gap: space.xxs,
     padding: space.md,
     borderWidth: 1,

@@ -9,6 +9,7 @@ import { Chip, ChipRow } from '../../components/Chip';
 import { NameLine } from '../../components/NameLine';
 import { NoPortrait } from '../../components/NoPortrait';
 import { Photo } from '../../components/Photo';
+import { Quote } from '../../components/Quote';
 import { Text } from '../../components/Text';
 import { VideoPlayer } from '../../components/VideoPlayer';
 import { webProps } from '../../components/webProps';
@@ -17,9 +18,6 @@ import { selectProfile } from '../../redux/me/slice';
 import { formatDistance } from '../../utils/format';
 
 /** @import * as Rules from '../../common/rules' */
-
-/** A bio up to this long is set large, like a quotation. */
-const SHORT_BIO = 160;
 
 /** @param {{ title: string, children: import('react').ReactNode }} props */
 function Section({ title, children }) {
@@ -73,7 +71,7 @@ export function ProfileStory({ card }) {
       </View>
       {Boolean(card.bio) && (
         <Section title={strings.about}>
-          <Text variant={card.bio.length > SHORT_BIO ? 'body' : 'heading'}>{card.bio}</Text>
+          <Quote>{card.bio}</Quote>
         </Section>
       )}
       <Section title={strings.causes}>

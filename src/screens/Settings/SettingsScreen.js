@@ -6,10 +6,10 @@ import { Screen } from '../../components/Screen';
 import { useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/me/slice';
 import { pushAvailable } from '../../utils/device/push';
-import { PauseRow } from '../shared/profile/PauseRow';
 import { Section } from '../shared/profile/Section';
 import { AccountSection } from './AccountSection';
 import { NotificationsSection } from './NotificationsSection';
+import { PauseRow } from './PauseRow';
 import { PoliciesSection } from './PoliciesSection';
 
 const { titles } = navigationStrings;

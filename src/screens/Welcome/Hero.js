@@ -11,7 +11,8 @@ const SHORT_SCREEN = 700;
 /** The brand: three gifts, fanned like a hand of cards, over the promise. */
 export function Hero() {
   const styles = useStyles();
-  const short = useWindowDimensions().height < SHORT_SCREEN;
+  const { height, fontScale } = useWindowDimensions();
+  const short = height / fontScale < SHORT_SCREEN;
   const art = short ? 64 : 116;
   return (
     <View style={styles.hero}>

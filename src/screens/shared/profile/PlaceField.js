@@ -60,7 +60,7 @@ export function PlaceField({ control }) {
         </Card>
       )}
       <Button
-        variant="secondary"
+        variant="tinted"
         icon="navigate-outline"
         label={strings.locate}
         busy={status === 'locating'}

@@ -1,9 +1,9 @@
-import { profileStrings } from '../../../common/strings/profile';
-import { SwitchRow } from '../../../components/SwitchRow';
-import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
-import { selectProfile } from '../../../redux/me/slice';
-import { useUpdateProfileMutation } from '../../../redux/profile/profileApi';
-import { errorShown } from '../../../redux/toasts/slice';
+import { profileStrings } from '../../common/strings/profile';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectProfile } from '../../redux/me/slice';
+import { useUpdateProfileMutation } from '../../redux/profile/profileApi';
+import { errorShown } from '../../redux/toasts/slice';
 
 export function PauseRow() {
   const dispatch = useAppDispatch();
