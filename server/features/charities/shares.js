@@ -15,15 +15,21 @@ import { withLogoUrl } from './charities.js';
  */
 export async function listShares(scope, userId, { cursor, limit }) {
   const offset = Number(cursor ?? 0);
-  const rows = await scope.db
+  const totals = scope.db
     .selectFrom('gifts')
-    .innerJoin('charities', 'charities.id', 'charityId')
-    .select(['charities.id', 'name', 'cause', 'logoPath', sumOf('creditsSpent').as('credits')])
-    .select((eb) => eb.fn.countAll().as('giftCount'))
+    .select((eb) => [
+      'charityId',
+      sumOf('creditsSpent').as('credits'),
+      eb.fn.countAll().as('giftCount'),
+    ])
     .where('senderId', '=', userId)
-    .where((eb) => eb.or([eb('respondedAt', 'is not', null), eb('expiresAt', '>', scope.now)]))
+    .where((eb) => eb('status', '<>', 'sent').or('expiresAt', '>', scope.now))
     .where('status', '<>', 'expired')
-    .groupBy('charities.id')
+    .groupBy('charityId');
+  const rows = await scope.db
+    .selectFrom(totals.as('totals'))
+    .innerJoin('charities', 'charities.id', 'charityId')
+    .select(['id', 'name', 'cause', 'logoPath', 'credits', 'giftCount'])
     .orderBy('credits', 'desc')
     .orderBy('charities.seq')
     .offset(offset)

@@ -46,6 +46,7 @@ export async function listMessages({ db }, userId, matchId, { cursor, limit }) {
  * @param {{ id: string, lastSeq: number }[]} matches
  */
 export async function loadLastMessages({ db }, matches) {
+  if (!matches.some((match) => match.lastSeq)) return [];
   /** @type {RawBuilder<SqlBool>} */
   const isLast = sql`(match_id, seq) in (select * from unnest(
     ${matches.map((match) => match.id)}::uuid[], ${matches.map((match) => match.lastSeq)}::int[]

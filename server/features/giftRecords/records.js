@@ -52,6 +52,7 @@ export function toGift(scope, row) {
  * @param {string[]} ids
  */
 export async function loadGifts(scope, ids) {
+  if (!ids.length) return [];
   const rows = await selectGifts(scope).where('gifts.id', '=', anyOf(ids)).execute();
   return rows.map((row) => toGift(scope, row));
 }

@@ -8,6 +8,8 @@ import { areaNames, foldName } from './names.js';
 const CANDIDATES = 500;
 /** A shorter text matches whole names only: it starts too many to be of help. */
 const MIN_PREFIX_LENGTH = 2;
+/** Two letters can start 15,000 spellings. Only the weightiest are worth grouping by city. */
+const PREFIX_SPELLINGS = 200;
 /**
  * A city weighs its population under its own name, or that name's first words. GeoNames' other
  * names are local ("Roma"), foreign and former ones alike, so under those it weighs at most a town:
@@ -69,16 +71,21 @@ function readings(text) {
 function citiesNamed({ db }, name, partial) {
   const isPrefix = partial && name.length >= MIN_PREFIX_LENGTH;
   const isWhole = sql`name = ${name} or is_main and starts_with(name, ${`${name} `})`;
-  const weight = sql`max(
+  const weight = sql`
     case when is_main then population + 1
       else least((population + 1) * ${OTHER_NAME.share}::float8, ${OTHER_NAME.atMost}) end
-    * case when ${isWhole} then 1 else ${UNFINISHED_SHARE}::float8 end
-  )`;
-  const likeliest = db
+    * case when ${isWhole} then 1 else ${UNFINISHED_SHARE}::float8 end`;
+  const spellings = db
     .selectFrom('cityNames')
-    .select(['cityId', weight.as('weight')])
+    .select(['name', 'cityId', 'population', weight.as('weight')])
     // Names that go on after a space sort before "!", and every other that starts alike after it.
     .where((eb) => eb.between('name', name, name + (isPrefix ? '\u{10FFFF}' : '!')))
+    .$if(isPrefix, (query) =>
+      query.orderBy('weight', 'desc').orderBy('population', 'desc').limit(PREFIX_SPELLINGS),
+    );
+  const likeliest = db
+    .selectFrom(spellings.as('spellings'))
+    .select(['cityId', sql`max(weight)`.as('weight')])
     .groupBy(['cityId', 'population'])
     .$if(!isPrefix, (query) => query.having(sql`bool_or(name = ${name})`, '=', true))
     .orderBy('weight', 'desc')

@@ -13,11 +13,13 @@ import { Refusal } from '../../platform/errors.js';
  * @returns {RawBuilder<boolean>}
  */
 export function isGone(viewerId, otherId) {
-  return sql`(
-    (select status <> 'active' from users where id = ${otherId})
-    or exists (select from blocks where blocker_id = ${viewerId} and blocked_id = ${otherId})
-    or exists (select from blocks where blocker_id = ${otherId} and blocked_id = ${viewerId})
-    or coalesce((select status = 'unmatched' from matches where ${isPair(viewerId, otherId)}), false)
+  // Unlike `or exists`, this never tempts the planner to load a whole history to fill one page.
+  return sql`coalesce(
+    (select true from users where id = ${otherId} and status <> 'active'),
+    (select true from blocks where blocker_id = ${viewerId} and blocked_id = ${otherId}),
+    (select true from blocks where blocker_id = ${otherId} and blocked_id = ${viewerId}),
+    (select status = 'unmatched' from matches where ${isPair(viewerId, otherId)}),
+    false
   )`;
 }
 

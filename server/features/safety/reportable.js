@@ -26,17 +26,19 @@ export async function listReportable({ db, now }, userId, { cursor, limit }) {
     select other_id as user_id, 'match' as connection, active_at as at from match_sides
     where user_id = ${userId} and status = 'unmatched' and active_at > ${since}
     order by at desc, other_id limit ${wanted}`;
+  // As one `case`, the conditions do not mislead the planner into sorting all of a member's gifts.
   const gifted = sql`
     select sender_id, 'gift', created_at from gifts
     where recipient_id = ${userId} and created_at > ${before(since, GIFT_LIFETIME_DAYS * DAY)}
-      and status <> 'accepted' and coalesce(responded_at, expires_at) > ${since}
-      and seq = (
-        select max(seq) filter (where status <> 'accepted') from gifts others
-        where sender_id = gifts.sender_id and recipient_id = gifts.recipient_id
-      )
-      and (
-        select closed_at > ${since} from matches where ${isPair(userId, sql.ref('sender_id'))}
-      ) is not true
+      and case
+        when status = 'accepted' or coalesce(responded_at, expires_at) <= ${since} then false
+        when (select closed_at from matches where ${isPair(userId, sql.ref('sender_id'))}) > ${since}
+          then false
+        else seq = (
+          select max(seq) filter (where status <> 'accepted') from gifts others
+          where sender_id = gifts.sender_id and recipient_id = gifts.recipient_id
+        )
+      end
     order by created_at desc, sender_id limit ${wanted}`;
   /** @type {RawBuilder<Omit<ReportableMember, 'at'> & { at: Date }>} */
   const query = sql`
