@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import pg from 'pg';
 import { SECOND } from '../clock.js';
@@ -104,7 +104,22 @@ export async function watchDatabase(url, { isShared, log }) {
  * @param {Context} context
  */
 export function forwardNotices({ db, events }) {
-  events.on('notice', async ({ userId }) => {
-    await sql`select pg_notify('member_changed', ${userId})`.execute(db);
+  /** @type {Set<string>} */
+  const gathered = new Set();
+  /** @type {Promise<void> | undefined} */
+  let sending;
+
+  /** Deleting one account can concern thousands, so a commit's notices share one query. */
+  async function sendGathered() {
+    await setImmediate();
+    const userIds = [...gathered];
+    gathered.clear();
+    sending = undefined;
+    await sql`select pg_notify('member_changed', unnest(${userIds}::text[]))`.execute(db);
+  }
+
+  events.on('notice', ({ userId }) => {
+    gathered.add(userId);
+    return (sending ??= sendGathered());
   });
 }
