@@ -27,6 +27,10 @@ export function parserFor(schema, { coerce = false } = {}) {
     fits ??= (coerce ? fromText : exact).compile(schema);
     if (!fits(input)) throw describe(/** @type {ErrorObject[]} */ (fits.errors)[0]);
     for (const [field, value] of Object.entries(/** @type {object} */ (input))) {
+      // Ajv reads the text "Infinity" as a number, and then checks no limit on it.
+      if (value === Infinity || value === -Infinity) {
+        throw invalid({ [field]: `${field} must be a finite number.` });
+      }
       if (!isStorable(value)) throw invalid({ [field]: `${field} holds unreadable characters.` });
     }
     return /** @type {Static<Schema>} */ (input);
