@@ -24,9 +24,21 @@ export function manageConnections(http) {
     done();
   });
 
+  /** @type {Set<import('node:net').Socket>} */
+  const open = new Set();
+  http.server.on('connection', (socket) => {
+    open.add(socket.once('close', () => open.delete(socket)));
+  });
+
+  function closeIdle() {
+    http.server.closeIdleConnections();
+    // Browsers and proxies connect ahead of need, and Node counts such a connection as busy.
+    for (const socket of open) if (!socket.bytesRead) socket.destroy();
+  }
+
   // Closing ends only the connections that are idle at that moment. The rest would be kept alive.
   http.addHook('preClose', async () => {
-    const sweep = setInterval(() => http.server.closeIdleConnections(), 50).unref();
+    const sweep = setInterval(closeIdle, 50).unref();
     http.server.once('close', () => clearInterval(sweep));
   });
 }

@@ -101,3 +101,18 @@ test('an oversized address is refused by name, on a connection that says it is c
   assert.match((await refused(answer, 431, 'too_large')).message, /16 KB/);
   assert.equal(answer.headers.get('connection'), 'close');
 });
+
+test('an infinite number in an address is refused', async () => {
+  for (const limit of ['Infinity', '-Infinity', '1e999']) {
+    await refused(ada.get(`/discover?limit=${limit}`), 422, 'invalid');
+  }
+});
+
+test('a connection that has sent nothing does not hold up a shutdown', async () => {
+  const { app, url, stranger } = direct;
+  const silent = connect(new URL(url).port, '127.0.0.1');
+  await once(silent, 'connect');
+  await stranger.get('/health');
+  const closed = once(silent, 'close', { signal: AbortSignal.timeout(20_000) });
+  await Promise.all([app.http.close(), closed.finally(() => silent.destroy())]);
+});
