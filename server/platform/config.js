@@ -32,6 +32,7 @@ export const SETTINGS = object({
   MESSAGES_PER_MINUTE: count(300),
   UPLOADS_PER_HOUR: count(60),
   REPORTS_PER_DAY: count(30),
+  POSES_PER_DAY: count(10),
   SANDBOX_CREDITS_PER_ACCOUNT: count(1000).min(0),
 
   ...SIGN_IN_AND_PUSH_SETTINGS,

@@ -44,5 +44,6 @@ export function createRateLimits(config, redis) {
     messages: limit('MESSAGES_PER_MINUTE', 'messages', 'a minute'),
     uploads: limit('UPLOADS_PER_HOUR', 'uploads', 'an hour'),
     reports: limit('REPORTS_PER_DAY', 'reports', 'a day'),
+    poses: limit('POSES_PER_DAY', 'poses', 'a day'),
   };
 }

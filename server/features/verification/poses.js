@@ -3,7 +3,7 @@ import { POSE_MINUTES } from '../../../src/common/rules/index.js';
 import { MINUTE, after } from '../../platform/clock.js';
 import { Refusal } from '../../platform/errors.js';
 
-/** @import { Scope } from '../../platform/context.js' */
+/** @import { Context, Scope } from '../../platform/context.js' */
 
 // A pose has two parts, so that no video found elsewhere is likely to show it. Each needs one hand
 // only and names no side, since selfies are often mirrored.
@@ -31,11 +31,18 @@ const MOVES = [
 const oneOf = (/** @type {string[]} */ choices) => choices[randomInt(choices.length)];
 
 /**
- * Picks a pose, in place of any earlier one.
- * @param {Scope} scope
+ * Picks a pose, in place of any earlier one. They are rationed, or someone could ask until one
+ * fitted a video of another person. Past the limit, the last one stands until its time is up.
+ * @param {Context} context
  * @param {string} userId
  */
-export async function issuePose({ db, now }, userId) {
+export async function issuePose({ limits, scope }, userId) {
+  try {
+    await limits.poses(userId);
+  } catch (refusal) {
+    return livePose(scope(), userId).executeTakeFirstOrThrow(() => /** @type {Error} */ (refusal));
+  }
+  const { db, now } = scope();
   const pose = {
     prompt: `${oneOf(GESTURES)}, then ${oneOf(MOVES)}`,
     expiresAt: after(now, POSE_MINUTES * MINUTE),
@@ -45,7 +52,7 @@ export async function issuePose({ db, now }, userId) {
     .values({ userId, ...pose })
     .onConflict((earlier) => earlier.column('userId').doUpdateSet(pose))
     .execute();
-  return { posePrompt: pose.prompt, expiresAt: pose.expiresAt.toISOString() };
+  return pose;
 }
 
 /**
@@ -53,12 +60,21 @@ export async function issuePose({ db, now }, userId) {
  * @param {Scope} scope
  * @param {string} userId
  */
-export async function requirePose({ db, now }, userId) {
-  const { prompt } = await db
+export async function requirePose(scope, userId) {
+  const pose = await livePose(scope, userId).executeTakeFirstOrThrow(
+    () => new Refusal('pose_expired'),
+  );
+  return pose.prompt;
+}
+
+/**
+ * @param {Scope} scope
+ * @param {string} userId
+ */
+function livePose({ db, now }, userId) {
+  return db
     .selectFrom('poses')
-    .select('prompt')
+    .select(['prompt', 'expiresAt'])
     .where('userId', '=', userId)
-    .where('expiresAt', '>', now)
-    .executeTakeFirstOrThrow(() => new Refusal('pose_expired'));
-  return prompt;
+    .where('expiresAt', '>', now);
 }

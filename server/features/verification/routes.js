@@ -19,7 +19,8 @@ export function verificationRoutes(api, context) {
     async handler(request) {
       const { id } = memberOf(request);
       await assertVerifiable(scope(), id);
-      return issuePose(scope(), id);
+      const { prompt, expiresAt } = await issuePose(context, id);
+      return { posePrompt: prompt, expiresAt: expiresAt.toISOString() };
     },
   });
 

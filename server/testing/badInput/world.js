@@ -10,7 +10,12 @@ import { PROFILE, SMALL_PHOTO, ok } from '../server.js';
 import { startServerWithStores } from '../stores/index.js';
 import { clip } from '../videos.js';
 
-const RATES = ['MEMBER_REQUESTS_PER_MINUTE', 'MESSAGES_PER_MINUTE', 'UPLOADS_PER_HOUR'];
+const RATES = [
+  'MEMBER_REQUESTS_PER_MINUTE',
+  'MESSAGES_PER_MINUTE',
+  'UPLOADS_PER_HOUR',
+  'POSES_PER_DAY',
+];
 const PHOTOS = [
   SMALL_PHOTO,
   await readFile(new URL('../sideways.heic', import.meta.url)),
