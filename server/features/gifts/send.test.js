@@ -109,6 +109,16 @@ test('a member sends 20 gifts in a rolling 24 hours, and Sent pages through them
   assert.equal(older.nextCursor, null);
 });
 
+test('a gift that was refunded still counts toward the day', async () => {
+  const ada = await member({ credits: 10 });
+  for (const recipient of await crowd(20)) {
+    await ok(gift(ada, recipient));
+    await ok(recipient.delete('/me'));
+  }
+  assert.equal(await balance(ada), 10);
+  await refused(gift(ada, await member()), 429, 'gift_limit');
+});
+
 test('after a decline the sender waits 30 days, and the recipient need not', async () => {
   const [ada, ben] = [await member({ credits: 20 }), await member()];
   await ok(ben.post(`/gifts/${(await ok(gift(ada, ben))).id}/decline`));
