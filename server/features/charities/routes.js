@@ -2,7 +2,7 @@ import { Type } from 'typebox';
 import { CAUSES, MAX_PAGE_SIZE } from '../../../src/common/rules/index.js';
 import { Refusal } from '../../platform/errors.js';
 import { memberOf } from '../../platform/http/access.js';
-import { PageOf, pageFields, toPage, wholeList } from '../../platform/http/paging.js';
+import { PageOf, pageFields, pageOfList, toPage } from '../../platform/http/paging.js';
 import { IdParams } from '../../platform/http/schemas.js';
 import { selectCharities, withLogoUrl } from './charities.js';
 import { Charity, CharityShare } from './schemas.js';
@@ -13,9 +13,10 @@ export function charityRoutes(api, { scope }) {
   api.get('/causes', {
     schema: {
       summary: 'The causes that members match on',
+      querystring: Type.Object(pageFields({ size: MAX_PAGE_SIZE })),
       response: { 200: PageOf(Type.Object({ id: Type.String(), name: Type.String() })) },
     },
-    handler: async () => wholeList(CAUSES),
+    handler: async ({ query }) => pageOfList(CAUSES, query),
   });
 
   api.get('/charities', {

@@ -1,21 +1,21 @@
 import { Type } from 'typebox';
 import { CREDIT_PACKS } from '../../../src/common/rules/index.js';
 import { memberOf } from '../../platform/http/access.js';
-import { PageOf, pageFields, wholeList } from '../../platform/http/paging.js';
+import { PageOf, pageFields, pageOfList } from '../../platform/http/paging.js';
 import { balanceOf, listEntries } from './ledger.js';
 import { Balance, CreditPack, LedgerEntry } from './schemas.js';
+
+const PACKS = Object.entries(CREDIT_PACKS).map(([id, credits]) => ({ id, productId: id, credits }));
 
 /** @type {import('../index.js').Routes} */
 export function creditRoutes(api, { scope }) {
   api.get('/credit-packs', {
     schema: {
       summary: 'The packs on sale; prices come from the stores',
+      querystring: Type.Object(pageFields()),
       response: { 200: PageOf(CreditPack) },
     },
-    handler: async () =>
-      wholeList(
-        Object.entries(CREDIT_PACKS).map(([id, credits]) => ({ id, productId: id, credits })),
-      ),
+    handler: async ({ query }) => pageOfList(PACKS, query),
   });
 
   api.get('/credits', {

@@ -1,7 +1,7 @@
 import { Type } from 'typebox';
 import { GIFT_COSTS } from '../../../src/common/rules/index.js';
 import { memberOf } from '../../platform/http/access.js';
-import { PageOf, pageFields, wholeList } from '../../platform/http/paging.js';
+import { PageOf, pageFields, pageOfList } from '../../platform/http/paging.js';
 import { ClientId, Id, IdParams, Nullable, OneOf } from '../../platform/http/schemas.js';
 import { Gift } from '../giftRecords/schemas.js';
 import { Match } from '../matches/schemas.js';
@@ -9,6 +9,12 @@ import { Card } from '../profiles/schemas.js';
 import { acceptGift, declineGift } from './answer.js';
 import { listGifts } from './list.js';
 import { sendGift } from './send.js';
+
+const GIFT_TYPES = Object.entries(GIFT_COSTS).map(([id, creditCost]) => ({
+  id,
+  creditCost,
+  animationKey: id,
+}));
 
 const GiftType = Type.Object({
   id: Type.String(),
@@ -25,15 +31,12 @@ const ListedGift = Type.Object({
 /** @type {import('../index.js').Routes} */
 export function giftRoutes(api, { scope, transact }) {
   api.get('/gift-types', {
-    schema: { summary: 'The five gifts and their costs', response: { 200: PageOf(GiftType) } },
-    handler: async () =>
-      wholeList(
-        Object.entries(GIFT_COSTS).map(([id, creditCost]) => ({
-          id,
-          creditCost,
-          animationKey: id,
-        })),
-      ),
+    schema: {
+      summary: 'The five gifts and their costs',
+      querystring: Type.Object(pageFields()),
+      response: { 200: PageOf(GiftType) },
+    },
+    handler: async ({ query }) => pageOfList(GIFT_TYPES, query),
   });
 
   api.post('/gifts', {

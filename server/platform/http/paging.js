@@ -35,10 +35,12 @@ export function toPage(rows, limit, cursorOf) {
 }
 
 /**
- * A list short enough to always fit one page.
+ * A page of a list that is held in memory. The cursor is a position in it.
  * @template Item
  * @param {readonly Item[]} items
+ * @param {PageRequest} page
  */
-export function wholeList(items) {
-  return { items: [...items], nextCursor: null };
+export function pageOfList(items, { cursor, limit }) {
+  const start = Number(cursor ?? 0);
+  return toPage(items.slice(start), limit, () => start + limit);
 }
