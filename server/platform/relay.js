@@ -9,6 +9,8 @@ import { Refusal } from './errors.js';
 const userRoom = (/** @type {string} */ id) => `user:${id}`;
 const sessionRoom = (/** @type {string} */ id) => `session:${id}`;
 const WHO_IS_CONNECTED = 'who is connected';
+/** In one process. Far more than anyone's devices and tabs, but each takes memory. */
+const MAX_SOCKETS = 50;
 
 /**
  * Gets what happened, in this process or any other, to the sockets that it concerns.
@@ -91,6 +93,10 @@ export function createRelay(io, { events, redis, watch }, authenticate) {
         const endingsBefore = endings;
         const member = await authenticate(socket.handshake.auth.token);
         if (endings !== endingsBefore) continue;
+        if ((io.sockets.adapter.rooms.get(userRoom(member.id))?.size ?? 0) >= MAX_SOCKETS) {
+          const message = `The limit is ${MAX_SOCKETS} open connections. Close the app somewhere.`;
+          throw new Refusal('rate_limited', { message });
+        }
         return { member, rooms: [userRoom(member.id), sessionRoom(member.sessionId)] };
       }
     },

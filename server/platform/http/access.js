@@ -1,3 +1,4 @@
+import ipaddr from 'ipaddr.js';
 import { Refusal } from '../errors.js';
 
 /** @import { FastifyRequest } from 'fastify' */
@@ -39,12 +40,12 @@ export function guardRoutes(api, { limits }, authenticate) {
   api.addHook('onRequest', async (request) => {
     const { schema, config } = request.routeOptions;
     if (schema?.security === ANYONE) {
-      if (!('unmetered' in config)) await limits.addressRequests(request.ip);
+      if (!('unmetered' in config)) await limits.addressRequests(networkOf(request.ip));
       return;
     }
     const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
     const member = await authenticate(token).catch(async (error) => {
-      await limits.addressRequests(request.ip);
+      await limits.addressRequests(networkOf(request.ip));
       throw error;
     });
     await limits.memberRequests(member.id);
@@ -53,4 +54,13 @@ export function guardRoutes(api, { limits }, authenticate) {
     }
     members.set(request, member);
   });
+}
+
+/**
+ * An IPv6 subscriber has a whole /64 of addresses to choose from, so those count as one.
+ * @param {string} address
+ */
+function networkOf(address) {
+  const parsed = ipaddr.isValid(address) ? ipaddr.process(address) : address;
+  return parsed instanceof ipaddr.IPv6 ? parsed.parts.slice(0, 4).join(':') : String(parsed);
 }

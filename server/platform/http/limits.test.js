@@ -36,12 +36,40 @@ test('bad JSON, ids, cursors and addresses get errors in the usual shape', async
   await refused(server.stranger.get('/demo/inbox?email=a@example.com'), 404, 'not_found');
 });
 
+test('the fixed lists take a limit and a cursor like any other', async () => {
+  const dan = await server.signIn();
+  for (const path of ['/causes?', '/gift-types?', '/credit-packs?', '/cities?q=paris&']) {
+    const first = await ok(dan.get(`${path}limit=2`));
+    const rest = await ok(dan.get(`${path}limit=100&cursor=${first.nextCursor}`));
+    assert.deepEqual([first.items.length, rest.nextCursor], [2, null], path);
+    assert.ok(rest.items.length && !rest.items.some(({ id }) => id === first.items[1].id), path);
+  }
+});
+
+test('a member can hold 50 sockets, and another once one has closed', async (t) => {
+  t.after(() => cat.disconnect());
+  const sockets = [];
+  while (sockets.length < 50) sockets.push(await cat.connect());
+  await assert.rejects(cat.connect(), ({ data }) => /50 open/.test(data.message));
+  (await ada.connect()).close();
+  sockets[0].emit('message:send', 'x'.repeat(65 * 1024));
+  await once(sockets[0], 'disconnect');
+  await cat.connect();
+});
+
 test('requests are counted for each member', async () => {
   for (let i = 0; i < 10; i++) await ok(ben.get('/me'));
   const answer = await ben.get('/me');
   assert.match((await refused(answer, 429, 'rate_limited')).message, /10 requests a minute/);
   assert.ok(Number(answer.headers.get('retry-after')) > 0);
   await ok(cat.get('/me'));
+});
+
+test('the addresses of one IPv6 network count as one', async () => {
+  const from = async (remoteAddress) =>
+    (await server.app.http.inject({ url: '/api/config', remoteAddress })).statusCode;
+  for (let host = 1; host <= 20; host += 1) assert.equal(await from(`2001:db8:0:1::${host}`), 200);
+  assert.deepEqual([await from('2001:db8:0:1:ffff::'), await from('2001:db8:0:2::1')], [429, 200]);
 });
 
 test('before sign-in they are counted by address, but refresh and members go on', async () => {
