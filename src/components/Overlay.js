@@ -1,37 +1,71 @@
 import { createContext, use, useLayoutEffect, useState } from 'react';
-import { Modal, Pressable, View } from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, space } from '../common/theme';
 import { KeyboardAvoider } from './keyboard';
+import { useAnnouncement } from './useAnnouncement';
 import { webProps } from './webProps';
 
-/** Tells the overlay around this one, if any, that it is covered. */
-const CoverContext = createContext((/** @type {boolean} */ _covered) => {});
+/** @import { ReactNode } from 'react' */
+
+/**
+ * @typedef {object} OverlayProps
+ * @property {string} label
+ * @property {() => void} onClose
+ * @property {'center' | 'flex-end'} place
+ * @property {ReactNode} children
+ */
+
+/** @typedef {{ layer: ReactNode } | null} Cover an overlay within another, and what it needs drawn */
+
+const CoverContext = createContext(/** @type {((cover: Cover) => void) | null} */ (null));
 
 /**
  * The dimmed layer under a sheet or dialog. Escape, Android's back and a tap outside all close it.
  * iOS presents one at a time, so to open a second, render it inside the first.
- * @param {object} props
- * @param {boolean} props.visible
- * @param {string} props.label
- * @param {() => void} props.onClose
- * @param {'center' | 'flex-end'} props.place
- * @param {import('react').ReactNode} props.children
+ * @param {OverlayProps & { visible: boolean }} props
  */
-export function Overlay({ visible, label, onClose, place, children }) {
+export function Overlay({ visible, ...props }) {
+  return visible ? <OpenOverlay {...props} /> : null;
+}
+
+/** @param {OverlayProps} props */
+function OpenOverlay({ label, onClose, place, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const reducedMotion = useReducedMotion();
-  const [covered, setCovered] = useState(false);
+  const [cover, setCover] = useState(/** @type {Cover} */ (null));
   const coverOuter = use(CoverContext);
-  useLayoutEffect(() => {
-    if (!visible) return undefined;
-    coverOuter(true);
-    return () => coverOuter(false);
-  }, [visible, coverOuter]);
+  // When two modals close together, iOS dismisses only the upper, and the other takes every touch.
+  const sharesOuterModal = coverOuter !== null && Platform.OS === 'ios';
 
-  if (!visible) return null;
+  const layer = (
+    <View style={StyleSheet.absoluteFill}>
+      <KeyboardAvoider
+        aria-hidden={Boolean(cover?.layer)}
+        inset={insets.bottom}
+        style={styles.scrim}
+      >
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.stage, { justifyContent: place, paddingTop: insets.top + space.xl }]}
+        >
+          <CoverContext value={setCover}>{children}</CoverContext>
+          {/* Last, so that the keyboard's focus starts on the content. */}
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+        </View>
+      </KeyboardAvoider>
+      {cover?.layer}
+    </View>
+  );
+  useLayoutEffect(() => {
+    coverOuter?.({ layer: sharesOuterModal ? layer : null });
+    return () => coverOuter?.(null);
+  });
+  useAnnouncement(sharesOuterModal ? label : undefined);
+
+  if (sharesOuterModal) return null;
   return (
     <Modal
       transparent
@@ -40,18 +74,9 @@ export function Overlay({ visible, label, onClose, place, children }) {
       aria-label={label}
       animationType={reducedMotion ? 'none' : 'fade'}
       onRequestClose={onClose}
-      {...webProps({ inert: covered })}
+      {...webProps({ inert: cover !== null })}
     >
-      <KeyboardAvoider inset={insets.bottom} style={styles.scrim}>
-        <View
-          onAccessibilityEscape={onClose}
-          style={[styles.stage, { justifyContent: place, paddingTop: insets.top + space.xl }]}
-        >
-          <CoverContext value={setCovered}>{children}</CoverContext>
-          {/* Last, so that the keyboard's focus starts on the content. */}
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
-        </View>
-      </KeyboardAvoider>
+      {layer}
     </Modal>
   );
 }
