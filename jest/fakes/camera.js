@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useReducer } from 'react';
+import { useCallback, useEffect, useEffectEvent, useReducer } from 'react';
 import { AppState, View } from 'react-native';
 import { ask, permissions } from './permissions';
 import { controls } from './support';
@@ -52,11 +52,11 @@ const videoOutput = {
   },
 };
 
-const DEVICES = { front: { position: 'front' }, back: { position: 'back' } };
-
-function Camera({ isActive, onStarted, ...props }) {
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- a session starts once per activation
-  useEffect(() => void (isActive && onStarted?.()), [isActive]);
+function Camera({ isActive, onStarted, onError, ...props }) {
+  const start = useEffectEvent(() =>
+    camera.present ? onStarted() : onError(new Error('No camera exists at that position.')),
+  );
+  useEffect(() => void (isActive && start()), [isActive]);
   return <View testID="camera" isActive={isActive} {...props} />;
 }
 
@@ -66,7 +66,6 @@ export const cameraLibrary = {
     HD_16_9: { width: 720, height: 1280 },
     FHD_16_9: { width: 1080, height: 1920 },
   },
-  useCameraDevice: (position) => (camera.present ? DEVICES[position] : undefined),
   useCameraPermission: () => usePermission('camera'),
   useMicrophonePermission: () => usePermission('microphone'),
   useVideoOutput: () => videoOutput,

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import {
   Camera,
   CommonResolutions,
-  useCameraDevice,
   useCameraPermission,
   useMicrophonePermission,
   useVideoOutput,
@@ -55,7 +54,6 @@ function useAccess(withSound) {
 /** @param {ViewfinderProps} props */
 export function Viewfinder({ active, facing, withSound, onStatus, ref }) {
   const access = useAccess(withSound);
-  const device = useCameraDevice(facing);
   const [session, setSession] = useState(/** @type {CameraStatus} */ ('starting'));
   const output = useVideoOutput({
     targetResolution: CommonResolutions.HD_16_9,
@@ -65,18 +63,18 @@ export function Viewfinder({ active, facing, withSound, onStatus, ref }) {
 
   useImperativeHandle(ref, () => ({ record: (maxSeconds) => record(output, maxSeconds) }));
 
-  const deviceStatus = device ? session : 'unavailable';
   const status = /** @type {const} */ ({
     asking: 'starting',
     denied: 'denied',
-    granted: deviceStatus,
+    granted: session,
   })[access];
   useEffect(() => onStatus(status), [status, onStatus]);
 
-  if (access !== 'granted' || !device) return null;
+  if (access !== 'granted') return null;
   return (
     <Camera
-      device={device}
+      // Not `useCameraDevice`, which gives the same answer for "still looking" and "none".
+      device={facing}
       outputs={[output]}
       isActive={active}
       resizeMode="cover"

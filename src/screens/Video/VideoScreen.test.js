@@ -110,6 +110,17 @@ test('a failed take can be tried again, and leaving the app keeps what was filme
   expect(await screen.findByRole('button', { name: 'Upload' })).toBeOnTheScreen();
 });
 
+test('a camera that cannot be opened says so, and can be tried again', async () => {
+  camera.present = false;
+  await openVideo();
+  await press('Record a video');
+  await screen.findByRole('button', { name: 'Try again' });
+
+  camera.present = true;
+  await press('Try again');
+  await startFilming();
+});
+
 test.each(['camera', 'microphone'])(
   'a refused %s leads to settings, and works on return',
   async (name) => {
