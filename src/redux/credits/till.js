@@ -45,11 +45,12 @@ const grantAndFinish = (billing, purchase) => async (dispatch) => {
   const { data, error } = await dispatch(
     creditsApi.endpoints.redeemReceipt.initiate({ platform, receipt }, { track: false }),
   );
-  if (!data) return progressAfter(error);
-  dispatch(meChanged({ balance: data.balance }));
-  // The member has the credits. A purchase that stays unfinished is finished on the next pass.
-  await billing.finish(purchase).catch(reportError);
-  return { step: 'granted', productId };
+  if (data) dispatch(meChanged({ balance: data.balance }));
+  // A refunded purchase can never be granted, and until it is finished Play will not sell its pack.
+  const isSettled = data || toFailure(error).code === 'purchase_refunded';
+  // If this fails, the next pass finishes it.
+  if (isSettled) await billing.finish(purchase).catch(reportError);
+  return data ? { step: 'granted', productId } : progressAfter(error);
 };
 
 /** The app's one connection to a store, and the purchases that are being redeemed through it. */

@@ -121,6 +121,21 @@ test('another account’s purchase is explained, and left for its owner', async 
   expect(await grants(stranger)).toEqual([]);
 });
 
+test('a purchase that was refunded before its grant is finished, so its pack sells again', async () => {
+  const member = await createBuyer();
+  await openStore(member);
+  await screen.findByRole('button', { name: BUY });
+  const { purchaseToken: receipt } = await appStore.addUnfinished({ productId: 'credits_30' });
+  await server.call('POST', '/demo/refunds', { body: { receipt } });
+
+  await press('Restore purchases');
+  await sees('The store refunded this purchase.');
+  expect(appStore.unfinished).toEqual([]);
+  await press(BUY);
+  await sees('30 credits added.');
+  expect(await grants(member)).toEqual([30]);
+});
+
 test('a store that cannot be reached can be tried again', async () => {
   const member = await createBuyer();
   appStore.available = false;

@@ -32,7 +32,7 @@
  *   never rejects: every outcome goes to the connection's listener.
  * @property {() => Promise<StorePurchase[]>} unfinished Paid for and not yet finished.
  * @property {(purchase: StorePurchase) => Promise<void>} finish Call it only once the server has
- *   granted the credits. Safe to repeat.
+ *   granted the credits, or said that the store refunded them. Safe to repeat.
  * @property {() => Promise<void>} close
  */
 
