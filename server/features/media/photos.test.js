@@ -143,3 +143,12 @@ test('a URL is signed for one photo, stays the same for hours, and lapses within
   server.clock.advanceReal(DAY - 11 * HOUR);
   assert.equal(await status(url), 404);
 });
+
+test('a new photo can be shown for as long as it is kept', async () => {
+  server.clock.advanceReal(DAY - HOUR - (+server.clock.realNow() % (12 * HOUR)));
+  const { url } = await ok((await server.member()).upload('/me/photos', SMALL_PHOTO));
+  server.clock.advanceReal(DAY - HOUR);
+  assert.equal((await fetch(server.url + url)).status, 200);
+  server.clock.advanceReal(HOUR + 1000);
+  assert.equal((await fetch(server.url + url)).status, 404);
+});

@@ -9,7 +9,7 @@ import { receivePhoto } from './receivePhoto.js';
 import { UPLOAD } from './receiveUpload.js';
 import { OwnPhoto } from './schemas.js';
 import { eraseRemovedMedia } from './sweep.js';
-import { isValidPass, photoWithPath } from './urls.js';
+import { isValidPass, newPhoto } from './urls.js';
 
 /** @import { Scope } from '../../platform/context.js' */
 /** @import { Audience } from './urls.js' */
@@ -26,7 +26,7 @@ export function mediaRoutes(api, context) {
     schema: { summary: 'Upload a photo for the profile', ...UPLOAD, response: { 200: OwnPhoto } },
     async handler(request) {
       const path = await receivePhoto(context, request);
-      return photoWithPath(context.scope(), path);
+      return newPhoto(context.scope(), path);
     },
   });
 

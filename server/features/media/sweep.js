@@ -1,7 +1,8 @@
 import { lstat, readdir, rm } from 'node:fs/promises';
 import { hostname, tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { DAY, HOUR, before } from '../../platform/clock.js';
+import { UNUSED_UPLOAD_HOURS } from '../../../src/common/rules/index.js';
+import { HOUR, before } from '../../platform/clock.js';
 import { anyOf } from '../../platform/database/sql.js';
 import { FILES, setMediaState, storageKey } from './library.js';
 import { SCRATCH_PREFIX } from './receiveUpload.js';
@@ -10,7 +11,7 @@ import { SCRATCH_PREFIX } from './receiveUpload.js';
 /** @import { Job } from '../../platform/jobs.js' */
 
 const BATCH_SIZE = 100;
-const UNUSED_LIFETIME = DAY;
+const UNUSED_LIFETIME = UNUSED_UPLOAD_HOURS * HOUR;
 /** Longer than any upload takes. */
 const SCRATCH_LIFETIME = 6 * HOUR;
 

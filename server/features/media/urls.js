@@ -1,4 +1,5 @@
 import { timingSafeEqual } from 'node:crypto';
+import { UNUSED_UPLOAD_HOURS } from '../../../src/common/rules/index.js';
 import { HOUR } from '../../platform/clock.js';
 import { keyedHash } from '../../platform/keys.js';
 
@@ -26,9 +27,15 @@ function sign({ keys }, path, { expires, audience }) {
  * @param {Scope} scope
  * @param {string} path
  * @param {Audience} [audience]
+ * @param {number} [lapsesAt] in milliseconds
  */
-function signedUrls(scope, path, audience = 'member') {
-  const expires = ((Math.floor(+scope.realNow / WINDOW) + 2) * WINDOW) / 1000;
+function signedUrls(
+  scope,
+  path,
+  audience = 'member',
+  lapsesAt = (Math.floor(+scope.realNow / WINDOW) + 2) * WINDOW,
+) {
+  const expires = Math.floor(lapsesAt / 1000);
   const signature = sign(scope, path, { expires, audience });
   const query = `expires=${expires}&audience=${audience}&signature=${signature}`;
   return (/** @type {string} */ file) => `/api/media/${path}/${file}?${query}`;
@@ -49,15 +56,25 @@ export function isValidPass(scope, path, pass) {
   );
 }
 
+/** @type {(urlOf: (file: string) => string) => Photo} */
+const bothSizes = (urlOf) => ({ url: urlOf('card.jpg'), thumbnailUrl: urlOf('thumbnail.jpg') });
+
 /**
  * @param {Scope} scope
  * @param {string} path
  * @param {Audience} [audience]
- * @returns {Photo}
  */
-export function photoUrls(scope, path, audience) {
-  const urlOf = signedUrls(scope, path, audience);
-  return { url: urlOf('card.jpg'), thumbnailUrl: urlOf('thumbnail.jpg') };
+export const photoUrls = (scope, path, audience) => bothSizes(signedUrls(scope, path, audience));
+
+/**
+ * Its URLs last as long as an unused upload does, since a draft profile has no way to renew them.
+ * @param {Scope} scope
+ * @param {string} path
+ * @returns {OwnPhoto}
+ */
+export function newPhoto(scope, path) {
+  const lapsesAt = +scope.realNow + UNUSED_UPLOAD_HOURS * HOUR;
+  return { path, ...bothSizes(signedUrls(scope, path, 'member', lapsesAt)) };
 }
 
 /**

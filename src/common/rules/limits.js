@@ -23,6 +23,9 @@ export const MAX_VIDEO_BYTES = 500 * MB;
 export const MAX_VIDEO_SECONDS = 60;
 export const MAX_SELFIE_SECONDS = 15;
 
+/** An upload that no profile takes up is erased after this long. */
+export const UNUSED_UPLOAD_HOURS = 24;
+
 /** A swiped profile stays out of Discover for this long. */
 export const SWIPE_HIDES_DAYS = 30;
 /** Moves of more than a kilometre in 24 hours; more would let someone map others by distance. */

@@ -1,4 +1,5 @@
 import { profileSchema } from '../../common/forms/profile';
+import { UNUSED_UPLOAD_HOURS } from '../../common/rules';
 
 /** @import { ProfileValues } from '../../common/forms/profile' */
 /** @import { Draft } from '../../redux/profile/draftSlice' */
@@ -16,8 +17,8 @@ export const STEPS = /** @type {const} */ ([
   { name: 'place', icon: 'location-outline', fields: ['place'] },
 ]);
 
-/** After this long, the link to an upload may have expired and the server may have swept it. */
-const UPLOAD_KEEPS_MS = 12 * 60 * 60_000;
+/** The server erases an unused upload. The last hour is left for finishing the profile. */
+const UPLOAD_KEEPS_MS = (UNUSED_UPLOAD_HOURS - 1) * 60 * 60_000;
 
 /**
  * @param {(field: keyof ProfileValues) => boolean} hasProblem

@@ -13,11 +13,11 @@ const values = {
 };
 
 test('a recent draft resumes where it was left', () => {
-  expect(resume({ step: 4, values }, HOUR)).toEqual({ step: 4, values, photosLapsed: false });
+  expect(resume({ step: 4, values }, 22 * HOUR)).toEqual({ step: 4, values, photosLapsed: false });
 });
 
 test('a draft whose uploads may be gone resumes at the photos, and keeps the rest', () => {
-  expect(resume({ step: 4, values }, 13 * HOUR)).toEqual({
+  expect(resume({ step: 4, values }, 23 * HOUR)).toEqual({
     step: 2,
     values: { ...values, photos: [] },
     photosLapsed: true,
