@@ -1,4 +1,3 @@
-import { settingsStrings } from '../../common/strings/settings';
 import { reportError } from '../../utils/device/crashReports';
 import { saveJson } from '../../utils/device/saveFile';
 import { revokeGoogleAccess } from '../../utils/device/socialSignIn';
@@ -7,7 +6,6 @@ import { api } from '../api';
 import { attempt } from '../attempt';
 import { fetchProviders } from '../config/endpoints';
 import { signOut } from '../session/endpoints';
-import { toastShown } from '../toasts/slice';
 
 /** @import { Mutation } from '../api' */
 
@@ -28,7 +26,6 @@ export const accountApi = api.injectEndpoints({
         await revokeGoogleAccess(await fetchProviders(network)).catch(reportError);
         await network.request({ url: '/me', method: 'DELETE' });
         dispatch(signOut());
-        dispatch(toastShown(settingsStrings.deletion.done));
       }),
     ),
   }),

@@ -1,30 +1,19 @@
 import { safetyStrings } from '../../common/strings/safety';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { useAppDispatch } from '../../redux/hooks';
 import { useUnblockMemberMutation } from '../../redux/safety/safetyApi';
-import { toastShown } from '../../redux/toasts/slice';
-import { toFailure } from '../../utils/network/errors';
+import { RequestDialog } from '../shared/RequestDialog';
 
 /** @param {{ person: import('../../common/rules').BlockedMember, onClose: () => void }} props */
 export function UnblockDialog({ person, onClose }) {
-  const dispatch = useAppDispatch();
-  const [unblock, { isLoading, error }] = useUnblockMemberMutation();
-
-  async function confirm() {
-    if ((await unblock(person.userId)).error) return;
-    dispatch(toastShown(safetyStrings.unblocked(person.displayName), 'success'));
-    onClose();
-  }
+  const [unblock] = useUnblockMemberMutation();
 
   return (
-    <ConfirmDialog
-      visible
+    <RequestDialog
       title={safetyStrings.unblockTitle(person.displayName)}
       message={safetyStrings.unblockMessage}
       confirmLabel={safetyStrings.unblock}
-      busy={isLoading}
-      error={error && toFailure(error).message}
-      onConfirm={confirm}
+      request={() => unblock(person.userId)}
+      doneMessage={safetyStrings.unblocked(person.displayName)}
+      onDone={onClose}
       onCancel={onClose}
     />
   );

@@ -1,30 +1,15 @@
 import { useState } from 'react';
 import { chatStrings } from '../../common/strings/chat';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
-import { useAppDispatch } from '../../redux/hooks';
 import { useUnmatchMutation } from '../../redux/matches/matchesApi';
-import { toastShown } from '../../redux/toasts/slice';
-import { toFailure } from '../../utils/network/errors';
+import { RequestDialog } from '../shared/RequestDialog';
 import { SafetyMenu } from '../shared/SafetyMenu';
 
 /** @param {{ match: import('../../common/rules').Match, onLeft: () => void }} props */
 export function ChatMenu({ match, onLeft }) {
-  const dispatch = useAppDispatch();
   const [shown, setShown] = useState(/** @type {'menu' | 'unmatch' | null} */ (null));
-  const [unmatch, { isLoading, error, reset }] = useUnmatchMutation();
-
-  async function confirm() {
-    if ((await unmatch(match.id)).error) return;
-    dispatch(toastShown(chatStrings.unmatched));
-    onLeft();
-  }
-
-  function cancel() {
-    reset();
-    setShown('menu');
-  }
+  const [unmatch] = useUnmatchMutation();
 
   return (
     <>
@@ -47,17 +32,18 @@ export function ChatMenu({ match, onLeft }) {
           trailing={null}
           onPress={() => setShown('unmatch')}
         />
-        <ConfirmDialog
-          destructive
-          visible={shown === 'unmatch'}
-          title={chatStrings.unmatchTitle(match.profile.displayName)}
-          message={chatStrings.unmatchMessage}
-          confirmLabel={chatStrings.unmatch}
-          busy={isLoading}
-          error={error && toFailure(error).message}
-          onConfirm={confirm}
-          onCancel={cancel}
-        />
+        {shown === 'unmatch' && (
+          <RequestDialog
+            destructive
+            title={chatStrings.unmatchTitle(match.profile.displayName)}
+            message={chatStrings.unmatchMessage}
+            confirmLabel={chatStrings.unmatch}
+            request={() => unmatch(match.id)}
+            doneMessage={chatStrings.unmatched}
+            onDone={onLeft}
+            onCancel={() => setShown('menu')}
+          />
+        )}
       </SafetyMenu>
     </>
   );

@@ -1,33 +1,22 @@
 import { giftsStrings } from '../../common/strings/gifts';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { useDeclineGiftMutation } from '../../redux/gifts/giftsApi';
-import { useAppDispatch } from '../../redux/hooks';
-import { toastShown } from '../../redux/toasts/slice';
-import { toFailure } from '../../utils/network/errors';
+import { RequestDialog } from '../shared/RequestDialog';
 
 /** @import { Card, Gift } from '../../common/rules' */
 
 /** @param {{ gift: Gift, sender: Card, onClose: () => void }} props */
 export function DeclineDialog({ gift, sender, onClose }) {
-  const dispatch = useAppDispatch();
-  const [decline, { isLoading, error }] = useDeclineGiftMutation();
-
-  async function confirm() {
-    if ((await decline(gift.id)).error) return;
-    dispatch(toastShown(giftsStrings.declined));
-    onClose();
-  }
+  const [decline] = useDeclineGiftMutation();
 
   return (
-    <ConfirmDialog
-      visible
+    <RequestDialog
       destructive
       title={giftsStrings.declineTitle(sender.displayName)}
       message={giftsStrings.declineMessage(gift.charity.name)}
       confirmLabel={giftsStrings.decline}
-      busy={isLoading}
-      error={error && toFailure(error).message}
-      onConfirm={confirm}
+      request={() => decline(gift.id)}
+      doneMessage={giftsStrings.declined}
+      onDone={onClose}
       onCancel={onClose}
     />
   );

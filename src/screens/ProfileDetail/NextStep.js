@@ -3,10 +3,9 @@ import { profileDetailStrings as strings } from '../../common/strings/discover';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { swiped } from '../../redux/discover/swipesSlice';
-import { useAcceptGiftMutation } from '../../redux/gifts/giftsApi';
 import { useAppDispatch } from '../../redux/hooks';
-import { errorShown } from '../../redux/toasts/slice';
 import { DecisionBar } from '../shared/DecisionBar';
+import { useAcceptGift } from '../shared/useAcceptGift';
 
 /** @import { Card, FullCard } from '../../common/rules' */
 
@@ -18,14 +17,9 @@ export function NextStep({ card: { userId, displayName, matchId, giftFromThemId 
   const dispatch = useAppDispatch();
   /** @type {import('../../common/routes').Navigation} */
   const navigation = useNavigation();
-  const [acceptGift, { isLoading }] = useAcceptGiftMutation();
-
-  /** @param {string} giftId */
-  async function accept(giftId) {
-    const { data, error } = await acceptGift(giftId);
-    if (!data) dispatch(errorShown(error));
-    else if (navigation.isFocused()) navigation.replace('Chat', { matchId: data.match.id });
-  }
+  const { accept, acceptingId } = useAcceptGift((id) =>
+    navigation.replace('Chat', { matchId: id }),
+  );
 
   if (matchId) {
     return (
@@ -45,7 +39,7 @@ export function NextStep({ card: { userId, displayName, matchId, giftFromThemId 
         <Button
           icon="gift"
           label={strings.acceptGift}
-          busy={isLoading}
+          busy={Boolean(acceptingId)}
           onPress={() => accept(giftFromThemId)}
         />
       </>

@@ -10,8 +10,8 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectBalance, selectMe } from '../../redux/me/slice';
 import { signOut } from '../../redux/session/endpoints';
 import { errorShown } from '../../redux/toasts/slice';
-import { toFailure } from '../../utils/network/errors';
 import { Section } from '../shared/profile/Section';
+import { RequestDialog } from '../shared/RequestDialog';
 
 export function AccountSection() {
   return (
@@ -74,16 +74,9 @@ function SignOutRow() {
 function DeleteRow() {
   const { deletion } = strings;
   const balance = useAppSelector(selectBalance);
-  const [deleteAccount, { isLoading, error, reset }] = useDeleteAccountMutation();
+  const [deleteAccount] = useDeleteAccountMutation();
   const [asking, setAsking] = useState(false);
   const lostCredits = balance > 0 && deletion.credits(commonStrings.credits(balance));
-
-  function keep() {
-    // Once asked for, a deletion cannot be called back, so the dialog stays to show how it ends.
-    if (isLoading) return;
-    reset();
-    setAsking(false);
-  }
 
   return (
     <>
@@ -94,18 +87,18 @@ function DeleteRow() {
         trailing={null}
         onPress={() => setAsking(true)}
       />
-      <ConfirmDialog
-        destructive
-        visible={asking}
-        title={deletion.title}
-        message={[lostCredits, deletion.message].filter(Boolean).join('\n\n')}
-        confirmLabel={deletion.confirm}
-        cancelLabel={deletion.cancel}
-        busy={isLoading}
-        error={error && toFailure(error).message}
-        onCancel={keep}
-        onConfirm={() => deleteAccount()}
-      />
+      {asking && (
+        <RequestDialog
+          destructive
+          title={deletion.title}
+          message={[lostCredits, deletion.message].filter(Boolean).join('\n\n')}
+          confirmLabel={deletion.confirm}
+          cancelLabel={deletion.cancel}
+          request={deleteAccount}
+          doneMessage={deletion.done}
+          onCancel={() => setAsking(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,9 +1,6 @@
 import { safetyStrings } from '../../common/strings/safety';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { useAppDispatch } from '../../redux/hooks';
 import { useBlockMemberMutation } from '../../redux/safety/safetyApi';
-import { toastShown } from '../../redux/toasts/slice';
-import { toFailure } from '../../utils/network/errors';
+import { RequestDialog } from './RequestDialog';
 
 /**
  * @param {object} props
@@ -12,25 +9,17 @@ import { toFailure } from '../../utils/network/errors';
  * @param {() => void} props.onCancel
  */
 export function BlockDialog({ person, onBlocked, onCancel }) {
-  const dispatch = useAppDispatch();
-  const [block, { isLoading, error }] = useBlockMemberMutation();
-
-  async function confirm() {
-    if ((await block(person.userId)).error) return;
-    dispatch(toastShown(safetyStrings.blocked(person.displayName), 'success'));
-    onBlocked();
-  }
+  const [block] = useBlockMemberMutation();
 
   return (
-    <ConfirmDialog
-      visible
+    <RequestDialog
       destructive
       title={safetyStrings.blockTitle(person.displayName)}
       message={safetyStrings.blockMessage}
       confirmLabel={safetyStrings.block}
-      busy={isLoading}
-      error={error && toFailure(error).message}
-      onConfirm={confirm}
+      request={() => block(person.userId)}
+      doneMessage={safetyStrings.blocked(person.displayName)}
+      onDone={onBlocked}
       onCancel={onCancel}
     />
   );
