@@ -23,7 +23,7 @@ export const chatStrings = {
     `${inSentence(name)} sent you a ${giftNames[id].one}`,
   liked: 'You liked each other',
   me: 'You',
-  said: (/** @type {string} */ name, /** @type {string} */ body) => `${name}: ${body}`,
+  said: (/** @type {string} */ name, /** @type {string} */ body) => `${inSentence(name)}: ${body}`,
   status: { sending: 'sending', sent: 'Sent', read: 'Read' },
   notSent: (/** @type {string} */ reason) => `Not sent. ${reason}`,
   discard: 'Delete',

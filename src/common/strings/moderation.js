@@ -1,3 +1,5 @@
+import { inSentence } from './inSentence';
+
 /** @import { ModerationQueue } from '../rules' */
 
 export const moderationStrings = {
@@ -15,7 +17,8 @@ export const moderationStrings = {
   createProfile: 'Create a dating profile',
 
   erased: 'Erased account',
-  nameAndAge: (/** @type {string} */ name, /** @type {number} */ age) => `${name}, ${age}`,
+  nameAndAge: (/** @type {string} */ name, /** @type {number} */ age) =>
+    `${inSentence(name)}, ${age}`,
   sent: (/** @type {string} */ day, /** @type {string} */ time) => `${day}, ${time}`,
   accountStatus: { blocked: 'Account blocked', deleted: 'Account deleted' },
   item: 'Item to review',
@@ -91,8 +94,11 @@ export const moderationStrings = {
     },
   },
 
-  decidedElsewhere: (/** @type {string} */ name) => `${name}: already decided, so we’ve moved on.`,
-  withdrawn: (/** @type {string} */ name) => `${name}: withdrawn or replaced, so we’ve moved on.`,
-  broughtBack: (/** @type {string} */ name) => `${name}: not saved, and back in the queue.`,
+  decidedElsewhere: (/** @type {string} */ name) =>
+    `${inSentence(name)}: already decided, so we’ve moved on.`,
+  withdrawn: (/** @type {string} */ name) =>
+    `${inSentence(name)}: withdrawn or replaced, so we’ve moved on.`,
+  broughtBack: (/** @type {string} */ name) =>
+    `${inSentence(name)}: not saved, and back in the queue.`,
   notSaved: (/** @type {string} */ why) => `Your last decision on this wasn’t saved. ${why}`,
 };

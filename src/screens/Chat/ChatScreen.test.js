@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { launchApp } from '../../../jest/app';
 import { read, say, storedMessages } from '../../../jest/chat';
 import { network, system } from '../../../jest/fakes';
@@ -131,6 +132,20 @@ test('a message that is too long stays in the box, and one that is refused can b
   await sees(/^Not sent\./);
   await press('Delete');
   await sees('Not sure how to start?');
+});
+
+test('a screen reader says what arrives, and neither what was there nor what I write', async () => {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mockClear();
+  const { them, match } = await openMatches();
+  await say(them, match, 'Earlier');
+  await press(/^Noor, 1 unread/);
+  await send('Hello');
+  await sees('Hello');
+  await say(them, match, 'One', 'Two');
+
+  await waitFor(() =>
+    expect(announce.mock.calls.map(([said]) => said)).toEqual(['Noor: One', 'Noor: Two']),
+  );
 });
 
 test('Unmatch asks first and returns to Matches', async () => {

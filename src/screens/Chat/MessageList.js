@@ -17,6 +17,7 @@ import { Openers } from './Openers';
 import { toRows } from './rows';
 import { useHistory } from './useHistory';
 import { useMarkRead } from './useMarkRead';
+import { useSpokenArrivals } from './useSpokenArrivals';
 
 /** @import { FlashListRef } from '@shopify/flash-list' */
 /** @import { NativeScrollEvent } from 'react-native' */
@@ -47,6 +48,7 @@ export function MessageList({ match, onOpener }) {
     [history.messages, unsent, userId],
   );
   const hasUnread = useMarkRead(match, history.messages, atEnd && !history.isLoading);
+  useSpokenArrivals(match, history.messages);
 
   const justWritten = unsent.at(-1)?.clientId;
   useEffect(() => {

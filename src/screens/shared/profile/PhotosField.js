@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { PHOTO_COUNT } from '../../../common/rules';
 import { profileStrings } from '../../../common/strings/profile';
 import { makeStyles } from '../../../common/theme';
@@ -9,6 +9,7 @@ import { Icon } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { announce } from '../../../utils/device/announce';
 import { openSystemSettings } from '../../../utils/device/systemSettings';
 import { photoGrid } from './photoGrid';
 import { PhotoMenu } from './PhotoMenu';
@@ -41,9 +42,7 @@ export function PhotosField({ control, queue }) {
     const next = photos.filter((_, index) => index !== from);
     if (to !== null) next.splice(to, 0, photos[from]);
     onChange(next);
-    AccessibilityInfo.announceForAccessibility(
-      to === null ? strings.removed : strings.moved(to + 1),
-    );
+    announce(to === null ? strings.removed : strings.moved(to + 1));
   }
 
   return (
