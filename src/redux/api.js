@@ -14,9 +14,14 @@ import { ApiError, toFailure } from '../utils/network/errors';
  */
 
 /**
+ * @template Result
+ * @typedef {Promise<QueryReturnValue<Result, Failure, {}>>} Answer
+ */
+
+/**
  * @param {Request | string} request
  * @param {BaseQueryApi} context
- * @returns {Promise<QueryReturnValue<unknown, Failure, {}>>}
+ * @returns {Answer<unknown>}
  */
 const baseQuery = async (request, { extra, signal }) => {
   const { network } = /** @type {Services} */ (extra);
@@ -28,6 +33,11 @@ const baseQuery = async (request, { extra, signal }) => {
     return { error: toFailure(error) };
   }
 };
+
+/**
+ * The base query, as a `queryFn` is handed it.
+ * @typedef {(request: Request | string) => ReturnType<typeof baseQuery>} SendQuery
+ */
 
 /** Each feature adds its endpoints to this with `injectEndpoints`. */
 export const api = createApi({

@@ -28,5 +28,4 @@ export const LISTENERS = [
   listenToPush,
   listenToDeck,
   listenToSwipes,
-  // One feature a line.
 ];

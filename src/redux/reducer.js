@@ -35,7 +35,6 @@ const combined = combineSlices(
   deckSlice,
   swipesSlice,
   matchNewsSlice,
-  // One slice a line.
 );
 
 /** @typedef {ReturnType<typeof combined>} State */
@@ -55,7 +54,6 @@ export const SAVED = [
   'push',
   'deck',
   'swipes',
-  // One name a line.
 ];
 
 /**

@@ -1,46 +1,37 @@
-import { toFailure } from '../../utils/network/errors';
 import { api } from '../api';
 
 /** @import { Charity, CharityShare, Page } from '../../common/rules' */
-/** @import { Failure } from '../../utils/network/errors' */
-/** @import { Query, Services } from '../api' */
+/** @import { Answer, Query, SendQuery } from '../api' */
 
 /**
  * Follows a short list's cursors to its end, for screens that sort or group all of it.
  * @template Item
  * @param {string} url
- * @param {Services} services
+ * @param {SendQuery} send
+ * @returns {Answer<Item[]>}
  */
-async function wholeList(url, { network }) {
+async function wholeList(url, send) {
   /** @type {Item[]} */
   const items = [];
   /** @type {string | undefined} */
   let cursor;
   do {
-    const page = /** @type {Page<Item>} */ (await network.request({ url, params: { cursor } }));
+    const { data, error } = await send({ url, params: { cursor } });
+    if (error) return { error };
+    const page = /** @type {Page<Item>} */ (data);
     items.push(...page.items);
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
-  return items;
+  return { data: items };
 }
-
-/**
- * @template Item
- * @param {string} url
- * @returns {(arg: void, api: { extra: unknown }) => Promise<{ data: Item[] } | { error: Failure }>}
- */
-const allOf =
-  (url) =>
-  (_arg, { extra }) =>
-    wholeList(url, /** @type {Services} */ (extra)).then(
-      (data) => ({ data }),
-      (error) => ({ error: toFailure(error) }),
-    );
 
 export const charitiesApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** @type {Query<Charity[]>} */
-    getCharities: build.query({ queryFn: allOf('/charities'), providesTags: ['Charities'] }),
+    getCharities: build.query({
+      queryFn: (_arg, _api, _options, send) => wholeList('/charities', send),
+      providesTags: ['Charities'],
+    }),
 
     /** @type {Query<Charity, string>} */
     getCharity: build.query({
@@ -49,7 +40,10 @@ export const charitiesApi = api.injectEndpoints({
     }),
 
     /** @type {Query<CharityShare[]>} */
-    getMyCharities: build.query({ queryFn: allOf('/me/charities'), providesTags: ['Charities'] }),
+    getMyCharities: build.query({
+      queryFn: (_arg, _api, _options, send) => wholeList('/me/charities', send),
+      providesTags: ['Charities'],
+    }),
   }),
 });
 
