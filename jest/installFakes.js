@@ -25,6 +25,7 @@ Object.assign(NativeModules, systemModules, {
 
 // The globals that React Native sets at launch. `fetch` stays Node's, for the tests' own use.
 Object.assign(globalThis, {
+  AbortController: require('abort-controller/dist/abort-controller').AbortController,
   FormData: require('react-native/Libraries/Network/FormData').default,
   WebSocket: require('react-native/Libraries/WebSocket/WebSocket').default,
   XMLHttpRequest: require('react-native/Libraries/Network/XMLHttpRequest').default,

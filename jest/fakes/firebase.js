@@ -13,7 +13,13 @@ export const firebase = controls(() => ({ configured: true }));
 export const crashlytics = controls(() => ({ started: false, userId: '', errors: [] }));
 
 export const messaging = controls(
-  () => ({ token: null, launchedBy: null, tapListeners: new Set(), tokenListeners: new Set() }),
+  () => ({
+    token: null,
+    launchedBy: null,
+    backgroundHandler: null,
+    tapListeners: new Set(),
+    tokenListeners: new Set(),
+  }),
   {
     /** The member taps a notification while the app is in the background. */
     tap: (data) => messaging.tapListeners.forEach((listener) => listener({ data })),
@@ -68,6 +74,7 @@ export const messagingLibrary = {
     ask('notifications');
     return hasPermission();
   },
+  setBackgroundMessageHandler: (_instance, handler) => void (messaging.backgroundHandler = handler),
   getToken: async () => (messaging.token ??= newToken()),
   async deleteToken() {
     messaging.token = null;

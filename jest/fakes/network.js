@@ -26,7 +26,10 @@ function setOnline(online) {
   emit('netInfo.networkStatusDidChange', connectivity());
 }
 
-export const network = controls(() => ({ online: true, requests: [], faults: [], edits: [] }), {
+/** Set `allowsSockets` to false for a network that lets only plain requests through. */
+const untouched = () => ({ requests: [], faults: [], edits: [], allowsSockets: true });
+
+export const network = controls(() => ({ online: true, ...untouched() }), {
   /** Airplane mode: NetInfo says so, open connections drop and new ones fail. */
   goOffline: () => setOnline(false),
   goOnline: () => setOnline(true),
@@ -40,7 +43,7 @@ export const network = controls(() => ({ online: true, requests: [], faults: [],
   amendReplies: (pattern, fields) => void network.edits.push({ pattern, fields }),
   reset() {
     dropConnections();
-    Object.assign(network, { requests: [], faults: [], edits: [] });
+    Object.assign(network, untouched());
     if (!network.online) setOnline(true);
   },
 });
@@ -126,7 +129,9 @@ export const networkingModule = {
 };
 
 async function openSocket(url, protocols, headers, id) {
+  network.requests.push('SOCKET');
   assertReachable(url);
+  if (!network.allowsSockets) throw new Error('Expected HTTP 101 response.');
   const socket = new NodeWebSocket(url, protocols ?? [], { headers });
   sockets.set(id, socket);
   socket.on('open', () => emit('websocketOpen', { id, protocol: socket.protocol }));

@@ -1,22 +1,24 @@
-import { controls } from './support';
+import { controls, nativeError } from './support';
 
-/** `items` maps a service to its `{ username, password }`. Set `failure` to make calls reject. */
-export const keychain = controls(() => ({ items: new Map(), failure: null }));
+/** `items` maps a service to its `{ username, password }`. Set `undecryptable` for a lost key. */
+export const keychain = controls(() => ({ items: new Map(), undecryptable: false }));
 
-function inKeychain(action) {
-  return async (options, ...rest) => {
-    if (keychain.failure) throw keychain.failure;
-    return action(options?.service ?? 'default', ...rest);
-  };
-}
+const inKeychain =
+  (action) =>
+  async (options, ...rest) =>
+    action(options?.service ?? 'default', ...rest);
 
 export const keychainModule = {
   getConstants: () => ({}),
   setGenericPasswordForOptions: inKeychain((service, username, password) => {
     keychain.items.set(service, { service, username, password });
+    keychain.undecryptable = false;
     return { service, storage: 'keychain' };
   }),
-  getGenericPasswordForOptions: inKeychain((service) => keychain.items.get(service) ?? false),
+  getGenericPasswordForOptions: inKeychain((service) => {
+    if (keychain.undecryptable) throw nativeError('E_STORAGE_ACCESS_ERROR');
+    return keychain.items.get(service) ?? false;
+  }),
   hasGenericPasswordForOptions: inKeychain((service) => keychain.items.has(service)),
   resetGenericPasswordForOptions: inKeychain((service) => {
     keychain.items.delete(service);

@@ -64,10 +64,17 @@ export function createStore({
 
   const persistor = persistStore(store, null, () => store.dispatch(appLaunched()));
   const stopWatchingNetwork = watchConnectivity((has) => store.dispatch(networkChanged(has)));
-  const appState = AppState.addEventListener('change', (state) => {
+  /** @param {import('react-native').AppStateStatus} state */
+  function followAppState(state) {
     if (state === 'active') store.dispatch(appForegrounded());
-    if (state === 'background') store.dispatch(appBackgrounded());
-  });
+    if (state !== 'background') return;
+    store.dispatch(appBackgrounded());
+    // Saving waits on a timer, and timers stop in the background, where the app may be killed.
+    persistor.flush();
+  }
+  const appState = AppState.addEventListener('change', followAppState);
+  // Android starts a closed app unseen for each notification. A socket would stop the next ones.
+  if (AppState.currentState === 'background') store.dispatch(appBackgrounded());
 
   return {
     store,

@@ -1,4 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { HEALTH_CHECK } from '../../utils/network/http';
 import { api } from '../api';
 import { appForegrounded } from '../lifecycle';
 import { cameOnline, networkChanged, selectIsOnline, wentOffline } from './slice';
@@ -26,7 +27,7 @@ export function listenToConnection(listen) {
         // The jitter keeps every phone from returning at the same instant after an outage.
         await condition(isWorthTryingNow, pause * (0.5 + Math.random()));
         if (selectIsOnline(getState())) return;
-        await extra.network.request({ url: '/health', anonymous: true, signal }).catch(() => {});
+        await extra.network.request({ ...HEALTH_CHECK, signal }).catch(() => {});
       }
     },
   });

@@ -5,6 +5,7 @@ import {
   hasPushPermission,
   onPushDeviceChange,
   pushAvailable,
+  startPush,
 } from '../../utils/device/push';
 import { selectIsForeground } from '../connection/slice';
 import { giftsApi } from '../gifts/giftsApi';
@@ -19,6 +20,7 @@ const ASK_AFTER_MS = 3000;
 /** @param {import('../types').Listen} listen */
 export function listenToPush(listen) {
   if (!pushAvailable()) return;
+  startPush();
 
   // The moment that there is an answer to wait for is when a notification makes sense.
   listen({

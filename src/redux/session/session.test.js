@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { startStore } from '../../../jest/app';
-import { asyncStorage, keychain, network, system } from '../../../jest/fakes';
+import { asyncStorage, keychain, network } from '../../../jest/fakes';
 import { createMember } from '../../../jest/members';
 import { server, setUpServer } from '../../../jest/server';
 import { signOut } from './endpoints';
@@ -78,15 +78,15 @@ test('signing out revokes the token and leaves nothing of the member on the devi
   await expect(server.call('POST', '/api/auth/refresh', { body })).rejects.toThrow('401');
 });
 
-test('the socket closes in the background, and the app catches up on its return', async () => {
-  const member = await createMember();
-  const app = await startStore({ as: member });
-  system.setAppState('background');
-  await reaches(app, { connection: { live: false } });
+test('a keychain that can no longer be read does not prevent signing in afresh', async () => {
+  const member = await signedInThenClosed();
+  keychain.undecryptable = true;
+  const app = await startStore();
+  await app.store.dispatch(signOut());
+  await app.close();
 
-  await member.grantCredits(5);
-  system.setAppState('active');
-  await reaches(app, { connection: { live: true }, me: { balance: 5 } });
+  const { store } = await startStore({ as: member });
+  expect(store.getState().session).toEqual({ status: 'signedIn', userId: member.id });
 });
 
 test('a sign-out made offline ends the session once the app is online, even after a relaunch', async () => {

@@ -8,6 +8,7 @@ import {
   onNotificationOpenedApp,
   onTokenRefresh,
   requestPermission,
+  setBackgroundMessageHandler,
 } from '@react-native-firebase/messaging';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { hasFirebase } from './firebase';
@@ -19,6 +20,11 @@ const ANDROID_13 = 33;
 const KINDS = ['gift', 'match', 'message', 'review'];
 
 export const pushAvailable = hasFirebase;
+
+/** Call it at launch. Android runs a task for each notification, and the system shows them itself. */
+export function startPush() {
+  setBackgroundMessageHandler(getMessaging(), async () => {});
+}
 
 export async function hasPushPermission() {
   if (!pushAvailable()) return false;

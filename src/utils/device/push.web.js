@@ -5,6 +5,8 @@
 /** @type {() => boolean} */
 export const pushAvailable = () => false;
 
+export function startPush() {}
+
 /** @type {() => Promise<boolean>} */
 export const hasPushPermission = async () => false;
 

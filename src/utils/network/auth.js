@@ -112,7 +112,8 @@ export function createAuth(send, tokenStore, { onSignedIn, onRefused }) {
   }
 
   async function revoke() {
-    const body = await tokenStore.read();
+    // A token that the phone can no longer decrypt must not stand in the way of every later sign-in.
+    const body = await tokenStore.read().catch(() => null);
     if (body) await post({ url: '/auth/sign-out', body });
     await tokenStore.clear();
   }

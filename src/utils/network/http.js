@@ -25,6 +25,9 @@ const uploadTimeout = ({ size = 0 }) => UPLOAD_TIMEOUT_MS + Math.ceil(size / SLO
  * @property {AbortSignal} [signal]
  */
 
+/** Its only use is to find out whether the server answers. */
+export const HEALTH_CHECK = { url: '/health', anonymous: true };
+
 /** @typedef {(request: Request) => Promise<unknown>} Send resolves to the answer's body */
 
 /**

@@ -1,6 +1,7 @@
 import { io } from 'socket.io-client';
 import { EVENTS_MISSED } from '../../common/rules';
 import { ApiError, offlineError } from './errors';
+import { HEALTH_CHECK } from './http';
 
 /** @import { ClientEvents, ErrorBody, ServerEvents } from '../../common/rules' */
 /** @import { Auth } from './auth' */
@@ -35,6 +36,7 @@ export function createSocket(serverUrl, auth, { onConnect, onDisconnect, onEvent
   let refusedToken;
   /** @type {ReturnType<typeof setTimeout> | undefined} */
   let retry;
+  let wasRefused = false;
 
   const socket = io(serverUrl, {
     autoConnect: false,
@@ -60,6 +62,7 @@ export function createSocket(serverUrl, auth, { onConnect, onDisconnect, onEvent
 
   socket.onAny((name, payload) => (name === EVENTS_MISSED ? onConnect() : onEvent(name, payload)));
   socket.on('connect', () => {
+    wasRefused = false;
     onReachable(true);
     onConnect();
   });
@@ -71,9 +74,12 @@ export function createSocket(serverUrl, auth, { onConnect, onDisconnect, onEvent
     connectAfter(AFTER_DISMISSAL_MS);
   });
   socket.on('connect_error', (/** @type {Error & { data?: ErrorBody }} */ { data }) => {
-    if (socket.active) return onReachable(false);
+    // Some networks stop sockets alone, so a plain request says whether the app is offline.
+    if (socket.active) return void auth.request(HEALTH_CHECK).catch(() => {});
     if (data?.code === 'unauthorized' || data?.code === 'blocked') refusedToken = token;
-    connectAfter(AFTER_REFUSAL_MS);
+    // A first refusal is routine: the token expired while the app was in the background.
+    connectAfter(wasRefused ? AFTER_REFUSAL_MS : AFTER_DISMISSAL_MS);
+    wasRefused = true;
   });
 
   return {
