@@ -17,11 +17,12 @@ const EXIF_TURNS = new Map([
 /** Some phones write JPEGs that draw a warning and are fine. */
 const LENIENT = /** @type {const} */ ({ failOn: 'error' });
 
-// sharp cannot decode HEIC, and the decoder that can blocks its thread for half a second.
+// sharp cannot decode HEIC, and the decoder that can blocks its thread for half a second. It
+// takes 13 bytes a pixel, so there is only one.
 const heicDecoder = new Piscina({
   filename: new URL('decodeHeic.worker.js', import.meta.url).href,
   minThreads: 0,
-  maxThreads: 2,
+  maxThreads: 1,
   idleTimeout: 10_000,
 });
 
