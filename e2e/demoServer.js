@@ -6,11 +6,11 @@ import { fileURLToPath } from 'node:url';
 const CLI = fileURLToPath(new URL('../server/cli.js', import.meta.url));
 
 /** The real demo in a process of its own. `command` can name an installed copy. */
-export async function launchDemo(options, command = [process.execPath, CLI]) {
+export async function launchDemo(options, command = [process.execPath, CLI], env = {}) {
   const [program, ...args] = [...command, 'demo', '--port', '0', ...options];
   const child = spawn(program, args, {
     stdio: ['ignore', 'pipe', 'inherit'],
-    env: { ...process.env, ADDRESS_REQUESTS_PER_MINUTE: '100000' },
+    env: { ...process.env, ADDRESS_REQUESTS_PER_MINUTE: '100000', ...env },
   });
   const exited = once(child, 'exit');
   const url = await new Promise((resolve, reject) => {

@@ -35,11 +35,12 @@ export async function expectAccessible(page) {
 export const test = base.extend({
   /** `test.use({ demoOptions: ['--data', ':memory:'] })` gives a file the sample members. */
   demoOptions: [['--data', ':memory:', '--empty'], { option: true, scope: 'worker' }],
+  demoEnv: [{}, { option: true, scope: 'worker' }],
 
   /** One real server for each worker, whose tests run one after another. */
   demo: [
-    async ({ demoOptions }, use) => {
-      const demo = await launchDemo(demoOptions);
+    async ({ demoOptions, demoEnv }, use) => {
+      const demo = await launchDemo(demoOptions, undefined, demoEnv);
       await use({ url: demo.url, api: createClient(demo.url) });
       await demo.stop();
     },

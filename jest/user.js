@@ -12,3 +12,6 @@ export const sees = async (text) => expect(await screen.findByText(text)).toBeOn
 /** A tab's label also counts its news, as in "Gifts, 2 new". */
 export const openTab = async (title) =>
   fireEvent.press(await screen.findByLabelText(new RegExp(`^${title}(, \\d+ new)?$`)));
+
+/** A dialog's button comes after the one of the same name that opened it. */
+export const confirm = (name) => fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
