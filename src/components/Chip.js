@@ -10,6 +10,7 @@ const TONES = /** @type {const} */ ({
   neutral: { ground: 'surfaceMuted', ink: 'text' },
   accent: { ground: 'accentSoft', ink: 'accent' },
   strong: { ground: 'accent', ink: 'onAccent' },
+  chosen: { ground: 'inverse', ink: 'onInverse' },
   credit: { ground: 'creditSoft', ink: 'credit' },
   success: { ground: 'successSoft', ink: 'success' },
   danger: { ground: 'dangerSoft', ink: 'danger' },
@@ -43,7 +44,7 @@ export function Chip({
   small,
 }) {
   const { colors } = useTheme();
-  const { ground, ink } = TONES[selected ? 'strong' : tone];
+  const { ground, ink } = TONES[selected ? 'chosen' : tone];
   const look = [styles.chip, small && styles.small, { backgroundColor: colors[ground] }];
   const shownIcon = icon ?? (selected ? 'checkmark' : undefined);
   const content = (

@@ -5,6 +5,7 @@ import { ErrorBoundary } from '../components/ErrorBoundary';
 import { LoadingState } from '../components/StateViews';
 import { webProps } from '../components/webProps';
 import { reportError } from '../utils/device/crashReports';
+import { useFocusReturn } from './useFocusReturn';
 
 /** @import { ReactElement } from 'react' */
 
@@ -12,8 +13,9 @@ import { reportError } from '../utils/device/crashReports';
 function ScreenFrame({ children }) {
   // A browser keeps covered screens in the page, where Tab would otherwise reach them.
   const covered = !useIsFocused();
+  const focusReturn = useFocusReturn(covered);
   return (
-    <View {...webProps({ inert: covered })} style={styles.frame}>
+    <View {...focusReturn} {...webProps({ inert: covered })} style={styles.frame}>
       <ErrorBoundary onError={reportError}>
         <Suspense fallback={<LoadingState />}>{children}</Suspense>
       </ErrorBoundary>

@@ -1,4 +1,4 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { commonStrings } from '../../common/strings/common';
 import { discoverStrings } from '../../common/strings/discover';
@@ -12,6 +12,7 @@ import { NoPortrait } from '../NoPortrait';
 import { PhotoShade } from '../PhotoShade';
 import { PlaceLine } from '../PlaceLine';
 import { Text } from '../Text';
+import { useIsShortScreen } from '../useIsShortScreen';
 import { PhotoCarousel } from './PhotoCarousel';
 import { useTap } from './useTap';
 
@@ -19,8 +20,6 @@ import { useTap } from './useTap';
 
 const strings = discoverStrings.card;
 
-/** Below this window height, counted in the member's text size, words give way to the face. */
-const ROOMY_HEIGHT = 720;
 const CAUSES_SHOWN = { roomy: 3, tight: 1 };
 
 /**
@@ -34,8 +33,7 @@ const CAUSES_SHOWN = { roomy: 3, tight: 1 };
  */
 export function ProfileCard({ card, viewerCauseIds, onOpen, onPlay, spokenActions }) {
   const styles = useStyles();
-  const { height, fontScale } = useWindowDimensions();
-  const isRoomy = height / fontScale >= ROOMY_HEIGHT;
+  const isRoomy = !useIsShortScreen();
   const tap = useTap(onOpen);
   const { displayName, photos } = card;
   const distance = formatDistance(card.distanceKm);

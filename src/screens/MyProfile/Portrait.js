@@ -30,7 +30,8 @@ export function Portrait({ profile, verified }) {
 
 const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
   portrait: {
-    minHeight: 380,
+    width: '100%',
+    aspectRatio: 0.95,
     justifyContent: 'flex-end',
     overflow: 'hidden',
     borderRadius: radius.xl,

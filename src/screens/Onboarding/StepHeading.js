@@ -1,16 +1,15 @@
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { onboardingStrings } from '../../common/strings/onboarding';
 import { makeStyles } from '../../common/theme';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
-
-const ROOMY_HEIGHT = 760;
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 
 /** @param {{ step: (typeof import('./steps').STEPS)[number] }} props */
 export function StepHeading({ step }) {
   const styles = useStyles();
-  const roomy = useWindowDimensions().height >= ROOMY_HEIGHT;
+  const roomy = !useIsShortScreen();
   const { title, lead } = onboardingStrings.steps[step.name];
   useAnnouncement(title);
   return (

@@ -1,18 +1,16 @@
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { commonStrings } from '../../common/strings/common';
 import { welcomeStrings } from '../../common/strings/welcome';
 import { makeStyles } from '../../common/theme';
 import { Decoration } from '../../components/Decoration';
 import { GiftArt } from '../../components/GiftArt';
 import { Text } from '../../components/Text';
-
-const SHORT_SCREEN = 700;
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 
 /** The brand: three gifts, fanned like a hand of cards, over the promise. */
 export function Hero() {
   const styles = useStyles();
-  const { height, fontScale } = useWindowDimensions();
-  const short = height / fontScale < SHORT_SCREEN;
+  const short = useIsShortScreen();
   const art = short ? 64 : 116;
   return (
     <View style={styles.hero}>
