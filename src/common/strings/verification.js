@@ -9,8 +9,7 @@ export const verificationStrings = {
   messages: {
     none: 'The badge tells people that your photos are you. Some only look at verified profiles.',
     pending: 'We’ll tell you as soon as it’s reviewed. There’s nothing else to do.',
-    verified:
-      'Your badge shows beside your name, and your selfie has been erased. Changing your birth date, or removing every photo that we checked, takes the badge away.',
+    verified: 'Your badge shows beside your name, wherever people see you.',
     rejected: 'Your selfie has been erased. You can try again right away.',
   },
   steps: {
@@ -19,6 +18,11 @@ export const verificationStrings = {
     privacy: {
       title: 'It stays private',
       text: 'Only moderators see it, and it’s erased as soon as they decide.',
+    },
+    erased: { title: 'Your selfie is erased', text: 'Nobody can see it any more.' },
+    keeping: {
+      title: 'Keeping your badge',
+      text: 'It goes if you change your birth date, or remove every photo that we checked.',
     },
   },
   start: 'Get verified',

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Video } from 'react-native-video';
 import { commonStrings } from '../../common/strings/common';
 import { playerStrings } from '../../common/strings/player';
@@ -95,7 +95,8 @@ function Playback({ url, autoPlay, loop, failedMessage = playerStrings.failed, r
         onPlaybackStateChanged={({ isPlaying }) => void (playing.current = isPlaying)}
         style={StyleSheet.absoluteFill}
       />
-      {status === 'loading' && (
+      {/* A browser's controls have a spinner of their own. */}
+      {status === 'loading' && Platform.OS !== 'web' && (
         <View style={[styles.cover, styles.passive]}>
           <Spinner size="large" color="onPhoto" />
         </View>

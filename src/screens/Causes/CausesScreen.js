@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { causesStrings } from '../../common/strings/causes';
 import { navigationStrings } from '../../common/strings/navigation';
 import { space } from '../../common/theme';
+import { ListCell } from '../../components/ListCell';
 import { Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
 import { EmptyState, ErrorState } from '../../components/StateViews';
 import { Text } from '../../components/Text';
+import { useScrollEdge } from '../../components/useScrollEdge';
 import {
   useGetCharitiesQuery,
   useGetCharityQuery,
@@ -22,6 +24,7 @@ const FRESH = { refetchOnMountOrArgChange: true };
 /** @param {import('../../common/routes').ScreenProps<'Causes'>} props */
 export function CausesScreen({ route }) {
   const charityId = route.params?.charityId;
+  const edge = useScrollEdge();
   const charities = useGetCharitiesQuery(undefined, FRESH);
   const shares = useGetMyCharitiesQuery(undefined, FRESH);
   const listed = charities.data?.find(({ id }) => id === charityId);
@@ -60,6 +63,8 @@ export function CausesScreen({ route }) {
         <FlashList
           // Nothing in the list takes the focus, so the keyboard needs the list itself to scroll it.
           tabIndex={0}
+          {...edge}
+          CellRendererComponent={ListCell}
           data={charities.data.filter((charity) => charity !== listed)}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (

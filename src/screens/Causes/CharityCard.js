@@ -31,7 +31,11 @@ export function CharityCard({ charity, share, featured }) {
       </View>
       <Text variant={featured ? 'body' : 'small'}>{charity.description}</Text>
       <ChipRow>
-        <Chip tone="credit" icon="sparkles" label={causesStrings.tally(charity.tally)} />
+        <Chip
+          tone={charity.tally ? 'credit' : 'neutral'}
+          icon={charity.tally ? 'sparkles' : 'gift-outline'}
+          label={causesStrings.tally(charity.tally)}
+        />
         {share && (
           <Chip
             tone="accent"

@@ -35,11 +35,13 @@ export function MyShare({ query: { data: shares, error, refetch } }) {
       )}
       {shares?.map(({ charity, credits }) => (
         <View key={charity.id} style={styles.row}>
-          <CharityLogo charity={charity} size={32} />
-          <Text variant="small" align="left" style={styles.name}>
-            {charity.name}
-          </Text>
-          <Text variant="label">{commonStrings.credits(credits)}</Text>
+          <CharityLogo charity={charity} size={40} />
+          <View style={styles.words}>
+            <Text variant="label" align="left">
+              {charity.name}
+            </Text>
+            <Text variant="small">{commonStrings.credits(credits)}</Text>
+          </View>
         </View>
       ))}
     </View>
@@ -54,5 +56,5 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     backgroundColor: colors.accentSoft,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  name: { flex: 1 },
+  words: { flex: 1 },
 }));

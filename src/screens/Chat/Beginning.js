@@ -4,6 +4,7 @@ import { makeStyles } from '../../common/theme';
 import { Avatar } from '../../components/Avatar';
 import { CauseChips } from '../../components/CauseChips';
 import { GiftMedallion } from '../../components/GiftMedallion';
+import { Quote } from '../../components/Quote';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/me/slice';
@@ -43,9 +44,9 @@ export function Beginning({ match: { gift, profile, createdAt } }) {
           {title}
         </Text>
         {gift.note && (
-          <Text variant="heading" align="center" style={styles.note}>
+          <Quote align="center" style={styles.note}>
             {gift.note}
-          </Text>
+          </Quote>
         )}
         <GiftCharity charity={gift.charity} centered />
       </View>

@@ -1,14 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { launchApp } from '../../../jest/app';
 import { network } from '../../../jest/fakes';
 import { createMember, sendGift } from '../../../jest/members';
 import { server, setUpServer } from '../../../jest/server';
-import { openTab, press, sees } from '../../../jest/user';
+import { confirm, openTab, press, sees } from '../../../jest/user';
 
 setUpServer();
-
-/** A dialog's button comes after the one of the same name that opened it. */
-const confirm = (name) => fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
 
 async function openGifts() {
   const me = await createMember({ credits: 100 });

@@ -1,20 +1,22 @@
 import { StyleSheet, View } from 'react-native';
 import { giftsStrings } from '../../common/strings/gifts';
-import { makeStyles, useTheme } from '../../common/theme';
+import { makeStyles } from '../../common/theme';
 import { Button } from '../../components/Button';
 import { Card as Surface } from '../../components/Card';
 import { CauseChips } from '../../components/CauseChips';
 import { GiftMedallion } from '../../components/GiftMedallion';
-import { Gradient } from '../../components/Gradient';
 import { IconButton } from '../../components/IconButton';
 import { NameLine } from '../../components/NameLine';
 import { Photo } from '../../components/Photo';
+import { PhotoShade } from '../../components/PhotoShade';
+import { PlaceLine } from '../../components/PlaceLine';
+import { Quote } from '../../components/Quote';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { selectIsOnline } from '../../redux/connection/slice';
 import { useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/me/slice';
-import { formatDistance } from '../../utils/format';
 import { GiftCharity } from '../shared/GiftCharity';
 import { timeLeft } from './timeLeft';
 
@@ -49,7 +51,7 @@ export function ReceivedGift({ gift, sender, accepting, onOpen, onMore, onAccept
             </Text>
           </View>
         </View>
-        {gift.note && <Text variant="heading">{gift.note}</Text>}
+        {gift.note && <Quote>{gift.note}</Quote>}
         <GiftCharity charity={gift.charity} />
         <View style={styles.row}>
           <Button
@@ -77,7 +79,7 @@ export function ReceivedGift({ gift, sender, accepting, onOpen, onMore, onAccept
 /** @param {{ sender: Card, onPress: () => void }} props */
 function Sender({ sender, onPress }) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const isShort = useIsShortScreen();
   const myCauseIds = useAppSelector((state) => selectProfile(state)?.causeIds);
   return (
     <Touchable
@@ -86,25 +88,30 @@ function Sender({ sender, onPress }) {
       style={styles.sender}
     >
       <Photo url={sender.photos[0]?.url} fallbackIcon="person" style={StyleSheet.absoluteFill} />
-      <Gradient
-        colors={[colors.photoClear, colors.photoShade]}
-        locations={[0, 0.75]}
-        style={styles.caption}
-      >
+      <View style={styles.caption}>
+        <PhotoShade />
         <NameLine card={sender} onPhoto />
-        <Text variant="small" color="onPhoto">
-          {[formatDistance(sender.distanceKm), sender.city].filter(Boolean).join(' · ')}
-        </Text>
-        <CauseChips causeIds={sender.causeIds} viewerCauseIds={myCauseIds} limit={2} onPhoto />
-      </Gradient>
+        <PlaceLine city={sender.city} distanceKm={sender.distanceKm} />
+        <CauseChips
+          causeIds={sender.causeIds}
+          viewerCauseIds={myCauseIds}
+          limit={isShort ? 1 : 2}
+          onPhoto
+        />
+      </View>
     </Touchable>
   );
 }
 
 const useStyles = makeStyles(({ radius, space }) => ({
   card: { borderRadius: radius.xl, overflow: 'hidden' },
-  sender: { minHeight: 300, justifyContent: 'flex-end', outlineOffset: -space.xs },
-  caption: { gap: space.xs, padding: space.lg, paddingTop: space.xxl },
+  sender: {
+    width: '100%',
+    aspectRatio: 1.05,
+    justifyContent: 'flex-end',
+    outlineOffset: -space.xs,
+  },
+  caption: { gap: space.xs, padding: space.lg, paddingTop: 0 },
   more: { position: 'absolute', top: space.md, end: space.md },
   body: { gap: space.md, padding: space.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },

@@ -26,7 +26,7 @@ export function MediaReview({ item, shown, takesKeys }) {
 
   const isSelfie = 'posePrompt' in item;
   const photos = item.member?.photos ?? [];
-  const columns = wide ? Math.min(photos.length, photos.length === 4 ? 2 : 3) : 1;
+  const columns = wide ? Math.ceil(Math.sqrt(photos.length)) : 1;
   // On a phone the next photo peeks in, to show that the column scrolls.
   const rowsInView = wide ? Math.ceil(photos.length / columns) : Math.min(photos.length, 1.6);
   const photoHeight = (mediaHeight + space.sm) / rowsInView - space.sm;

@@ -33,7 +33,12 @@ export function GiftPicker({ value, balance, onChange }) {
             style={[styles.gift, id === value && styles.chosen]}
           >
             <GiftArt giftTypeId={id} size={artSize} playing={inView} />
-            <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="caption"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.3}
+            >
               {giftNames[id].title}
             </Text>
             <View style={styles.cost}>

@@ -6,45 +6,60 @@ import { Avatar } from '../../components/Avatar';
 import { Chip, ChipRow } from '../../components/Chip';
 import { GiftMedallion } from '../../components/GiftMedallion';
 import { Text } from '../../components/Text';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 
 /** @import { FullCard, GiftTypeId } from '../../common/rules' */
 
-const PORTRAIT = 124;
-const GIFT = 76;
+const ROOMY = { portrait: 124, gift: 76 };
+const SHORT = { portrait: 64, gift: 40 };
 const LONG_NAME = 14;
 
 /** @param {{ person: FullCard, giftTypeId: GiftTypeId }} props the person, with the gift held out */
 export function Recipient({ person, giftTypeId }) {
   const styles = useStyles();
+  // On a short screen the name moves beside the portrait, so that the charity is still in view.
+  const isShort = useIsShortScreen();
+  const sizes = isShort ? SHORT : ROOMY;
   return (
-    <View style={styles.recipient}>
+    <View style={[styles.recipient, isShort && styles.row]}>
       <View style={styles.pair}>
-        <Avatar photo={person.photos[0]} size={PORTRAIT} />
-        <Appear key={giftTypeId} from={10} style={styles.gift}>
-          <GiftMedallion giftTypeId={giftTypeId} size={GIFT} playing />
+        <Avatar photo={person.photos[0]} size={sizes.portrait} />
+        <Appear
+          key={giftTypeId}
+          from={10}
+          style={[styles.gift, { marginStart: -sizes.portrait / 4 }]}
+        >
+          <GiftMedallion giftTypeId={giftTypeId} size={sizes.gift} playing />
         </Appear>
       </View>
-      <Text
-        variant={person.displayName.length > LONG_NAME ? 'heading' : 'title'}
-        heading={2}
-        align="center"
-      >
-        {sendGiftStrings.recipient(person.displayName)}
-      </Text>
-      {person.usuallyReplies && (
-        <ChipRow>
-          <Chip tone="success" icon="chatbubble-ellipses" label={sendGiftStrings.usuallyReplies} />
-        </ChipRow>
-      )}
+      <View style={[styles.words, !isShort && styles.recipient]}>
+        <Text
+          variant={person.displayName.length > LONG_NAME ? 'heading' : 'title'}
+          heading={2}
+          align={isShort ? 'left' : 'center'}
+        >
+          {sendGiftStrings.recipient(person.displayName)}
+        </Text>
+        {person.usuallyReplies && (
+          <ChipRow>
+            <Chip
+              tone="success"
+              icon="chatbubble-ellipses"
+              label={sendGiftStrings.usuallyReplies}
+            />
+          </ChipRow>
+        )}
+      </View>
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   recipient: { alignItems: 'center', gap: space.sm },
+  row: { flexDirection: 'row' },
+  words: { flexShrink: 1, maxWidth: '100%', gap: space.xs },
   pair: { flexDirection: 'row', alignItems: 'flex-end' },
   gift: {
-    marginStart: -space.xxl,
     marginBottom: -space.xs,
     padding: space.xs,
     borderRadius: radius.pill,

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { navigationStrings } from '../../common/strings/navigation';
 import { Screen } from '../../components/Screen';
-import { SkeletonRows } from '../../components/Skeleton';
 import { ErrorState } from '../../components/StateViews';
 import { useGetCharitiesQuery } from '../../redux/charities/charitiesApi';
 import { useGetProfileQuery } from '../../redux/discover/profileApi';
 import { GiftForm } from './GiftForm';
 import { GiftSent } from './GiftSent';
+import { GiftSkeleton } from './GiftSkeleton';
 import { Obstacle, findObstacle } from './Obstacle';
 
 /** @import { Card, Gift } from '../../common/rules' */
@@ -39,7 +39,7 @@ export function SendGiftScreen({ navigation, route }) {
   const notLoaded = failed ? (
     <ErrorState error={failed.error} onRetry={failed.refetch} />
   ) : (
-    <SkeletonRows />
+    <GiftSkeleton />
   );
   return (
     <Screen title={navigationStrings.titles.SendGift}>

@@ -68,7 +68,7 @@ export function Packs() {
             subtitle={storeStrings.buys(EXAMPLES[id], CREDIT_PACKS[id] / GIFT_COSTS[EXAMPLES[id]])}
             trailing={
               <Button
-                variant="secondary"
+                variant="tinted"
                 compact
                 label={shop.prices[id]}
                 spokenLabel={storeStrings.buy(CREDIT_PACKS[id], shop.prices[id])}

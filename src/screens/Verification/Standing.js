@@ -2,6 +2,26 @@ import { verificationStrings } from '../../common/strings/verification';
 import { Chip } from '../../components/Chip';
 import { Points, PortraitHero } from '../shared/Explainer';
 
+const { pose, review, privacy, erased, keeping } = verificationStrings.steps;
+
+/** @type {Record<keyof typeof LOOKS, Parameters<typeof Points>[0]['points']>} */
+const POINTS = {
+  none: [
+    { icon: 'hand-left-outline', ...pose },
+    { icon: 'people-outline', ...review },
+    { icon: 'lock-closed-outline', ...privacy },
+  ],
+  pending: [
+    { icon: 'people-outline', ...review },
+    { icon: 'lock-closed-outline', ...privacy },
+  ],
+  verified: [
+    { icon: 'lock-closed-outline', ...erased },
+    { icon: 'shield-checkmark-outline', ...keeping },
+  ],
+  rejected: [],
+};
+
 const LOOKS = /** @type {const} */ ({
   none: { tone: 'neutral', icon: 'shield-outline' },
   pending: { tone: 'accent', icon: 'hourglass-outline' },
@@ -12,7 +32,6 @@ const LOOKS = /** @type {const} */ ({
 /** @param {import('../../common/rules').Me['verification']} props */
 export function Standing({ status, reason }) {
   const { tone, icon } = LOOKS[status];
-  const { pose, review, privacy } = verificationStrings.steps;
   return (
     <>
       <PortraitHero
@@ -22,17 +41,7 @@ export function Standing({ status, reason }) {
         title={verificationStrings.titles[status]}
         message={verificationStrings.messages[status]}
       />
-      {(status === 'none' || status === 'pending') && (
-        <Points
-          points={[
-            ...(status === 'none'
-              ? [{ icon: /** @type {const} */ ('hand-left-outline'), ...pose }]
-              : []),
-            { icon: 'people-outline', ...review },
-            { icon: 'lock-closed-outline', ...privacy },
-          ]}
-        />
-      )}
+      {POINTS[status].length > 0 && <Points points={POINTS[status]} />}
     </>
   );
 }

@@ -1,5 +1,5 @@
 // The parts with which Video and Verification say what they are for and where things stand.
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { draftStrings } from '../../common/strings/video';
 import { makeStyles } from '../../common/theme';
 import { Appear } from '../../components/Appear';
@@ -8,12 +8,11 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Photo } from '../../components/Photo';
 import { Text } from '../../components/Text';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/me/slice';
 
 /** @import { IconName } from '../../components/Icon' */
-
-const SHORT_SCREEN = 700;
 
 /**
  * The member's own portrait with an emblem, over a heading.
@@ -27,7 +26,7 @@ const SHORT_SCREEN = 700;
 export function PortraitHero({ icon, title, message, status, reason }) {
   const styles = useStyles();
   const photo = useAppSelector(selectProfile)?.photos[0];
-  const side = useWindowDimensions().height < SHORT_SCREEN ? 72 : 120;
+  const side = useIsShortScreen() ? 72 : 120;
   return (
     <Appear style={styles.hero}>
       <View style={styles.halo}>
