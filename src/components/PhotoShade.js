@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from '../common/theme';
 import { Gradient } from './Gradient';
 
-const RISE = 80;
+const RISE = 60;
 
 /** Darkens a photo under its parent's words. It starts above them, so the first line reads too. */
 export function PhotoShade() {
@@ -10,7 +10,7 @@ export function PhotoShade() {
   return (
     <Gradient
       colors={[colors.photoClear, colors.photoControl, colors.photoShade]}
-      locations={[0, 0.42, 1]}
+      locations={[0, 0.4, 1]}
       style={styles.shade}
     />
   );

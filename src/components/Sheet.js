@@ -78,5 +78,11 @@ const useStyles = makeStyles(({ colors, radius }) => ({
   title: { flex: 1 },
   content: { paddingTop: space.xs, paddingBottom: space.lg },
   padded: { paddingHorizontal: space.lg, gap: space.lg },
-  footer: { padding: space.lg, paddingTop: space.md, gap: space.sm },
+  footer: {
+    padding: space.lg,
+    paddingTop: space.md,
+    gap: space.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
 }));

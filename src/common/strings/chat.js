@@ -49,7 +49,7 @@ export const chatStrings = {
     ],
   },
   unmatch: 'Unmatch',
-  unmatchHint: 'Ends this chat for both of you',
+  unmatchHint: 'Ends this chat for both of you.',
   unmatchTitle: (/** @type {string} */ name) => `Unmatch ${name}?`,
   unmatchMessage: 'The chat disappears for both of you, and you won’t see each other again.',
   unmatched: 'Unmatched',

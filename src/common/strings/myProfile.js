@@ -8,7 +8,7 @@ export const myProfileStrings = {
   video: {
     none: { hint: 'Let people hear your voice. It’s free.' },
     in_review: { state: 'In review', hint: 'Others see it once it’s approved.' },
-    approved: { state: 'Live', hint: 'It plays on your profile.' },
+    approved: { state: 'Approved', hint: 'It plays on your profile.' },
     rejected: { state: 'Rejected', hint: 'See why, and try another.' },
   },
   verification: {

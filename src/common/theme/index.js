@@ -1,6 +1,7 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { darkColors, lightColors } from './colors';
 import { radius, shadow, size, space, type } from './tokens';
+import { useIsDark } from './useIsDark';
 
 /** @typedef {import('./colors').ColorName} ColorName */
 /** @typedef {import('./tokens').TypeName} TypeName */
@@ -14,7 +15,7 @@ const dark = { ...light, dark: true, colors: darkColors };
 
 /** The light or dark theme, as the system is set. */
 export function useTheme() {
-  return useColorScheme() === 'dark' ? dark : light;
+  return useIsDark() ? dark : light;
 }
 
 /**

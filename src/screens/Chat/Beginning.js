@@ -8,11 +8,10 @@ import { Quote } from '../../components/Quote';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/me/slice';
-import { formatDay } from '../../utils/format';
 import { GiftCharity } from '../shared/GiftCharity';
 
 /** @param {{ match: import('../../common/rules').Match }} props how the two met: the first bubble */
-export function Beginning({ match: { gift, profile, createdAt } }) {
+export function Beginning({ match: { gift, profile } }) {
   const styles = useStyles();
   const myCauseIds = useAppSelector((state) => selectProfile(state)?.causeIds);
 
@@ -23,9 +22,6 @@ export function Beginning({ match: { gift, profile, createdAt } }) {
         <Avatar photo={profile.photos[0]} size={96} />
         <Text variant="heading" align="center">
           {chatStrings.liked}
-        </Text>
-        <Text variant="caption" color="textMuted">
-          {formatDay(createdAt)}
         </Text>
         <CauseChips causeIds={shared.slice(0, 1)} viewerCauseIds={shared} />
       </View>

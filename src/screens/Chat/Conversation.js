@@ -27,7 +27,7 @@ export function Conversation({ match, onLeft }) {
       style={styles.person}
     >
       <Avatar photo={profile.photos[0]} size={40} />
-      <Text variant="heading" numberOfLines={1} style={styles.name}>
+      <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
         {profile.displayName}
       </Text>
       {profile.verified && <VerifiedBadge size={18} />}

@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { chatStrings } from '../../common/strings/chat';
 import { commonStrings } from '../../common/strings/common';
-import { space } from '../../common/theme';
+import { makeStyles } from '../../common/theme';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { ListCell } from '../../components/ListCell';
 import { Notice } from '../../components/Notice';
 import { selectUnsent } from '../../redux/chat/outbox';
 import { useAppSelector } from '../../redux/hooks';
@@ -38,6 +39,7 @@ const isNearEnd = ({ contentOffset, contentSize, layoutMeasurement: { height } }
 
 /** @param {{ match: import('../../common/rules').Match, onOpener: (text: string) => void }} props */
 export function MessageList({ match, onOpener }) {
+  const styles = useStyles();
   const list = useRef(/** @type {FlashListRef<Row> | null} */ (null));
   const [atEnd, setAtEnd] = useState(true);
   const history = useHistory(match);
@@ -91,6 +93,7 @@ export function MessageList({ match, onOpener }) {
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
         renderItem={renderRow}
+        CellRendererComponent={ListCell}
         maintainVisibleContentPosition={STAY_AT_END}
         keyboardShouldPersistTaps="handled"
         onScroll={({ nativeEvent }) => setAtEnd(isNearEnd(nativeEvent))}
@@ -122,8 +125,8 @@ export function MessageList({ match, onOpener }) {
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
+const useStyles = makeStyles(({ colors, space }) => ({
+  fill: { flex: 1, borderTopWidth: 1, borderColor: colors.border },
   inset: { paddingHorizontal: space.lg },
   toLatest: { position: 'absolute', end: space.lg, bottom: space.sm },
-});
+}));

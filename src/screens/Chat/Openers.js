@@ -32,7 +32,8 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     alignItems: 'flex-end',
     gap: space.sm,
     paddingHorizontal: space.lg,
-    paddingVertical: space.xs,
+    paddingTop: space.xs,
+    paddingBottom: space.md,
   },
   opener: {
     maxWidth: '92%',
@@ -42,6 +43,9 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     paddingVertical: space.sm,
     borderRadius: radius.lg,
     borderBottomRightRadius: space.xs,
-    backgroundColor: colors.accentSoft,
+    // An outline, so that a suggestion is not taken for a message.
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.accent,
   },
 }));

@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { EmptyState, ErrorState, LoadingState } from '../../components/StateViews';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { selectNewMatch } from '../../redux/discover/matchNewsSlice';
 import { useAppSelector } from '../../redux/hooks';
 import { useGetMatchQuery } from '../../redux/matches/matchesApi';
@@ -19,6 +20,7 @@ import { Portraits } from './Portraits';
 /** @param {import('../../common/routes').ScreenProps<'MatchMoment'>} props */
 export function MatchMomentScreen({ navigation, route }) {
   const { matchId } = route.params;
+  const causesShown = useIsShortScreen() ? 2 : undefined;
   const me = useAppSelector(selectProfile);
   const justMade = useAppSelector((state) => selectNewMatch(state, matchId));
   const { data: match = justMade, error, refetch } = useGetMatchQuery(matchId);
@@ -39,7 +41,9 @@ export function MatchMomentScreen({ navigation, route }) {
   }
 
   const them = match.profile;
-  const sharedCauseIds = them.causeIds.filter((id) => me.causeIds.includes(id));
+  const sharedCauseIds = them.causeIds
+    .filter((id) => me.causeIds.includes(id))
+    .slice(0, causesShown);
   const footer = (
     <>
       <Button

@@ -35,6 +35,6 @@ export function PhotoGrid({ photos, columns, height, renderAction }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
-  cell: { gap: space.xs, padding: space.xs },
+  cell: { gap: space.sm, padding: space.xs },
   photo: { borderRadius: radius.md },
 });

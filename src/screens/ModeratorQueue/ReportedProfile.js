@@ -14,7 +14,7 @@ import { Section } from './Section';
 /** @import { Removal, ReviewedMember } from '../../common/rules' */
 /** @import { PlayerHandle } from '../../components/VideoPlayer/VideoPlayer' */
 
-const MEDIA_HEIGHT = 220;
+const MEDIA_HEIGHT = 246;
 
 /** @param {{ label: string, spokenLabel?: string, keyName: string, marked: boolean, onPress: () => void }} props */
 function Mark({ keyName, marked, ...chip }) {

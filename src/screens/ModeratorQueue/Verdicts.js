@@ -1,7 +1,7 @@
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { moderationStrings } from '../../common/strings/moderation';
-import { space } from '../../common/theme';
+import { makeStyles } from '../../common/theme';
 import { Button } from '../../components/Button';
 import { useShortcuts } from '../../components/useShortcuts';
 import { KEYS } from './keyMap';
@@ -27,6 +27,7 @@ const LEGEND = /** @type {const} */ ([
  * @param {boolean} props.takesKeys
  */
 export function Verdicts({ on, removals, takesKeys }) {
+  const styles = useStyles();
   const { wide } = useLayout();
   const lastTapAt = useRef(0);
   useShortcuts(
@@ -76,9 +77,15 @@ export function Verdicts({ on, removals, takesKeys }) {
   );
 }
 
-const styles = StyleSheet.create({
-  verdicts: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+const useStyles = makeStyles(({ colors, space }) => ({
+  verdicts: {
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
   rows: { gap: space.sm },
   row: { flexDirection: 'row', gap: space.sm },
   button: { flex: 1 },
-});
+}));

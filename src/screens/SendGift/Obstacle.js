@@ -42,7 +42,14 @@ export function Obstacle({ obstacle }) {
 
   switch (obstacle.kind) {
     case 'gone':
-      return <EmptyState title={strings.gone} message={strings.goneMessage} action={goBack} />;
+      return (
+        <EmptyState
+          icon="leaf-outline"
+          title={strings.gone}
+          message={strings.goneMessage}
+          action={goBack}
+        />
+      );
     case 'noCharities':
       return (
         <EmptyState

@@ -24,7 +24,7 @@ const POINTS = {
 
 const LOOKS = /** @type {const} */ ({
   none: { tone: 'neutral', icon: 'shield-outline' },
-  pending: { tone: 'accent', icon: 'hourglass-outline' },
+  pending: { tone: 'neutral', icon: 'hourglass-outline' },
   verified: { tone: 'success', icon: 'shield-checkmark' },
   rejected: { tone: 'danger', icon: 'refresh' },
 });

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { CAUSES, CAUSE_COUNT } from '../../../common/rules';
@@ -22,10 +23,15 @@ export function CausePicker({ control }) {
   const { field } = useController({ control, name: 'causeIds' });
   const { data: charities = [], isLoading } = useGetCharitiesQuery();
   const full = field.value.length >= CAUSE_COUNT.max;
+  // Earlier choices lead, or a full list could open on nothing but disabled rows. Nothing moves later.
+  const [causes] = useState(() => [
+    ...CAUSES.filter(({ id }) => field.value.includes(id)),
+    ...CAUSES.filter(({ id }) => !field.value.includes(id)),
+  ]);
 
   return (
     <View role="group" aria-label={profileStrings.causes.label} style={styles.list}>
-      {CAUSES.map(({ id, name }) => {
+      {causes.map(({ id, name }) => {
         const chosen = field.value.includes(id);
         return (
           <Touchable
