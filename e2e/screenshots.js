@@ -7,8 +7,8 @@ import { findChromium } from '../scripts/setup/programs.mjs';
 import { launchDemo } from './demoServer.js';
 
 const FOLDER = join(import.meta.dirname, '../docs/images');
-const PHONE = { width: 390, height: 844 };
-const DESK = { width: 1280, height: 760 };
+const PHONE = { width: 402, height: 890 };
+const DESK = { width: 1280, height: 820 };
 const BEZEL = 9;
 const GAP = 36;
 const CORNER = 36;
