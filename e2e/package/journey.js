@@ -47,7 +47,8 @@ export async function mainJourney(url) {
     page.on('pageerror', (error) => errors.push(error));
     const script = page.waitForResponse(/\/assets\/index.*\.js$/);
     await page.goto(url);
-    assert.equal((await script).headers()['content-encoding'], 'br');
+    const headers = (await script).headers();
+    assert.deepEqual([headers['content-encoding'], headers.vary], ['br', 'accept-encoding']);
 
     await signIn(page, ben.email);
     await page.getByRole('tab', { name: /Matches/ }).click();

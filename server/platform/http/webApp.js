@@ -19,6 +19,7 @@ export async function serveWebApp(http) {
     setHeaders(response, path) {
       const isHashed = /[\\/]assets[\\/]/.test(path.slice(BUILD.length));
       response.setHeader('cache-control', isHashed ? 'max-age=31536000, immutable' : 'no-cache');
+      response.setHeader('vary', 'accept-encoding');
     },
   });
   http.setNotFoundHandler((request, reply) => {
