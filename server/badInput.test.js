@@ -87,10 +87,10 @@ const weightOf = ({ parameters, schema, method }) =>
   2 * (parameters.length + Object.keys(schema?.properties ?? {}).length) +
   3 * (method === 'POST');
 const totalWeight = operations.reduce((sum, operation) => sum + weightOf(operation), 0);
-// It also deletes the odd callers, whom the other operations need.
-const goesLast = ({ name }) => Number(name === 'DELETE /api/me');
+// Deletions also reach the shared match and the odd callers, which the other operations need.
+const lateness = ({ name, method }) => (method === 'DELETE') + (name === 'DELETE /api/me');
 
-for (const operation of operations.toSorted((a, b) => goesLast(a) - goesLast(b))) {
+for (const operation of operations.toSorted((a, b) => lateness(a) - lateness(b))) {
   test(`bad requests to ${operation.name}`, async () => {
     const good = await send(server.url, goodRequest(operation, await goodValues(operation.name)));
     assert.ok(good.status < 300, `Give this operation good values in world.js: ${good.text}`);
