@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, expectAccessible, ok, test } from './fixtures.js';
+import { pressKey, typeInto } from './steps/keyboard.js';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const balanceOf = async (member) => (await ok(member.get('/me'))).balance;
@@ -151,19 +152,10 @@ test('a gift can be chosen, written and sent by keyboard alone', async ({ member
   const ada = await member({ credits: 30 });
   const bo = await member({ displayName: 'Bo' });
   const page = await open(ada, { path: `/people/${bo.id}/gift` });
-  async function tabTo(target) {
-    await expect(async () => {
-      await page.keyboard.press('Tab');
-      await expect(target).toBeFocused({ timeout: 50 });
-    }).toPass({ intervals: [0], timeout: 30_000 });
-  }
 
-  await tabTo(page.getByRole('radio', { name: 'Puppy' }));
-  await page.keyboard.press('Space');
-  await tabTo(page.getByLabel('Add a note'));
-  await page.keyboard.type('Woof');
-  await tabTo(button(page, 'Send puppy · 5 credits'));
-  await page.keyboard.press('Enter');
+  await pressKey(page.getByRole('radio', { name: 'Puppy' }), 'Space');
+  await typeInto(page.getByLabel('Add a note'), 'Woof');
+  await pressKey(button(page, 'Send puppy · 5 credits'));
 
   await expect.poll(() => sentBy(ada)).toMatchObject([{ giftTypeId: 'puppy', note: 'Woof' }]);
 });

@@ -1,4 +1,5 @@
 import { expect, expectAccessible, ok, test } from './fixtures.js';
+import { pressKey } from './steps/keyboard.js';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true }).last();
 
@@ -74,16 +75,9 @@ test('someone who unmatched me is reported by keyboard alone', async ({ member, 
   await expect(button(page, 'Report Dee')).toBeVisible();
   await expectAccessible(page);
 
-  async function tabTo(target, key) {
-    await expect(async () => {
-      await page.keyboard.press('Tab');
-      await expect(target).toBeFocused({ timeout: 100 });
-    }).toPass({ intervals: [0], timeout: 30_000 });
-    await page.keyboard.press(key);
-  }
-  await tabTo(button(page, 'Report Dee'), 'Enter');
-  await tabTo(page.getByRole('radio', { name: /Abuse/ }), 'Space');
-  await tabTo(button(page, 'Send report'), 'Enter');
+  await pressKey(button(page, 'Report Dee'), 'Enter');
+  await pressKey(page.getByRole('radio', { name: /Abuse/ }), 'Space');
+  await pressKey(button(page, 'Send report'), 'Enter');
 
   await expect(page.getByText('Thank you for telling us')).toBeVisible();
   expect(await reportsAbout(member, dee)).toMatchObject([{ reason: 'abuse' }]);

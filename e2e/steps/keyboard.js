@@ -3,7 +3,7 @@ import { expect } from '../fixtures.js';
 /** More than any screen has, so that reaching it means a trap or a control that Tab skips. */
 const MOST_TAB_STOPS = 80;
 
-export async function tabTo(target) {
+async function tabTo(target) {
   await expect(target).toBeVisible();
   const isFocused = () => target.evaluate((node) => node === node.ownerDocument.activeElement);
   for (let stops = 0; stops < MOST_TAB_STOPS && !(await isFocused()); stops++) {
