@@ -1,3 +1,4 @@
+import { settingsStrings } from '../../common/strings/settings';
 import { reportError } from '../../utils/device/crashReports';
 import { saveJson } from '../../utils/device/saveFile';
 import { revokeGoogleAccess } from '../../utils/device/socialSignIn';
@@ -6,6 +7,7 @@ import { api } from '../api';
 import { attempt } from '../attempt';
 import { fetchProviders } from '../config/endpoints';
 import { signOut } from '../session/endpoints';
+import { toastShown } from '../toasts/slice';
 
 /** @import { Mutation } from '../api' */
 
@@ -26,6 +28,8 @@ export const accountApi = api.injectEndpoints({
         await revokeGoogleAccess(await fetchProviders(network)).catch(reportError);
         await network.request({ url: '/me', method: 'DELETE' });
         dispatch(signOut());
+        // Said here, because signing out cancels this mutation before its caller hears the end.
+        dispatch(toastShown(settingsStrings.deletion.done));
       }),
     ),
   }),

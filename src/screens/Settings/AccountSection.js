@@ -95,7 +95,6 @@ function DeleteRow() {
           confirmLabel={deletion.confirm}
           cancelLabel={deletion.cancel}
           request={deleteAccount}
-          doneMessage={deletion.done}
           onCancel={() => setAsking(false)}
         />
       )}

@@ -10,7 +10,7 @@ import { toFailure } from '../../utils/network/errors';
  * Asks before a request, and stays to say why if it fails. Mount it only while asking.
  * @param {Omit<DialogProps, 'visible' | 'busy' | 'error' | 'onConfirm'> & {
  *   request: () => Promise<{ error?: unknown }>,
- *   doneMessage: string,
+ *   doneMessage?: string,
  *   onDone?: () => void,
  * }} props
  */
@@ -22,7 +22,7 @@ export function RequestDialog({ request, doneMessage, onDone, onCancel, ...dialo
     setState({ busy: true });
     const { error } = await request();
     if (error) return setState({ error: toFailure(error).message });
-    dispatch(toastShown(doneMessage, 'success'));
+    if (doneMessage) dispatch(toastShown(doneMessage, 'success'));
     onDone?.();
   }
 
