@@ -1,8 +1,9 @@
-import { useCallback, useState } from 'react';
+import { use, useCallback, useEffect, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { makeStyles } from '../common/theme';
 import { resolveUrl } from '../utils/network/resolveUrl';
 import { Icon } from './Icon';
+import { OnlineContext } from './OfflineNotice';
 
 /** @import { StyleProp, ViewStyle } from 'react-native' */
 
@@ -21,6 +22,11 @@ export function Photo({ url, label, fit = 'cover', fallbackIcon = 'image-outline
   const [failedUrl, setFailedUrl] = useState(/** @type {string | null} */ (null));
   // In a browser, a new handler makes the picture load again.
   const markFailed = useCallback(() => setFailedUrl(url ?? null), [url]);
+  const online = use(OnlineContext);
+  useEffect(() => {
+    if (online) setFailedUrl(null);
+  }, [online]);
+
   return (
     <View
       {...(label
