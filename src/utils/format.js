@@ -1,17 +1,14 @@
-import { differenceInCalendarDays, differenceInMinutes, isSameYear, lightFormat } from 'date-fns';
+import {
+  differenceInCalendarDays,
+  differenceInMinutes,
+  intlFormat,
+  isSameYear,
+  lightFormat,
+} from 'date-fns';
 import { commonStrings } from '../common/strings/common';
 
 const DAYS_NAMED = 7;
-
-// Building a formatter is slow, and lists format many times.
-const clock = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
-const weekday = new Intl.DateTimeFormat(undefined, { weekday: 'long' });
-const dayAndMonth = new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short' });
-const fullDate = new Intl.DateTimeFormat(undefined, {
-  day: 'numeric',
-  month: 'short',
-  year: 'numeric',
-});
+const DAY_AND_MONTH = /** @type {const} */ ({ day: 'numeric', month: 'short' });
 
 /** @param {number} km whole kilometres */
 export function formatDistance(km) {
@@ -20,22 +17,21 @@ export function formatDistance(km) {
 
 /** @param {string | Date} time shown as "9:41 PM", or as the device's region writes it */
 export function formatTime(time) {
-  return clock.format(new Date(time));
+  return intlFormat(time, { hour: 'numeric', minute: '2-digit' });
 }
 
 /** @param {string | Date} time shown as "Mar 4, 2027" */
 export function formatDate(time) {
-  return fullDate.format(new Date(time));
+  return intlFormat(time, { ...DAY_AND_MONTH, year: 'numeric' });
 }
 
 /** @param {string | Date} time shown as "Today", "Yesterday", "Monday", "Mar 4" or a full date */
 export function formatDay(time, now = new Date()) {
-  const date = new Date(time);
-  const daysAgo = differenceInCalendarDays(now, date);
+  const daysAgo = differenceInCalendarDays(now, time);
   if (daysAgo === 0) return commonStrings.today;
   if (daysAgo === 1) return commonStrings.yesterday;
-  if (daysAgo > 1 && daysAgo < DAYS_NAMED) return weekday.format(date);
-  return (isSameYear(date, now) ? dayAndMonth : fullDate).format(date);
+  if (daysAgo > 1 && daysAgo < DAYS_NAMED) return intlFormat(time, { weekday: 'long' });
+  return isSameYear(time, now) ? intlFormat(time, DAY_AND_MONTH) : formatDate(time);
 }
 
 /** @param {string | Date} time for a list row: "Now", the time if it was today, or else the day */
