@@ -8,7 +8,8 @@ export const discoverStrings = {
   giftsNeedConnection: 'Gifts need a connection. Likes are sent later.',
   stamps: { like: 'Like', pass: 'Pass' },
   card: {
-    nameAndAge: (/** @type {string} */ name, /** @type {number} */ age) => `${name}, ${age}`,
+    nameAndAge: (/** @type {string} */ name, /** @type {number} */ age) =>
+      `${inSentence(name)}, ${age}`,
     open: (/** @type {string} */ name) => `View ${name}’s profile`,
     video: (/** @type {string} */ name) => `${inSentence(name)}’s video`,
     play: (/** @type {string} */ name) => `Play ${name}’s video`,

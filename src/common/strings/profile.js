@@ -1,4 +1,5 @@
 import { CAUSE_COUNT, MAX_PHOTO_BYTES, PHOTO_COUNT } from '../rules';
+import { inSentence } from './inSentence';
 
 /** The fields that Onboarding and Edit Profile share. */
 export const profileStrings = {
@@ -31,7 +32,8 @@ export const profileStrings = {
     retry: 'Retry',
     retryFile: (/** @type {string} */ name) => `Retry ${name}`,
     discardFile: (/** @type {string} */ name) => `Remove ${name}`,
-    problem: (/** @type {string} */ name, /** @type {string} */ why) => `${name}: ${why}`,
+    problem: (/** @type {string} */ name, /** @type {string} */ why) =>
+      `${inSentence(name)}: ${why}`,
     tooLarge: `A photo can be at most ${MAX_PHOTO_BYTES / 1024 / 1024} MB.`,
     leftOut: (/** @type {number} */ count) =>
       `A profile holds ${PHOTO_COUNT.max} photos, so ${count} of those ${count === 1 ? 'was' : 'were'} left out.`,
