@@ -20,7 +20,7 @@ export const matchesSlice = createSlice({
     /** By unmatching, blocking or deletion, on either side: they all look the same. */
     matchEnded(matches, /** @type {PayloadAction<string>} */ { payload: matchId }) {
       matches.recent = matches.recent.filter(({ id }) => id !== matchId);
-      matches.endedIds = [matchId, ...matches.endedIds].slice(0, REMEMBERED_ENDINGS);
+      matches.endedIds = [...new Set([matchId, ...matches.endedIds])].slice(0, REMEMBERED_ENDINGS);
     },
   },
   selectors: {
