@@ -3,6 +3,7 @@ import { join, parse } from 'node:path';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import app from '../../app.json';
 import firebaseJson from '../../firebase.json';
+import { devDependencies } from '../../package.json';
 import { darkColors, lightColors } from '../../src/common/theme/colors';
 
 const android = join(__dirname, '../../android');
@@ -46,6 +47,48 @@ test('it asks for the permissions that it uses and requires no hardware', () => 
     'RECORD_AUDIO',
   ]);
   expect(manifest['uses-feature'].filter(({ required }) => required !== 'false')).toEqual([]);
+});
+
+const inLibrary = (name, file) => join(android, '../node_modules', name, 'android', file);
+const libraryManifests = Object.keys(devDependencies)
+  .map((name) => inLibrary(name, 'src/main/AndroidManifest.xml'))
+  .filter(existsSync)
+  .map((file) => parser.parse(readFileSync(file, 'utf8')).manifest);
+
+test('the libraries merge in no permission that has not been looked at', () => {
+  const own = manifest['uses-permission'].map(({ name }) => name);
+  const merged = libraryManifests
+    .flatMap((library) => library['uses-permission'] ?? [])
+    .filter(({ name }) => !own.includes(name))
+    .map(({ name, maxSdkVersion }) => [name.split('.').pop(), maxSdkVersion].join(' ').trim());
+  expect([...new Set(merged)].sort()).toEqual([
+    'ACCESS_NETWORK_STATE',
+    'ACCESS_WIFI_STATE',
+    'WAKE_LOCK',
+    'WRITE_EXTERNAL_STORAGE 29',
+  ]);
+});
+
+test('sharing and picking bring file providers of their own, which do not clash', () => {
+  const authorities = libraryManifests
+    .flatMap((library) => library.application?.provider ?? [])
+    .map((provider) => provider.authorities);
+  expect(authorities).toContain('${applicationId}.rnshare.fileprovider');
+  expect(new Set(authorities).size).toBe(authorities.length);
+});
+
+test('the photo picker’s cropper can be fetched', () => {
+  const picker = readFileSync(inLibrary('react-native-image-crop-picker', 'build.gradle'), 'utf8');
+  expect(picker).toContain('com.github.yalantis:ucrop');
+  expect(read('gradle.properties')).toMatch(/^react\.includeJitpackRepository=true$/m);
+});
+
+// The camera raises Media3 to 1.9 for the whole app, which removed the constructor that this used.
+test('the video player does not extend Media3’s load control', () => {
+  const player = 'src/main/java/com/brentvatne/exoplayer/ReactExoplayerView.java';
+  expect(readFileSync(inLibrary('react-native-video', player), 'utf8')).toContain(
+    'class RNVLoadControl implements LoadControl',
+  );
 });
 
 test('the build type decides on cleartext', () => {

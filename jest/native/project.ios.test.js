@@ -124,6 +124,10 @@ test('Firebase and Google sign-in both come from CocoaPods, linked statically', 
   );
 });
 
+test('React Native is built from source unless the environment says otherwise', () => {
+  expect(read('Podfile')).toMatch(/^ENV\['RCT_USE_PREBUILT_RNCORE'\] \|\|= '0'$[^]*^target /m);
+});
+
 test('the icon is 1024 pixels square with no alpha channel', () => {
   const png = readFileSync(join(ios, 'GiftDating/Images.xcassets/AppIcon.appiconset/icon.png'));
   const RGB = 2;
