@@ -6,6 +6,7 @@ import { SAMPLE_MEMBERS } from '../server/demo/samples/members.js';
 import { drawPhotos } from '../server/demo/samples/photos.js';
 import { createClient, ok } from '../server/testing/client.js';
 import { launchDemo } from './demoServer.js';
+import { PLAIN_PROFILE, townAt } from './people.js';
 
 export { expect, ok };
 
@@ -50,10 +51,7 @@ export const test = base.extend({
   baseURL: ({ demo }, use) => use(demo.url),
 
   /** `{lat, lng}` of a place too far from any other test's for their members to meet. */
-  town: ({ demo: _demo }, use) => {
-    const town = townsFounded++;
-    return use({ lat: 12 + 3 * Math.floor(town / 100), lng: -150 + 3 * (town % 100) });
-  },
+  town: ({ demo: _demo }, use) => use(townAt(townsFounded++)),
 
   /**
    * `await member({displayName, credits, moderator, ...profile})` signs someone up over HTTP, and
@@ -73,14 +71,7 @@ export const test = base.extend({
       if (profile === null) return client;
 
       const { path } = await ok(client.upload('/me/photos', await portrait(members.length)));
-      const details = {
-        displayName: 'Robin',
-        birthDate: '1994-05-17',
-        gender: 'woman',
-        seekingGenders: ['woman', 'man', 'nonbinary'],
-        causeIds: ['animals'],
-        photoPaths: [path],
-      };
+      const details = { ...PLAIN_PROFILE, photoPaths: [path] };
       client.profile = await ok(client.put('/me/profile', { ...details, ...town, ...fields }));
       return client;
     });

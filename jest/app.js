@@ -60,3 +60,7 @@ export async function launchApp(options) {
   app.view = render(<App store={app.store} persistor={app.persistor} />);
   return app;
 }
+
+/** Waits until the app's state holds all of `state`. */
+export const reaches = ({ store }, state) =>
+  waitFor(() => expect(store.getState()).toMatchObject(state));

@@ -1,18 +1,13 @@
 // Other people, acting over HTTP.
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
+import { PLAIN_PROFILE, townAt } from '../e2e/people';
 import { server } from './server';
 
-// Each test happens in a place of its own, too far from the others for their members to meet.
-const TOWN_SPACING_DEGREES = 3;
-const TOWNS_IN_A_ROW = 100;
+// Each test happens in a town of its own.
 let town = 0;
 beforeEach(() => void town++);
-
-export const here = () => ({
-  lat: 10 + Math.floor(town / TOWNS_IN_A_ROW) * TOWN_SPACING_DEGREES,
-  lng: -150 + (town % TOWNS_IN_A_ROW) * TOWN_SPACING_DEGREES,
-});
+export const here = () => townAt(town);
 
 export const newEmail = () => `${randomUUID()}@example.com`;
 
@@ -53,13 +48,8 @@ export async function createMember({ email, moderator, credits, ...fields } = {}
   const account = await createAccount({ email, moderator });
   const { path } = await account.upload('/me/photos', await samplePhoto());
   const profile = await account.call('PUT', '/me/profile', {
-    displayName: 'Robin',
-    birthDate: '1994-05-17',
-    gender: 'woman',
-    seekingGenders: ['woman', 'man', 'nonbinary'],
-    bio: '',
+    ...PLAIN_PROFILE,
     photoPaths: [path],
-    causeIds: ['animals'],
     ...here(),
     ...fields,
   });

@@ -1,19 +1,13 @@
-// The real server, on a database in memory, for the app's tests.
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { createServer } from 'node:net';
-import path from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
+// The real server, in a process of its own, for the app's tests.
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { runDemo } from '../e2e/demoProcess';
 
-const CLI = path.join(__dirname, '../server/cli.js');
-
-async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
-}
+const COMMAND = [process.execPath, join(__dirname, '../server/cli.js')];
+const LATER_CLOCK = `--import=${pathToFileURL(join(__dirname, 'laterClock.mjs'))}`;
+const START_TIMEOUT_MS = 180_000;
 
 /** The server of the current test file. `setUpServer` starts it. */
 export const server = {
@@ -48,25 +42,40 @@ export const server = {
 
 /**
  * Gives this test file a server of its own, so that no other file sees its clock or its members.
- * It has the sample charities, and sample members only when asked. `env` adds settings.
+ * It has the sample charities and no members. `env` adds settings.
  */
-export function setUpServer({ sampleMembers = false, env } = {}) {
-  let child;
-
+export function setUpServer({ env } = {}) {
+  let demo;
   beforeAll(async () => {
-    const port = await freePort();
-    const options = ['--port', port, '--data', ':memory:', ...(sampleMembers ? [] : ['--empty'])];
-    child = spawn(process.execPath, [CLI, 'demo', ...options], { env: { ...process.env, ...env } });
-    server.url = `http://127.0.0.1:${port}`;
+    demo = await runDemo(COMMAND, ['--empty', '--data', ':memory:'], {
+      LOG_LEVEL: 'error',
+      ...env,
+    });
+    server.url = demo.url;
+  }, START_TIMEOUT_MS);
+  afterAll(() => demo.stop());
+}
 
-    let output = '';
-    for (const stream of [child.stdout, child.stderr])
-      stream.on('data', (text) => (output += text));
-    while (!(await server.call('GET', '/api/health').catch(() => null))) {
-      if (child.exitCode !== null) throw new Error(`The server did not start:\n${output}`);
-      await sleep(100);
-    }
+/** As `setUpServer`, for a server that can be stopped, and started again with its data. */
+export function setUpRestartableServer() {
+  const data = mkdtempSync(join(tmpdir(), 'gift-dating-server-'));
+  let demo;
+  let port = '0';
+  let minutesAhead = 0;
+
+  /** With `minutesLater`, that much real time has passed for it, which is what tokens go by. */
+  async function start({ minutesLater = 0 } = {}) {
+    minutesAhead += minutesLater;
+    const env = { NODE_OPTIONS: LATER_CLOCK, MINUTES_AHEAD: minutesAhead };
+    demo = await runDemo(COMMAND, ['--empty', '--data', data, '--port', port], env);
+    server.url = demo.url;
+    ({ port } = new URL(demo.url));
+  }
+
+  beforeAll(() => start(), START_TIMEOUT_MS);
+  afterAll(async () => {
+    await demo.stop();
+    rmSync(data, { recursive: true });
   });
-
-  afterAll(() => void child.kill('SIGKILL'));
+  return { start, stop: () => demo.stop() };
 }

@@ -54,7 +54,7 @@ const videoOutput = {
 
 function Camera({ isActive, onStarted, onError, ...props }) {
   const start = useEffectEvent(() =>
-    camera.present ? onStarted() : onError(new Error('No camera exists at that position.')),
+    camera.present ? onStarted?.() : onError(new Error('No camera exists at that position.')),
   );
   useEffect(() => void (isActive && start()), [isActive]);
   return <View testID="camera" isActive={isActive} {...props} />;

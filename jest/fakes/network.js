@@ -15,9 +15,11 @@ let lastRequestId = 0;
 
 const emit = (event, payload) => DeviceEventEmitter.emit(event, payload);
 
+const dropSockets = () => sockets.forEach((socket) => socket.terminate());
+
 function dropConnections() {
   requests.forEach((request) => request.destroy(new Error('The network connection was lost.')));
-  sockets.forEach((socket) => socket.terminate());
+  dropSockets();
 }
 
 function setOnline(online) {
@@ -26,7 +28,6 @@ function setOnline(online) {
   emit('netInfo.networkStatusDidChange', connectivity());
 }
 
-/** Set `allowsSockets` to false for a network that lets only plain requests through. */
 const untouched = () => ({ requests: [], faults: [], edits: [], allowsSockets: true });
 
 export const network = controls(() => ({ online: true, ...untouched() }), {
@@ -35,6 +36,11 @@ export const network = controls(() => ({ online: true, ...untouched() }), {
   goOnline: () => setOnline(true),
   /** Cuts what is open while NetInfo notices nothing, as in a tunnel. */
   dropConnections,
+  /** As a proxy that lets only plain requests through, until `allowsSockets` is set again. */
+  stopSockets() {
+    network.allowsSockets = false;
+    dropSockets();
+  },
   /** The next request whose "METHOD /path" matches never reaches the server. */
   failNext: (pattern) => void network.faults.push({ pattern, stage: 'request' }),
   /** The server handles the next matching request, but its reply is lost. */

@@ -1,5 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
-import { startStore } from '../../../jest/app';
+import { reaches, startStore } from '../../../jest/app';
 import { asyncStorage, keychain, network } from '../../../jest/fakes';
 import { createMember } from '../../../jest/members';
 import { server, setUpServer } from '../../../jest/server';
@@ -9,7 +9,6 @@ setUpServer();
 
 const request = ({ store }, url) =>
   store.dispatch((_dispatch, _getState, extra) => extra.network.request({ url }));
-const reaches = ({ store }, state) => waitFor(() => expect(store.getState()).toMatchObject(state));
 const savedRefreshToken = () => [...keychain.items.values()][0].password;
 const refreshes = () => network.requests.filter((line) => line === 'POST /api/auth/refresh');
 
