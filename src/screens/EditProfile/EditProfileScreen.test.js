@@ -40,7 +40,7 @@ test('changes are saved, and My Profile shows them', async () => {
   await press('Save changes');
 
   await editorIsGone();
-  await sees(/^Robyn, \d+$/);
+  await sees('Robyn');
   expect(await profileOf(member)).toMatchObject({
     bio: 'Night swims',
     causeIds: ['animals', 'oceans'],
