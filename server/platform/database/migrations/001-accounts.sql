@@ -15,6 +15,8 @@ create table users (
   terms_accepted_at timestamptz not null,
   last_active_at timestamptz not null
 ) with (fillfactor = 90);
+create index on users (email);
+create index on users (email) where role = 'moderator';
 
 create table barred_subjects (subject_hash text primary key);
 

@@ -70,4 +70,5 @@ create table blocks (
   primary key (blocker_id, blocked_id),
   check (blocker_id <> blocked_id)
 );
+create index on blocks (blocker_id, seq);
 create index on blocks (blocked_id);

@@ -41,10 +41,13 @@ create table gifts (
 create unique index one_pending_gift_per_pair
   on gifts (least(sender_id, recipient_id), greatest(sender_id, recipient_id))
   where status = 'sent';
-create index on gifts (sender_id, seq);
+-- With what they include, a member's totals by charity and reply rate are read from an index alone.
+create index on gifts (sender_id, seq) include (charity_id, credits_spent, status, expires_at);
+create index on gifts (recipient_id, created_at) include (expires_at, responded_at);
 create index on gifts (sender_id, recipient_id);
 create index on gifts (recipient_id, seq);
 create index on gifts (recipient_id, seq) where status = 'sent';
+create index on gifts (sender_id, expires_at) where status = 'sent';
 create index on gifts (expires_at) where status = 'sent';
 
 create function keep_tally() returns trigger language plpgsql as $$

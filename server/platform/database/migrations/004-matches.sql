@@ -8,8 +8,9 @@ create table matches (
   status text not null default 'active' check (status in ('active', 'unmatched')),
   created_at timestamptz not null,
   closed_at timestamptz,
-  -- The time and number of the last message, and how far each side has read.
+  -- When it was made, last had a message, or closed.
   active_at timestamptz not null,
+  -- The number of the last message, and how far each side has read.
   last_seq integer not null default 0,
   read_seq_a integer not null default 0,
   read_seq_b integer not null default 0,

@@ -1,5 +1,6 @@
 alter table users add column deleted_at timestamptz, add column erased_at timestamptz;
 create index on users (deleted_at) where deleted_at is not null and erased_at is null;
+create index on users (id) where status = 'deleted' and erased_at is null;
 create index on users (erased_at) where erased_at is not null and subject_hash is not null;
 create index on users (subject_hash);
 
