@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { radius, space, useTheme } from '../common/theme';
+import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -17,9 +18,10 @@ const TONES = /** @type {const} */ ({
  * @param {string | undefined} props.message
  * @param {keyof typeof TONES} [props.tone]
  * @param {import('./Icon').IconName} [props.icon]
- * @param {import('react').ReactNode} [props.children] an action, under the message
+ * @param {{ label: string, onPress: () => void }} [props.action] what to do about it
+ * @param {import('react').ReactNode} [props.children] anything else, under the message
  */
-export function Notice({ message, tone = 'info', icon, children }) {
+export function Notice({ message, tone = 'info', icon, action, children }) {
   const { colors } = useTheme();
   const { ground, ink, icon: toneIcon } = TONES[tone];
   useAnnouncement(tone === 'error' ? message : undefined);
@@ -32,6 +34,7 @@ export function Notice({ message, tone = 'info', icon, children }) {
           {message}
         </Text>
       </View>
+      {action && <Button variant="secondary" compact {...action} />}
       {children}
     </View>
   );

@@ -2,7 +2,6 @@ import { View } from 'react-native';
 import { causesStrings } from '../../common/strings/causes';
 import { commonStrings } from '../../common/strings/common';
 import { makeStyles } from '../../common/theme';
-import { Button } from '../../components/Button';
 import { CharityLogo } from '../../components/CharityLogo';
 import { Notice } from '../../components/Notice';
 import { Skeleton } from '../../components/Skeleton';
@@ -16,9 +15,11 @@ export function MyShare({ query: { data: shares, error, refetch } }) {
   const styles = useStyles();
   if (!shares && error) {
     return (
-      <Notice tone="error" message={toFailure(error).message}>
-        <Button variant="secondary" compact label={commonStrings.retry} onPress={refetch} />
-      </Notice>
+      <Notice
+        tone="error"
+        message={toFailure(error).message}
+        action={{ label: commonStrings.retry, onPress: refetch }}
+      />
     );
   }
 

@@ -74,14 +74,11 @@ export function MessageList({ match, onOpener }) {
     <View style={styles.fill}>
       {failure && failure.code !== 'offline' && (
         <View style={styles.inset}>
-          <Notice tone="error" message={failure.message}>
-            <Button
-              variant="secondary"
-              compact
-              label={commonStrings.retry}
-              onPress={history.retry}
-            />
-          </Notice>
+          <Notice
+            tone="error"
+            message={failure.message}
+            action={{ label: commonStrings.retry, onPress: history.retry }}
+          />
         </View>
       )}
       <FlashList

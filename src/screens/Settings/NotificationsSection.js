@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { profileStrings } from '../../common/strings/profile';
 import { settingsStrings } from '../../common/strings/settings';
-import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { SwitchRow } from '../../components/SwitchRow';
 import { selectIsForeground } from '../../redux/connection/slice';
@@ -67,13 +66,14 @@ function PermissionNotice() {
 
   if (allowed) return null;
   return (
-    <Notice tone="accent" icon="notifications-off-outline" message={strings.off}>
-      <Button
-        variant="secondary"
-        compact
-        label={refused ? profileStrings.openSettings : strings.turnOn}
-        onPress={refused ? openSystemSettings : ask}
-      />
-    </Notice>
+    <Notice
+      tone="accent"
+      icon="notifications-off-outline"
+      message={strings.off}
+      action={{
+        label: refused ? profileStrings.openSettings : strings.turnOn,
+        onPress: refused ? openSystemSettings : ask,
+      }}
+    />
   );
 }

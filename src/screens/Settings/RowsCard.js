@@ -1,5 +1,4 @@
 import { commonStrings } from '../../common/strings/common';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { SkeletonRows } from '../../components/Skeleton';
@@ -15,9 +14,10 @@ import { toFailure } from '../../utils/network/errors';
 export function RowsCard({ query: { data, error, isFetching, refetch }, children }) {
   if (!data && error && !isFetching) {
     return (
-      <Notice message={toFailure(error).message}>
-        <Button variant="secondary" compact label={commonStrings.retry} onPress={refetch} />
-      </Notice>
+      <Notice
+        message={toFailure(error).message}
+        action={{ label: commonStrings.retry, onPress: refetch }}
+      />
     );
   }
   return <Card padded={false}>{data ? children(data) : <SkeletonRows count={3} />}</Card>;

@@ -38,14 +38,10 @@ export function Packs() {
     return <Notice icon="phone-portrait-outline" message={storeStrings.phoneOnly} />;
   if (!('prices' in shop)) {
     return (
-      <Notice message={isOnline ? storeStrings.unreachable : storeStrings.offline}>
-        <Button
-          variant="secondary"
-          compact
-          label={commonStrings.retry}
-          onPress={() => dispatch(storeOpened())}
-        />
-      </Notice>
+      <Notice
+        message={isOnline ? storeStrings.unreachable : storeStrings.offline}
+        action={{ label: commonStrings.retry, onPress: () => dispatch(storeOpened()) }}
+      />
     );
   }
 

@@ -17,16 +17,15 @@ export function Sources({ gallery, onRecord, another }) {
   const look = another && { compact: true, style: styles.half };
   return (
     <>
-      <Notice tone="error" message={gallery.problem}>
-        {gallery.denied && (
-          <Button
-            variant="secondary"
-            compact
-            label={recorderStrings.openSettings}
-            onPress={openSystemSettings}
-          />
-        )}
-      </Notice>
+      <Notice
+        tone="error"
+        message={gallery.problem}
+        action={
+          gallery.denied
+            ? { label: recorderStrings.openSettings, onPress: openSystemSettings }
+            : undefined
+        }
+      />
       <View style={[styles.buttons, another && styles.row]}>
         <Button
           {...look}

@@ -2,7 +2,6 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonStrings } from '../../../common/strings/common';
 import { profileStrings } from '../../../common/strings/profile';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
@@ -70,9 +69,11 @@ function Candidates({ query, onChoose }) {
   const { data, error, isFetching, refetch } = useSearchCitiesQuery(query);
   if (error && !isFetching) {
     return (
-      <Notice tone="error" message={toFailure(error).message}>
-        <Button variant="secondary" compact label={commonStrings.retry} onPress={refetch} />
-      </Notice>
+      <Notice
+        tone="error"
+        message={toFailure(error).message}
+        action={{ label: commonStrings.retry, onPress: refetch }}
+      />
     );
   }
   if (!data) return <Spinner />;

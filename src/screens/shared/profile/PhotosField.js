@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { PHOTO_COUNT } from '../../../common/rules';
 import { profileStrings } from '../../../common/strings/profile';
 import { makeStyles } from '../../../common/theme';
-import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
@@ -94,14 +93,10 @@ export function PhotosField({ control, queue }) {
       </View>
       <Notice tone="error" message={queue.problems.join('\n')} />
       {queue.denied && (
-        <Notice message={strings.denied}>
-          <Button
-            variant="secondary"
-            compact
-            label={profileStrings.openSettings}
-            onPress={openSystemSettings}
-          />
-        </Notice>
+        <Notice
+          message={strings.denied}
+          action={{ label: profileStrings.openSettings, onPress: openSystemSettings }}
+        />
       )}
       <Text variant="small" color="textMuted">
         {photos.length > 0 ? strings.hint : strings.emptyHint}
