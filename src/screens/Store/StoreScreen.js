@@ -68,5 +68,5 @@ export function StoreScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   header: { gap: space.lg, paddingHorizontal: space.lg, paddingVertical: space.sm },
-  empty: { paddingHorizontal: space.lg },
+  empty: { paddingHorizontal: space.lg, paddingBottom: space.lg },
 });
