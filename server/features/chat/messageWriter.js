@@ -6,7 +6,8 @@ import { storeMessages } from './storeMessages.js';
 
 /** @typedef {{ draft: Draft, resolve: (stored?: Stored) => void, reject: (error: unknown) => void }} Waiter */
 
-const MAX_BATCH = 500;
+/** Small enough that under load one batch is being answered while the next is being stored. */
+const MAX_BATCH = 64;
 const ATTEMPTS = 5;
 
 /**
@@ -17,19 +18,20 @@ const ATTEMPTS = 5;
  */
 export function createMessageWriter({ scope }) {
   /** @type {Waiter[]} */
-  let waiting = [];
+  const waiting = [];
   let isWriting = false;
 
   /** A repeat is held for a later batch, where it finds the first copy stored. */
   function takeBatch() {
     /** @type {Map<string, Waiter>} */
     const batch = new Map();
-    waiting = waiting.filter((waiter) => {
+    const repeats = [];
+    for (const waiter of waiting.splice(0, MAX_BATCH)) {
       const key = waiter.draft.senderId + waiter.draft.clientId;
-      if (batch.size === MAX_BATCH || batch.has(key)) return true;
-      batch.set(key, waiter);
-      return false;
-    });
+      if (batch.has(key)) repeats.push(waiter);
+      else batch.set(key, waiter);
+    }
+    waiting.unshift(...repeats);
     return [...batch.values()];
   }
 
