@@ -5,6 +5,8 @@ export default defineConfig({
   testMatch: '*.spec.js',
   outputDir: '../test-results',
   reporter: 'list',
+  // A test that passes only on its second try is listed as flaky.
+  retries: process.env.CI ? 1 : 0,
   forbidOnly: Boolean(process.env.CI),
   // A wait ends as soon as it is met; these only have to outlast a busy machine.
   timeout: 180_000,
