@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, space } from '../common/theme';
 import { KeyboardAvoider } from './keyboard';
+import { ScreenCovered } from './ScreenCovered';
 import { useAnnouncement } from './useAnnouncement';
 import { webProps } from './webProps';
 
@@ -37,6 +38,8 @@ function OpenOverlay({ label, onClose, place, children }) {
   const reducedMotion = useReducedMotion();
   const [cover, setCover] = useState(/** @type {Cover} */ (null));
   const coverOuter = use(CoverContext);
+  // A modal lies over every screen, so it has to make way for one that a notification opens.
+  const isScreenCovered = use(ScreenCovered);
   // When two modals close together, iOS dismisses only the upper, and the other takes every touch.
   const sharesOuterModal = coverOuter !== null && Platform.OS === 'ios';
 
@@ -68,6 +71,7 @@ function OpenOverlay({ label, onClose, place, children }) {
   if (sharesOuterModal) return null;
   return (
     <Modal
+      visible={!isScreenCovered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,8 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { launchApp, startStore } from '../../jest/app';
 import { crashlytics, firebase, messaging, network, permissions } from '../../jest/fakes';
 import { createMember, matchMembers, sendGift } from '../../jest/members';
 import { setUpServer } from '../../jest/server';
+import { openTab, press, sees, type } from '../../jest/user';
 import { signOut } from '../redux/session/endpoints';
 
 setUpServer();
@@ -35,6 +36,36 @@ test('a tap on a gift’s notification opens Gifts', async () => {
   messaging.tap({ kind: 'gift' });
 
   expect(await screen.findByText(/For the otters/)).toBeOnTheScreen();
+});
+
+test('an open sheet makes way for the screen that a tap opens, and is there on return', async () => {
+  const [member, other] = [await createMember(), await createMember()];
+  const match = await matchMembers(member, other);
+  await launchApp({ as: member });
+  await press('Filters');
+  await screen.findByRole('checkbox', { name: /Verified/ });
+  act(() => messaging.tap({ kind: 'message', matchId: match.id }));
+
+  await screen.findByRole('button', { name: 'Send' });
+  expect(screen.queryByText(/Verified/, { includeHiddenElements: true })).toBeNull();
+  await press('Back');
+  expect(await screen.findByRole('checkbox', { name: /Verified/ })).toBeOnTheScreen();
+});
+
+test('a tap that would close unsaved edits asks first, from under another screen too', async () => {
+  const [member, other] = [await createMember(), await createMember()];
+  const match = await matchMembers(member, other);
+  await launchApp({ as: member });
+  await openTab('My Profile');
+  await press(/Edit profile/i);
+  await type('Bio', 'Half a thought');
+  act(() => messaging.tap({ kind: 'message', matchId: match.id }));
+  await screen.findByRole('button', { name: 'Send' });
+  act(() => messaging.tap({ kind: 'gift' }));
+
+  await sees('Discard your changes?');
+  await press('Discard');
+  await sees(/No gifts/i);
 });
 
 test('a tap that launches the app opens the chat', async () => {

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { StackActions, useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { commonStrings } from '../../common/strings/common';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
@@ -12,9 +12,14 @@ import { useUnloadWarning } from '../../components/useUnloadWarning';
  */
 export function LeaveGuard({ when, ...question }) {
   const navigation = useNavigation();
+  const route = useRoute();
   const [leaving, setLeaving] = useState(/** @type {NavigationAction | null} */ (null));
   useUnloadWarning(when);
-  usePreventRemove(when, ({ data }) => setLeaving(data.action));
+  usePreventRemove(when, ({ data }) => {
+    setLeaving(data.action);
+    // The question can only be seen on top.
+    if (!navigation.isFocused()) navigation.dispatch(StackActions.popTo(route.name, route.params));
+  });
   if (leaving && !when) setLeaving(null);
 
   function leave() {
