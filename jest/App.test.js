@@ -1,11 +1,10 @@
 // The main journey. Two people take turns on the fake phone, and only its native modules are fakes.
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { subYears } from 'date-fns';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { launchApp } from './app';
-import { appStore, datePicker, gallery, geolocation, network } from './fakes';
-import { photoOnPhone } from './files';
-import { createAccount, here, newEmail } from './members';
+import { appStore, network } from './fakes';
+import { createAccount, newEmail } from './members';
+import { finishHere, reachPlace } from './onboarding';
 import { server, setUpServer } from './server';
 import { confirm, openTab, press, sees, type } from './user';
 
@@ -21,28 +20,8 @@ async function signIn(email) {
 
 async function signUp(email, name) {
   await signIn(email);
-  await type('First name', name);
-  await press('Birth date');
-  await waitFor(() => datePicker.choose(subYears(new Date(), 30)));
-  fireEvent(screen.getByLabelText('Gender'), 'valueChange', 'woman');
-  await press('Women', 'checkbox');
-  await press('Continue');
-
-  await type('Bio', 'Tide pools and long lunches.');
-  await press('Continue');
-
-  gallery.willPick(await photoOnPhone());
-  await press('Add photos');
-  await screen.findByLabelText('Photo 1 of 1');
-  await press('Continue');
-
-  await press(/Oceans/, 'checkbox');
-  await press('Continue');
-
-  geolocation.position = here();
-  await press('Use my location');
-  await sees('Your current location');
-  await press('Start meeting people');
+  await reachPlace({ name, seeking: 'Women', bio: 'Tide pools and long lunches.' });
+  await finishHere();
 }
 
 async function signOut() {

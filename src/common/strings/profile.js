@@ -45,6 +45,7 @@ export const profileStrings = {
 
   causes: {
     label: 'Causes',
+    charitiesMissing: 'The charities didn’t load. You can still choose your causes.',
     chosen: (/** @type {number} */ count) =>
       count === CAUSE_COUNT.max
         ? `All ${count} chosen. Untick one to swap it.`

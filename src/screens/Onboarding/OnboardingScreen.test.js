@@ -1,17 +1,16 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { subYears } from 'date-fns';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { launchApp } from '../../../jest/app';
-import {
-  datePicker,
-  gallery,
-  geolocation,
-  network,
-  permissions,
-  system,
-} from '../../../jest/fakes';
+import { gallery, network, permissions, system } from '../../../jest/fakes';
 import { fileOnPhone, photoOnPhone } from '../../../jest/files';
 import { createAccount, here } from '../../../jest/members';
+import {
+  fillBasics,
+  finishHere,
+  reachCauses,
+  reachPhotos,
+  reachPlace,
+} from '../../../jest/onboarding';
 import { setUpServer } from '../../../jest/server';
 import { press, sees, type } from '../../../jest/user';
 import { signOut } from '../../redux/session/endpoints';
@@ -23,40 +22,6 @@ const profileOf = async (account) => (await account.call('GET', '/me')).profile;
 async function begin() {
   const account = await createAccount();
   return { account, ...(await launchApp({ as: account })) };
-}
-
-async function fillBasics({ age = 30 } = {}) {
-  await type('First name', '  Noor ');
-  await press('Birth date');
-  await waitFor(() => datePicker.choose(subYears(new Date(), age)));
-  fireEvent(screen.getByLabelText('Gender'), 'valueChange', 'woman');
-  await press('Men', 'checkbox');
-  await press('Continue');
-}
-
-async function reachPhotos({ bio = 'Tide pools 🌊' } = {}) {
-  await fillBasics();
-  await type('Bio', bio);
-  await press('Continue');
-  await sees('Show your best side');
-}
-
-async function reachPlace(details) {
-  await reachPhotos(details);
-  gallery.willPick(await photoOnPhone());
-  await press('Add photos');
-  await screen.findByLabelText('Photo 1 of 1');
-  await press('Continue');
-  await press(/Oceans/, 'checkbox');
-  await press('Continue');
-  await sees('Where are you?');
-}
-
-async function finishHere() {
-  geolocation.position = here();
-  await press('Use my location');
-  await sees('Your current location');
-  await press('Start meeting people');
 }
 
 test('a new member finishes every step and lands on Discover', async () => {
@@ -142,4 +107,17 @@ test('closing the app loses nothing, and the next account sees none of it', asyn
   await second.close();
   await begin();
   expect(await screen.findByLabelText('First name')).toHaveDisplayValue('');
+});
+
+test('causes can be chosen while their charities are missing, and a retry brings them', async () => {
+  network.failNext(/GET \/api\/charities/);
+  await begin();
+  await reachCauses();
+
+  await sees(/The charities didn’t load/);
+  await press(/Oceans/, 'checkbox');
+  await press('Try again');
+  await sees('Ripplenook Wells');
+  expect(screen.queryByText(/didn’t load/)).toBeNull();
+  expect(screen.getByRole('checkbox', { name: /Oceans/ })).toBeChecked();
 });

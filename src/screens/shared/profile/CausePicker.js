@@ -2,10 +2,12 @@ import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { CAUSES, CAUSE_COUNT } from '../../../common/rules';
+import { commonStrings } from '../../../common/strings/common';
 import { profileStrings } from '../../../common/strings/profile';
 import { makeStyles } from '../../../common/theme';
 import { CharityLogo } from '../../../components/CharityLogo';
 import { Icon } from '../../../components/Icon';
+import { Notice } from '../../../components/Notice';
 import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -21,7 +23,7 @@ import { toggled } from './toggled';
 export function CausePicker({ control }) {
   const styles = useStyles();
   const { field } = useController({ control, name: 'causeIds' });
-  const { data: charities = [], isLoading } = useGetCharitiesQuery();
+  const { data: charities = [], isLoading, isError, refetch } = useGetCharitiesQuery();
   const full = field.value.length >= CAUSE_COUNT.max;
   // Earlier choices lead, or a full list could open on nothing but disabled rows. Nothing moves later.
   const [causes] = useState(() => [
@@ -31,6 +33,10 @@ export function CausePicker({ control }) {
 
   return (
     <View role="group" aria-label={profileStrings.causes.label} style={styles.list}>
+      <Notice
+        message={isError && !charities.length ? profileStrings.causes.charitiesMissing : undefined}
+        action={{ label: commonStrings.retry, onPress: refetch }}
+      />
       {causes.map(({ id, name }) => {
         const chosen = field.value.includes(id);
         return (
