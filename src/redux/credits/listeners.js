@@ -10,8 +10,8 @@ import {
   restoreAsked,
   selectIsPurchasing,
   selectProgress,
+  shopAsked,
   shopFound,
-  storeOpened,
 } from './slice';
 import { createTill } from './till';
 
@@ -49,7 +49,7 @@ export function listenToPurchases(listen) {
 
   // The socket connects at launch, after signing in, and whenever the app or its network is back.
   listen({
-    matcher: isAnyOf(socketConnected, storeOpened),
+    matcher: isAnyOf(socketConnected, shopAsked),
     effect: (_action, { dispatch }) => dispatch(retryUnfinished()),
   });
 
@@ -63,7 +63,7 @@ export function listenToPurchases(listen) {
   });
 
   listen({
-    actionCreator: storeOpened,
+    actionCreator: shopAsked,
     async effect(_action, { dispatch }) {
       try {
         const { kind, billing } = await dispatch(till.connect());

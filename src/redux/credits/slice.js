@@ -33,8 +33,10 @@ export const purchasesSlice = createSlice({
   }),
   reducers: {
     storeOpened(purchases) {
-      if (purchases.shop.kind === 'unreachable') purchases.shop = { kind: 'connecting' };
       if (!UNDECIDED.includes(purchases.progress.step)) purchases.progress = { step: 'idle' };
+    },
+    shopAsked(purchases) {
+      if (purchases.shop.kind === 'unreachable') purchases.shop = { kind: 'connecting' };
     },
     shopFound(purchases, /** @type {PayloadAction<Shop>} */ { payload }) {
       purchases.shop = payload;
@@ -56,7 +58,7 @@ export const purchasesSlice = createSlice({
   },
 });
 
-export const { storeOpened, shopFound, packChosen, restoreAsked, purchaseProgressed } =
+export const { storeOpened, shopAsked, shopFound, packChosen, restoreAsked, purchaseProgressed } =
   purchasesSlice.actions;
 export const { selectShop, selectProgress, selectIsPurchasing } = purchasesSlice.selectors;
 

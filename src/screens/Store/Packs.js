@@ -17,7 +17,7 @@ import {
   selectIsPurchasing,
   selectProgress,
   selectShop,
-  storeOpened,
+  shopAsked,
 } from '../../redux/credits/slice';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 
@@ -40,7 +40,7 @@ export function Packs() {
     return (
       <Notice
         message={isOnline ? storeStrings.unreachable : storeStrings.offline}
-        action={{ label: commonStrings.retry, onPress: () => dispatch(storeOpened()) }}
+        action={{ label: commonStrings.retry, onPress: () => dispatch(shopAsked()) }}
       />
     );
   }

@@ -11,7 +11,7 @@ import { SkeletonRows } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { selectIsOnline } from '../../redux/connection/slice';
 import { useGetLedgerInfiniteQuery } from '../../redux/credits/creditsApi';
-import { selectProgress, storeOpened } from '../../redux/credits/slice';
+import { selectProgress, shopAsked, storeOpened } from '../../redux/credits/slice';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectBalance } from '../../redux/me/slice';
 import { Balance } from './Balance';
@@ -30,7 +30,8 @@ export function StoreScreen({ navigation, route }) {
   const forGift = GIFT_TYPE_IDS.find((id) => id === route.params?.forGift);
   const canReturn = forGift && balance >= GIFT_COSTS[forGift];
 
-  useEffect(() => void dispatch(storeOpened()), [dispatch, isOnline]);
+  useEffect(() => void dispatch(storeOpened()), [dispatch]);
+  useEffect(() => void dispatch(shopAsked()), [dispatch, isOnline]);
 
   const header = (
     <View style={styles.header}>

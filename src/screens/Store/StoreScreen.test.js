@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { launchApp, startStore } from '../../../jest/app';
 import { appStore, network } from '../../../jest/fakes';
@@ -55,6 +55,19 @@ test('a pack is bought at the store’s price, for this account, and then finish
   expect(appStore.requests).toEqual([{ productId: 'credits_30', accountId: member.id }]);
   expect(appStore.finished).toHaveLength(1);
   expect(await grants(member)).toEqual([30]);
+});
+
+test('how a payment ended stays on the screen while the connection comes and goes', async () => {
+  await openStore(await createBuyer());
+  appStore.nextOutcome = 'service-error';
+  await press(BUY);
+  await sees(/couldn’t take the payment/);
+
+  act(network.goOffline);
+  await sees('Buying credits needs a connection.');
+  act(network.goOnline);
+  await waitFor(() => expect(screen.getByRole('button', { name: BUY })).toBeEnabled());
+  await sees(/couldn’t take the payment/);
 });
 
 test('cancelled, failed and pending payments each say so, and a late approval is granted', async () => {
