@@ -3,8 +3,9 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonStrings } from '../common/strings/common';
 import { space } from '../common/theme';
-import { Button } from './Button';
+import { toFailure } from '../utils/network/errors';
 import { ListCell } from './ListCell';
+import { Notice } from './Notice';
 import { SkeletonRows } from './Skeleton';
 import { Spinner } from './Spinner';
 import { ErrorState } from './StateViews';
@@ -56,7 +57,10 @@ export function PagedList({ query, empty, loading = <SkeletonRows />, saved, ...
   const more = (
     <View style={styles.more}>
       {failed ? (
-        <Button variant="quiet" compact label={commonStrings.retry} onPress={fetchNextPage} />
+        <Notice
+          message={toFailure(error).message}
+          action={{ label: commonStrings.retry, onPress: fetchNextPage }}
+        />
       ) : (
         <Spinner />
       )}
@@ -85,5 +89,5 @@ export function PagedList({ query, empty, loading = <SkeletonRows />, saved, ...
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
-  more: { alignItems: 'center', padding: space.lg },
+  more: { padding: space.lg },
 });
