@@ -15,7 +15,7 @@ CREATE TYPE public.discovery_box AS (
 	east integer
 );
 CREATE TYPE public.discovery_candidate AS (
-	user_id uuid,
+	member_number integer,
 	score integer
 );
 CREATE TYPE public.discovery_rank AS (
@@ -23,19 +23,24 @@ CREATE TYPE public.discovery_rank AS (
 	score integer,
 	last_active_at timestamp with time zone
 );
+CREATE TYPE public.discovery_reason AS ENUM (
+    'swiped',
+    'matched',
+    'blocked',
+    'blocked by'
+);
 CREATE TYPE public.discovery_search AS (
 	lat double precision,
 	lng double precision,
 	max_km integer,
 	cause_mask integer,
-	lists integer[],
 	gender smallint,
 	seeking smallint,
-	age integer,
+	age smallint,
 	born_after date,
 	born_by date,
 	verified_only boolean,
-	hidden uuid[],
+	hidden double precision[],
 	after_id uuid,
 	after_score integer,
 	after_active_at timestamp with time zone,
@@ -65,7 +70,7 @@ begin
     execute format('delete from %s where %I = $1', link.table_name, link.column_name) using member;
   end loop;
   update users
-  set id = gen_random_uuid(), erased_at = erased, deleted_at = null,
+  set id = gen_random_uuid(), number = default, erased_at = erased, deleted_at = null,
     created_at = erased, terms_accepted_at = erased, last_active_at = erased
   where id = member;
 end $_$;
@@ -84,19 +89,24 @@ declare
   -- Up to this many candidates, scoring them all is quicker than the walk.
   few constant integer := 200;
   search discovery_search;
-  in_range discovery_box;
+  in_range discovery_box[];
   finalists discovery_candidate[];
 begin
-  select lat, lng, max_distance_km, cause_mask, discovery_lists(cause_mask),
-    gender_mask(array[gender]), gender_mask(seeking_genders), age_on(birth_date, today),
+  select lat, lng, max_distance_km, cause_mask,
+    gender_mask(array[gender]), gender_mask(seeking_genders), age_on(birth_date, today)::smallint,
     (today - make_interval(years => age_max + 1))::date,
     (today - make_interval(years => age_min))::date,
-    verified_only, array(select * from discovery_hidden(viewer, swiped_since)),
+    verified_only,
+    array(
+      select member_number from discovery_hidden where viewer_id = viewer and since > swiped_since
+      union all select number from users where id = viewer
+      order by 1
+    )::float8[],
     after_id, after_score, after_active_at,
     -- Over 200 women in the viewer's own band, within a tenth of a degree.
     exists (
       select from discovery_index
-      where list = 0 and gender = 1 and band = discovery_band(0, microdegrees(me.lat))
+      where strip = discovery_strip(0, gender_mask('{woman}'), discovery_band(0, microdegrees(me.lat)))
         and lng between microdegrees(me.lng) - 100000 and microdegrees(me.lng) + 100000
       offset 200
     )
@@ -105,9 +115,9 @@ begin
     return;
   end if;
   if not search.is_crowded then
-    in_range := discovery_box_around(search.lat, search.lng, 0, search.max_km);
+    in_range := discovery_ring(discovery_box_around(search.lat, search.lng, 0, search.max_km), null);
     finalists := array(
-      select candidate from discovery_candidates(search, null, in_range, null) candidate
+      select candidate from discovery_candidates(search, null, '{0}', in_range) candidate
       limit few + 1
     );
   end if;
@@ -119,11 +129,12 @@ begin
   end if;
   -- Activity is read only now, for those who could be on the page.
   return query
-    select user_id, score, (select last_active_at from users where id = user_id)
-    from (select * from unnest(finalists) order by score desc fetch first (wanted) rows with ties) best
+    select id, score, last_active_at
+    from (select * from unnest(finalists) order by score desc fetch first (wanted) rows with ties) best,
+      lateral (select id, last_active_at from users where number = member_number offset 0) them
     order by 2 desc, 3 desc, 1 limit wanted;
 end $$;
-CREATE FUNCTION public.discovery_band(cause_count integer, lat integer) RETURNS smallint
+CREATE FUNCTION public.discovery_band(cause_count integer, lat integer) RETURNS integer
     LANGUAGE sql IMMUTABLE PARALLEL SAFE
     RETURN ((lat + 90000000) / ('{50000,50000,100000,400000,1500000,1500000}'::integer[])[(cause_count + 1)]);
 CREATE FUNCTION public.discovery_box_around(lat double precision, lng double precision, cause_count integer, radius_km integer) RETURNS public.discovery_box
@@ -139,82 +150,166 @@ declare
   end;
 begin
   return (
-    discovery_band(cause_count, microdegrees(lat - half_height))::integer,
-    discovery_band(cause_count, microdegrees(lat + half_height))::integer,
+    discovery_band(cause_count, microdegrees(lat - half_height)),
+    discovery_band(cause_count, microdegrees(lat + half_height)),
     microdegrees(lng) - half_width,
     microdegrees(lng) + half_width
   );
 end $$;
-CREATE FUNCTION public.discovery_candidates(search public.discovery_search, shared integer, whole public.discovery_box, hole public.discovery_box) RETURNS SETOF public.discovery_candidate
+CREATE FUNCTION public.discovery_candidates(search public.discovery_search, shared integer, lists integer[], boxes public.discovery_box[]) RETURNS SETOF public.discovery_candidate
     LANGUAGE sql STABLE
     AS $$
-  select user_id, score
+  select member_number, score
   -- Each "offset 0" keeps the planner from merging a step into the next, and so fixes their order.
   from (select (search).* offset 0) me,
-    -- The stretches of the B-tree to read.
+    -- The stretches of the B-tree to read. In a select list, unnest() costs less to set up.
     lateral (
-      select list, gender, generate_series(first_band, last_band)::smallint band, west, east
-      from discovery_ring(whole, hole), unnest(me.lists) list, unnest('{1, 2, 4}'::smallint[]) gender
-      where count_causes(list) = case when shared >= 2 then shared else 0 end
-        and gender & me.seeking <> 0
+      with each_gender as (select unnest('{1, 2, 4}'::smallint[]) gender),
+        each_list as (select *, unnest(lists) list from each_gender where gender & me.seeking <> 0),
+        each_box as (select *, unnest(boxes) box from each_list)
+      select (box).west, (box).east, generate_series(
+        discovery_strip(list, gender, (box).first_band),
+        discovery_strip(list, gender, (box).last_band)
+      ) strip
+      from each_box
       offset 0
     ) stretch,
     -- Those in a stretch who pass both people's filters, with the dearest tests last.
     lateral (
-      select user_id, count_causes(cause_mask & me.cause_mask) in_common,
+      select member_number, coalesce(shared, count_causes(cause_mask & me.cause_mask)) in_common,
         round(distance_km(me.lat, me.lng, lat / 1e6::float8, lng / 1e6::float8))::integer km
       from discovery_index
-      where (list, gender, band) = (stretch.list, stretch.gender, stretch.band)
-        and lng >= stretch.west and lng < stretch.east
+      where strip = stretch.strip and lng >= stretch.west and lng < stretch.east
         and birth_date > me.born_after and birth_date <= me.born_by
-        and me.age between age_min and age_max
+        and verified >= me.verified_only and me.age between age_min and age_max
         and case
           when shared = 1 and cause_mask & me.cause_mask = 0 then false
-          when seeking & me.gender = 0 or verified < me.verified_only then false
+          when seeking & me.gender = 0 then false
           when count_causes(cause_mask & me.cause_mask) <> shared then false
           -- width_bucket is a binary search.
-          else me.hidden[greatest(1, width_bucket(user_id, me.hidden))] <> user_id
+          else me.hidden[width_bucket(member_number, me.hidden)] is distinct from member_number
         end
       offset 0
     ) them,
     lateral (select 100 * in_common - km) scored (score)
   where km <= me.max_km and (
     me.after_score is null or score < me.after_score or score = me.after_score and (
-      select (me.after_active_at, id) > (last_active_at, me.after_id) from users where id = user_id
+      select (me.after_active_at, id) > (last_active_at, me.after_id)
+      from users where number = member_number
     )
   )
 $$;
-CREATE FUNCTION public.discovery_follow_profile() RETURNS trigger
+CREATE FUNCTION public.discovery_follow_account() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
 begin
+  delete from profiles where user_id = old.id;
+  return old;
+end $$;
+CREATE FUNCTION public.discovery_follow_hiding() RETURNS trigger
+    LANGUAGE plpgsql
+    SET plan_cache_mode TO 'force_generic_plan'
+    SET enable_seqscan TO 'off'
+    AS $$
+declare
+  gone discovery_hidden;
+begin
+  for gone in select * from discovery_hides(old) loop
+    delete from discovery_hidden
+    where (viewer_id, since, member_number, reason)
+      = (gone.viewer_id, gone.since, gone.member_number, gone.reason);
+  end loop;
+  insert into discovery_hidden select * from discovery_hides(new);
+  return null;
+end $$;
+CREATE FUNCTION public.discovery_follow_profile() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+declare
+  account record;
+begin
   -- The lock makes this and a change of the account's status take turns.
-  if (select status = 'active' from users where id = coalesce(new.user_id, old.user_id) for share)
-  then
-    perform discovery_refile(old, new);
-  else
-    perform discovery_refile(old, null);
-  end if;
+  select number, status into account from users
+  where id = coalesce(new.user_id, old.user_id) for share;
+  perform discovery_refile(account.number, old, case when account.status = 'active' then new end);
   return null;
 end $$;
 CREATE FUNCTION public.discovery_follow_status() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
 begin
-  perform discovery_refile(profiles, case when new.status = 'active' then profiles end)
+  perform discovery_refile(new.number, profiles, case when new.status = 'active' then profiles end)
   from profiles where user_id = new.id;
   return null;
 end $$;
-CREATE FUNCTION public.discovery_hidden(viewer uuid, swiped_since timestamp with time zone) RETURNS SETOF uuid
+SET default_tablespace = '';
+SET default_table_access_method = heap;
+CREATE TABLE public.blocks (
+    blocker_id uuid NOT NULL,
+    blocked_id uuid NOT NULL,
+    seq bigint NOT NULL,
+    created_at timestamp with time zone NOT NULL,
+    CONSTRAINT blocks_check CHECK ((blocker_id <> blocked_id))
+);
+CREATE TABLE public.discovery_hidden (
+    viewer_id uuid NOT NULL,
+    since timestamp with time zone NOT NULL,
+    member_number integer NOT NULL,
+    reason public.discovery_reason NOT NULL
+)
+WITH (autovacuum_vacuum_scale_factor='0.01', autovacuum_vacuum_insert_scale_factor='0.01');
+CREATE FUNCTION public.discovery_hides(block public.blocks) RETURNS SETOF public.discovery_hidden
     LANGUAGE sql STABLE
     AS $$
-  select viewer
-  union all select target_id from swipes where swiper_id = viewer and created_at > swiped_since
-  union all select user_b_id from matches where user_a_id = viewer
-  union all select user_a_id from matches where user_b_id = viewer
-  union all select blocked_id from blocks where blocker_id = viewer
-  union all select blocker_id from blocks where blocked_id = viewer
-  order by 1
+  select viewer_id, 'infinity'::timestamptz, number, reason
+  from (values
+    (block.blocker_id, block.blocked_id, 'blocked'::discovery_reason),
+    (block.blocked_id, block.blocker_id, 'blocked by')
+  ) as sides (viewer_id, id, reason)
+  join users using (id)
+$$;
+CREATE TABLE public.matches (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    user_a_id uuid NOT NULL,
+    user_b_id uuid NOT NULL,
+    origin text NOT NULL,
+    gift_id uuid,
+    status text DEFAULT 'active'::text NOT NULL,
+    created_at timestamp with time zone NOT NULL,
+    closed_at timestamp with time zone,
+    active_at timestamp with time zone NOT NULL,
+    last_seq integer DEFAULT 0 NOT NULL,
+    read_seq_a integer DEFAULT 0 NOT NULL,
+    read_seq_b integer DEFAULT 0 NOT NULL,
+    unread_a integer DEFAULT 0 NOT NULL,
+    unread_b integer DEFAULT 0 NOT NULL,
+    CONSTRAINT matches_check CHECK ((user_a_id < user_b_id)),
+    CONSTRAINT matches_check1 CHECK (((origin <> 'gift'::text) OR (gift_id IS NOT NULL))),
+    CONSTRAINT matches_check2 CHECK (((status = 'unmatched'::text) = (closed_at IS NOT NULL))),
+    CONSTRAINT matches_origin_check CHECK ((origin = ANY (ARRAY['mutual_like'::text, 'gift'::text]))),
+    CONSTRAINT matches_status_check CHECK ((status = ANY (ARRAY['active'::text, 'unmatched'::text])))
+);
+CREATE FUNCTION public.discovery_hides(match public.matches) RETURNS SETOF public.discovery_hidden
+    LANGUAGE sql STABLE
+    AS $$
+  select viewer_id, 'infinity'::timestamptz, number, 'matched'::discovery_reason
+  from (values (match.user_a_id, match.user_b_id), (match.user_b_id, match.user_a_id))
+    as sides (viewer_id, id)
+  join users using (id)
+$$;
+CREATE TABLE public.swipes (
+    swiper_id uuid NOT NULL,
+    target_id uuid NOT NULL,
+    action text NOT NULL,
+    created_at timestamp with time zone NOT NULL,
+    CONSTRAINT swipes_action_check CHECK ((action = ANY (ARRAY['like'::text, 'pass'::text]))),
+    CONSTRAINT swipes_check CHECK ((swiper_id <> target_id))
+);
+CREATE FUNCTION public.discovery_hides(swipe public.swipes) RETURNS SETOF public.discovery_hidden
+    LANGUAGE sql STABLE
+    AS $$
+  select swipe.swiper_id, swipe.created_at, number, 'swiped'::discovery_reason
+  from users where id = swipe.target_id
 $$;
 CREATE FUNCTION public.discovery_lists(cause_mask integer) RETURNS integer[]
     LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE
@@ -232,8 +327,6 @@ begin
   end loop;
   return lists;
 end $$;
-SET default_tablespace = '';
-SET default_table_access_method = heap;
 CREATE TABLE public.profiles (
     user_id uuid NOT NULL,
     display_name text NOT NULL,
@@ -268,7 +361,7 @@ CREATE TABLE public.profiles (
     CONSTRAINT profiles_seeking_genders_check CHECK (((cardinality(seeking_genders) >= 1) AND (cardinality(seeking_genders) <= 3))),
     CONSTRAINT profiles_verification_check CHECK ((verification = ANY (ARRAY['none'::text, 'pending'::text, 'verified'::text, 'rejected'::text])))
 );
-CREATE FUNCTION public.discovery_refile(was public.profiles, becomes public.profiles) RETURNS void
+CREATE FUNCTION public.discovery_refile(number integer, was public.profiles, becomes public.profiles) RETURNS void
     LANGUAGE plpgsql
     SET plan_cache_mode TO 'force_generic_plan'
     SET enable_seqscan TO 'off'
@@ -276,21 +369,22 @@ CREATE FUNCTION public.discovery_refile(was public.profiles, becomes public.prof
 declare
   gone discovery_index;
 begin
-  for gone in select * from discovery_rows(was) loop
+  for gone in select * from discovery_rows(number, was) loop
     delete from discovery_index
-    where (list, gender, band, lng, birth_date, age_min, age_max, user_id) = (
-      gone.list, gone.gender, gone.band, gone.lng,
-      gone.birth_date, gone.age_min, gone.age_max, gone.user_id);
+    where (strip, lng, birth_date, verified, age_min, age_max, member_number) = (
+      gone.strip, gone.lng, gone.birth_date, gone.verified,
+      gone.age_min, gone.age_max, gone.member_number);
   end loop;
-  insert into discovery_index select * from discovery_rows(becomes);
+  insert into discovery_index select * from discovery_rows(number, becomes);
 end $$;
-CREATE FUNCTION public.discovery_ring(whole public.discovery_box, hole public.discovery_box) RETURNS SETOF public.discovery_box
-    LANGUAGE plpgsql IMMUTABLE ROWS 1
+CREATE FUNCTION public.discovery_ring(whole public.discovery_box, hole public.discovery_box) RETURNS public.discovery_box[]
+    LANGUAGE plpgsql IMMUTABLE
     AS $$
 declare
   turn constant integer := 360000000;
   parts discovery_box[] := array[whole];
   part discovery_box;
+  shift integer;
 begin
   if hole is not null then
     -- South, north, west and east of the hole.
@@ -302,46 +396,51 @@ begin
     ];
   end if;
   foreach part in array parts loop
-    return next part;
     -- What runs past the antimeridian is found one turn of the Earth back.
-    if part.west <= -180000000 then
-      return next (part.first_band, part.last_band, part.west + turn, part.east + turn);
-    elsif part.east > 180000000 then
-      return next (part.first_band, part.last_band, part.west - turn, part.east - turn);
-    end if;
+    shift := case when part.west <= -180000000 then turn when part.east > 180000000 then -turn end;
+    continue when shift is null;
+    parts := parts
+      || (part.first_band, part.last_band, part.west + shift, part.east + shift)::discovery_box;
   end loop;
+  return parts;
 end $$;
 CREATE TABLE public.discovery_index (
-    list integer NOT NULL,
-    gender smallint NOT NULL,
-    band smallint NOT NULL,
+    strip bigint NOT NULL,
     lng integer NOT NULL,
     birth_date date NOT NULL,
+    verified boolean NOT NULL,
     age_min smallint NOT NULL,
     age_max smallint NOT NULL,
-    user_id uuid NOT NULL,
-    lat integer NOT NULL,
-    cause_mask integer NOT NULL,
     seeking smallint NOT NULL,
-    verified boolean NOT NULL
+    member_number integer NOT NULL,
+    lat integer NOT NULL,
+    cause_mask integer NOT NULL
 )
 WITH (autovacuum_vacuum_scale_factor='0.01', autovacuum_vacuum_insert_scale_factor='0.01');
-CREATE FUNCTION public.discovery_rows(person public.profiles) RETURNS SETOF public.discovery_index
+CREATE FUNCTION public.discovery_rows(member_number integer, person public.profiles) RETURNS SETOF public.discovery_index
     LANGUAGE sql IMMUTABLE PARALLEL SAFE
     AS $$
-  select list, gender_mask(array[person.gender]),
-    discovery_band(count_causes(list), microdegrees(person.lat)),
-    microdegrees(person.lng), person.birth_date, person.age_min::smallint, person.age_max::smallint,
-    person.user_id, microdegrees(person.lat),
-    person.cause_mask, gender_mask(person.seeking_genders), person.verification = 'verified'
+  select
+    discovery_strip(
+      list, gender_mask(array[person.gender]),
+      discovery_band(count_causes(list), microdegrees(person.lat))
+    ),
+    microdegrees(person.lng), person.birth_date, person.verification = 'verified',
+    person.age_min::smallint, person.age_max::smallint, gender_mask(person.seeking_genders),
+    member_number, microdegrees(person.lat), person.cause_mask
   from unnest(discovery_lists(person.cause_mask)) list
   where not person.paused
 $$;
+CREATE FUNCTION public.discovery_strip(list integer, gender smallint, band integer) RETURNS bigint
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN ((((list)::bigint * 100000) + (gender * 10000)) + band);
 CREATE FUNCTION public.discovery_walk(search public.discovery_search, wanted integer) RETURNS public.discovery_candidate[]
     LANGUAGE plpgsql STABLE
     AS $$
 declare
   best discovery_candidate[] := '{}';
+  all_lists constant integer[] := discovery_lists(search.cause_mask);
+  lists integer[];
   -- Anyone nearer than this was on an earlier page.
   start_km integer;
   reach_km integer;
@@ -349,8 +448,12 @@ declare
   step_km integer;
   whole discovery_box;
   hole discovery_box;
+  ring discovery_box[];
 begin
   for shared in reverse count_causes(search.cause_mask)..0 loop
+    exit when 100 * shared < (best[wanted]).score;
+    lists := case when shared < 2 then '{0}'
+      else array(select list from unnest(all_lists) list where count_causes(list) = shared) end;
     start_km := greatest(0, 100 * shared - search.after_score);
     radius_km := start_km - 1;
     -- This only sets the pace: the more causes, the further apart the people who share them.
@@ -363,12 +466,14 @@ begin
       radius_km := least(reach_km, start_km + step_km);
       step_km := 2 * step_km + 1;
       whole := discovery_box_around(search.lat, search.lng, shared, radius_km);
+      ring := discovery_ring(whole, hole);
       best := array(
         select candidate::discovery_candidate from (
           select * from unnest(best)
-          union all select * from discovery_candidates(search, shared, whole, hole)
+          union all select * from discovery_candidates(search, shared, lists, ring)
+            where score >= 100 * shared - reach_km
+          order by score desc fetch first (wanted) rows with ties
         ) candidate
-        order by score desc fetch first (wanted) rows with ties
       );
       hole := whole;
     end loop;
@@ -443,13 +548,6 @@ CREATE TABLE public.apple_tokens (
 );
 CREATE TABLE public.barred_subjects (
     subject_hash text NOT NULL
-);
-CREATE TABLE public.blocks (
-    blocker_id uuid NOT NULL,
-    blocked_id uuid NOT NULL,
-    seq bigint NOT NULL,
-    created_at timestamp with time zone NOT NULL,
-    CONSTRAINT blocks_check CHECK ((blocker_id <> blocked_id))
 );
 ALTER TABLE public.blocks ALTER COLUMN seq ADD GENERATED ALWAYS AS IDENTITY (
     SEQUENCE NAME public.blocks_seq_seq
@@ -564,27 +662,6 @@ CREATE TABLE public.kysely_migration (
 CREATE TABLE public.kysely_migration_lock (
     id character varying(255) NOT NULL,
     is_locked integer DEFAULT 0 NOT NULL
-);
-CREATE TABLE public.matches (
-    id uuid DEFAULT gen_random_uuid() NOT NULL,
-    user_a_id uuid NOT NULL,
-    user_b_id uuid NOT NULL,
-    origin text NOT NULL,
-    gift_id uuid,
-    status text DEFAULT 'active'::text NOT NULL,
-    created_at timestamp with time zone NOT NULL,
-    closed_at timestamp with time zone,
-    active_at timestamp with time zone NOT NULL,
-    last_seq integer DEFAULT 0 NOT NULL,
-    read_seq_a integer DEFAULT 0 NOT NULL,
-    read_seq_b integer DEFAULT 0 NOT NULL,
-    unread_a integer DEFAULT 0 NOT NULL,
-    unread_b integer DEFAULT 0 NOT NULL,
-    CONSTRAINT matches_check CHECK ((user_a_id < user_b_id)),
-    CONSTRAINT matches_check1 CHECK (((origin <> 'gift'::text) OR (gift_id IS NOT NULL))),
-    CONSTRAINT matches_check2 CHECK (((status = 'unmatched'::text) = (closed_at IS NOT NULL))),
-    CONSTRAINT matches_origin_check CHECK ((origin = ANY (ARRAY['mutual_like'::text, 'gift'::text]))),
-    CONSTRAINT matches_status_check CHECK ((status = ANY (ARRAY['active'::text, 'unmatched'::text])))
 );
 CREATE VIEW public.match_sides AS
  SELECT matches.id,
@@ -766,14 +843,6 @@ ALTER TABLE public.store_refunds ALTER COLUMN id ADD GENERATED ALWAYS AS IDENTIT
     NO MAXVALUE
     CACHE 1
 );
-CREATE TABLE public.swipes (
-    swiper_id uuid NOT NULL,
-    target_id uuid NOT NULL,
-    action text NOT NULL,
-    created_at timestamp with time zone NOT NULL,
-    CONSTRAINT swipes_action_check CHECK ((action = ANY (ARRAY['like'::text, 'pass'::text]))),
-    CONSTRAINT swipes_check CHECK ((swiper_id <> target_id))
-);
 CREATE TABLE public.tally_parts (
     id bigint NOT NULL,
     charity_id uuid NOT NULL,
@@ -790,6 +859,7 @@ ALTER TABLE public.tally_parts ALTER COLUMN id ADD GENERATED ALWAYS AS IDENTITY 
 );
 CREATE TABLE public.users (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
+    number integer NOT NULL,
     auth_subject text,
     subject_hash text,
     email text,
@@ -806,6 +876,14 @@ CREATE TABLE public.users (
     CONSTRAINT users_status_check CHECK ((status = ANY (ARRAY['active'::text, 'blocked'::text, 'deleted'::text])))
 )
 WITH (fillfactor='90');
+ALTER TABLE public.users ALTER COLUMN number ADD GENERATED ALWAYS AS IDENTITY (
+    SEQUENCE NAME public.users_number_seq
+    START WITH 1
+    INCREMENT BY 1
+    NO MINVALUE
+    NO MAXVALUE
+    CACHE 1
+);
 CREATE TABLE public.verification_requests (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
     seq bigint NOT NULL,
@@ -830,106 +908,112 @@ CREATE TABLE public.wrong_guesses (
     email_hash text NOT NULL,
     created_at timestamp with time zone NOT NULL
 );
-INSERT INTO public.barred_subjects VALUES ('RIJV7-5_RurFWmX77HK-Csv-rkYysIzfDTwtACqRKKE');
-INSERT INTO public.blocks OVERRIDING SYSTEM VALUE VALUES ('eb09206f-35db-4bc9-8545-b0fbeb2e9146', '191389b5-76e2-4fcc-b0be-3719108e9277', 1, '2030-06-15 12:00:00+00');
-INSERT INTO public.charities OVERRIDING SYSTEM VALUE VALUES ('6bc82ac3-0eb7-40c0-9a26-25ca3cbf7cd2', 1, 'Charity 11b84514-6700-497b-8048-3927eb9f542e', 'animals', 'A charity for tests.', 'logos/cbd49880-1bda-4a47-b12b-be3e408f99bc', true);
-INSERT INTO public.credit_ledger OVERRIDING SYSTEM VALUE VALUES (1, 'eb09206f-35db-4bc9-8545-b0fbeb2e9146', 30, 'pack', DEFAULT, NULL, 'ios:production:2000000000000001', '2030-06-15 12:00:00+00');
-INSERT INTO public.credit_ledger OVERRIDING SYSTEM VALUE VALUES (2, 'eb09206f-35db-4bc9-8545-b0fbeb2e9146', 30, 'pack', DEFAULT, NULL, 'android:t6il19CZtQm1UGKpP6AJOVlKFOyoizfSV-FsImwC0h0', '2030-06-15 12:00:00+00');
-INSERT INTO public.credit_ledger OVERRIDING SYSTEM VALUE VALUES (3, 'eb09206f-35db-4bc9-8545-b0fbeb2e9146', -30, 'store_refund', DEFAULT, NULL, 'android:t6il19CZtQm1UGKpP6AJOVlKFOyoizfSV-FsImwC0h0', '2030-06-15 12:00:00+00');
-INSERT INTO public.credit_ledger OVERRIDING SYSTEM VALUE VALUES (4, 'cce4948e-f001-4145-90ed-80658385f495', 30, 'pack', DEFAULT, NULL, 'android:fOVZc-85ZEQuvqDkaXz5662tPFWT1nERTxnU9wvJBfQ', '2030-06-15 12:00:00+00');
-INSERT INTO public.credit_ledger OVERRIDING SYSTEM VALUE VALUES (5, 'eb09206f-35db-4bc9-8545-b0fbeb2e9146', -10, 'gift', DEFAULT, '4f648070-d634-4912-bcad-bb2cdcdd4767', NULL, '2030-06-15 12:00:00+00');
-INSERT INTO public.credit_ledger OVERRIDING SYSTEM VALUE VALUES (6, 'eb09206f-35db-4bc9-8545-b0fbeb2e9146', -10, 'gift', DEFAULT, 'dcccd796-77ff-4e4b-b7a6-6d87a25d6536', NULL, '2030-06-15 12:00:00+00');
-INSERT INTO public.credit_ledger OVERRIDING SYSTEM VALUE VALUES (7, 'cce4948e-f001-4145-90ed-80658385f495', -10, 'gift', DEFAULT, '565394c6-e44d-4553-8857-cb70fbf4e2d9', NULL, '2030-06-15 12:00:00+00');
-INSERT INTO public.decisions OVERRIDING SYSTEM VALUE VALUES (1, '72a016f7-b6a7-4d36-bef5-5205ea916696', 'b0a61fa9-08f8-4bdf-abbf-d212fa731b3b', 'verification approved', '9ce41911-d9e0-4e36-ad66-9040f4eaba0a', NULL, '2030-06-15 12:00:00+00');
-INSERT INTO public.decisions OVERRIDING SYSTEM VALUE VALUES (2, '72a016f7-b6a7-4d36-bef5-5205ea916696', 'b0a61fa9-08f8-4bdf-abbf-d212fa731b3b', 'video approved', '14d09cc2-a647-4e28-a910-d5302677fb91', NULL, '2030-06-15 12:00:00+00');
-INSERT INTO public.decisions OVERRIDING SYSTEM VALUE VALUES (3, '72a016f7-b6a7-4d36-bef5-5205ea916696', '473efa8a-8177-484a-9829-079c273d2695', 'account blocked', NULL, 'Threats', '2030-06-15 12:00:00+00');
-INSERT INTO public.devices VALUES ('0b79e6a9-403e-436b-8eab-17929dbc0ee4', 'device', 'ios');
-INSERT INTO public.discovery_index VALUES (0, 1, 2776, 2350155, '1996-04-12', 18, 99, 'eb09206f-35db-4bc9-8545-b0fbeb2e9146', 48849000, 5, 7, false);
-INSERT INTO public.discovery_index VALUES (5, 1, 1388, 2350155, '1996-04-12', 18, 99, 'eb09206f-35db-4bc9-8545-b0fbeb2e9146', 48849000, 5, 7, false);
-INSERT INTO public.discovery_index VALUES (0, 1, 2776, 2350155, '1996-04-12', 18, 99, 'cce4948e-f001-4145-90ed-80658385f495', 48849000, 1, 7, false);
-INSERT INTO public.discovery_index VALUES (0, 1, 2776, 2350155, '1996-04-12', 18, 99, '78d33aaa-8b7a-42ca-9545-6895bb101efb', 48849000, 1, 7, false);
-INSERT INTO public.discovery_index VALUES (0, 1, 2776, 2350155, '1996-04-12', 18, 99, '191389b5-76e2-4fcc-b0be-3719108e9277', 48849000, 1, 7, false);
-INSERT INTO public.discovery_index VALUES (0, 2, 2777, 2349989, '1996-04-12', 18, 99, 'b0a61fa9-08f8-4bdf-abbf-d212fa731b3b', 48894000, 1, 7, true);
-INSERT INTO public.gifts OVERRIDING SYSTEM VALUE VALUES ('4f648070-d634-4912-bcad-bb2cdcdd4767', 1, 'eb09206f-35db-4bc9-8545-b0fbeb2e9146', 'b0a61fa9-08f8-4bdf-abbf-d212fa731b3b', '54d6da73-41d6-4e46-98a5-fe3bc4e0ef29', 'rose', '6bc82ac3-0eb7-40c0-9a26-25ca3cbf7cd2', 'For the otters', 10, 'accepted', '2030-06-15 12:00:00+00', '2030-06-22 12:00:00+00', '2030-06-15 12:00:00+00');
-INSERT INTO public.gifts OVERRIDING SYSTEM VALUE VALUES ('dcccd796-77ff-4e4b-b7a6-6d87a25d6536', 2, 'eb09206f-35db-4bc9-8545-b0fbeb2e9146', '78d33aaa-8b7a-42ca-9545-6895bb101efb', 'c6fe82e9-fd15-48d2-9bbc-f10b223cb1f0', 'rose', '6bc82ac3-0eb7-40c0-9a26-25ca3cbf7cd2', NULL, 10, 'declined', '2030-06-15 12:00:00+00', '2030-06-22 12:00:00+00', '2030-06-15 12:00:00+00');
-INSERT INTO public.gifts OVERRIDING SYSTEM VALUE VALUES ('565394c6-e44d-4553-8857-cb70fbf4e2d9', 3, 'cce4948e-f001-4145-90ed-80658385f495', 'eb09206f-35db-4bc9-8545-b0fbeb2e9146', '53666534-41e8-410f-8dbe-8f7a906fd3c3', 'rose', '6bc82ac3-0eb7-40c0-9a26-25ca3cbf7cd2', NULL, 10, 'sent', '2030-06-15 12:00:00+00', '2030-06-22 12:00:00+00', NULL);
+INSERT INTO public.barred_subjects VALUES ('Nki0ZGj62hlZ6NGL_qzBcrMrp8GvzBPHAs3-KdDBej0');
+INSERT INTO public.blocks OVERRIDING SYSTEM VALUE VALUES ('3a684ca9-b806-455a-87de-02f91362116d', 'd891c4c4-657e-4d92-b5b7-8ad1787cf4e3', 1, '2030-06-15 12:00:00+00');
+INSERT INTO public.charities OVERRIDING SYSTEM VALUE VALUES ('1cb62ce1-aace-461d-bd21-b63280d5dac5', 1, 'Charity a17dde15-d457-4781-9f58-4d462334e651', 'animals', 'A charity for tests.', 'logos/9a1b7b74-fe72-4441-9721-a2c8c75bd6d4', true);
+INSERT INTO public.credit_ledger OVERRIDING SYSTEM VALUE VALUES (1, '3a684ca9-b806-455a-87de-02f91362116d', 30, 'pack', DEFAULT, NULL, 'ios:production:2000000000000001', '2030-06-15 12:00:00+00');
+INSERT INTO public.credit_ledger OVERRIDING SYSTEM VALUE VALUES (2, '3a684ca9-b806-455a-87de-02f91362116d', 30, 'pack', DEFAULT, NULL, 'android:Ub3YN8k7uygdipYMBEUzoMkKattRcmUYfa0dZFDL2L0', '2030-06-15 12:00:00+00');
+INSERT INTO public.credit_ledger OVERRIDING SYSTEM VALUE VALUES (3, '3a684ca9-b806-455a-87de-02f91362116d', -30, 'store_refund', DEFAULT, NULL, 'android:Ub3YN8k7uygdipYMBEUzoMkKattRcmUYfa0dZFDL2L0', '2030-06-15 12:00:00+00');
+INSERT INTO public.credit_ledger OVERRIDING SYSTEM VALUE VALUES (4, '73636901-c507-4a8d-b933-d7eed3351328', 30, 'pack', DEFAULT, NULL, 'android:nvgiIq24j64vpmlyPzqzqK9LiGU_0pli7l96S7G5uYc', '2030-06-15 12:00:00+00');
+INSERT INTO public.credit_ledger OVERRIDING SYSTEM VALUE VALUES (5, '3a684ca9-b806-455a-87de-02f91362116d', -10, 'gift', DEFAULT, '523338a8-2f94-44ae-b3e5-df4100d670c7', NULL, '2030-06-15 12:00:00+00');
+INSERT INTO public.credit_ledger OVERRIDING SYSTEM VALUE VALUES (6, '3a684ca9-b806-455a-87de-02f91362116d', -10, 'gift', DEFAULT, 'ad777811-47fd-4f07-8816-b8364b981eb4', NULL, '2030-06-15 12:00:00+00');
+INSERT INTO public.credit_ledger OVERRIDING SYSTEM VALUE VALUES (7, '73636901-c507-4a8d-b933-d7eed3351328', -10, 'gift', DEFAULT, '903e1b3c-d528-488f-8a14-c71c1f21e73f', NULL, '2030-06-15 12:00:00+00');
+INSERT INTO public.decisions OVERRIDING SYSTEM VALUE VALUES (1, 'c0581e1d-4d3c-4eb8-966f-a9d2bd58ca5e', 'dccaddf3-cc07-416f-b36c-a6406fe2e8ed', 'verification approved', 'fb6604fa-5671-453f-ba92-3ad12077e9f6', NULL, '2030-06-15 12:00:00+00');
+INSERT INTO public.decisions OVERRIDING SYSTEM VALUE VALUES (2, 'c0581e1d-4d3c-4eb8-966f-a9d2bd58ca5e', 'dccaddf3-cc07-416f-b36c-a6406fe2e8ed', 'video approved', '3977cca8-593f-44a0-99fd-a8a3490b7205', NULL, '2030-06-15 12:00:00+00');
+INSERT INTO public.decisions OVERRIDING SYSTEM VALUE VALUES (3, 'c0581e1d-4d3c-4eb8-966f-a9d2bd58ca5e', '26eaa38b-1160-4a0e-8cb8-7d440e0f29ec', 'account blocked', NULL, 'Threats', '2030-06-15 12:00:00+00');
+INSERT INTO public.devices VALUES ('2b4bb8ab-1ae2-4901-b2f0-f150ccb54c4f', 'device', 'ios');
+INSERT INTO public.discovery_hidden VALUES ('3a684ca9-b806-455a-87de-02f91362116d', 'infinity', 3, 'matched');
+INSERT INTO public.discovery_hidden VALUES ('dccaddf3-cc07-416f-b36c-a6406fe2e8ed', 'infinity', 2, 'matched');
+INSERT INTO public.discovery_hidden VALUES ('e5a80b6d-e318-401f-bf33-b4f2928eab2e', '2030-06-15 12:00:00+00', 3, 'swiped');
+INSERT INTO public.discovery_hidden VALUES ('3a684ca9-b806-455a-87de-02f91362116d', 'infinity', 5, 'blocked');
+INSERT INTO public.discovery_hidden VALUES ('d891c4c4-657e-4d92-b5b7-8ad1787cf4e3', 'infinity', 2, 'blocked by');
+INSERT INTO public.discovery_index VALUES (12776, 2350155, '1996-04-12', false, 18, 99, 7, 2, 48849000, 5);
+INSERT INTO public.discovery_index VALUES (511388, 2350155, '1996-04-12', false, 18, 99, 7, 2, 48849000, 5);
+INSERT INTO public.discovery_index VALUES (12776, 2350155, '1996-04-12', false, 18, 99, 7, 5, 48849000, 1);
+INSERT INTO public.discovery_index VALUES (12776, 2350155, '1996-04-12', false, 18, 99, 7, 4, 48849000, 1);
+INSERT INTO public.discovery_index VALUES (12776, 2350155, '1996-04-12', false, 18, 99, 7, 7, 48849000, 1);
+INSERT INTO public.discovery_index VALUES (22777, 2349989, '1996-04-12', true, 18, 99, 7, 3, 48894000, 1);
+INSERT INTO public.gifts OVERRIDING SYSTEM VALUE VALUES ('523338a8-2f94-44ae-b3e5-df4100d670c7', 1, '3a684ca9-b806-455a-87de-02f91362116d', 'dccaddf3-cc07-416f-b36c-a6406fe2e8ed', '2ca3b4ec-bef4-4415-b5a8-49eca2bb8b87', 'rose', '1cb62ce1-aace-461d-bd21-b63280d5dac5', 'For the otters', 10, 'accepted', '2030-06-15 12:00:00+00', '2030-06-22 12:00:00+00', '2030-06-15 12:00:00+00');
+INSERT INTO public.gifts OVERRIDING SYSTEM VALUE VALUES ('ad777811-47fd-4f07-8816-b8364b981eb4', 2, '3a684ca9-b806-455a-87de-02f91362116d', 'e5a80b6d-e318-401f-bf33-b4f2928eab2e', '6119971e-cc7a-42a6-96ac-6897ccbe7c20', 'rose', '1cb62ce1-aace-461d-bd21-b63280d5dac5', NULL, 10, 'declined', '2030-06-15 12:00:00+00', '2030-06-22 12:00:00+00', '2030-06-15 12:00:00+00');
+INSERT INTO public.gifts OVERRIDING SYSTEM VALUE VALUES ('903e1b3c-d528-488f-8a14-c71c1f21e73f', 3, '73636901-c507-4a8d-b933-d7eed3351328', '3a684ca9-b806-455a-87de-02f91362116d', '953cb85d-f951-444d-a519-c927697978e5', 'rose', '1cb62ce1-aace-461d-bd21-b63280d5dac5', NULL, 10, 'sent', '2030-06-15 12:00:00+00', '2030-06-22 12:00:00+00', NULL);
 INSERT INTO public.installation VALUES ('test');
-INSERT INTO public.kysely_migration VALUES ('001-accounts', '2027-01-05T04:23:00.961Z');
-INSERT INTO public.kysely_migration VALUES ('002-profiles', '2027-01-05T04:23:00.971Z');
-INSERT INTO public.kysely_migration VALUES ('003-gifts', '2027-01-05T04:23:00.989Z');
-INSERT INTO public.kysely_migration VALUES ('004-matches', '2027-01-05T04:23:01.000Z');
-INSERT INTO public.kysely_migration VALUES ('010-purchases', '2027-01-05T04:23:01.007Z');
-INSERT INTO public.kysely_migration VALUES ('020-reviews', '2027-01-05T04:23:01.021Z');
-INSERT INTO public.kysely_migration VALUES ('021-deletion', '2027-01-05T04:23:01.026Z');
-INSERT INTO public.kysely_migration VALUES ('030-social-sign-in', '2027-01-05T04:23:01.030Z');
-INSERT INTO public.kysely_migration VALUES ('031-push', '2027-01-05T04:23:01.039Z');
-INSERT INTO public.kysely_migration VALUES ('032-ended-sessions', '2027-01-05T04:23:01.042Z');
-INSERT INTO public.kysely_migration VALUES ('040-discovery-index', '2027-01-05T04:23:01.047Z');
-INSERT INTO public.kysely_migration VALUES ('041-discovery-rings', '2027-01-05T04:23:01.049Z');
-INSERT INTO public.kysely_migration VALUES ('042-discovery-search', '2027-01-05T04:23:01.054Z');
+INSERT INTO public.kysely_migration VALUES ('001-accounts', '2027-01-05T06:09:46.501Z');
+INSERT INTO public.kysely_migration VALUES ('002-profiles', '2027-01-05T06:09:46.509Z');
+INSERT INTO public.kysely_migration VALUES ('003-gifts', '2027-01-05T06:09:46.527Z');
+INSERT INTO public.kysely_migration VALUES ('004-matches', '2027-01-05T06:09:46.534Z');
+INSERT INTO public.kysely_migration VALUES ('010-purchases', '2027-01-05T06:09:46.541Z');
+INSERT INTO public.kysely_migration VALUES ('020-reviews', '2027-01-05T06:09:46.556Z');
+INSERT INTO public.kysely_migration VALUES ('021-deletion', '2027-01-05T06:09:46.561Z');
+INSERT INTO public.kysely_migration VALUES ('030-social-sign-in', '2027-01-05T06:09:46.564Z');
+INSERT INTO public.kysely_migration VALUES ('031-push', '2027-01-05T06:09:46.569Z');
+INSERT INTO public.kysely_migration VALUES ('032-ended-sessions', '2027-01-05T06:09:46.572Z');
+INSERT INTO public.kysely_migration VALUES ('040-discovery-index', '2027-01-05T06:09:46.578Z');
+INSERT INTO public.kysely_migration VALUES ('041-discovery-hidden', '2027-01-05T06:09:46.581Z');
+INSERT INTO public.kysely_migration VALUES ('042-discovery-rings', '2027-01-05T06:09:46.584Z');
+INSERT INTO public.kysely_migration VALUES ('043-discovery-search', '2027-01-05T06:09:46.587Z');
 INSERT INTO public.kysely_migration_lock VALUES ('migration_lock', 0);
-INSERT INTO public.matches VALUES ('7321e1eb-404b-4369-b024-cb42ed83d590', 'b0a61fa9-08f8-4bdf-abbf-d212fa731b3b', 'eb09206f-35db-4bc9-8545-b0fbeb2e9146', 'gift', '4f648070-d634-4912-bcad-bb2cdcdd4767', 'active', '2030-06-15 12:00:00+00', NULL, '2030-06-15 12:00:00+00', 2, 0, 0, 1, 1);
-INSERT INTO public.media VALUES ('photos/5c904ec5-c5ea-4e58-8fb9-015d686ac9f5', 'eb09206f-35db-4bc9-8545-b0fbeb2e9146', 'photo', 'in_use', '2030-06-15 12:00:00+00');
-INSERT INTO public.media VALUES ('photos/605ff5be-7747-488d-a7a7-f5032994eb9d', 'b0a61fa9-08f8-4bdf-abbf-d212fa731b3b', 'photo', 'in_use', '2030-06-15 12:00:00+00');
-INSERT INTO public.media VALUES ('photos/811baf02-7d34-4bd3-8dca-34fd9da0be62', 'cce4948e-f001-4145-90ed-80658385f495', 'photo', 'in_use', '2030-06-15 12:00:00+00');
-INSERT INTO public.media VALUES ('photos/98e3ab9b-cc81-48c7-86fb-74bc8468876c', '78d33aaa-8b7a-42ca-9545-6895bb101efb', 'photo', 'in_use', '2030-06-15 12:00:00+00');
-INSERT INTO public.media VALUES ('photos/7135087a-a3eb-4f71-9107-9acedd918950', '191389b5-76e2-4fcc-b0be-3719108e9277', 'photo', 'in_use', '2030-06-15 12:00:00+00');
-INSERT INTO public.media VALUES ('photos/ae7241dc-bc6d-4d19-83fb-218953cce4b8', '473efa8a-8177-484a-9829-079c273d2695', 'photo', 'in_use', '2030-06-15 12:00:00+00');
-INSERT INTO public.media VALUES ('logos/cbd49880-1bda-4a47-b12b-be3e408f99bc', NULL, 'logo', 'in_use', '2030-06-15 12:00:00+00');
-INSERT INTO public.media VALUES ('videos/f32a52f8-376f-4f2d-bece-3aef804b5572', 'b0a61fa9-08f8-4bdf-abbf-d212fa731b3b', 'video', 'in_use', '2030-06-15 12:00:00+00');
-INSERT INTO public.media VALUES ('selfies/85a2333a-685a-48ec-aff1-d0f6d1a2e8f1', 'cce4948e-f001-4145-90ed-80658385f495', 'selfie', 'in_use', '2030-06-15 12:00:00+00');
-INSERT INTO public.media VALUES ('videos/e21c3867-0e67-4d23-a6ad-7cf628f7f24c', '78d33aaa-8b7a-42ca-9545-6895bb101efb', 'video', 'in_use', '2030-06-15 12:00:00+00');
-INSERT INTO public.messages VALUES ('7321e1eb-404b-4369-b024-cb42ed83d590', 1, 'ab081778-0454-4839-a5c3-b9b3540e07de', 'eb09206f-35db-4bc9-8545-b0fbeb2e9146', 'fe897ba9-7b65-4957-bd28-ca18d8e8a5fe', 'Hello', '2030-06-15 12:00:00+00', NULL);
-INSERT INTO public.messages VALUES ('7321e1eb-404b-4369-b024-cb42ed83d590', 2, 'a9caa8e2-9074-424e-9b48-34a5ba2b9064', 'b0a61fa9-08f8-4bdf-abbf-d212fa731b3b', 'd4d1be21-29ae-4d82-a5dd-0918022057e3', 'It''s a date 🌹', '2030-06-15 12:00:00+00', NULL);
-INSERT INTO public.notification_settings VALUES ('eb09206f-35db-4bc9-8545-b0fbeb2e9146', true, false, true, true);
-INSERT INTO public.poses VALUES ('cce4948e-f001-4145-90ed-80658385f495', 'Hold up two fingers, then turn your head to each side', '2030-06-15 12:10:00+00');
-INSERT INTO public.profile_videos OVERRIDING SYSTEM VALUE VALUES ('14d09cc2-a647-4e28-a910-d5302677fb91', 1, 'b0a61fa9-08f8-4bdf-abbf-d212fa731b3b', 'videos/f32a52f8-376f-4f2d-bece-3aef804b5572', 1, 'approved', NULL, '2030-06-15 12:00:00+00');
-INSERT INTO public.profile_videos OVERRIDING SYSTEM VALUE VALUES ('0967863e-82d6-44c6-8ec3-afe6a13fd6c2', 2, '78d33aaa-8b7a-42ca-9545-6895bb101efb', 'videos/e21c3867-0e67-4d23-a6ad-7cf628f7f24c', 1, 'in_review', NULL, '2030-06-15 12:00:00+00');
-INSERT INTO public.profiles VALUES ('eb09206f-35db-4bc9-8545-b0fbeb2e9146', 'Ada', '1996-04-12', 'woman', '{woman,man,nonbinary}', 'Tide pools and long lunches.', '{photos/5c904ec5-c5ea-4e58-8fb9-015d686ac9f5}', '{animals,oceans}', 5, 48.849, 2.350155, 'Paris', 50, 18, 99, false, false, 'none', NULL, 48.849, 2.350155, '{}', '{}');
-INSERT INTO public.profiles VALUES ('78d33aaa-8b7a-42ca-9545-6895bb101efb', 'Dee', '1996-04-12', 'woman', '{woman,man,nonbinary}', 'Tide pools and long lunches.', '{photos/98e3ab9b-cc81-48c7-86fb-74bc8468876c}', '{animals}', 1, 48.849, 2.350155, 'Paris', 50, 18, 99, false, false, 'none', NULL, 48.849, 2.350155, '{}', '{}');
-INSERT INTO public.profiles VALUES ('191389b5-76e2-4fcc-b0be-3719108e9277', 'Eli', '1996-04-12', 'woman', '{woman,man,nonbinary}', 'Tide pools and long lunches.', '{photos/7135087a-a3eb-4f71-9107-9acedd918950}', '{animals}', 1, 48.849, 2.350155, 'Paris', 50, 18, 99, false, false, 'none', NULL, 48.849, 2.350155, '{}', '{}');
-INSERT INTO public.profiles VALUES ('473efa8a-8177-484a-9829-079c273d2695', 'Fay', '1996-04-12', 'woman', '{woman,man,nonbinary}', 'Tide pools and long lunches.', '{photos/ae7241dc-bc6d-4d19-83fb-218953cce4b8}', '{animals}', 1, 48.849, 2.350155, 'Paris', 50, 18, 99, false, false, 'none', NULL, 48.849, 2.350155, '{}', '{}');
-INSERT INTO public.profiles VALUES ('b0a61fa9-08f8-4bdf-abbf-d212fa731b3b', 'Ben', '1996-04-12', 'man', '{woman,man,nonbinary}', 'مرحبا 🌊', '{photos/605ff5be-7747-488d-a7a7-f5032994eb9d}', '{animals}', 1, 48.894, 2.349989, 'Paris', 50, 18, 99, false, false, 'verified', 'videos/f32a52f8-376f-4f2d-bece-3aef804b5572', 48.894, 2.349989, '{}', '{photos/605ff5be-7747-488d-a7a7-f5032994eb9d}');
-INSERT INTO public.profiles VALUES ('cce4948e-f001-4145-90ed-80658385f495', 'Cy', '1996-04-12', 'woman', '{woman,man,nonbinary}', 'Tide pools and long lunches.', '{photos/811baf02-7d34-4bd3-8dca-34fd9da0be62}', '{animals}', 1, 48.849, 2.350155, 'Paris', 50, 18, 99, false, false, 'pending', NULL, 48.849, 2.350155, '{}', '{photos/811baf02-7d34-4bd3-8dca-34fd9da0be62}');
-INSERT INTO public.refresh_tokens VALUES ('f291b056c77e8b3818ec797b2d1aefb6f447ccf3fe2aba108c37232b9453e016', '3d97711b-606e-4ebe-b02e-37f3e9fc2f59', NULL, '2030-09-13 12:00:00+00');
-INSERT INTO public.refresh_tokens VALUES ('a018d0903c91a5aac0a9144f54ef7422fb38fddb31f1d2bb007fd86148aaee9d', '0b79e6a9-403e-436b-8eab-17929dbc0ee4', NULL, '2030-09-13 12:00:00+00');
-INSERT INTO public.refresh_tokens VALUES ('da2dd057ab1a53ffa7bf3afa1c1ae0556e78b0f095ce696ff1f74d498e6b1b9e', '8ee203e9-5fe9-4bef-b44f-3c5ec55da84e', NULL, '2030-09-13 12:00:00+00');
-INSERT INTO public.refresh_tokens VALUES ('d3842961c8f2806a0310cb4f2c361757c5ef22db1164a0793433a60dc836532a', 'fb285b3c-7f66-40a1-b180-99d7d308731a', NULL, '2030-09-13 12:00:00+00');
-INSERT INTO public.refresh_tokens VALUES ('790de02ef85119ca9bee496ec05b7e152605d5efab05ee3bec4034329096e8cb', '4a404ac2-8fba-4d87-95ac-013248e03f0b', NULL, '2030-09-13 12:00:00+00');
-INSERT INTO public.refresh_tokens VALUES ('3927216b201e668ad0cd0d8001723944fc7f5ca654a627be77e121aed9d49585', '0c684b8c-5647-4584-9b11-7d39775ae2ff', NULL, '2030-09-13 12:00:00+00');
-INSERT INTO public.refresh_tokens VALUES ('12b5a3cc5730079980806ae5d35f19fc7193eb2c18cd3de75a54b649b2d83765', 'b6d1fc83-fbee-4486-8814-a6ea7cc79cba', NULL, '2030-09-13 12:00:00+00');
-INSERT INTO public.reports OVERRIDING SYSTEM VALUE VALUES ('cbdd82fe-490c-4e2c-bdac-73944a1fe49e', 1, 'b0a61fa9-08f8-4bdf-abbf-d212fa731b3b', 'eb09206f-35db-4bc9-8545-b0fbeb2e9146', 'spam', DEFAULT, 'Too keen', '{"giftNote": "For the otters", "messages": [{"body": "Hello", "sentAt": "2030-06-15T12:00:00.000Z", "fromTarget": true}, {"body": "It''s a date 🌹", "sentAt": "2030-06-15T12:00:00.000Z", "fromTarget": false}]}', 'open', NULL, '2030-06-15 12:00:00+00', NULL);
-INSERT INTO public.sessions VALUES ('3d97711b-606e-4ebe-b02e-37f3e9fc2f59', '72a016f7-b6a7-4d36-bef5-5205ea916696', NULL, '2030-09-13 12:00:00+00');
-INSERT INTO public.sessions VALUES ('0b79e6a9-403e-436b-8eab-17929dbc0ee4', 'eb09206f-35db-4bc9-8545-b0fbeb2e9146', NULL, '2030-09-13 12:00:00+00');
-INSERT INTO public.sessions VALUES ('8ee203e9-5fe9-4bef-b44f-3c5ec55da84e', 'b0a61fa9-08f8-4bdf-abbf-d212fa731b3b', NULL, '2030-09-13 12:00:00+00');
-INSERT INTO public.sessions VALUES ('fb285b3c-7f66-40a1-b180-99d7d308731a', 'cce4948e-f001-4145-90ed-80658385f495', NULL, '2030-09-13 12:00:00+00');
-INSERT INTO public.sessions VALUES ('0c684b8c-5647-4584-9b11-7d39775ae2ff', '191389b5-76e2-4fcc-b0be-3719108e9277', NULL, '2030-09-13 12:00:00+00');
-INSERT INTO public.sessions VALUES ('4a404ac2-8fba-4d87-95ac-013248e03f0b', '78d33aaa-8b7a-42ca-9545-6895bb101efb', NULL, '2030-09-13 12:00:00+00');
-INSERT INTO public.sessions VALUES ('b6d1fc83-fbee-4486-8814-a6ea7cc79cba', '473efa8a-8177-484a-9829-079c273d2695', NULL, '2030-06-15 12:00:00+00');
-INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (1, 'mbRFpFLOa4Oxxq4MufBc1wHjxgVL9hSO8qqpW3XLvqE', 'e3YIAvfqv-ESWfHqrAtUsCyDNxc52n0-ZP6ENHa89Vk', 5, true, '2030-06-15 12:00:00+00');
-INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (2, 'fDq3KaSUC-c38lXTKxwI9sn4qebVxlcNLIOF-JREdp8', 'Hs295AlwtukqP-2RN8uJB922yyPGJ9Ciy7BAr9xEMkM', 5, true, '2030-06-15 12:00:00+00');
-INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (3, 'n44-Pa2NWJRfBRVBc9u_gA_CjI88Q7Y3YN8iGuPv5f8', 'kC2u5_dYIDE5LLczST5F8hgvVvOHDiYTq5_vEGU4Yg4', 5, true, '2030-06-15 12:00:00+00');
-INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (4, 'Q5_lwHlKp2a_ACbE7wtbcj7zMiTP2Se6tOMy4-IumII', 'EMT1j-hHxXoIDgu-sQnfbBvh2ZNiCxY0R5TuliB8eYA', 5, true, '2030-06-15 12:00:00+00');
-INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (5, 'K_MaNbqPtFJWODBH0lQDo__-VtVOqEE9QlkQpnhhYRk', 'rCBeFmze2i5Tvaq9dT0XSP18i48_u4kM4Aq1Ek9bYM8', 5, true, '2030-06-15 12:00:00+00');
-INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (6, 'D8AJFOL6M7TAj4wJDLtjgC0cq7DWDFcfjUWNnr38YjA', 'iKeXHFLpHrDpydC2GgPXEitlVRYJd8HO_FAlYc34MFg', 5, true, '2030-06-15 12:00:00+00');
-INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (7, 'OXXqqoTBfiUS6o21o3ZhPCHeJVMT7cDgbSX9RtUyNhk', 'N7z4F5p09-MR4V11mr_SMiUn7cXt3XR2jMV-vpWYRqc', 5, true, '2030-06-15 12:00:00+00');
+INSERT INTO public.matches VALUES ('43453322-7156-476d-8885-e84707a7506c', '3a684ca9-b806-455a-87de-02f91362116d', 'dccaddf3-cc07-416f-b36c-a6406fe2e8ed', 'gift', '523338a8-2f94-44ae-b3e5-df4100d670c7', 'active', '2030-06-15 12:00:00+00', NULL, '2030-06-15 12:00:00+00', 2, 0, 0, 1, 1);
+INSERT INTO public.media VALUES ('photos/665cc2fd-25f7-413c-a0b6-02ca33324c5f', '3a684ca9-b806-455a-87de-02f91362116d', 'photo', 'in_use', '2030-06-15 12:00:00+00');
+INSERT INTO public.media VALUES ('photos/e6f576b7-d40d-48f6-b3c6-f2f38b551d0b', 'dccaddf3-cc07-416f-b36c-a6406fe2e8ed', 'photo', 'in_use', '2030-06-15 12:00:00+00');
+INSERT INTO public.media VALUES ('photos/901f4b9c-c334-4cef-8167-de13887dfa48', '26eaa38b-1160-4a0e-8cb8-7d440e0f29ec', 'photo', 'in_use', '2030-06-15 12:00:00+00');
+INSERT INTO public.media VALUES ('photos/f2ca31a8-6826-4bc1-9a91-3a4dabf15827', 'd891c4c4-657e-4d92-b5b7-8ad1787cf4e3', 'photo', 'in_use', '2030-06-15 12:00:00+00');
+INSERT INTO public.media VALUES ('photos/c7426535-2a7e-4cc7-aa5c-490042b3f9b7', '73636901-c507-4a8d-b933-d7eed3351328', 'photo', 'in_use', '2030-06-15 12:00:00+00');
+INSERT INTO public.media VALUES ('photos/fccbc813-a74a-4c34-8be2-a35519488fd3', 'e5a80b6d-e318-401f-bf33-b4f2928eab2e', 'photo', 'in_use', '2030-06-15 12:00:00+00');
+INSERT INTO public.media VALUES ('logos/9a1b7b74-fe72-4441-9721-a2c8c75bd6d4', NULL, 'logo', 'in_use', '2030-06-15 12:00:00+00');
+INSERT INTO public.media VALUES ('videos/0fe4e10f-414f-4538-bafd-a52120e7a462', 'dccaddf3-cc07-416f-b36c-a6406fe2e8ed', 'video', 'in_use', '2030-06-15 12:00:00+00');
+INSERT INTO public.media VALUES ('selfies/3932162a-7808-40d5-9a63-7fc50649a9a4', '73636901-c507-4a8d-b933-d7eed3351328', 'selfie', 'in_use', '2030-06-15 12:00:00+00');
+INSERT INTO public.media VALUES ('videos/02135b8e-ac77-4111-ba7e-40b4fe1c8d33', 'e5a80b6d-e318-401f-bf33-b4f2928eab2e', 'video', 'in_use', '2030-06-15 12:00:00+00');
+INSERT INTO public.messages VALUES ('43453322-7156-476d-8885-e84707a7506c', 1, '42f5f0f2-84b1-4200-931f-edf714b70160', '3a684ca9-b806-455a-87de-02f91362116d', '2f5d58d9-f738-4e99-ad59-81a023702606', 'Hello', '2030-06-15 12:00:00+00', NULL);
+INSERT INTO public.messages VALUES ('43453322-7156-476d-8885-e84707a7506c', 2, '15d41f8e-b77a-467d-8973-ea76b52477af', 'dccaddf3-cc07-416f-b36c-a6406fe2e8ed', 'a51343aa-bc0f-4408-9435-ec255f24e317', 'It''s a date 🌹', '2030-06-15 12:00:00+00', NULL);
+INSERT INTO public.notification_settings VALUES ('3a684ca9-b806-455a-87de-02f91362116d', true, false, true, true);
+INSERT INTO public.poses VALUES ('73636901-c507-4a8d-b933-d7eed3351328', 'Put a hand on your head, then look up', '2030-06-15 12:10:00+00');
+INSERT INTO public.profile_videos OVERRIDING SYSTEM VALUE VALUES ('3977cca8-593f-44a0-99fd-a8a3490b7205', 1, 'dccaddf3-cc07-416f-b36c-a6406fe2e8ed', 'videos/0fe4e10f-414f-4538-bafd-a52120e7a462', 1, 'approved', NULL, '2030-06-15 12:00:00+00');
+INSERT INTO public.profile_videos OVERRIDING SYSTEM VALUE VALUES ('7f4a0d9c-f765-4f87-874c-3a273d8263f5', 2, 'e5a80b6d-e318-401f-bf33-b4f2928eab2e', 'videos/02135b8e-ac77-4111-ba7e-40b4fe1c8d33', 1, 'in_review', NULL, '2030-06-15 12:00:00+00');
+INSERT INTO public.profiles VALUES ('3a684ca9-b806-455a-87de-02f91362116d', 'Ada', '1996-04-12', 'woman', '{woman,man,nonbinary}', 'Tide pools and long lunches.', '{photos/665cc2fd-25f7-413c-a0b6-02ca33324c5f}', '{animals,oceans}', 5, 48.849, 2.350155, 'Paris', 50, 18, 99, false, false, 'none', NULL, 48.849, 2.350155, '{}', '{}');
+INSERT INTO public.profiles VALUES ('26eaa38b-1160-4a0e-8cb8-7d440e0f29ec', 'Fay', '1996-04-12', 'woman', '{woman,man,nonbinary}', 'Tide pools and long lunches.', '{photos/901f4b9c-c334-4cef-8167-de13887dfa48}', '{animals}', 1, 48.849, 2.350155, 'Paris', 50, 18, 99, false, false, 'none', NULL, 48.849, 2.350155, '{}', '{}');
+INSERT INTO public.profiles VALUES ('d891c4c4-657e-4d92-b5b7-8ad1787cf4e3', 'Eli', '1996-04-12', 'woman', '{woman,man,nonbinary}', 'Tide pools and long lunches.', '{photos/f2ca31a8-6826-4bc1-9a91-3a4dabf15827}', '{animals}', 1, 48.849, 2.350155, 'Paris', 50, 18, 99, false, false, 'none', NULL, 48.849, 2.350155, '{}', '{}');
+INSERT INTO public.profiles VALUES ('e5a80b6d-e318-401f-bf33-b4f2928eab2e', 'Dee', '1996-04-12', 'woman', '{woman,man,nonbinary}', 'Tide pools and long lunches.', '{photos/fccbc813-a74a-4c34-8be2-a35519488fd3}', '{animals}', 1, 48.849, 2.350155, 'Paris', 50, 18, 99, false, false, 'none', NULL, 48.849, 2.350155, '{}', '{}');
+INSERT INTO public.profiles VALUES ('dccaddf3-cc07-416f-b36c-a6406fe2e8ed', 'Ben', '1996-04-12', 'man', '{woman,man,nonbinary}', 'مرحبا 🌊', '{photos/e6f576b7-d40d-48f6-b3c6-f2f38b551d0b}', '{animals}', 1, 48.894, 2.349989, 'Paris', 50, 18, 99, false, false, 'verified', 'videos/0fe4e10f-414f-4538-bafd-a52120e7a462', 48.894, 2.349989, '{}', '{photos/e6f576b7-d40d-48f6-b3c6-f2f38b551d0b}');
+INSERT INTO public.profiles VALUES ('73636901-c507-4a8d-b933-d7eed3351328', 'Cy', '1996-04-12', 'woman', '{woman,man,nonbinary}', 'Tide pools and long lunches.', '{photos/c7426535-2a7e-4cc7-aa5c-490042b3f9b7}', '{animals}', 1, 48.849, 2.350155, 'Paris', 50, 18, 99, false, false, 'pending', NULL, 48.849, 2.350155, '{}', '{photos/c7426535-2a7e-4cc7-aa5c-490042b3f9b7}');
+INSERT INTO public.refresh_tokens VALUES ('10a926243517608f7cc9caf8ca416e04aa6745657667d255f5b4618769d4eeda', 'ced40c38-5226-42f4-92f6-e692b5a5e750', NULL, '2030-09-13 12:00:00+00');
+INSERT INTO public.refresh_tokens VALUES ('3c6ea9685947b274c5b90566385ee7003d8d8561ea111b2d98993e2a0cb9e6e3', '2b4bb8ab-1ae2-4901-b2f0-f150ccb54c4f', NULL, '2030-09-13 12:00:00+00');
+INSERT INTO public.refresh_tokens VALUES ('8ad8f7206695c01805fa249c545ade0ca86bdfcc12d94399a744ae42de39fa04', '538437dc-00e4-4a46-823a-18c0df53dd19', NULL, '2030-09-13 12:00:00+00');
+INSERT INTO public.refresh_tokens VALUES ('e64b79cfb2f255decf828569f4cdfcab9953ae4e7a83761ca13360207a47327e', '45b7123a-dd15-4bbe-bc47-00939efaf7ed', NULL, '2030-09-13 12:00:00+00');
+INSERT INTO public.refresh_tokens VALUES ('dea3051a2da9a8006f92a29899c7248489e8740befecd9914d08b2b4852ce39b', '11bea17f-235c-40da-89d9-c66c25f69de5', NULL, '2030-09-13 12:00:00+00');
+INSERT INTO public.refresh_tokens VALUES ('2823bc89d78267c30c9bcfe2cd2f1a5f5ab6853f572d84ea53b01bfcd63f8aa4', '2609e88c-38c7-419e-b032-f3e4af8f4761', NULL, '2030-09-13 12:00:00+00');
+INSERT INTO public.refresh_tokens VALUES ('9a845b23d20525f0c9e61478df0d33e31cc3e97f0fcb5e39716e2d0394c2771f', '6d723b2e-cd17-48df-8961-83cab1010cf5', NULL, '2030-09-13 12:00:00+00');
+INSERT INTO public.reports OVERRIDING SYSTEM VALUE VALUES ('33801e84-8853-4d3d-a380-47884c1bc54c', 1, 'dccaddf3-cc07-416f-b36c-a6406fe2e8ed', '3a684ca9-b806-455a-87de-02f91362116d', 'spam', DEFAULT, 'Too keen', '{"giftNote": "For the otters", "messages": [{"body": "Hello", "sentAt": "2030-06-15T12:00:00.000Z", "fromTarget": true}, {"body": "It''s a date 🌹", "sentAt": "2030-06-15T12:00:00.000Z", "fromTarget": false}]}', 'open', NULL, '2030-06-15 12:00:00+00', NULL);
+INSERT INTO public.sessions VALUES ('ced40c38-5226-42f4-92f6-e692b5a5e750', 'c0581e1d-4d3c-4eb8-966f-a9d2bd58ca5e', NULL, '2030-09-13 12:00:00+00');
+INSERT INTO public.sessions VALUES ('2b4bb8ab-1ae2-4901-b2f0-f150ccb54c4f', '3a684ca9-b806-455a-87de-02f91362116d', NULL, '2030-09-13 12:00:00+00');
+INSERT INTO public.sessions VALUES ('538437dc-00e4-4a46-823a-18c0df53dd19', 'dccaddf3-cc07-416f-b36c-a6406fe2e8ed', NULL, '2030-09-13 12:00:00+00');
+INSERT INTO public.sessions VALUES ('45b7123a-dd15-4bbe-bc47-00939efaf7ed', '73636901-c507-4a8d-b933-d7eed3351328', NULL, '2030-09-13 12:00:00+00');
+INSERT INTO public.sessions VALUES ('11bea17f-235c-40da-89d9-c66c25f69de5', 'd891c4c4-657e-4d92-b5b7-8ad1787cf4e3', NULL, '2030-09-13 12:00:00+00');
+INSERT INTO public.sessions VALUES ('6d723b2e-cd17-48df-8961-83cab1010cf5', 'e5a80b6d-e318-401f-bf33-b4f2928eab2e', NULL, '2030-09-13 12:00:00+00');
+INSERT INTO public.sessions VALUES ('2609e88c-38c7-419e-b032-f3e4af8f4761', '26eaa38b-1160-4a0e-8cb8-7d440e0f29ec', NULL, '2030-06-15 12:00:00+00');
+INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (1, 'T51cBWoN6umZ8sEQSkSriwVp3-ip2hisfB0IQbM-ObQ', '9yCXTeE3nHEoik-gNhE7ZYNvqAKOJxuyNT1JwdXKxFI', 5, true, '2030-06-15 12:00:00+00');
+INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (2, 'j9OdgnHp4q40ZQExxDUF93bG7LkjJ3DCl8i-Thgfdi0', 'xDDJIsAbeRG6899xW3siqZxOxi3JMHs355UlR1K76q8', 5, true, '2030-06-15 12:00:00+00');
+INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (3, '9urdS0RvcZzWftom3kFbu_3uvkqHweu3BBzO5dNwVuA', 's5twNchQk81xgZ1pjEf4YB0veU-B1iiewg48KffYxSY', 5, true, '2030-06-15 12:00:00+00');
+INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (4, 'h9i-N7e_bNXaKCfwLaW7yG70esv5nHv2PFSeLqWVWPQ', 'pYuUq5qm4QzSS6f8PxjdtdKXVDkGRDrWaq_mLZNVFsA', 5, true, '2030-06-15 12:00:00+00');
+INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (6, 'gqxoC4VmTh9zg80f61-KJAqxoaLDKnuufygT4xesPXQ', 'DcytcWuvq2TORXmpulrO7a1gMzh0nOobGldeunesn3Y', 5, true, '2030-06-15 12:00:00+00');
+INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (7, 'WPwYnwB1W1OojlEGNWZ-luxgpNLOCFhffySjfkKrLvI', 'Y54aw01v8Kb5KavdWK2_JwhqpNrQ2IjpYbOLXiy5IBM', 5, true, '2030-06-15 12:00:00+00');
+INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (5, 'EDeiv-s9RsNSUfMvBZoTwGoZZVOeXmKLRuiimHC2DZE', 'blXODihFeUurCA_ZbpmnyX_nu6G1SwMUVf3MoiyXiQc', 5, true, '2030-06-15 12:00:00+00');
 INSERT INTO public.store_catch_ups VALUES ('ios', '2030-06-15 12:00:00+00');
 INSERT INTO public.store_catch_ups VALUES ('android', '2030-06-15 12:00:00+00');
-INSERT INTO public.store_purchases VALUES ('ios:production:2000000000000001', 0, NULL, 'eb09206f-35db-4bc9-8545-b0fbeb2e9146', 30, false, '2030-06-15 12:00:00+00');
-INSERT INTO public.store_purchases VALUES ('android:t6il19CZtQm1UGKpP6AJOVlKFOyoizfSV-FsImwC0h0', 1, NULL, 'eb09206f-35db-4bc9-8545-b0fbeb2e9146', 30, false, '2030-06-15 12:00:00+00');
-INSERT INTO public.store_purchases VALUES ('android:fOVZc-85ZEQuvqDkaXz5662tPFWT1nERTxnU9wvJBfQ', 0, NULL, 'cce4948e-f001-4145-90ed-80658385f495', 30, false, '2030-06-15 12:00:00+00');
-INSERT INTO public.store_refunds OVERRIDING SYSTEM VALUE VALUES (1, 'android:t6il19CZtQm1UGKpP6AJOVlKFOyoizfSV-FsImwC0h0', 30, 30, '2030-06-15 12:00:00+00');
-INSERT INTO public.swipes VALUES ('78d33aaa-8b7a-42ca-9545-6895bb101efb', 'b0a61fa9-08f8-4bdf-abbf-d212fa731b3b', 'like', '2030-06-15 12:00:00+00');
-INSERT INTO public.tally_parts OVERRIDING SYSTEM VALUE VALUES (1, '6bc82ac3-0eb7-40c0-9a26-25ca3cbf7cd2', 30);
-INSERT INTO public.users VALUES ('72a016f7-b6a7-4d36-bef5-5205ea916696', 'email:e8061989-22c7-468d-a7b1-05a2758e6709@example.com', 'ncgf8rr_L85lOe1ouB5Jiix0sbAuygtOOtwaXEvL5f8', 'e8061989-22c7-468d-a7b1-05a2758e6709@example.com', 'moderator', 'active', 0, '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('b0a61fa9-08f8-4bdf-abbf-d212fa731b3b', 'email:19e3f446-a29a-4a12-a962-67af9535a5cf@example.com', 'ejDMftYOTJ7oON3eoJqFs7CkD4Klhr7bz_nfmYdllww', '19e3f446-a29a-4a12-a962-67af9535a5cf@example.com', 'member', 'active', 0, '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('191389b5-76e2-4fcc-b0be-3719108e9277', 'email:ecf8c99f-8f86-461a-8906-8308e3b07128@example.com', 'pmEsqY1Ld2NysOsfJ5IbcCvNWJGUtX8ky2g_OjM_gFU', 'ecf8c99f-8f86-461a-8906-8308e3b07128@example.com', 'member', 'active', 0, '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('78d33aaa-8b7a-42ca-9545-6895bb101efb', 'email:03c8bf83-2dea-487c-a61f-ca4c23404417@example.com', 'rH-BG_TEeDZLCavozHyEWTljqHNXHtBWZr2a22lz86c', '03c8bf83-2dea-487c-a61f-ca4c23404417@example.com', 'member', 'active', 0, '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('eb09206f-35db-4bc9-8545-b0fbeb2e9146', 'email:8ba12ca6-d243-4c15-af18-6b3df3ca3d83@example.com', '4FvQgcCSx7nJtm4SqTBliqckL_xWf38xK5JH2VfDAz8', '8ba12ca6-d243-4c15-af18-6b3df3ca3d83@example.com', 'member', 'active', 10, '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('cce4948e-f001-4145-90ed-80658385f495', 'email:44ece9cf-07cd-44d3-b7fd-539d45a7be95@example.com', 'Xtj8BWz2Xdcj4j_gSIbPIZfEE2HWIHHUu7EgPjAf4d8', '44ece9cf-07cd-44d3-b7fd-539d45a7be95@example.com', 'member', 'active', 20, '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', NULL, NULL);
-INSERT INTO public.users VALUES ('473efa8a-8177-484a-9829-079c273d2695', NULL, 'RIJV7-5_RurFWmX77HK-Csv-rkYysIzfDTwtACqRKKE', NULL, 'member', 'deleted', 0, '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', NULL);
-INSERT INTO public.verification_requests OVERRIDING SYSTEM VALUE VALUES ('9ce41911-d9e0-4e36-ad66-9040f4eaba0a', 1, 'b0a61fa9-08f8-4bdf-abbf-d212fa731b3b', 'Touch your chin, then nod twice', 'selfies/626cc7be-7ffa-407b-b3a6-143421d3cbb3', 'approved', NULL, '72a016f7-b6a7-4d36-bef5-5205ea916696', '2030-06-15 12:00:00+00');
-INSERT INTO public.verification_requests OVERRIDING SYSTEM VALUE VALUES ('212cc1c3-92c1-4f25-8419-61e4d2d0e860', 2, 'cce4948e-f001-4145-90ed-80658385f495', 'Hold up two fingers, then turn your head to each side', 'selfies/85a2333a-685a-48ec-aff1-d0f6d1a2e8f1', 'pending', NULL, NULL, '2030-06-15 12:00:00+00');
+INSERT INTO public.store_purchases VALUES ('ios:production:2000000000000001', 0, NULL, '3a684ca9-b806-455a-87de-02f91362116d', 30, false, '2030-06-15 12:00:00+00');
+INSERT INTO public.store_purchases VALUES ('android:Ub3YN8k7uygdipYMBEUzoMkKattRcmUYfa0dZFDL2L0', 1, NULL, '3a684ca9-b806-455a-87de-02f91362116d', 30, false, '2030-06-15 12:00:00+00');
+INSERT INTO public.store_purchases VALUES ('android:nvgiIq24j64vpmlyPzqzqK9LiGU_0pli7l96S7G5uYc', 0, NULL, '73636901-c507-4a8d-b933-d7eed3351328', 30, false, '2030-06-15 12:00:00+00');
+INSERT INTO public.store_refunds OVERRIDING SYSTEM VALUE VALUES (1, 'android:Ub3YN8k7uygdipYMBEUzoMkKattRcmUYfa0dZFDL2L0', 30, 30, '2030-06-15 12:00:00+00');
+INSERT INTO public.swipes VALUES ('e5a80b6d-e318-401f-bf33-b4f2928eab2e', 'dccaddf3-cc07-416f-b36c-a6406fe2e8ed', 'like', '2030-06-15 12:00:00+00');
+INSERT INTO public.tally_parts OVERRIDING SYSTEM VALUE VALUES (1, '1cb62ce1-aace-461d-bd21-b63280d5dac5', 30);
+INSERT INTO public.users OVERRIDING SYSTEM VALUE VALUES ('c0581e1d-4d3c-4eb8-966f-a9d2bd58ca5e', 1, 'email:9574b3e8-c7d8-4413-9db3-78e135a60210@example.com', 'kjh4wiihswDs2wpW14MEKf3LxKf3VNLCesSFFfMd_u8', '9574b3e8-c7d8-4413-9db3-78e135a60210@example.com', 'moderator', 'active', 0, '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', NULL, NULL);
+INSERT INTO public.users OVERRIDING SYSTEM VALUE VALUES ('dccaddf3-cc07-416f-b36c-a6406fe2e8ed', 3, 'email:11475a1a-bdb8-4b86-8f4b-5e69ed7fd29d@example.com', 'OSOKujlyWP5SXtrj-TjplhUnwFliItu7WyaI8cHggVc', '11475a1a-bdb8-4b86-8f4b-5e69ed7fd29d@example.com', 'member', 'active', 0, '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', NULL, NULL);
+INSERT INTO public.users OVERRIDING SYSTEM VALUE VALUES ('d891c4c4-657e-4d92-b5b7-8ad1787cf4e3', 5, 'email:7e5600ab-372f-412f-a90e-47ccbcc923a1@example.com', 'md_XQel_9OhM-1mL1aIiNqy8Pt10ujdvSbVOZrlGNNg', '7e5600ab-372f-412f-a90e-47ccbcc923a1@example.com', 'member', 'active', 0, '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', NULL, NULL);
+INSERT INTO public.users OVERRIDING SYSTEM VALUE VALUES ('e5a80b6d-e318-401f-bf33-b4f2928eab2e', 7, 'email:e655e26b-3f25-4b0a-b9d6-ef276ac6e5b9@example.com', 'npAPaXgrLiRo2BAH4V6wj146UOXzekAA-qQdfk3I64g', 'e655e26b-3f25-4b0a-b9d6-ef276ac6e5b9@example.com', 'member', 'active', 0, '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', NULL, NULL);
+INSERT INTO public.users OVERRIDING SYSTEM VALUE VALUES ('3a684ca9-b806-455a-87de-02f91362116d', 2, 'email:8e0e4ddb-c8e5-44a7-a40a-b36d409fa36a@example.com', 'ggJjeHNFtVRF_3KE-DlPx3kynk4s8ya8Ak-gfq-ix1Q', '8e0e4ddb-c8e5-44a7-a40a-b36d409fa36a@example.com', 'member', 'active', 10, '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', NULL, NULL);
+INSERT INTO public.users OVERRIDING SYSTEM VALUE VALUES ('73636901-c507-4a8d-b933-d7eed3351328', 4, 'email:d5184ca3-584b-4e15-919b-acab556185ad@example.com', 'n0YqXso-zcRiZPpraRT-r5InpDL4QNDMZToCN3nz-FA', 'd5184ca3-584b-4e15-919b-acab556185ad@example.com', 'member', 'active', 20, '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', NULL, NULL);
+INSERT INTO public.users OVERRIDING SYSTEM VALUE VALUES ('26eaa38b-1160-4a0e-8cb8-7d440e0f29ec', 6, NULL, 'Nki0ZGj62hlZ6NGL_qzBcrMrp8GvzBPHAs3-KdDBej0', NULL, 'member', 'deleted', 0, '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', NULL);
+INSERT INTO public.verification_requests OVERRIDING SYSTEM VALUE VALUES ('fb6604fa-5671-453f-ba92-3ad12077e9f6', 1, 'dccaddf3-cc07-416f-b36c-a6406fe2e8ed', 'Touch your nose, then look up', 'selfies/213ea41d-75cc-47bf-ab0c-62bb9332173a', 'approved', NULL, 'c0581e1d-4d3c-4eb8-966f-a9d2bd58ca5e', '2030-06-15 12:00:00+00');
+INSERT INTO public.verification_requests OVERRIDING SYSTEM VALUE VALUES ('742e6102-ddd5-4086-b63b-f7596ef5f3a9', 2, '73636901-c507-4a8d-b933-d7eed3351328', 'Put a hand on your head, then look up', 'selfies/3932162a-7808-40d5-9a63-7fc50649a9a4', 'pending', NULL, NULL, '2030-06-15 12:00:00+00');
 SELECT pg_catalog.setval('public.blocks_seq_seq', 1, true);
 SELECT pg_catalog.setval('public.charities_seq_seq', 1, true);
 SELECT pg_catalog.setval('public.credit_ledger_id_seq', 7, true);
@@ -940,6 +1024,7 @@ SELECT pg_catalog.setval('public.reports_seq_seq', 1, true);
 SELECT pg_catalog.setval('public.sign_in_codes_id_seq', 7, true);
 SELECT pg_catalog.setval('public.store_refunds_id_seq', 1, true);
 SELECT pg_catalog.setval('public.tally_parts_id_seq', 1, true);
+SELECT pg_catalog.setval('public.users_number_seq', 7, true);
 SELECT pg_catalog.setval('public.verification_requests_seq_seq', 2, true);
 ALTER TABLE ONLY public.apple_tokens
     ADD CONSTRAINT apple_tokens_pkey PRIMARY KEY (user_id);
@@ -963,8 +1048,10 @@ ALTER TABLE ONLY public.devices
     ADD CONSTRAINT devices_pkey PRIMARY KEY (session_id);
 ALTER TABLE ONLY public.devices
     ADD CONSTRAINT devices_token_key UNIQUE (token);
+ALTER TABLE ONLY public.discovery_hidden
+    ADD CONSTRAINT discovery_hidden_pkey PRIMARY KEY (viewer_id, since, member_number, reason);
 ALTER TABLE ONLY public.discovery_index
-    ADD CONSTRAINT discovery_index_pkey PRIMARY KEY (list, gender, band, lng, birth_date, age_min, age_max, user_id) INCLUDE (lat, cause_mask, seeking, verified);
+    ADD CONSTRAINT discovery_index_pkey PRIMARY KEY (strip, lng, birth_date, verified, age_min, age_max, member_number) INCLUDE (lat, cause_mask, seeking);
 ALTER TABLE ONLY public.gifts
     ADD CONSTRAINT gifts_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.gifts
@@ -1022,6 +1109,8 @@ ALTER TABLE ONLY public.tally_parts
 ALTER TABLE ONLY public.users
     ADD CONSTRAINT users_auth_subject_key UNIQUE (auth_subject);
 ALTER TABLE ONLY public.users
+    ADD CONSTRAINT users_number_key UNIQUE (number);
+ALTER TABLE ONLY public.users
     ADD CONSTRAINT users_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.verification_requests
     ADD CONSTRAINT verification_requests_pkey PRIMARY KEY (id);
@@ -1061,7 +1150,6 @@ CREATE INDEX store_purchases_granted_at_idx ON public.store_purchases USING btre
 CREATE INDEX store_purchases_user_id_idx ON public.store_purchases USING btree (user_id);
 CREATE INDEX store_refunds_created_at_idx ON public.store_refunds USING btree (created_at);
 CREATE INDEX store_refunds_purchase_id_idx ON public.store_refunds USING btree (purchase_id);
-CREATE INDEX swipes_swiper_id_created_at_target_id_idx ON public.swipes USING btree (swiper_id, created_at) INCLUDE (target_id);
 CREATE INDEX swipes_target_id_idx ON public.swipes USING btree (target_id);
 CREATE INDEX tally_parts_charity_id_idx ON public.tally_parts USING btree (charity_id);
 CREATE INDEX users_deleted_at_idx ON public.users USING btree (deleted_at) WHERE ((deleted_at IS NOT NULL) AND (erased_at IS NULL));
@@ -1076,9 +1164,13 @@ CREATE INDEX wrong_guesses_email_hash_created_at_idx ON public.wrong_guesses USI
 CREATE TRIGGER count_gift AFTER INSERT ON public.gifts FOR EACH ROW WHEN ((new.status <> 'expired'::text)) EXECUTE FUNCTION public.keep_tally();
 CREATE TRIGGER cut_short AFTER UPDATE OF expires_at ON public.sessions FOR EACH ROW WHEN ((new.expires_at < old.expires_at)) EXECUTE FUNCTION public.announce_ended_session();
 CREATE TRIGGER deleted AFTER DELETE ON public.sessions FOR EACH ROW EXECUTE FUNCTION public.announce_ended_session();
+CREATE TRIGGER discovery_follows_account BEFORE DELETE ON public.users FOR EACH ROW EXECUTE FUNCTION public.discovery_follow_account();
+CREATE TRIGGER discovery_follows_block AFTER INSERT OR DELETE ON public.blocks FOR EACH ROW EXECUTE FUNCTION public.discovery_follow_hiding();
 CREATE TRIGGER discovery_follows_edit AFTER UPDATE ON public.profiles FOR EACH ROW WHEN (((old.user_id <> new.user_id) OR (old.cause_mask <> new.cause_mask) OR (old.gender <> new.gender) OR (old.seeking_genders <> new.seeking_genders) OR (old.lat <> new.lat) OR (old.lng <> new.lng) OR (old.birth_date <> new.birth_date) OR (old.age_min <> new.age_min) OR (old.age_max <> new.age_max) OR (old.paused <> new.paused) OR ((old.verification = 'verified'::text) <> (new.verification = 'verified'::text)))) EXECUTE FUNCTION public.discovery_follow_profile();
+CREATE TRIGGER discovery_follows_match AFTER INSERT OR DELETE ON public.matches FOR EACH ROW EXECUTE FUNCTION public.discovery_follow_hiding();
 CREATE TRIGGER discovery_follows_profile AFTER INSERT OR DELETE ON public.profiles FOR EACH ROW EXECUTE FUNCTION public.discovery_follow_profile();
 CREATE TRIGGER discovery_follows_status AFTER UPDATE OF status ON public.users FOR EACH ROW WHEN ((old.status <> new.status)) EXECUTE FUNCTION public.discovery_follow_status();
+CREATE TRIGGER discovery_follows_swipe AFTER INSERT OR DELETE OR UPDATE ON public.swipes FOR EACH ROW EXECUTE FUNCTION public.discovery_follow_hiding();
 CREATE TRIGGER guard_badge BEFORE INSERT OR UPDATE OF birth_date, photo_paths, verification ON public.profiles FOR EACH ROW WHEN ((new.verification = ANY (ARRAY['pending'::text, 'verified'::text]))) EXECUTE FUNCTION public.guard_badge();
 CREATE TRIGGER keep_balance AFTER INSERT ON public.credit_ledger FOR EACH ROW EXECUTE FUNCTION public.keep_balance();
 CREATE TRIGGER ledger_is_append_only BEFORE DELETE OR UPDATE OF delta, kind, gift_id, created_at ON public.credit_ledger FOR EACH ROW EXECUTE FUNCTION public.refuse_change('The ledger is append-only');

@@ -44,6 +44,10 @@ export async function editAtRandom({ db, now }, random, { viewerId, userId }) {
       values (${sql.join(pair.toSorted())}, 'mutual_like', ${closedAt ? 'unmatched' : 'active'},
         ${now}, ${now}, ${closedAt})
       on conflict do nothing`,
+    sql`delete from blocks where blocker_id = ${pair[0]}`,
+    sql`delete from swipes where swiper_id = ${viewerId} and target_id::text < '4'`,
+    sql`update swipes set created_at = ${before(now, random.integer(29, 30) * DAY)}
+      where swiper_id = ${viewerId} and target_id::text > 'c'`,
     null,
   ]);
   if (edit) await edit.execute(db);

@@ -2,6 +2,8 @@
 
 create table users (
   id uuid primary key default gen_random_uuid(),
+  -- A short stand-in for the id, for Discover's tables. It never leaves the database.
+  number integer generated always as identity unique,
   -- "email:<address>", "apple:<sub>" or "google:<sub>". Null once the account is deleted.
   auth_subject text unique,
   -- A keyed hash of the subject, so that a deleted account can still be barred.

@@ -17,20 +17,21 @@ declare
   end;
 begin
   return (
-    discovery_band(cause_count, microdegrees(lat - half_height))::integer,
-    discovery_band(cause_count, microdegrees(lat + half_height))::integer,
+    discovery_band(cause_count, microdegrees(lat - half_height)),
+    discovery_band(cause_count, microdegrees(lat + half_height)),
     microdegrees(lng) - half_width,
     microdegrees(lng) + half_width
   );
 end $$;
 
 -- What a box holds outside a smaller one, or all of it if that is null.
-create function discovery_ring(whole discovery_box, hole discovery_box) returns setof discovery_box
-language plpgsql immutable rows 1 as $$
+create function discovery_ring(whole discovery_box, hole discovery_box) returns discovery_box[]
+language plpgsql immutable as $$
 declare
   turn constant integer := 360000000;
   parts discovery_box[] := array[whole];
   part discovery_box;
+  shift integer;
 begin
   if hole is not null then
     -- South, north, west and east of the hole.
@@ -42,12 +43,11 @@ begin
     ];
   end if;
   foreach part in array parts loop
-    return next part;
     -- What runs past the antimeridian is found one turn of the Earth back.
-    if part.west <= -180000000 then
-      return next (part.first_band, part.last_band, part.west + turn, part.east + turn);
-    elsif part.east > 180000000 then
-      return next (part.first_band, part.last_band, part.west - turn, part.east - turn);
-    end if;
+    shift := case when part.west <= -180000000 then turn when part.east > 180000000 then -turn end;
+    continue when shift is null;
+    parts := parts
+      || (part.first_band, part.last_band, part.west + shift, part.east + shift)::discovery_box;
   end loop;
+  return parts;
 end $$;

@@ -3,7 +3,7 @@
 -- A score is 100 for each shared cause less 1 for each whole kilometre: the product's formula times
 -- ten, so that it is an integer. Ties go to the latest activity, then to the lowest id.
 
-create type discovery_candidate as (user_id uuid, score integer);
+create type discovery_candidate as (member_number integer, score integer);
 
 create type discovery_rank as (user_id uuid, score integer, last_active_at timestamptz);
 
@@ -13,15 +13,14 @@ create type discovery_search as (
   lng float8,
   max_km integer,
   cause_mask integer,
-  lists integer[],
   gender smallint,
   seeking smallint,
-  age integer,
+  age smallint,
   born_after date,
   born_by date,
   verified_only boolean,
-  -- Sorted.
-  hidden uuid[],
+  -- Member numbers in order, the viewer's too. They are floats because those search fastest.
+  hidden float8[],
   -- The last rank of the page before, or nulls.
   after_id uuid,
   after_score integer,
@@ -30,57 +29,49 @@ create type discovery_search as (
   is_crowded boolean
 );
 
--- Whom a viewer must not be shown, in order: themselves, recent swipes, matches and blocks.
-create function discovery_hidden(viewer uuid, swiped_since timestamptz) returns setof uuid
-language sql stable as $$
-  select viewer
-  union all select target_id from swipes where swiper_id = viewer and created_at > swiped_since
-  union all select user_b_id from matches where user_a_id = viewer
-  union all select user_a_id from matches where user_b_id = viewer
-  union all select blocked_id from blocks where blocker_id = viewer
-  union all select blocker_id from blocks where blocked_id = viewer
-  order by 1
-$$;
-
--- Everyone in a ring whom the viewer may be shown, and who ranks after the page before. It is for
--- those who share exactly `shared` causes, or with null for everyone.
+-- Everyone on some lists and in some boxes whom the viewer may be shown, and who ranks after the
+-- page before. It is for those who share exactly `shared` causes, or with null for everyone.
 create function discovery_candidates(
-  search discovery_search, shared integer, whole discovery_box, hole discovery_box
+  search discovery_search, shared integer, lists integer[], boxes discovery_box[]
 ) returns setof discovery_candidate
 language sql stable as $$
-  select user_id, score
+  select member_number, score
   -- Each "offset 0" keeps the planner from merging a step into the next, and so fixes their order.
   from (select (search).* offset 0) me,
-    -- The stretches of the B-tree to read.
+    -- The stretches of the B-tree to read. In a select list, unnest() costs less to set up.
     lateral (
-      select list, gender, generate_series(first_band, last_band)::smallint band, west, east
-      from discovery_ring(whole, hole), unnest(me.lists) list, unnest('{1, 2, 4}'::smallint[]) gender
-      where count_causes(list) = case when shared >= 2 then shared else 0 end
-        and gender & me.seeking <> 0
+      with each_gender as (select unnest('{1, 2, 4}'::smallint[]) gender),
+        each_list as (select *, unnest(lists) list from each_gender where gender & me.seeking <> 0),
+        each_box as (select *, unnest(boxes) box from each_list)
+      select (box).west, (box).east, generate_series(
+        discovery_strip(list, gender, (box).first_band),
+        discovery_strip(list, gender, (box).last_band)
+      ) strip
+      from each_box
       offset 0
     ) stretch,
     -- Those in a stretch who pass both people's filters, with the dearest tests last.
     lateral (
-      select user_id, count_causes(cause_mask & me.cause_mask) in_common,
+      select member_number, coalesce(shared, count_causes(cause_mask & me.cause_mask)) in_common,
         round(distance_km(me.lat, me.lng, lat / 1e6::float8, lng / 1e6::float8))::integer km
       from discovery_index
-      where (list, gender, band) = (stretch.list, stretch.gender, stretch.band)
-        and lng >= stretch.west and lng < stretch.east
+      where strip = stretch.strip and lng >= stretch.west and lng < stretch.east
         and birth_date > me.born_after and birth_date <= me.born_by
-        and me.age between age_min and age_max
+        and verified >= me.verified_only and me.age between age_min and age_max
         and case
           when shared = 1 and cause_mask & me.cause_mask = 0 then false
-          when seeking & me.gender = 0 or verified < me.verified_only then false
+          when seeking & me.gender = 0 then false
           when count_causes(cause_mask & me.cause_mask) <> shared then false
           -- width_bucket is a binary search.
-          else me.hidden[greatest(1, width_bucket(user_id, me.hidden))] <> user_id
+          else me.hidden[width_bucket(member_number, me.hidden)] is distinct from member_number
         end
       offset 0
     ) them,
     lateral (select 100 * in_common - km) scored (score)
   where km <= me.max_km and (
     me.after_score is null or score < me.after_score or score = me.after_score and (
-      select (me.after_active_at, id) > (last_active_at, me.after_id) from users where id = user_id
+      select (me.after_active_at, id) > (last_active_at, me.after_id)
+      from users where number = member_number
     )
   )
 $$;
@@ -94,6 +85,8 @@ create function discovery_walk(search discovery_search, wanted integer)
 returns discovery_candidate[] language plpgsql stable as $$
 declare
   best discovery_candidate[] := '{}';
+  all_lists constant integer[] := discovery_lists(search.cause_mask);
+  lists integer[];
   -- Anyone nearer than this was on an earlier page.
   start_km integer;
   reach_km integer;
@@ -101,8 +94,12 @@ declare
   step_km integer;
   whole discovery_box;
   hole discovery_box;
+  ring discovery_box[];
 begin
   for shared in reverse count_causes(search.cause_mask)..0 loop
+    exit when 100 * shared < (best[wanted]).score;
+    lists := case when shared < 2 then '{0}'
+      else array(select list from unnest(all_lists) list where count_causes(list) = shared) end;
     start_km := greatest(0, 100 * shared - search.after_score);
     radius_km := start_km - 1;
     -- This only sets the pace: the more causes, the further apart the people who share them.
@@ -115,12 +112,14 @@ begin
       radius_km := least(reach_km, start_km + step_km);
       step_km := 2 * step_km + 1;
       whole := discovery_box_around(search.lat, search.lng, shared, radius_km);
+      ring := discovery_ring(whole, hole);
       best := array(
         select candidate::discovery_candidate from (
           select * from unnest(best)
-          union all select * from discovery_candidates(search, shared, whole, hole)
+          union all select * from discovery_candidates(search, shared, lists, ring)
+            where score >= 100 * shared - reach_km
+          order by score desc fetch first (wanted) rows with ties
         ) candidate
-        order by score desc fetch first (wanted) rows with ties
       );
       hole := whole;
     end loop;
@@ -141,19 +140,24 @@ declare
   -- Up to this many candidates, scoring them all is quicker than the walk.
   few constant integer := 200;
   search discovery_search;
-  in_range discovery_box;
+  in_range discovery_box[];
   finalists discovery_candidate[];
 begin
-  select lat, lng, max_distance_km, cause_mask, discovery_lists(cause_mask),
-    gender_mask(array[gender]), gender_mask(seeking_genders), age_on(birth_date, today),
+  select lat, lng, max_distance_km, cause_mask,
+    gender_mask(array[gender]), gender_mask(seeking_genders), age_on(birth_date, today)::smallint,
     (today - make_interval(years => age_max + 1))::date,
     (today - make_interval(years => age_min))::date,
-    verified_only, array(select * from discovery_hidden(viewer, swiped_since)),
+    verified_only,
+    array(
+      select member_number from discovery_hidden where viewer_id = viewer and since > swiped_since
+      union all select number from users where id = viewer
+      order by 1
+    )::float8[],
     after_id, after_score, after_active_at,
     -- Over 200 women in the viewer's own band, within a tenth of a degree.
     exists (
       select from discovery_index
-      where list = 0 and gender = 1 and band = discovery_band(0, microdegrees(me.lat))
+      where strip = discovery_strip(0, gender_mask('{woman}'), discovery_band(0, microdegrees(me.lat)))
         and lng between microdegrees(me.lng) - 100000 and microdegrees(me.lng) + 100000
       offset 200
     )
@@ -163,9 +167,9 @@ begin
   end if;
 
   if not search.is_crowded then
-    in_range := discovery_box_around(search.lat, search.lng, 0, search.max_km);
+    in_range := discovery_ring(discovery_box_around(search.lat, search.lng, 0, search.max_km), null);
     finalists := array(
-      select candidate from discovery_candidates(search, null, in_range, null) candidate
+      select candidate from discovery_candidates(search, null, '{0}', in_range) candidate
       limit few + 1
     );
   end if;
@@ -178,7 +182,8 @@ begin
 
   -- Activity is read only now, for those who could be on the page.
   return query
-    select user_id, score, (select last_active_at from users where id = user_id)
-    from (select * from unnest(finalists) order by score desc fetch first (wanted) rows with ties) best
+    select id, score, last_active_at
+    from (select * from unnest(finalists) order by score desc fetch first (wanted) rows with ties) best,
+      lateral (select id, last_active_at from users where number = member_number offset 0) them
     order by 2 desc, 3 desc, 1 limit wanted;
 end $$;
