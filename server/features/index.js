@@ -5,6 +5,7 @@ import { authRoutes } from './auth/routes.js';
 import { charityRoutes } from './charities/routes.js';
 import { chatRoutes } from './chat/routes.js';
 import { creditRoutes } from './credits/routes.js';
+import { clearLapsedSwipes } from './discovery/lapsedSwipes.js';
 import { discoveryRoutes } from './discovery/routes.js';
 import { expireGifts } from './gifts/jobs.js';
 import { giftRoutes } from './gifts/routes.js';
@@ -68,4 +69,5 @@ export const JOBS = [
   sweepScratchFolders,
   forgetOldEvidence,
   eraseDeletedAccounts,
+  clearLapsedSwipes,
 ];

@@ -88,6 +88,8 @@ CREATE FUNCTION public.discover(viewer uuid, today date, swiped_since timestamp 
 declare
   -- Up to this many candidates, scoring them all is quicker than the walk.
   few constant integer := 200;
+  -- The viewer may be a candidate too, and is dropped at the end.
+  needed constant integer := wanted + 1;
   search discovery_search;
   in_range discovery_box[];
   finalists discovery_candidate[];
@@ -98,10 +100,9 @@ begin
     (today - make_interval(years => age_min))::date,
     verified_only,
     array(
-      select member_number from discovery_hidden where viewer_id = viewer and since > swiped_since
-      union all select number from users where id = viewer
-      order by 1
-    )::float8[],
+      select member_number::float8 from discovery_hidden hidden
+      where viewer_id = viewer and since > swiped_since order by hidden.member_number
+    ),
     after_id, after_score, after_active_at,
     -- Over 200 women in the viewer's own band, within a tenth of a degree.
     exists (
@@ -122,7 +123,7 @@ begin
     );
   end if;
   if search.is_crowded or cardinality(finalists) > few then
-    finalists := discovery_walk(search, wanted);
+    finalists := discovery_walk(search, needed);
   end if;
   if cardinality(finalists) = 0 then
     return;
@@ -130,8 +131,9 @@ begin
   -- Activity is read only now, for those who could be on the page.
   return query
     select id, score, last_active_at
-    from (select * from unnest(finalists) order by score desc fetch first (wanted) rows with ties) best,
+    from (select * from unnest(finalists) order by score desc fetch first (needed) rows with ties) best,
       lateral (select id, last_active_at from users where number = member_number offset 0) them
+    where id <> viewer
     order by 2 desc, 3 desc, 1 limit wanted;
 end $$;
 CREATE FUNCTION public.discovery_band(cause_count integer, lat integer) RETURNS integer
@@ -167,10 +169,13 @@ CREATE FUNCTION public.discovery_candidates(search public.discovery_search, shar
       with each_gender as (select unnest('{1, 2, 4}'::smallint[]) gender),
         each_list as (select *, unnest(lists) list from each_gender where gender & me.seeking <> 0),
         each_box as (select *, unnest(boxes) box from each_list)
-      select (box).west, (box).east, generate_series(
-        discovery_strip(list, gender, (box).first_band),
-        discovery_strip(list, gender, (box).last_band)
-      ) strip
+      select (box).west, (box).east,
+        generate_series(
+          discovery_strip(list, gender, (box).first_band),
+          discovery_strip(list, gender, (box).last_band)
+        ) strip,
+        -- Whoever also has one of these is found on another list. One cause has no list of its own.
+        case when shared <> 1 then me.cause_mask - list else 0 end other_causes
       from each_box
       offset 0
     ) stretch,
@@ -181,11 +186,11 @@ CREATE FUNCTION public.discovery_candidates(search public.discovery_search, shar
       from discovery_index
       where strip = stretch.strip and lng >= stretch.west and lng < stretch.east
         and birth_date > me.born_after and birth_date <= me.born_by
-        and verified >= me.verified_only and me.age between age_min and age_max
+        and me.age between age_min and age_max and verified >= me.verified_only
         and case
-          when shared = 1 and cause_mask & me.cause_mask = 0 then false
+          when cause_mask & stretch.other_causes <> 0 then false
+          when shared = 1 and not is_one_cause(cause_mask & me.cause_mask) then false
           when seeking & me.gender = 0 then false
-          when count_causes(cause_mask & me.cause_mask) <> shared then false
           -- width_bucket is a binary search.
           else me.hidden[width_bucket(member_number, me.hidden)] is distinct from member_number
         end
@@ -216,8 +221,7 @@ declare
 begin
   for gone in select * from discovery_hides(old) loop
     delete from discovery_hidden
-    where (viewer_id, since, member_number, reason)
-      = (gone.viewer_id, gone.since, gone.member_number, gone.reason);
+    where (viewer_id, member_number, reason) = (gone.viewer_id, gone.member_number, gone.reason);
   end loop;
   insert into discovery_hidden select * from discovery_hides(new);
   return null;
@@ -253,15 +257,15 @@ CREATE TABLE public.blocks (
 );
 CREATE TABLE public.discovery_hidden (
     viewer_id uuid NOT NULL,
-    since timestamp with time zone NOT NULL,
     member_number integer NOT NULL,
-    reason public.discovery_reason NOT NULL
+    reason public.discovery_reason NOT NULL,
+    since timestamp with time zone NOT NULL
 )
 WITH (autovacuum_vacuum_scale_factor='0.01', autovacuum_vacuum_insert_scale_factor='0.01');
 CREATE FUNCTION public.discovery_hides(block public.blocks) RETURNS SETOF public.discovery_hidden
     LANGUAGE sql STABLE
     AS $$
-  select viewer_id, 'infinity'::timestamptz, number, reason
+  select viewer_id, number, reason, 'infinity'::timestamptz
   from (values
     (block.blocker_id, block.blocked_id, 'blocked'::discovery_reason),
     (block.blocked_id, block.blocker_id, 'blocked by')
@@ -292,7 +296,7 @@ CREATE TABLE public.matches (
 CREATE FUNCTION public.discovery_hides(match public.matches) RETURNS SETOF public.discovery_hidden
     LANGUAGE sql STABLE
     AS $$
-  select viewer_id, 'infinity'::timestamptz, number, 'matched'::discovery_reason
+  select viewer_id, number, 'matched'::discovery_reason, 'infinity'::timestamptz
   from (values (match.user_a_id, match.user_b_id), (match.user_b_id, match.user_a_id))
     as sides (viewer_id, id)
   join users using (id)
@@ -308,7 +312,7 @@ CREATE TABLE public.swipes (
 CREATE FUNCTION public.discovery_hides(swipe public.swipes) RETURNS SETOF public.discovery_hidden
     LANGUAGE sql STABLE
     AS $$
-  select swipe.swiper_id, swipe.created_at, number, 'swiped'::discovery_reason
+  select swipe.swiper_id, number, 'swiped'::discovery_reason, swipe.created_at
   from users where id = swipe.target_id
 $$;
 CREATE FUNCTION public.discovery_lists(cause_mask integer) RETURNS integer[]
@@ -371,9 +375,9 @@ declare
 begin
   for gone in select * from discovery_rows(number, was) loop
     delete from discovery_index
-    where (strip, lng, birth_date, verified, age_min, age_max, member_number) = (
-      gone.strip, gone.lng, gone.birth_date, gone.verified,
-      gone.age_min, gone.age_max, gone.member_number);
+    where (strip, lng, birth_date, age_min, age_max, verified, member_number) = (
+      gone.strip, gone.lng, gone.birth_date,
+      gone.age_min, gone.age_max, gone.verified, gone.member_number);
   end loop;
   insert into discovery_index select * from discovery_rows(number, becomes);
 end $$;
@@ -408,9 +412,9 @@ CREATE TABLE public.discovery_index (
     strip bigint NOT NULL,
     lng integer NOT NULL,
     birth_date date NOT NULL,
-    verified boolean NOT NULL,
     age_min smallint NOT NULL,
     age_max smallint NOT NULL,
+    verified boolean NOT NULL,
     seeking smallint NOT NULL,
     member_number integer NOT NULL,
     lat integer NOT NULL,
@@ -425,8 +429,8 @@ CREATE FUNCTION public.discovery_rows(member_number integer, person public.profi
       list, gender_mask(array[person.gender]),
       discovery_band(count_causes(list), microdegrees(person.lat))
     ),
-    microdegrees(person.lng), person.birth_date, person.verification = 'verified',
-    person.age_min::smallint, person.age_max::smallint, gender_mask(person.seeking_genders),
+    microdegrees(person.lng), person.birth_date, person.age_min::smallint, person.age_max::smallint,
+    person.verification = 'verified', gender_mask(person.seeking_genders),
     member_number, microdegrees(person.lat), person.cause_mask
   from unnest(discovery_lists(person.cause_mask)) list
   where not person.paused
@@ -509,6 +513,9 @@ begin
   end if;
   return new;
 end $$;
+CREATE FUNCTION public.is_one_cause(mask integer) RETURNS boolean
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN ((mask <> 0) AND ((mask & (mask - 1)) = 0));
 CREATE FUNCTION public.keep_balance() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
@@ -908,112 +915,112 @@ CREATE TABLE public.wrong_guesses (
     email_hash text NOT NULL,
     created_at timestamp with time zone NOT NULL
 );
-INSERT INTO public.barred_subjects VALUES ('Nki0ZGj62hlZ6NGL_qzBcrMrp8GvzBPHAs3-KdDBej0');
-INSERT INTO public.blocks OVERRIDING SYSTEM VALUE VALUES ('3a684ca9-b806-455a-87de-02f91362116d', 'd891c4c4-657e-4d92-b5b7-8ad1787cf4e3', 1, '2030-06-15 12:00:00+00');
-INSERT INTO public.charities OVERRIDING SYSTEM VALUE VALUES ('1cb62ce1-aace-461d-bd21-b63280d5dac5', 1, 'Charity a17dde15-d457-4781-9f58-4d462334e651', 'animals', 'A charity for tests.', 'logos/9a1b7b74-fe72-4441-9721-a2c8c75bd6d4', true);
-INSERT INTO public.credit_ledger OVERRIDING SYSTEM VALUE VALUES (1, '3a684ca9-b806-455a-87de-02f91362116d', 30, 'pack', DEFAULT, NULL, 'ios:production:2000000000000001', '2030-06-15 12:00:00+00');
-INSERT INTO public.credit_ledger OVERRIDING SYSTEM VALUE VALUES (2, '3a684ca9-b806-455a-87de-02f91362116d', 30, 'pack', DEFAULT, NULL, 'android:Ub3YN8k7uygdipYMBEUzoMkKattRcmUYfa0dZFDL2L0', '2030-06-15 12:00:00+00');
-INSERT INTO public.credit_ledger OVERRIDING SYSTEM VALUE VALUES (3, '3a684ca9-b806-455a-87de-02f91362116d', -30, 'store_refund', DEFAULT, NULL, 'android:Ub3YN8k7uygdipYMBEUzoMkKattRcmUYfa0dZFDL2L0', '2030-06-15 12:00:00+00');
-INSERT INTO public.credit_ledger OVERRIDING SYSTEM VALUE VALUES (4, '73636901-c507-4a8d-b933-d7eed3351328', 30, 'pack', DEFAULT, NULL, 'android:nvgiIq24j64vpmlyPzqzqK9LiGU_0pli7l96S7G5uYc', '2030-06-15 12:00:00+00');
-INSERT INTO public.credit_ledger OVERRIDING SYSTEM VALUE VALUES (5, '3a684ca9-b806-455a-87de-02f91362116d', -10, 'gift', DEFAULT, '523338a8-2f94-44ae-b3e5-df4100d670c7', NULL, '2030-06-15 12:00:00+00');
-INSERT INTO public.credit_ledger OVERRIDING SYSTEM VALUE VALUES (6, '3a684ca9-b806-455a-87de-02f91362116d', -10, 'gift', DEFAULT, 'ad777811-47fd-4f07-8816-b8364b981eb4', NULL, '2030-06-15 12:00:00+00');
-INSERT INTO public.credit_ledger OVERRIDING SYSTEM VALUE VALUES (7, '73636901-c507-4a8d-b933-d7eed3351328', -10, 'gift', DEFAULT, '903e1b3c-d528-488f-8a14-c71c1f21e73f', NULL, '2030-06-15 12:00:00+00');
-INSERT INTO public.decisions OVERRIDING SYSTEM VALUE VALUES (1, 'c0581e1d-4d3c-4eb8-966f-a9d2bd58ca5e', 'dccaddf3-cc07-416f-b36c-a6406fe2e8ed', 'verification approved', 'fb6604fa-5671-453f-ba92-3ad12077e9f6', NULL, '2030-06-15 12:00:00+00');
-INSERT INTO public.decisions OVERRIDING SYSTEM VALUE VALUES (2, 'c0581e1d-4d3c-4eb8-966f-a9d2bd58ca5e', 'dccaddf3-cc07-416f-b36c-a6406fe2e8ed', 'video approved', '3977cca8-593f-44a0-99fd-a8a3490b7205', NULL, '2030-06-15 12:00:00+00');
-INSERT INTO public.decisions OVERRIDING SYSTEM VALUE VALUES (3, 'c0581e1d-4d3c-4eb8-966f-a9d2bd58ca5e', '26eaa38b-1160-4a0e-8cb8-7d440e0f29ec', 'account blocked', NULL, 'Threats', '2030-06-15 12:00:00+00');
-INSERT INTO public.devices VALUES ('2b4bb8ab-1ae2-4901-b2f0-f150ccb54c4f', 'device', 'ios');
-INSERT INTO public.discovery_hidden VALUES ('3a684ca9-b806-455a-87de-02f91362116d', 'infinity', 3, 'matched');
-INSERT INTO public.discovery_hidden VALUES ('dccaddf3-cc07-416f-b36c-a6406fe2e8ed', 'infinity', 2, 'matched');
-INSERT INTO public.discovery_hidden VALUES ('e5a80b6d-e318-401f-bf33-b4f2928eab2e', '2030-06-15 12:00:00+00', 3, 'swiped');
-INSERT INTO public.discovery_hidden VALUES ('3a684ca9-b806-455a-87de-02f91362116d', 'infinity', 5, 'blocked');
-INSERT INTO public.discovery_hidden VALUES ('d891c4c4-657e-4d92-b5b7-8ad1787cf4e3', 'infinity', 2, 'blocked by');
-INSERT INTO public.discovery_index VALUES (12776, 2350155, '1996-04-12', false, 18, 99, 7, 2, 48849000, 5);
-INSERT INTO public.discovery_index VALUES (511388, 2350155, '1996-04-12', false, 18, 99, 7, 2, 48849000, 5);
-INSERT INTO public.discovery_index VALUES (12776, 2350155, '1996-04-12', false, 18, 99, 7, 5, 48849000, 1);
-INSERT INTO public.discovery_index VALUES (12776, 2350155, '1996-04-12', false, 18, 99, 7, 4, 48849000, 1);
-INSERT INTO public.discovery_index VALUES (12776, 2350155, '1996-04-12', false, 18, 99, 7, 7, 48849000, 1);
-INSERT INTO public.discovery_index VALUES (22777, 2349989, '1996-04-12', true, 18, 99, 7, 3, 48894000, 1);
-INSERT INTO public.gifts OVERRIDING SYSTEM VALUE VALUES ('523338a8-2f94-44ae-b3e5-df4100d670c7', 1, '3a684ca9-b806-455a-87de-02f91362116d', 'dccaddf3-cc07-416f-b36c-a6406fe2e8ed', '2ca3b4ec-bef4-4415-b5a8-49eca2bb8b87', 'rose', '1cb62ce1-aace-461d-bd21-b63280d5dac5', 'For the otters', 10, 'accepted', '2030-06-15 12:00:00+00', '2030-06-22 12:00:00+00', '2030-06-15 12:00:00+00');
-INSERT INTO public.gifts OVERRIDING SYSTEM VALUE VALUES ('ad777811-47fd-4f07-8816-b8364b981eb4', 2, '3a684ca9-b806-455a-87de-02f91362116d', 'e5a80b6d-e318-401f-bf33-b4f2928eab2e', '6119971e-cc7a-42a6-96ac-6897ccbe7c20', 'rose', '1cb62ce1-aace-461d-bd21-b63280d5dac5', NULL, 10, 'declined', '2030-06-15 12:00:00+00', '2030-06-22 12:00:00+00', '2030-06-15 12:00:00+00');
-INSERT INTO public.gifts OVERRIDING SYSTEM VALUE VALUES ('903e1b3c-d528-488f-8a14-c71c1f21e73f', 3, '73636901-c507-4a8d-b933-d7eed3351328', '3a684ca9-b806-455a-87de-02f91362116d', '953cb85d-f951-444d-a519-c927697978e5', 'rose', '1cb62ce1-aace-461d-bd21-b63280d5dac5', NULL, 10, 'sent', '2030-06-15 12:00:00+00', '2030-06-22 12:00:00+00', NULL);
+INSERT INTO public.barred_subjects VALUES ('Ae9n3VxWnl2EAd1lehiYhow8AFCvzqaJWqgSWhJ3HhI');
+INSERT INTO public.blocks OVERRIDING SYSTEM VALUE VALUES ('c7d9833c-913a-4126-ad21-73da1599d983', '84c5f6e5-9c8d-4766-ab12-a9bb117b129b', 1, '2030-06-15 12:00:00+00');
+INSERT INTO public.charities OVERRIDING SYSTEM VALUE VALUES ('380adbd1-9d90-4605-abe4-a3e34a8176e9', 1, 'Charity d4850c91-66d3-4713-b074-f3123997d529', 'animals', 'A charity for tests.', 'logos/36156016-cc5e-4ceb-bd0e-b2e2cfc7bcc9', true);
+INSERT INTO public.credit_ledger OVERRIDING SYSTEM VALUE VALUES (1, 'c7d9833c-913a-4126-ad21-73da1599d983', 30, 'pack', DEFAULT, NULL, 'ios:production:2000000000000001', '2030-06-15 12:00:00+00');
+INSERT INTO public.credit_ledger OVERRIDING SYSTEM VALUE VALUES (2, 'c7d9833c-913a-4126-ad21-73da1599d983', 30, 'pack', DEFAULT, NULL, 'android:-lJB9A-ipcF4twBsjINfFLLv3kAw_ZDoJeIpOMGm9M4', '2030-06-15 12:00:00+00');
+INSERT INTO public.credit_ledger OVERRIDING SYSTEM VALUE VALUES (3, 'c7d9833c-913a-4126-ad21-73da1599d983', -30, 'store_refund', DEFAULT, NULL, 'android:-lJB9A-ipcF4twBsjINfFLLv3kAw_ZDoJeIpOMGm9M4', '2030-06-15 12:00:00+00');
+INSERT INTO public.credit_ledger OVERRIDING SYSTEM VALUE VALUES (4, 'a2dc2c21-3d73-4a1c-a729-71c42a6def71', 30, 'pack', DEFAULT, NULL, 'android:-Z4wuXPwcrWhq0zbfKNcYL6zZgbAfZca-q76fdbT2h4', '2030-06-15 12:00:00+00');
+INSERT INTO public.credit_ledger OVERRIDING SYSTEM VALUE VALUES (5, 'c7d9833c-913a-4126-ad21-73da1599d983', -10, 'gift', DEFAULT, 'c77ec1d4-3ef1-4647-8d6f-ae99b2e63953', NULL, '2030-06-15 12:00:00+00');
+INSERT INTO public.credit_ledger OVERRIDING SYSTEM VALUE VALUES (6, 'c7d9833c-913a-4126-ad21-73da1599d983', -10, 'gift', DEFAULT, 'c080abbe-d90e-4a8b-a80c-63931e8a2ab4', NULL, '2030-06-15 12:00:00+00');
+INSERT INTO public.credit_ledger OVERRIDING SYSTEM VALUE VALUES (7, 'a2dc2c21-3d73-4a1c-a729-71c42a6def71', -10, 'gift', DEFAULT, 'a832d11c-1aa2-44f4-a03d-16d59081a475', NULL, '2030-06-15 12:00:00+00');
+INSERT INTO public.decisions OVERRIDING SYSTEM VALUE VALUES (1, '5b77b51c-8cca-4047-be8d-d9a3cd25eb69', '05776696-dc4e-4cfb-8cf6-05d30d4f2264', 'verification approved', '61d54d91-eee8-4c27-98ee-409d5f3f34f2', NULL, '2030-06-15 12:00:00+00');
+INSERT INTO public.decisions OVERRIDING SYSTEM VALUE VALUES (2, '5b77b51c-8cca-4047-be8d-d9a3cd25eb69', '05776696-dc4e-4cfb-8cf6-05d30d4f2264', 'video approved', '2c7e4275-c071-4cbd-b549-5c4fae1480c7', NULL, '2030-06-15 12:00:00+00');
+INSERT INTO public.decisions OVERRIDING SYSTEM VALUE VALUES (3, '5b77b51c-8cca-4047-be8d-d9a3cd25eb69', '50e3f573-e233-48ab-86a7-224732369175', 'account blocked', NULL, 'Threats', '2030-06-15 12:00:00+00');
+INSERT INTO public.devices VALUES ('07507de6-e928-432a-b58a-de274288de54', 'device', 'ios');
+INSERT INTO public.discovery_hidden VALUES ('05776696-dc4e-4cfb-8cf6-05d30d4f2264', 2, 'matched', 'infinity');
+INSERT INTO public.discovery_hidden VALUES ('c7d9833c-913a-4126-ad21-73da1599d983', 3, 'matched', 'infinity');
+INSERT INTO public.discovery_hidden VALUES ('0d10dbd3-e793-411b-a6db-d07a2dfc5abb', 3, 'swiped', '2030-06-15 12:00:00+00');
+INSERT INTO public.discovery_hidden VALUES ('c7d9833c-913a-4126-ad21-73da1599d983', 5, 'blocked', 'infinity');
+INSERT INTO public.discovery_hidden VALUES ('84c5f6e5-9c8d-4766-ab12-a9bb117b129b', 2, 'blocked by', 'infinity');
+INSERT INTO public.discovery_index VALUES (12776, 2350155, '1996-04-12', 18, 99, false, 7, 2, 48849000, 5);
+INSERT INTO public.discovery_index VALUES (511388, 2350155, '1996-04-12', 18, 99, false, 7, 2, 48849000, 5);
+INSERT INTO public.discovery_index VALUES (12776, 2350155, '1996-04-12', 18, 99, false, 7, 4, 48849000, 1);
+INSERT INTO public.discovery_index VALUES (12776, 2350155, '1996-04-12', 18, 99, false, 7, 5, 48849000, 1);
+INSERT INTO public.discovery_index VALUES (12776, 2350155, '1996-04-12', 18, 99, false, 7, 6, 48849000, 1);
+INSERT INTO public.discovery_index VALUES (22777, 2349989, '1996-04-12', 18, 99, true, 7, 3, 48894000, 1);
+INSERT INTO public.gifts OVERRIDING SYSTEM VALUE VALUES ('c77ec1d4-3ef1-4647-8d6f-ae99b2e63953', 1, 'c7d9833c-913a-4126-ad21-73da1599d983', '05776696-dc4e-4cfb-8cf6-05d30d4f2264', 'a5a105f5-ace6-4e0b-93f0-dc3603beb9e0', 'rose', '380adbd1-9d90-4605-abe4-a3e34a8176e9', 'For the otters', 10, 'accepted', '2030-06-15 12:00:00+00', '2030-06-22 12:00:00+00', '2030-06-15 12:00:00+00');
+INSERT INTO public.gifts OVERRIDING SYSTEM VALUE VALUES ('c080abbe-d90e-4a8b-a80c-63931e8a2ab4', 2, 'c7d9833c-913a-4126-ad21-73da1599d983', '0d10dbd3-e793-411b-a6db-d07a2dfc5abb', '3e3bc55a-930a-4082-b6fd-2d4ea02c41b4', 'rose', '380adbd1-9d90-4605-abe4-a3e34a8176e9', NULL, 10, 'declined', '2030-06-15 12:00:00+00', '2030-06-22 12:00:00+00', '2030-06-15 12:00:00+00');
+INSERT INTO public.gifts OVERRIDING SYSTEM VALUE VALUES ('a832d11c-1aa2-44f4-a03d-16d59081a475', 3, 'a2dc2c21-3d73-4a1c-a729-71c42a6def71', 'c7d9833c-913a-4126-ad21-73da1599d983', 'c410dc37-7b00-4e33-acfe-ff383bc2e4d6', 'rose', '380adbd1-9d90-4605-abe4-a3e34a8176e9', NULL, 10, 'sent', '2030-06-15 12:00:00+00', '2030-06-22 12:00:00+00', NULL);
 INSERT INTO public.installation VALUES ('test');
-INSERT INTO public.kysely_migration VALUES ('001-accounts', '2027-01-05T06:09:46.501Z');
-INSERT INTO public.kysely_migration VALUES ('002-profiles', '2027-01-05T06:09:46.509Z');
-INSERT INTO public.kysely_migration VALUES ('003-gifts', '2027-01-05T06:09:46.527Z');
-INSERT INTO public.kysely_migration VALUES ('004-matches', '2027-01-05T06:09:46.534Z');
-INSERT INTO public.kysely_migration VALUES ('010-purchases', '2027-01-05T06:09:46.541Z');
-INSERT INTO public.kysely_migration VALUES ('020-reviews', '2027-01-05T06:09:46.556Z');
-INSERT INTO public.kysely_migration VALUES ('021-deletion', '2027-01-05T06:09:46.561Z');
-INSERT INTO public.kysely_migration VALUES ('030-social-sign-in', '2027-01-05T06:09:46.564Z');
-INSERT INTO public.kysely_migration VALUES ('031-push', '2027-01-05T06:09:46.569Z');
-INSERT INTO public.kysely_migration VALUES ('032-ended-sessions', '2027-01-05T06:09:46.572Z');
-INSERT INTO public.kysely_migration VALUES ('040-discovery-index', '2027-01-05T06:09:46.578Z');
-INSERT INTO public.kysely_migration VALUES ('041-discovery-hidden', '2027-01-05T06:09:46.581Z');
-INSERT INTO public.kysely_migration VALUES ('042-discovery-rings', '2027-01-05T06:09:46.584Z');
-INSERT INTO public.kysely_migration VALUES ('043-discovery-search', '2027-01-05T06:09:46.587Z');
+INSERT INTO public.kysely_migration VALUES ('001-accounts', '2027-01-05T06:45:35.557Z');
+INSERT INTO public.kysely_migration VALUES ('002-profiles', '2027-01-05T06:45:35.586Z');
+INSERT INTO public.kysely_migration VALUES ('003-gifts', '2027-01-05T06:45:35.617Z');
+INSERT INTO public.kysely_migration VALUES ('004-matches', '2027-01-05T06:45:35.636Z');
+INSERT INTO public.kysely_migration VALUES ('010-purchases', '2027-01-05T06:45:35.645Z');
+INSERT INTO public.kysely_migration VALUES ('020-reviews', '2027-01-05T06:45:35.663Z');
+INSERT INTO public.kysely_migration VALUES ('021-deletion', '2027-01-05T06:45:35.675Z');
+INSERT INTO public.kysely_migration VALUES ('030-social-sign-in', '2027-01-05T06:45:35.680Z');
+INSERT INTO public.kysely_migration VALUES ('031-push', '2027-01-05T06:45:35.687Z');
+INSERT INTO public.kysely_migration VALUES ('032-ended-sessions', '2027-01-05T06:45:35.702Z');
+INSERT INTO public.kysely_migration VALUES ('040-discovery-index', '2027-01-05T06:45:35.710Z');
+INSERT INTO public.kysely_migration VALUES ('041-discovery-hidden', '2027-01-05T06:45:35.717Z');
+INSERT INTO public.kysely_migration VALUES ('042-discovery-rings', '2027-01-05T06:45:35.718Z');
+INSERT INTO public.kysely_migration VALUES ('043-discovery-search', '2027-01-05T06:45:35.723Z');
 INSERT INTO public.kysely_migration_lock VALUES ('migration_lock', 0);
-INSERT INTO public.matches VALUES ('43453322-7156-476d-8885-e84707a7506c', '3a684ca9-b806-455a-87de-02f91362116d', 'dccaddf3-cc07-416f-b36c-a6406fe2e8ed', 'gift', '523338a8-2f94-44ae-b3e5-df4100d670c7', 'active', '2030-06-15 12:00:00+00', NULL, '2030-06-15 12:00:00+00', 2, 0, 0, 1, 1);
-INSERT INTO public.media VALUES ('photos/665cc2fd-25f7-413c-a0b6-02ca33324c5f', '3a684ca9-b806-455a-87de-02f91362116d', 'photo', 'in_use', '2030-06-15 12:00:00+00');
-INSERT INTO public.media VALUES ('photos/e6f576b7-d40d-48f6-b3c6-f2f38b551d0b', 'dccaddf3-cc07-416f-b36c-a6406fe2e8ed', 'photo', 'in_use', '2030-06-15 12:00:00+00');
-INSERT INTO public.media VALUES ('photos/901f4b9c-c334-4cef-8167-de13887dfa48', '26eaa38b-1160-4a0e-8cb8-7d440e0f29ec', 'photo', 'in_use', '2030-06-15 12:00:00+00');
-INSERT INTO public.media VALUES ('photos/f2ca31a8-6826-4bc1-9a91-3a4dabf15827', 'd891c4c4-657e-4d92-b5b7-8ad1787cf4e3', 'photo', 'in_use', '2030-06-15 12:00:00+00');
-INSERT INTO public.media VALUES ('photos/c7426535-2a7e-4cc7-aa5c-490042b3f9b7', '73636901-c507-4a8d-b933-d7eed3351328', 'photo', 'in_use', '2030-06-15 12:00:00+00');
-INSERT INTO public.media VALUES ('photos/fccbc813-a74a-4c34-8be2-a35519488fd3', 'e5a80b6d-e318-401f-bf33-b4f2928eab2e', 'photo', 'in_use', '2030-06-15 12:00:00+00');
-INSERT INTO public.media VALUES ('logos/9a1b7b74-fe72-4441-9721-a2c8c75bd6d4', NULL, 'logo', 'in_use', '2030-06-15 12:00:00+00');
-INSERT INTO public.media VALUES ('videos/0fe4e10f-414f-4538-bafd-a52120e7a462', 'dccaddf3-cc07-416f-b36c-a6406fe2e8ed', 'video', 'in_use', '2030-06-15 12:00:00+00');
-INSERT INTO public.media VALUES ('selfies/3932162a-7808-40d5-9a63-7fc50649a9a4', '73636901-c507-4a8d-b933-d7eed3351328', 'selfie', 'in_use', '2030-06-15 12:00:00+00');
-INSERT INTO public.media VALUES ('videos/02135b8e-ac77-4111-ba7e-40b4fe1c8d33', 'e5a80b6d-e318-401f-bf33-b4f2928eab2e', 'video', 'in_use', '2030-06-15 12:00:00+00');
-INSERT INTO public.messages VALUES ('43453322-7156-476d-8885-e84707a7506c', 1, '42f5f0f2-84b1-4200-931f-edf714b70160', '3a684ca9-b806-455a-87de-02f91362116d', '2f5d58d9-f738-4e99-ad59-81a023702606', 'Hello', '2030-06-15 12:00:00+00', NULL);
-INSERT INTO public.messages VALUES ('43453322-7156-476d-8885-e84707a7506c', 2, '15d41f8e-b77a-467d-8973-ea76b52477af', 'dccaddf3-cc07-416f-b36c-a6406fe2e8ed', 'a51343aa-bc0f-4408-9435-ec255f24e317', 'It''s a date 🌹', '2030-06-15 12:00:00+00', NULL);
-INSERT INTO public.notification_settings VALUES ('3a684ca9-b806-455a-87de-02f91362116d', true, false, true, true);
-INSERT INTO public.poses VALUES ('73636901-c507-4a8d-b933-d7eed3351328', 'Put a hand on your head, then look up', '2030-06-15 12:10:00+00');
-INSERT INTO public.profile_videos OVERRIDING SYSTEM VALUE VALUES ('3977cca8-593f-44a0-99fd-a8a3490b7205', 1, 'dccaddf3-cc07-416f-b36c-a6406fe2e8ed', 'videos/0fe4e10f-414f-4538-bafd-a52120e7a462', 1, 'approved', NULL, '2030-06-15 12:00:00+00');
-INSERT INTO public.profile_videos OVERRIDING SYSTEM VALUE VALUES ('7f4a0d9c-f765-4f87-874c-3a273d8263f5', 2, 'e5a80b6d-e318-401f-bf33-b4f2928eab2e', 'videos/02135b8e-ac77-4111-ba7e-40b4fe1c8d33', 1, 'in_review', NULL, '2030-06-15 12:00:00+00');
-INSERT INTO public.profiles VALUES ('3a684ca9-b806-455a-87de-02f91362116d', 'Ada', '1996-04-12', 'woman', '{woman,man,nonbinary}', 'Tide pools and long lunches.', '{photos/665cc2fd-25f7-413c-a0b6-02ca33324c5f}', '{animals,oceans}', 5, 48.849, 2.350155, 'Paris', 50, 18, 99, false, false, 'none', NULL, 48.849, 2.350155, '{}', '{}');
-INSERT INTO public.profiles VALUES ('26eaa38b-1160-4a0e-8cb8-7d440e0f29ec', 'Fay', '1996-04-12', 'woman', '{woman,man,nonbinary}', 'Tide pools and long lunches.', '{photos/901f4b9c-c334-4cef-8167-de13887dfa48}', '{animals}', 1, 48.849, 2.350155, 'Paris', 50, 18, 99, false, false, 'none', NULL, 48.849, 2.350155, '{}', '{}');
-INSERT INTO public.profiles VALUES ('d891c4c4-657e-4d92-b5b7-8ad1787cf4e3', 'Eli', '1996-04-12', 'woman', '{woman,man,nonbinary}', 'Tide pools and long lunches.', '{photos/f2ca31a8-6826-4bc1-9a91-3a4dabf15827}', '{animals}', 1, 48.849, 2.350155, 'Paris', 50, 18, 99, false, false, 'none', NULL, 48.849, 2.350155, '{}', '{}');
-INSERT INTO public.profiles VALUES ('e5a80b6d-e318-401f-bf33-b4f2928eab2e', 'Dee', '1996-04-12', 'woman', '{woman,man,nonbinary}', 'Tide pools and long lunches.', '{photos/fccbc813-a74a-4c34-8be2-a35519488fd3}', '{animals}', 1, 48.849, 2.350155, 'Paris', 50, 18, 99, false, false, 'none', NULL, 48.849, 2.350155, '{}', '{}');
-INSERT INTO public.profiles VALUES ('dccaddf3-cc07-416f-b36c-a6406fe2e8ed', 'Ben', '1996-04-12', 'man', '{woman,man,nonbinary}', 'مرحبا 🌊', '{photos/e6f576b7-d40d-48f6-b3c6-f2f38b551d0b}', '{animals}', 1, 48.894, 2.349989, 'Paris', 50, 18, 99, false, false, 'verified', 'videos/0fe4e10f-414f-4538-bafd-a52120e7a462', 48.894, 2.349989, '{}', '{photos/e6f576b7-d40d-48f6-b3c6-f2f38b551d0b}');
-INSERT INTO public.profiles VALUES ('73636901-c507-4a8d-b933-d7eed3351328', 'Cy', '1996-04-12', 'woman', '{woman,man,nonbinary}', 'Tide pools and long lunches.', '{photos/c7426535-2a7e-4cc7-aa5c-490042b3f9b7}', '{animals}', 1, 48.849, 2.350155, 'Paris', 50, 18, 99, false, false, 'pending', NULL, 48.849, 2.350155, '{}', '{photos/c7426535-2a7e-4cc7-aa5c-490042b3f9b7}');
-INSERT INTO public.refresh_tokens VALUES ('10a926243517608f7cc9caf8ca416e04aa6745657667d255f5b4618769d4eeda', 'ced40c38-5226-42f4-92f6-e692b5a5e750', NULL, '2030-09-13 12:00:00+00');
-INSERT INTO public.refresh_tokens VALUES ('3c6ea9685947b274c5b90566385ee7003d8d8561ea111b2d98993e2a0cb9e6e3', '2b4bb8ab-1ae2-4901-b2f0-f150ccb54c4f', NULL, '2030-09-13 12:00:00+00');
-INSERT INTO public.refresh_tokens VALUES ('8ad8f7206695c01805fa249c545ade0ca86bdfcc12d94399a744ae42de39fa04', '538437dc-00e4-4a46-823a-18c0df53dd19', NULL, '2030-09-13 12:00:00+00');
-INSERT INTO public.refresh_tokens VALUES ('e64b79cfb2f255decf828569f4cdfcab9953ae4e7a83761ca13360207a47327e', '45b7123a-dd15-4bbe-bc47-00939efaf7ed', NULL, '2030-09-13 12:00:00+00');
-INSERT INTO public.refresh_tokens VALUES ('dea3051a2da9a8006f92a29899c7248489e8740befecd9914d08b2b4852ce39b', '11bea17f-235c-40da-89d9-c66c25f69de5', NULL, '2030-09-13 12:00:00+00');
-INSERT INTO public.refresh_tokens VALUES ('2823bc89d78267c30c9bcfe2cd2f1a5f5ab6853f572d84ea53b01bfcd63f8aa4', '2609e88c-38c7-419e-b032-f3e4af8f4761', NULL, '2030-09-13 12:00:00+00');
-INSERT INTO public.refresh_tokens VALUES ('9a845b23d20525f0c9e61478df0d33e31cc3e97f0fcb5e39716e2d0394c2771f', '6d723b2e-cd17-48df-8961-83cab1010cf5', NULL, '2030-09-13 12:00:00+00');
-INSERT INTO public.reports OVERRIDING SYSTEM VALUE VALUES ('33801e84-8853-4d3d-a380-47884c1bc54c', 1, 'dccaddf3-cc07-416f-b36c-a6406fe2e8ed', '3a684ca9-b806-455a-87de-02f91362116d', 'spam', DEFAULT, 'Too keen', '{"giftNote": "For the otters", "messages": [{"body": "Hello", "sentAt": "2030-06-15T12:00:00.000Z", "fromTarget": true}, {"body": "It''s a date 🌹", "sentAt": "2030-06-15T12:00:00.000Z", "fromTarget": false}]}', 'open', NULL, '2030-06-15 12:00:00+00', NULL);
-INSERT INTO public.sessions VALUES ('ced40c38-5226-42f4-92f6-e692b5a5e750', 'c0581e1d-4d3c-4eb8-966f-a9d2bd58ca5e', NULL, '2030-09-13 12:00:00+00');
-INSERT INTO public.sessions VALUES ('2b4bb8ab-1ae2-4901-b2f0-f150ccb54c4f', '3a684ca9-b806-455a-87de-02f91362116d', NULL, '2030-09-13 12:00:00+00');
-INSERT INTO public.sessions VALUES ('538437dc-00e4-4a46-823a-18c0df53dd19', 'dccaddf3-cc07-416f-b36c-a6406fe2e8ed', NULL, '2030-09-13 12:00:00+00');
-INSERT INTO public.sessions VALUES ('45b7123a-dd15-4bbe-bc47-00939efaf7ed', '73636901-c507-4a8d-b933-d7eed3351328', NULL, '2030-09-13 12:00:00+00');
-INSERT INTO public.sessions VALUES ('11bea17f-235c-40da-89d9-c66c25f69de5', 'd891c4c4-657e-4d92-b5b7-8ad1787cf4e3', NULL, '2030-09-13 12:00:00+00');
-INSERT INTO public.sessions VALUES ('6d723b2e-cd17-48df-8961-83cab1010cf5', 'e5a80b6d-e318-401f-bf33-b4f2928eab2e', NULL, '2030-09-13 12:00:00+00');
-INSERT INTO public.sessions VALUES ('2609e88c-38c7-419e-b032-f3e4af8f4761', '26eaa38b-1160-4a0e-8cb8-7d440e0f29ec', NULL, '2030-06-15 12:00:00+00');
-INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (1, 'T51cBWoN6umZ8sEQSkSriwVp3-ip2hisfB0IQbM-ObQ', '9yCXTeE3nHEoik-gNhE7ZYNvqAKOJxuyNT1JwdXKxFI', 5, true, '2030-06-15 12:00:00+00');
-INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (2, 'j9OdgnHp4q40ZQExxDUF93bG7LkjJ3DCl8i-Thgfdi0', 'xDDJIsAbeRG6899xW3siqZxOxi3JMHs355UlR1K76q8', 5, true, '2030-06-15 12:00:00+00');
-INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (3, '9urdS0RvcZzWftom3kFbu_3uvkqHweu3BBzO5dNwVuA', 's5twNchQk81xgZ1pjEf4YB0veU-B1iiewg48KffYxSY', 5, true, '2030-06-15 12:00:00+00');
-INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (4, 'h9i-N7e_bNXaKCfwLaW7yG70esv5nHv2PFSeLqWVWPQ', 'pYuUq5qm4QzSS6f8PxjdtdKXVDkGRDrWaq_mLZNVFsA', 5, true, '2030-06-15 12:00:00+00');
-INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (6, 'gqxoC4VmTh9zg80f61-KJAqxoaLDKnuufygT4xesPXQ', 'DcytcWuvq2TORXmpulrO7a1gMzh0nOobGldeunesn3Y', 5, true, '2030-06-15 12:00:00+00');
-INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (7, 'WPwYnwB1W1OojlEGNWZ-luxgpNLOCFhffySjfkKrLvI', 'Y54aw01v8Kb5KavdWK2_JwhqpNrQ2IjpYbOLXiy5IBM', 5, true, '2030-06-15 12:00:00+00');
-INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (5, 'EDeiv-s9RsNSUfMvBZoTwGoZZVOeXmKLRuiimHC2DZE', 'blXODihFeUurCA_ZbpmnyX_nu6G1SwMUVf3MoiyXiQc', 5, true, '2030-06-15 12:00:00+00');
+INSERT INTO public.matches VALUES ('259776ae-47ca-4db0-b16d-590a23005ec1', '05776696-dc4e-4cfb-8cf6-05d30d4f2264', 'c7d9833c-913a-4126-ad21-73da1599d983', 'gift', 'c77ec1d4-3ef1-4647-8d6f-ae99b2e63953', 'active', '2030-06-15 12:00:00+00', NULL, '2030-06-15 12:00:00+00', 2, 0, 0, 1, 1);
+INSERT INTO public.media VALUES ('photos/1ba5c748-2cf0-4f5d-a3f3-565226981985', 'c7d9833c-913a-4126-ad21-73da1599d983', 'photo', 'in_use', '2030-06-15 12:00:00+00');
+INSERT INTO public.media VALUES ('photos/f032aa2b-8933-4e3a-b69f-7e19189b4bfe', '05776696-dc4e-4cfb-8cf6-05d30d4f2264', 'photo', 'in_use', '2030-06-15 12:00:00+00');
+INSERT INTO public.media VALUES ('photos/2d75392e-dcd0-4f4a-a36e-5f7b75076c97', 'a2dc2c21-3d73-4a1c-a729-71c42a6def71', 'photo', 'in_use', '2030-06-15 12:00:00+00');
+INSERT INTO public.media VALUES ('photos/2b5ef096-2e5d-4965-bbd4-eed06f499c44', '84c5f6e5-9c8d-4766-ab12-a9bb117b129b', 'photo', 'in_use', '2030-06-15 12:00:00+00');
+INSERT INTO public.media VALUES ('photos/20165534-f831-457c-9e4e-b86258c01d10', '0d10dbd3-e793-411b-a6db-d07a2dfc5abb', 'photo', 'in_use', '2030-06-15 12:00:00+00');
+INSERT INTO public.media VALUES ('photos/260fa04a-8d2f-46bc-95af-2f70aa6d68f6', '50e3f573-e233-48ab-86a7-224732369175', 'photo', 'in_use', '2030-06-15 12:00:00+00');
+INSERT INTO public.media VALUES ('logos/36156016-cc5e-4ceb-bd0e-b2e2cfc7bcc9', NULL, 'logo', 'in_use', '2030-06-15 12:00:00+00');
+INSERT INTO public.media VALUES ('videos/f9c16411-d01a-46dc-8d2e-bd95f4daeee5', '05776696-dc4e-4cfb-8cf6-05d30d4f2264', 'video', 'in_use', '2030-06-15 12:00:00+00');
+INSERT INTO public.media VALUES ('selfies/0cc875c1-841f-49d2-8149-343907231def', 'a2dc2c21-3d73-4a1c-a729-71c42a6def71', 'selfie', 'in_use', '2030-06-15 12:00:00+00');
+INSERT INTO public.media VALUES ('videos/4d645dde-6a66-480e-a797-840a957a99b4', '0d10dbd3-e793-411b-a6db-d07a2dfc5abb', 'video', 'in_use', '2030-06-15 12:00:00+00');
+INSERT INTO public.messages VALUES ('259776ae-47ca-4db0-b16d-590a23005ec1', 1, '86011561-07df-424b-a947-1daeefd44a6b', 'c7d9833c-913a-4126-ad21-73da1599d983', '93b7061b-e489-464f-b7f5-f9f9275cf235', 'Hello', '2030-06-15 12:00:00+00', NULL);
+INSERT INTO public.messages VALUES ('259776ae-47ca-4db0-b16d-590a23005ec1', 2, 'aa9744db-0ee8-4eac-b395-8ff049148aa0', '05776696-dc4e-4cfb-8cf6-05d30d4f2264', '0c3a5f7c-f961-4e24-b29f-30d2a4a1a2d1', 'It''s a date 🌹', '2030-06-15 12:00:00+00', NULL);
+INSERT INTO public.notification_settings VALUES ('c7d9833c-913a-4126-ad21-73da1599d983', true, false, true, true);
+INSERT INTO public.poses VALUES ('a2dc2c21-3d73-4a1c-a729-71c42a6def71', 'Touch your chin, then nod twice', '2030-06-15 12:10:00+00');
+INSERT INTO public.profile_videos OVERRIDING SYSTEM VALUE VALUES ('2c7e4275-c071-4cbd-b549-5c4fae1480c7', 1, '05776696-dc4e-4cfb-8cf6-05d30d4f2264', 'videos/f9c16411-d01a-46dc-8d2e-bd95f4daeee5', 1, 'approved', NULL, '2030-06-15 12:00:00+00');
+INSERT INTO public.profile_videos OVERRIDING SYSTEM VALUE VALUES ('2b38d571-b7ab-420e-a910-d0f07cec52c6', 2, '0d10dbd3-e793-411b-a6db-d07a2dfc5abb', 'videos/4d645dde-6a66-480e-a797-840a957a99b4', 1, 'in_review', NULL, '2030-06-15 12:00:00+00');
+INSERT INTO public.profiles VALUES ('c7d9833c-913a-4126-ad21-73da1599d983', 'Ada', '1996-04-12', 'woman', '{woman,man,nonbinary}', 'Tide pools and long lunches.', '{photos/1ba5c748-2cf0-4f5d-a3f3-565226981985}', '{animals,oceans}', 5, 48.849, 2.350155, 'Paris', 50, 18, 99, false, false, 'none', NULL, 48.849, 2.350155, '{}', '{}');
+INSERT INTO public.profiles VALUES ('84c5f6e5-9c8d-4766-ab12-a9bb117b129b', 'Eli', '1996-04-12', 'woman', '{woman,man,nonbinary}', 'Tide pools and long lunches.', '{photos/2b5ef096-2e5d-4965-bbd4-eed06f499c44}', '{animals}', 1, 48.849, 2.350155, 'Paris', 50, 18, 99, false, false, 'none', NULL, 48.849, 2.350155, '{}', '{}');
+INSERT INTO public.profiles VALUES ('0d10dbd3-e793-411b-a6db-d07a2dfc5abb', 'Dee', '1996-04-12', 'woman', '{woman,man,nonbinary}', 'Tide pools and long lunches.', '{photos/20165534-f831-457c-9e4e-b86258c01d10}', '{animals}', 1, 48.849, 2.350155, 'Paris', 50, 18, 99, false, false, 'none', NULL, 48.849, 2.350155, '{}', '{}');
+INSERT INTO public.profiles VALUES ('50e3f573-e233-48ab-86a7-224732369175', 'Fay', '1996-04-12', 'woman', '{woman,man,nonbinary}', 'Tide pools and long lunches.', '{photos/260fa04a-8d2f-46bc-95af-2f70aa6d68f6}', '{animals}', 1, 48.849, 2.350155, 'Paris', 50, 18, 99, false, false, 'none', NULL, 48.849, 2.350155, '{}', '{}');
+INSERT INTO public.profiles VALUES ('05776696-dc4e-4cfb-8cf6-05d30d4f2264', 'Ben', '1996-04-12', 'man', '{woman,man,nonbinary}', 'مرحبا 🌊', '{photos/f032aa2b-8933-4e3a-b69f-7e19189b4bfe}', '{animals}', 1, 48.894, 2.349989, 'Paris', 50, 18, 99, false, false, 'verified', 'videos/f9c16411-d01a-46dc-8d2e-bd95f4daeee5', 48.894, 2.349989, '{}', '{photos/f032aa2b-8933-4e3a-b69f-7e19189b4bfe}');
+INSERT INTO public.profiles VALUES ('a2dc2c21-3d73-4a1c-a729-71c42a6def71', 'Cy', '1996-04-12', 'woman', '{woman,man,nonbinary}', 'Tide pools and long lunches.', '{photos/2d75392e-dcd0-4f4a-a36e-5f7b75076c97}', '{animals}', 1, 48.849, 2.350155, 'Paris', 50, 18, 99, false, false, 'pending', NULL, 48.849, 2.350155, '{}', '{photos/2d75392e-dcd0-4f4a-a36e-5f7b75076c97}');
+INSERT INTO public.refresh_tokens VALUES ('fabc6bfbb58952d33a99944d2850723c2019886d83dcf4088a002493072bb3f1', '2411abb0-373a-4a85-bbf6-edc13a432ab6', NULL, '2030-09-13 12:00:00+00');
+INSERT INTO public.refresh_tokens VALUES ('8cd65b9d45e69f442722bb4cb8bb14e8d3fa3d46592f4cccb259d05cbf586ccd', '07507de6-e928-432a-b58a-de274288de54', NULL, '2030-09-13 12:00:00+00');
+INSERT INTO public.refresh_tokens VALUES ('ce40e5b1aa4c76eb9367841ac2d89066def7b11ec8a965d53290862646856ab5', '9e352294-d1b1-47c1-aaf5-f09352ef0def', NULL, '2030-09-13 12:00:00+00');
+INSERT INTO public.refresh_tokens VALUES ('076a4a2162380d1e22e4de50a3f4dd34229721f88c5b46b65f1dac1cffde189d', 'b8a8e93d-4dd3-47d5-8c33-352be7b133e4', NULL, '2030-09-13 12:00:00+00');
+INSERT INTO public.refresh_tokens VALUES ('8e0b76154572a18894e63810eb5fa15feff220631afc6a74405fea27d36cbebd', '46f671aa-5932-4f23-8daf-5e57fffe048e', NULL, '2030-09-13 12:00:00+00');
+INSERT INTO public.refresh_tokens VALUES ('b0cd0c3f38afeb894256a7a2a64dee82e9504673d76c8db0e8c4cc8e52bca123', '10af687c-b16f-4175-b46c-c96f58a0dd20', NULL, '2030-09-13 12:00:00+00');
+INSERT INTO public.refresh_tokens VALUES ('100d75f98e301418bd0f14f99a0275c298501f3f8d8f4e1d032fb05ca1e00a9a', '68568f6e-6834-4c49-9c85-9c11268991d7', NULL, '2030-09-13 12:00:00+00');
+INSERT INTO public.reports OVERRIDING SYSTEM VALUE VALUES ('69ce5532-360c-4e2d-8b94-4902bb18a1eb', 1, '05776696-dc4e-4cfb-8cf6-05d30d4f2264', 'c7d9833c-913a-4126-ad21-73da1599d983', 'spam', DEFAULT, 'Too keen', '{"giftNote": "For the otters", "messages": [{"body": "Hello", "sentAt": "2030-06-15T12:00:00.000Z", "fromTarget": true}, {"body": "It''s a date 🌹", "sentAt": "2030-06-15T12:00:00.000Z", "fromTarget": false}]}', 'open', NULL, '2030-06-15 12:00:00+00', NULL);
+INSERT INTO public.sessions VALUES ('2411abb0-373a-4a85-bbf6-edc13a432ab6', '5b77b51c-8cca-4047-be8d-d9a3cd25eb69', NULL, '2030-09-13 12:00:00+00');
+INSERT INTO public.sessions VALUES ('07507de6-e928-432a-b58a-de274288de54', 'c7d9833c-913a-4126-ad21-73da1599d983', NULL, '2030-09-13 12:00:00+00');
+INSERT INTO public.sessions VALUES ('9e352294-d1b1-47c1-aaf5-f09352ef0def', '05776696-dc4e-4cfb-8cf6-05d30d4f2264', NULL, '2030-09-13 12:00:00+00');
+INSERT INTO public.sessions VALUES ('b8a8e93d-4dd3-47d5-8c33-352be7b133e4', 'a2dc2c21-3d73-4a1c-a729-71c42a6def71', NULL, '2030-09-13 12:00:00+00');
+INSERT INTO public.sessions VALUES ('46f671aa-5932-4f23-8daf-5e57fffe048e', '84c5f6e5-9c8d-4766-ab12-a9bb117b129b', NULL, '2030-09-13 12:00:00+00');
+INSERT INTO public.sessions VALUES ('10af687c-b16f-4175-b46c-c96f58a0dd20', '0d10dbd3-e793-411b-a6db-d07a2dfc5abb', NULL, '2030-09-13 12:00:00+00');
+INSERT INTO public.sessions VALUES ('68568f6e-6834-4c49-9c85-9c11268991d7', '50e3f573-e233-48ab-86a7-224732369175', NULL, '2030-06-15 12:00:00+00');
+INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (1, 'WhpIZCKY4qzhu0lGujxaFowV_HCVhe6bbAi7uwkBeqE', 'blcThBKd_4sOprut48fIkPXTt1kYL81hmQGUGsd5I-8', 5, true, '2030-06-15 12:00:00+00');
+INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (2, 'AYHxGnRPnwtp9-ja8THzVwTdQmG18Q9RKqhFtlcMG1E', 'Fe9FW5O8HdYzO41ZMO6FjUIyH8T6m7dlRf_Sko4I_Hs', 5, true, '2030-06-15 12:00:00+00');
+INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (3, 'qtJvNF-pDrn_M8bTRG1EUryvy7f_PPp6kc6DxnrsxPc', 'ReaqrxO3BCH5vAjPJ94isdhTishUTHYLJTEn8bxSF54', 5, true, '2030-06-15 12:00:00+00');
+INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (4, 'WxeOOX2otDa5nvQ_CE2WePMe0PTFB8OkKNLIcXbTlOU', 'q6uFEiND85c6bxWYobfgiGqnDhyh7lJwAAkjYq7XPT0', 5, true, '2030-06-15 12:00:00+00');
+INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (5, 'q6CpfAp6CZrcbrv7Rk5U2b3PEKfMdzJyToOuMymj5AU', '1OiVCplWv9mgLpTYkqvgC8nI5oqWj5j25MJE5Ju2XvU', 5, true, '2030-06-15 12:00:00+00');
+INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (6, 'fi9TVWV0XwrfXjxtrigBUCbYtao9ZtdrLQK0mTp-KAU', '7tUX490W7RCOoSHXyAac4BzS3ErjPP8jJyFyibCeaGg', 5, true, '2030-06-15 12:00:00+00');
+INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (7, 'SfRqyje8wJLFBQu6h6omx6O3vChXSxHzqq0HOMkbKMM', '8D7tHfLvF6iurDydBdLSNHqx6fxNeGwJPyKk3CIxM3s', 5, true, '2030-06-15 12:00:00+00');
 INSERT INTO public.store_catch_ups VALUES ('ios', '2030-06-15 12:00:00+00');
 INSERT INTO public.store_catch_ups VALUES ('android', '2030-06-15 12:00:00+00');
-INSERT INTO public.store_purchases VALUES ('ios:production:2000000000000001', 0, NULL, '3a684ca9-b806-455a-87de-02f91362116d', 30, false, '2030-06-15 12:00:00+00');
-INSERT INTO public.store_purchases VALUES ('android:Ub3YN8k7uygdipYMBEUzoMkKattRcmUYfa0dZFDL2L0', 1, NULL, '3a684ca9-b806-455a-87de-02f91362116d', 30, false, '2030-06-15 12:00:00+00');
-INSERT INTO public.store_purchases VALUES ('android:nvgiIq24j64vpmlyPzqzqK9LiGU_0pli7l96S7G5uYc', 0, NULL, '73636901-c507-4a8d-b933-d7eed3351328', 30, false, '2030-06-15 12:00:00+00');
-INSERT INTO public.store_refunds OVERRIDING SYSTEM VALUE VALUES (1, 'android:Ub3YN8k7uygdipYMBEUzoMkKattRcmUYfa0dZFDL2L0', 30, 30, '2030-06-15 12:00:00+00');
-INSERT INTO public.swipes VALUES ('e5a80b6d-e318-401f-bf33-b4f2928eab2e', 'dccaddf3-cc07-416f-b36c-a6406fe2e8ed', 'like', '2030-06-15 12:00:00+00');
-INSERT INTO public.tally_parts OVERRIDING SYSTEM VALUE VALUES (1, '1cb62ce1-aace-461d-bd21-b63280d5dac5', 30);
-INSERT INTO public.users OVERRIDING SYSTEM VALUE VALUES ('c0581e1d-4d3c-4eb8-966f-a9d2bd58ca5e', 1, 'email:9574b3e8-c7d8-4413-9db3-78e135a60210@example.com', 'kjh4wiihswDs2wpW14MEKf3LxKf3VNLCesSFFfMd_u8', '9574b3e8-c7d8-4413-9db3-78e135a60210@example.com', 'moderator', 'active', 0, '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', NULL, NULL);
-INSERT INTO public.users OVERRIDING SYSTEM VALUE VALUES ('dccaddf3-cc07-416f-b36c-a6406fe2e8ed', 3, 'email:11475a1a-bdb8-4b86-8f4b-5e69ed7fd29d@example.com', 'OSOKujlyWP5SXtrj-TjplhUnwFliItu7WyaI8cHggVc', '11475a1a-bdb8-4b86-8f4b-5e69ed7fd29d@example.com', 'member', 'active', 0, '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', NULL, NULL);
-INSERT INTO public.users OVERRIDING SYSTEM VALUE VALUES ('d891c4c4-657e-4d92-b5b7-8ad1787cf4e3', 5, 'email:7e5600ab-372f-412f-a90e-47ccbcc923a1@example.com', 'md_XQel_9OhM-1mL1aIiNqy8Pt10ujdvSbVOZrlGNNg', '7e5600ab-372f-412f-a90e-47ccbcc923a1@example.com', 'member', 'active', 0, '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', NULL, NULL);
-INSERT INTO public.users OVERRIDING SYSTEM VALUE VALUES ('e5a80b6d-e318-401f-bf33-b4f2928eab2e', 7, 'email:e655e26b-3f25-4b0a-b9d6-ef276ac6e5b9@example.com', 'npAPaXgrLiRo2BAH4V6wj146UOXzekAA-qQdfk3I64g', 'e655e26b-3f25-4b0a-b9d6-ef276ac6e5b9@example.com', 'member', 'active', 0, '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', NULL, NULL);
-INSERT INTO public.users OVERRIDING SYSTEM VALUE VALUES ('3a684ca9-b806-455a-87de-02f91362116d', 2, 'email:8e0e4ddb-c8e5-44a7-a40a-b36d409fa36a@example.com', 'ggJjeHNFtVRF_3KE-DlPx3kynk4s8ya8Ak-gfq-ix1Q', '8e0e4ddb-c8e5-44a7-a40a-b36d409fa36a@example.com', 'member', 'active', 10, '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', NULL, NULL);
-INSERT INTO public.users OVERRIDING SYSTEM VALUE VALUES ('73636901-c507-4a8d-b933-d7eed3351328', 4, 'email:d5184ca3-584b-4e15-919b-acab556185ad@example.com', 'n0YqXso-zcRiZPpraRT-r5InpDL4QNDMZToCN3nz-FA', 'd5184ca3-584b-4e15-919b-acab556185ad@example.com', 'member', 'active', 20, '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', NULL, NULL);
-INSERT INTO public.users OVERRIDING SYSTEM VALUE VALUES ('26eaa38b-1160-4a0e-8cb8-7d440e0f29ec', 6, NULL, 'Nki0ZGj62hlZ6NGL_qzBcrMrp8GvzBPHAs3-KdDBej0', NULL, 'member', 'deleted', 0, '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', NULL);
-INSERT INTO public.verification_requests OVERRIDING SYSTEM VALUE VALUES ('fb6604fa-5671-453f-ba92-3ad12077e9f6', 1, 'dccaddf3-cc07-416f-b36c-a6406fe2e8ed', 'Touch your nose, then look up', 'selfies/213ea41d-75cc-47bf-ab0c-62bb9332173a', 'approved', NULL, 'c0581e1d-4d3c-4eb8-966f-a9d2bd58ca5e', '2030-06-15 12:00:00+00');
-INSERT INTO public.verification_requests OVERRIDING SYSTEM VALUE VALUES ('742e6102-ddd5-4086-b63b-f7596ef5f3a9', 2, '73636901-c507-4a8d-b933-d7eed3351328', 'Put a hand on your head, then look up', 'selfies/3932162a-7808-40d5-9a63-7fc50649a9a4', 'pending', NULL, NULL, '2030-06-15 12:00:00+00');
+INSERT INTO public.store_purchases VALUES ('ios:production:2000000000000001', 0, NULL, 'c7d9833c-913a-4126-ad21-73da1599d983', 30, false, '2030-06-15 12:00:00+00');
+INSERT INTO public.store_purchases VALUES ('android:-lJB9A-ipcF4twBsjINfFLLv3kAw_ZDoJeIpOMGm9M4', 1, NULL, 'c7d9833c-913a-4126-ad21-73da1599d983', 30, false, '2030-06-15 12:00:00+00');
+INSERT INTO public.store_purchases VALUES ('android:-Z4wuXPwcrWhq0zbfKNcYL6zZgbAfZca-q76fdbT2h4', 0, NULL, 'a2dc2c21-3d73-4a1c-a729-71c42a6def71', 30, false, '2030-06-15 12:00:00+00');
+INSERT INTO public.store_refunds OVERRIDING SYSTEM VALUE VALUES (1, 'android:-lJB9A-ipcF4twBsjINfFLLv3kAw_ZDoJeIpOMGm9M4', 30, 30, '2030-06-15 12:00:00+00');
+INSERT INTO public.swipes VALUES ('0d10dbd3-e793-411b-a6db-d07a2dfc5abb', '05776696-dc4e-4cfb-8cf6-05d30d4f2264', 'like', '2030-06-15 12:00:00+00');
+INSERT INTO public.tally_parts OVERRIDING SYSTEM VALUE VALUES (1, '380adbd1-9d90-4605-abe4-a3e34a8176e9', 30);
+INSERT INTO public.users OVERRIDING SYSTEM VALUE VALUES ('5b77b51c-8cca-4047-be8d-d9a3cd25eb69', 1, 'email:6c79b53c-a831-470c-9cb9-b41dda634ea4@example.com', 'UW45zZrvrlFTT_13Yf3yUPI0KkTxYuGx_6RZcIB-J5s', '6c79b53c-a831-470c-9cb9-b41dda634ea4@example.com', 'moderator', 'active', 0, '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', NULL, NULL);
+INSERT INTO public.users OVERRIDING SYSTEM VALUE VALUES ('05776696-dc4e-4cfb-8cf6-05d30d4f2264', 3, 'email:a876dfc8-a45f-4dbf-9854-ec94dd9959e9@example.com', 'E34biQ62VASfM6vt3qPM3JYTa15HKO7tK0EXav2pm_I', 'a876dfc8-a45f-4dbf-9854-ec94dd9959e9@example.com', 'member', 'active', 0, '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', NULL, NULL);
+INSERT INTO public.users OVERRIDING SYSTEM VALUE VALUES ('84c5f6e5-9c8d-4766-ab12-a9bb117b129b', 5, 'email:cd5f4e1f-2c58-4af3-9bf9-2ff8cc28888a@example.com', 'Jz1LOGZtUkqWyhYq9Q5Ni8N6xpgc2_q0Zy5UUuRsfxM', 'cd5f4e1f-2c58-4af3-9bf9-2ff8cc28888a@example.com', 'member', 'active', 0, '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', NULL, NULL);
+INSERT INTO public.users OVERRIDING SYSTEM VALUE VALUES ('0d10dbd3-e793-411b-a6db-d07a2dfc5abb', 6, 'email:f1d3c4e4-6a8a-4cc1-80d0-315d1f4c562a@example.com', 'W0HyXvzNKwzhFmD9LQwOJLz-zEyOWcE-c7akGm0cXU8', 'f1d3c4e4-6a8a-4cc1-80d0-315d1f4c562a@example.com', 'member', 'active', 0, '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', NULL, NULL);
+INSERT INTO public.users OVERRIDING SYSTEM VALUE VALUES ('c7d9833c-913a-4126-ad21-73da1599d983', 2, 'email:dc24691e-9618-4ab9-a1ba-78b43be16986@example.com', 'j-fy8Dw9v38aCq9s3JBrdX6uN3VJ5Mov6eQd4uVYsL8', 'dc24691e-9618-4ab9-a1ba-78b43be16986@example.com', 'member', 'active', 10, '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', NULL, NULL);
+INSERT INTO public.users OVERRIDING SYSTEM VALUE VALUES ('a2dc2c21-3d73-4a1c-a729-71c42a6def71', 4, 'email:97cb86c4-139a-4e64-87a3-64dbb8407dcd@example.com', 'a7M69UMZCTn3Zm77_Ljv9XccLMqLAWTbxw-z5XL0NxQ', '97cb86c4-139a-4e64-87a3-64dbb8407dcd@example.com', 'member', 'active', 20, '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', NULL, NULL);
+INSERT INTO public.users OVERRIDING SYSTEM VALUE VALUES ('50e3f573-e233-48ab-86a7-224732369175', 7, NULL, 'Ae9n3VxWnl2EAd1lehiYhow8AFCvzqaJWqgSWhJ3HhI', NULL, 'member', 'deleted', 0, '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', '2030-06-15 12:00:00+00', NULL);
+INSERT INTO public.verification_requests OVERRIDING SYSTEM VALUE VALUES ('61d54d91-eee8-4c27-98ee-409d5f3f34f2', 1, '05776696-dc4e-4cfb-8cf6-05d30d4f2264', 'Touch your ear, then nod twice', 'selfies/6a1415f7-f05b-49bc-9d9d-0fc83764f0dd', 'approved', NULL, '5b77b51c-8cca-4047-be8d-d9a3cd25eb69', '2030-06-15 12:00:00+00');
+INSERT INTO public.verification_requests OVERRIDING SYSTEM VALUE VALUES ('4d9afd78-2682-4360-bf99-5c29d5350beb', 2, 'a2dc2c21-3d73-4a1c-a729-71c42a6def71', 'Touch your chin, then nod twice', 'selfies/0cc875c1-841f-49d2-8149-343907231def', 'pending', NULL, NULL, '2030-06-15 12:00:00+00');
 SELECT pg_catalog.setval('public.blocks_seq_seq', 1, true);
 SELECT pg_catalog.setval('public.charities_seq_seq', 1, true);
 SELECT pg_catalog.setval('public.credit_ledger_id_seq', 7, true);
@@ -1049,9 +1056,9 @@ ALTER TABLE ONLY public.devices
 ALTER TABLE ONLY public.devices
     ADD CONSTRAINT devices_token_key UNIQUE (token);
 ALTER TABLE ONLY public.discovery_hidden
-    ADD CONSTRAINT discovery_hidden_pkey PRIMARY KEY (viewer_id, since, member_number, reason);
+    ADD CONSTRAINT discovery_hidden_pkey PRIMARY KEY (viewer_id, member_number, reason, since);
 ALTER TABLE ONLY public.discovery_index
-    ADD CONSTRAINT discovery_index_pkey PRIMARY KEY (strip, lng, birth_date, verified, age_min, age_max, member_number) INCLUDE (lat, cause_mask, seeking);
+    ADD CONSTRAINT discovery_index_pkey PRIMARY KEY (strip, lng, birth_date, age_min, age_max, verified, member_number) INCLUDE (lat, cause_mask, seeking);
 ALTER TABLE ONLY public.gifts
     ADD CONSTRAINT gifts_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.gifts

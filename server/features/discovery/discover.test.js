@@ -44,6 +44,34 @@ test('a cursor holds its place through swipes, and a pass lapses after 30 days',
   assert.deepEqual(namesIn(await ok(viewer.get('/discover'))), ['A', 'B', 'C', 'D']);
 });
 
+test('clearing lapsed swipes keeps recent ones and blocks, and a lapsed like still counts', async () => {
+  const place = { lat: 25, lng: 25 };
+  const viewer = await server.member(place);
+  const others = [];
+  for (const displayName of ['Liked', 'Passed', 'Blocked']) {
+    others.push(await server.member({ ...place, displayName }));
+  }
+  const [liked, passed, blocked] = others;
+  await ok(viewer.post('/swipes', { targetId: liked.id, action: 'like' }));
+  await ok(viewer.post('/blocks', { targetId: blocked.id }));
+  server.clock.advance(1);
+  await ok(viewer.post('/swipes', { targetId: passed.id, action: 'pass' }));
+
+  server.clock.advance(30 * DAY - 1);
+  await server.runJobs();
+  const kept = server.db
+    .selectFrom('discoveryHidden')
+    .select('reason')
+    .where('viewerId', '=', viewer.id);
+  assert.deepEqual(await kept.orderBy('reason').execute(), [
+    { reason: 'swiped' },
+    { reason: 'blocked' },
+  ]);
+  assert.deepEqual(namesIn(await ok(viewer.get('/discover'))), ['Liked']);
+  const { match } = await ok(liked.post('/swipes', { targetId: viewer.id, action: 'like' }));
+  assert.equal(match.origin, 'mutual_like');
+});
+
 test('refuses a cursor that it did not make, and a viewer without a profile', async () => {
   const viewer = await server.member({ lat: 30, lng: 30 });
   for (const cursor of ['20', 'a'.repeat(130), 'a'.repeat(500), '%00']) {

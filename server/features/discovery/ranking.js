@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { SWIPE_HIDES_DAYS } from '../../../src/common/rules/index.js';
-import { DAY, before, utcDate } from '../../platform/clock.js';
+import { utcDate } from '../../platform/clock.js';
 import { PREPARED } from '../../platform/database/prepared.js';
+import { lapsedBy } from './lapsedSwipes.js';
 
 /** @import { Scope } from '../../platform/context.js' */
 
@@ -22,7 +22,7 @@ export async function rank({ db, now }, viewerId, { count, after }) {
   /** @type {import('kysely').RawBuilder<Rank>} */
   const search = sql`
     select user_id, score, last_active_at::text from discover(
-      ${viewerId}, ${utcDate(now)}, ${before(now, SWIPE_HIDES_DAYS * DAY)}, ${count},
+      ${viewerId}, ${utcDate(now)}, ${lapsedBy(now)}, ${count},
       ${after?.userId ?? null}, ${after?.score ?? null}, ${after?.lastActiveAt ?? null}::text::timestamptz
     ) ${PREPARED}`;
   return (await search.execute(db)).rows;

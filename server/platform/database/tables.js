@@ -149,6 +149,7 @@
  * @property {ProfilesTable} profiles
  * @property {{ swiperId: string, targetId: string, action: 'like' | 'pass', createdAt: Date }} swipes
  * @property {{ blockerId: string, blockedId: string, seq: GeneratedAlways<number>, createdAt: Date }} blocks
+ * @property {{ viewerId: string, memberNumber: number, reason: string, since: Date }} discoveryHidden
  * @property {CharitiesTable} charities
  * @property {{ id: GeneratedAlways<number>, charityId: string, credits: number }} tallyParts
  * @property {GiftsTable} gifts

@@ -13,15 +13,15 @@ create table discovery_index (
   -- In millionths of a degree, which holds a snapped position exactly.
   lng integer not null,
   birth_date date not null,
-  verified boolean not null,
   age_min smallint not null,
   age_max smallint not null,
+  verified boolean not null,
   seeking smallint not null,
   member_number integer not null,
   lat integer not null,
   cause_mask integer not null,
   -- The ages and the badge are keys only because a B-tree filters on keys several times faster.
-  primary key (strip, lng, birth_date, verified, age_min, age_max, member_number)
+  primary key (strip, lng, birth_date, age_min, age_max, verified, member_number)
     include (lat, cause_mask, seeking)
 -- Reading the B-tree alone works only for pages that were vacuumed since they last changed.
 ) with (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01);
@@ -76,8 +76,8 @@ language sql immutable parallel safe as $$
       list, gender_mask(array[person.gender]),
       discovery_band(count_causes(list), microdegrees(person.lat))
     ),
-    microdegrees(person.lng), person.birth_date, person.verification = 'verified',
-    person.age_min::smallint, person.age_max::smallint, gender_mask(person.seeking_genders),
+    microdegrees(person.lng), person.birth_date, person.age_min::smallint, person.age_max::smallint,
+    person.verification = 'verified', gender_mask(person.seeking_genders),
     member_number, microdegrees(person.lat), person.cause_mask
   from unnest(discovery_lists(person.cause_mask)) list
   where not person.paused
@@ -91,9 +91,9 @@ declare
 begin
   for gone in select * from discovery_rows(number, was) loop
     delete from discovery_index
-    where (strip, lng, birth_date, verified, age_min, age_max, member_number) = (
-      gone.strip, gone.lng, gone.birth_date, gone.verified,
-      gone.age_min, gone.age_max, gone.member_number);
+    where (strip, lng, birth_date, age_min, age_max, verified, member_number) = (
+      gone.strip, gone.lng, gone.birth_date,
+      gone.age_min, gone.age_max, gone.verified, gone.member_number);
   end loop;
   insert into discovery_index select * from discovery_rows(number, becomes);
 end $$;

@@ -4,23 +4,24 @@ create type discovery_reason as enum ('swiped', 'matched', 'blocked', 'blocked b
 
 create table discovery_hidden (
   viewer_id uuid not null,
-  -- A swipe hides someone for a while from then. Matches and blocks have "infinity".
-  since timestamptz not null,
   member_number integer not null,
   reason discovery_reason not null,
-  primary key (viewer_id, since, member_number, reason)
+  -- A swipe hides someone for a while from then, and a job deletes it afterwards. Matches and
+  -- blocks have "infinity".
+  since timestamptz not null,
+  primary key (viewer_id, member_number, reason, since)
 ) with (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01);
 
 -- The rows that a swipe, a match or a block accounts for.
 create function discovery_hides(swipe swipes) returns setof discovery_hidden
 language sql stable as $$
-  select swipe.swiper_id, swipe.created_at, number, 'swiped'::discovery_reason
+  select swipe.swiper_id, number, 'swiped'::discovery_reason, swipe.created_at
   from users where id = swipe.target_id
 $$;
 
 create function discovery_hides(match matches) returns setof discovery_hidden
 language sql stable as $$
-  select viewer_id, 'infinity'::timestamptz, number, 'matched'::discovery_reason
+  select viewer_id, number, 'matched'::discovery_reason, 'infinity'::timestamptz
   from (values (match.user_a_id, match.user_b_id), (match.user_b_id, match.user_a_id))
     as sides (viewer_id, id)
   join users using (id)
@@ -28,7 +29,7 @@ $$;
 
 create function discovery_hides(block blocks) returns setof discovery_hidden
 language sql stable as $$
-  select viewer_id, 'infinity'::timestamptz, number, reason
+  select viewer_id, number, reason, 'infinity'::timestamptz
   from (values
     (block.blocker_id, block.blocked_id, 'blocked'::discovery_reason),
     (block.blocked_id, block.blocker_id, 'blocked by')
@@ -43,8 +44,7 @@ declare
 begin
   for gone in select * from discovery_hides(old) loop
     delete from discovery_hidden
-    where (viewer_id, since, member_number, reason)
-      = (gone.viewer_id, gone.since, gone.member_number, gone.reason);
+    where (viewer_id, member_number, reason) = (gone.viewer_id, gone.member_number, gone.reason);
   end loop;
   insert into discovery_hidden select * from discovery_hides(new);
   return null;
