@@ -105,6 +105,14 @@ test('within 30 days no table and no file holds anything of the member', async (
     (await Promise.all(paths.map((path) => review.storedFiles(path)))).flat();
   assert.ok((await tablesHolding(traces)).length >= 15);
   assert.equal((await files()).length, 6);
+  const byNumber = async (table, column) =>
+    (await db.selectFrom(table).selectAll().where(column, '=', user.number).execute()).length;
+  const rowsByNumber = async () => [
+    await byNumber('users', 'number'),
+    await byNumber('discoveryIndex', 'memberNumber'),
+    await byNumber('discoveryHidden', 'memberNumber'),
+  ];
+  assert.ok(!(await rowsByNumber()).includes(0));
 
   await ok(her.delete('/me'));
   const ledger = db.selectFrom('creditLedger').select(['id', 'delta', 'userId']).orderBy('id');
@@ -113,6 +121,7 @@ test('within 30 days no table and no file holds anything of the member', async (
   await server.runJobs();
   assert.deepEqual(await tablesHolding(traces), []);
   assert.deepEqual(await files(), []);
+  assert.deepEqual(await rowsByNumber(), [0, 0, 0]);
 
   const kept = await ledger
     .where(
