@@ -184,15 +184,18 @@ begin
   end if;
   if search.is_crowded or cardinality(finalists) > few then
     finalists := discovery_walk(search, needed);
-  end if;
-  if cardinality(finalists) = 0 then
+  elsif cardinality(finalists) > needed then
+    finalists := array(
+      select best from unnest(finalists) best order by score desc fetch first (needed) rows with ties
+    );
+  elsif cardinality(finalists) = 0 then
     return;
   end if;
 
   -- Activity is read only now, for those who could be on the page.
   return query
     select id, score, last_active_at
-    from (select * from unnest(finalists) order by score desc fetch first (needed) rows with ties) best,
+    from unnest(finalists),
       lateral (select id, last_active_at from users where number = member_number offset 0) them
     where id <> viewer
     order by 2 desc, 3 desc, 1 limit wanted;
