@@ -1,10 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, use, useLayoutEffect, useState } from 'react';
 import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, space } from '../common/theme';
 import { KeyboardAvoider } from './keyboard';
-import { ScreenCovered } from './ScreenCovered';
 import { useAnnouncement } from './useAnnouncement';
 import { webProps } from './webProps';
 
@@ -39,7 +39,7 @@ function OpenOverlay({ label, onClose, place, children }) {
   const [cover, setCover] = useState(/** @type {Cover} */ (null));
   const coverOuter = use(CoverContext);
   // A modal lies over every screen, so it has to make way for one that a notification opens.
-  const isScreenCovered = use(ScreenCovered);
+  const isScreenOnTop = useIsFocused();
   // When two modals close together, iOS dismisses only the upper, and the other takes every touch.
   const sharesOuterModal = coverOuter !== null && Platform.OS === 'ios';
 
@@ -71,7 +71,7 @@ function OpenOverlay({ label, onClose, place, children }) {
   if (sharesOuterModal) return null;
   return (
     <Modal
-      visible={!isScreenCovered}
+      visible={isScreenOnTop}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

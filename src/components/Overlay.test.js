@@ -1,7 +1,11 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal, Platform, Text } from 'react-native';
 import { Overlay } from './Overlay';
+
+const Stack = createStackNavigator();
 
 function Question({ onClose }) {
   const [presses, setPresses] = useState(0);
@@ -24,7 +28,13 @@ function Menu() {
 }
 
 test('an overlay within another stays live, and on iOS needs no second modal', () => {
-  render(<Menu />);
+  render(
+    <NavigationContainer>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Menu" component={Menu} />
+      </Stack.Navigator>
+    </NavigationContainer>,
+  );
   fireEvent.press(screen.getByText('Ask'));
   expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 1 : 2);
 

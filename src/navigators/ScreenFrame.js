@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from '../components/ErrorBoundary';
-import { ScreenCovered } from '../components/ScreenCovered';
 import { LoadingState } from '../components/StateViews';
 import { webProps } from '../components/webProps';
 import { reportError } from '../utils/device/crashReports';
@@ -18,9 +17,7 @@ function ScreenFrame({ children }) {
   return (
     <View {...focusReturn} {...webProps({ inert: covered })} style={styles.frame}>
       <ErrorBoundary onError={reportError}>
-        <ScreenCovered value={covered}>
-          <Suspense fallback={<LoadingState />}>{children}</Suspense>
-        </ScreenCovered>
+        <Suspense fallback={<LoadingState />}>{children}</Suspense>
       </ErrorBoundary>
     </View>
   );
