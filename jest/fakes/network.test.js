@@ -15,9 +15,10 @@ let server, address, http, received;
 
 beforeAll(async () => {
   server = createServer(async (request, response) => {
+    // Not recorded: its sender gives up, so it may only arrive during the next test.
+    if (request.url === '/silent') return;
     const body = Buffer.concat(await request.toArray());
     received.push({ headers: request.headers, body });
-    if (request.url === '/silent') return;
     response.writeHead(request.url === '/missing' ? 404 : 200).end('{"greeting":"héllo"}');
   });
   // Just enough of the Socket.IO protocol to accept a client and acknowledge one event.
