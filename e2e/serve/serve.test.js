@@ -73,6 +73,16 @@ test('the main journey, with the two members on different processes', async () =
   assert.equal((await ok(via(one, ada).get('/me'))).balance, 20);
 });
 
+test("a message reaches the sender's device on another process, and not its own", async () => {
+  const { ada, id, adas, bos } = await chatAcrossProcesses();
+  const laptop = await via(two, ada).connect();
+  await say(adas, id, 'Hello');
+  assert.equal((await laptop.next('message:new')).body, 'Hello');
+  laptop.close();
+  await say(bos, id, 'Hello yourself');
+  assert.equal((await adas.next('message:new')).body, 'Hello yourself');
+});
+
 test('nothing of the demo exists, and the demo refuses this database', async () => {
   const member = await signIn(one);
   const posted = ['clock', 'sign-in', 'credits', 'receipts', 'refunds', 'moderators'];

@@ -10,11 +10,12 @@ import { createRateLimits } from './rateLimits.js';
 /** @import { Config } from './config.js' */
 /** @import { Database } from './database/tables.js' */
 /** @import { Keys } from './keys.js' */
+/** @import { Caller } from './realtime.js' */
 
 /**
- * A socket event for a member's devices, but for the one that caused it if that is given.
+ * A socket event for a member's devices. The other devices of the caller it is `from` hear it too.
  * `isOwnAction` marks news that the member made, which needs no push.
- * @typedef {{ exceptSocketId?: string, isOwnAction?: boolean } & {
+ * @typedef {{ from?: Caller, isOwnAction?: boolean } & {
  *   [Name in keyof ServerEvents]: { userId: string, name: Name, payload: ServerEvents[Name] }
  * }[keyof ServerEvents]} Notice
  */

@@ -35,13 +35,11 @@ export function createRelay(io, { events, redis, watch }, authenticate) {
       error instanceof Refusal ? socket.disconnect(true) : socket.conn.close(),
     );
 
-  events.on('notice', ({ userId, name, payload, exceptSocketId }) => {
-    // Most members have one device, and encoding an event for nobody is not free.
-    const [first, second] = io.sockets.adapter.rooms.get(userRoom(userId)) ?? [];
-    if (!redis && !second && first === exceptSocketId) return;
-    io.to(userRoom(userId))
-      .except(exceptSocketId ?? [])
-      .emit(name, payload);
+  events.on('notice', ({ userId, name, payload, from }) => {
+    const audience = from
+      ? io.to([userRoom(userId), userRoom(from.member.id)]).except(from.socketId)
+      : io.to(userRoom(userId));
+    audience.emit(name, payload);
   });
   // Other processes hear of it from the database, so this holds while Redis is away too.
   events.on('signedOut', ({ userId, sessionId }) =>

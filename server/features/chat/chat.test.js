@@ -45,6 +45,13 @@ test("a message reaches the other person and the sender's other devices, trimmed
   );
 });
 
+test('the device that sent a message does not hear it', async () => {
+  const { say, adaSocket, benSocket } = await chat();
+  await say(adaSocket, 'Hello');
+  await say(benSocket, 'Hello yourself');
+  assert.equal((await adaSocket.next('message:new')).body, 'Hello yourself');
+});
+
 test('a repeat gets the first answer and is delivered once', async () => {
   const { say, history, adaSocket, benSocket } = await chat();
   const answers = await Promise.all(

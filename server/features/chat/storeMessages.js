@@ -8,7 +8,7 @@ import { PREPARED } from '../../platform/database/prepared.js';
 
 /**
  * `recipientId` is null for a repeat of a message that was stored earlier.
- * @typedef {{ place: number, id: string, seq: number, sentAt: Date, recipientId: string | null }} Stored
+ * @typedef {{ id: string, seq: number, sentAt: string, recipientId: string | null }} Stored
  */
 
 /**
@@ -19,7 +19,7 @@ import { PREPARED } from '../../platform/database/prepared.js';
  * @returns {Promise<(Stored | undefined)[]>} by draft; nothing where the sender has no such open chat
  */
 export async function storeMessages({ db, now }, drafts) {
-  /** @type {import('kysely').RawBuilder<Stored>} */
+  /** @type {import('kysely').RawBuilder<Omit<Stored, 'sentAt'> & { place: number, firstSentAt: Date | null }>} */
   const statement = sql`
     with drafts as (
       select * from rows from (
@@ -58,11 +58,16 @@ export async function storeMessages({ db, now }, drafts) {
       ) added
       where matches.id = added.match_id and matches.id = any(array(select id from chats))
     )
-    select place, id, seq, ${now}::timestamptz as sent_at, recipient_id from fresh
+    select place, id, seq, null as first_sent_at, recipient_id from fresh
     union all
     select place, id, seq, sent_at, null from repeats
     ${PREPARED}`;
   const { rows } = await statement.execute(db);
-  const byPlace = new Map(rows.map((row) => [row.place, row]));
-  return drafts.map((_draft, index) => byPlace.get(index + 1));
+  const sentNow = now.toISOString();
+  /** @type {(Stored | undefined)[]} */
+  const stored = drafts.map(() => undefined);
+  for (const { place, id, seq, firstSentAt, recipientId } of rows) {
+    stored[place - 1] = { id, seq, sentAt: firstSentAt?.toISOString() ?? sentNow, recipientId };
+  }
+  return stored;
 }

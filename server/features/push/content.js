@@ -16,11 +16,11 @@ export const KINDS = /** @type {const} */ ({
  * @param {Notice} notice
  * @returns {PushData | null}
  */
-export function pushDataFor({ userId, name, payload, isOwnAction }) {
+export function pushDataFor({ name, payload, isOwnAction }) {
   if (isOwnAction) return null;
   switch (name) {
     case 'message:new':
-      return payload.senderId === userId ? null : { kind: 'message', matchId: payload.matchId };
+      return { kind: 'message', matchId: payload.matchId };
     case 'gift:received':
       return { kind: 'gift' };
     case 'match:new':
