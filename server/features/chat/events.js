@@ -26,7 +26,7 @@ export function chatEvents(realtime, context) {
 
     const { id, seq, sentAt, recipientId } = stored;
     if (recipientId) {
-      // Spelled out, because spreading objects costs a busy server about 4% of its time.
+      // Spelled out, because spreading objects is slow and this runs for every message.
       const payload = { id, matchId, clientId, seq, senderId, body, sentAt, readAt: null };
       announce('notice', { userId: recipientId, name: 'message:new', payload, from: caller });
     }
