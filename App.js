@@ -2,8 +2,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
-import { ErrorBoundary } from './src/components/ErrorBoundary';
-import { KeyboardRoot } from './src/components/keyboard';
+import { ErrorBoundary } from './src/components/feedback/ErrorBoundary';
+import { KeyboardRoot } from './src/components/layout/keyboard';
 import { AppNavigator } from './src/navigators/AppNavigator';
 import { reportError } from './src/utils/device/crashReports';
 

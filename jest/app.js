@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { configure, render, waitFor } from '@testing-library/react-native';
 import App from '../App';
 import { createStore } from '../src/redux/store';
-import { sessionApi } from '../src/redux/session/endpoints';
+import { sessionApi } from '../src/redux/session/sessionApi';
 import { network } from './fakes';
 import { server } from './server';
 

@@ -3,7 +3,7 @@ import { Command, InvalidArgumentError } from 'commander';
 import { SetupError } from './platform/errors.js';
 
 // Each command loads its own code, so that production never loads the demo.
-const program = new Command('gift-dating').description('The Gift Dating server');
+const program = new Command('gift-dating').description('The Gift Based Dating server');
 
 program
   .command('demo')

@@ -24,7 +24,7 @@ const GOOD = {
   TRUST_PROXY: 'loopback, 10.0.0.0/8',
   DATABASE_URL: `postgres://app:hunter2@127.0.0.1:${await freePort()}/app`,
   SMTP_URL: 'smtp://127.0.0.1',
-  MAIL_FROM: 'Gift Dating <hello@dating.example>',
+  MAIL_FROM: 'Gift Based Dating <hello@dating.example>',
   MEDIA_DIR: folder,
 };
 
@@ -57,7 +57,7 @@ test('a weak or malformed setting is named, and its value is not shown', async (
     REDIS_URL: ['hunter2@127.0.0.1:6379'],
     SMTP_URL: ['mail.example:587'],
     SMTP_ALLOW_CLEAR_TEXT: ['perhaps'],
-    MAIL_FROM: ['Gift Dating'],
+    MAIL_FROM: ['Gift Based Dating'],
     MEDIA_DIR: [join(folder, 'unmounted')],
     TERMS_URL: ['/demo/policies/terms', 'javascript:alert(1)'],
     MESSAGES_PER_MINUTE: ['many', '0'],

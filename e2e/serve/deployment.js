@@ -50,7 +50,7 @@ export async function startDeployment() {
     DATABASE_URL: postgres.url,
     REDIS_URL: redis.url,
     SMTP_URL: mail.url,
-    MAIL_FROM: 'Gift Dating <hello@dating.example>',
+    MAIL_FROM: 'Gift Based Dating <hello@dating.example>',
     ...storage.settings,
     ...Object.fromEntries(LINKS.map((name) => [`${name}_URL`, `https://dating.example/${name}`])),
     TEST_STORE: JSON.stringify({ ...STORE_APP, root: rootOf(chain).toString('base64') }),

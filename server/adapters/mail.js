@@ -50,7 +50,7 @@ export function smtpMail(settings) {
       const mail = {
         from: settings.MAIL_FROM,
         to: { name: '', address: email },
-        subject: `${code} is your Gift Dating code`,
+        subject: `${code} is your Gift Based Dating code`,
         text: [
           `Your sign-in code is ${code}. It works once, for ${CODE_MINUTES} minutes.`,
           'If you did not ask for it, you can ignore this message.',

@@ -7,7 +7,7 @@ import { SETTINGS, readSettings } from '../platform/config.js';
 import { createContext } from '../platform/context.js';
 import { connectPostgres } from '../platform/database/connect.js';
 import { sqlState } from '../platform/database/sql.js';
-import { forwardNotices } from '../platform/database/watch.js';
+import { forwardSocketEvents } from '../platform/database/watch.js';
 import { Refusal, SetupError } from '../platform/errors.js';
 import { createLog } from '../platform/log.js';
 
@@ -45,7 +45,7 @@ export async function withContext(work, { storage = false, secret = false } = {}
       adapters: /** @type {Adapters} */ ({ storage: media }),
       appFlags: { demo: (await purposeOf(db)) === 'demo' },
     });
-    forwardNotices(context);
+    forwardSocketEvents(context);
     await work(context);
   } catch (error) {
     throw error instanceof Refusal ? new SetupError(error.message) : error;

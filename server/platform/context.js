@@ -17,13 +17,13 @@ import { createRateLimits } from './rateLimits.js';
  * `isOwnAction` marks news that the member made, which needs no push.
  * @typedef {{ from?: Caller, isOwnAction?: boolean } & {
  *   [Name in keyof ServerEvents]: { userId: string, name: Name, payload: ServerEvents[Name] }
- * }[keyof ServerEvents]} Notice
+ * }[keyof ServerEvents]} SocketEvent
  */
 
 /**
  * What has happened, announced only after it is committed.
  * @typedef {object} Events
- * @property {Notice} notice
+ * @property {SocketEvent} socketEvent
  * @property {{ userId: string, sessionId?: string }} signedOut on every device, without a session
  * @property {{ userId: string, lat: number, lng: number }} placed a profile was made or moved
  * @property {{ paths: string[] }} mediaRemoved
@@ -95,7 +95,7 @@ export function createContext(parts) {
     const hold = (name, event) => void held.push(() => announce(name, event));
     /** @type {Tx['notify']} */
     const notify = (userId, name, payload) =>
-      hold('notice', /** @type {Notice} */ ({ userId, name, payload }));
+      hold('socketEvent', /** @type {SocketEvent} */ ({ userId, name, payload }));
     try {
       const result = await db
         .transaction()

@@ -18,7 +18,7 @@ import { parserFor } from './validation.js';
 const GOODBYE_MS = SECOND;
 
 /**
- * Socket.IO for signed-in members: it relays notices to their devices and takes their events.
+ * Socket.IO for signed-in members: it relays events to their devices and takes their events.
  * @param {import('node:http').Server} httpServer
  * @param {Context} context
  * @param {Authenticate} authenticate

@@ -35,7 +35,7 @@ export function createRelay(io, { events, redis, watch }, authenticate) {
       error instanceof Refusal ? socket.disconnect(true) : socket.conn.close(),
     );
 
-  events.on('notice', ({ userId, name, payload, from }) => {
+  events.on('socketEvent', ({ userId, name, payload, from }) => {
     const audience = from
       ? io.to([userRoom(userId), userRoom(from.member.id)]).except(from.socketId)
       : io.to(userRoom(userId));

@@ -1,10 +1,10 @@
 import { commonStrings } from '../common/strings/common';
-import { Button } from '../components/Button';
-import { Screen } from '../components/Screen';
-import { ErrorState, LoadingState } from '../components/StateViews';
+import { Button } from '../components/buttons/Button';
+import { Screen } from '../components/layout/Screen';
+import { ErrorState, LoadingState } from '../components/feedback/StateViews';
 import { useAppDispatch } from '../redux/hooks';
-import { meApi } from '../redux/me/endpoints';
-import { signOut } from '../redux/session/endpoints';
+import { meApi } from '../redux/me/meApi';
+import { signOut } from '../redux/session/sessionApi';
 
 /** The moment between a sign-in and knowing whether the account has a profile. */
 export function AccountLoading() {

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ErrorBoundary } from '../components/ErrorBoundary';
-import { LoadingState } from '../components/StateViews';
-import { webProps } from '../components/webProps';
+import { ErrorBoundary } from '../components/feedback/ErrorBoundary';
+import { LoadingState } from '../components/feedback/StateViews';
+import { webProps } from '../components/browser/webProps';
 import { reportError } from '../utils/device/crashReports';
 import { useFocusReturn } from './useFocusReturn';
 

@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { navigationStrings } from '../common/strings/navigation';
 import { makeStyles, useTheme } from '../common/theme';
-import { Icon } from '../components/Icon';
-import { useGetBadgesQuery } from '../redux/me/endpoints';
+import { Icon } from '../components/basics/Icon';
+import { useGetBadgesQuery } from '../redux/me/meApi';
 import { screenLayout } from './ScreenFrame';
 import * as screens from './screens';
 

@@ -4,7 +4,7 @@ import { crashlytics, firebase, messaging, network, permissions } from '../../je
 import { createMember, matchMembers, sendGift } from '../../jest/members';
 import { setUpServer } from '../../jest/server';
 import { openTab, press, sees, type } from '../../jest/user';
-import { signOut } from '../redux/session/endpoints';
+import { signOut } from '../redux/session/sessionApi';
 
 setUpServer();
 

@@ -28,7 +28,7 @@ export function chatEvents(realtime, context) {
     if (recipientId) {
       // Spelled out, because spreading objects is slow and this runs for every message.
       const payload = { id, matchId, clientId, seq, senderId, body, sentAt, readAt: null };
-      announce('notice', { userId: recipientId, name: 'message:new', payload, from: caller });
+      announce('socketEvent', { userId: recipientId, name: 'message:new', payload, from: caller });
     }
     return { id, seq, sentAt };
   });

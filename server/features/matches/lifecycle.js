@@ -18,7 +18,12 @@ export async function createMatch(tx, pair, reason) {
     .returning('id')
     .executeTakeFirstOrThrow();
   const match = await requireMatch(tx, actorId, id);
-  tx.announce('notice', { userId: actorId, name: 'match:new', payload: match, isOwnAction: true });
+  tx.announce('socketEvent', {
+    userId: actorId,
+    name: 'match:new',
+    payload: match,
+    isOwnAction: true,
+  });
   tx.notify(otherId, 'match:new', await requireMatch(tx, otherId, id));
   return match;
 }

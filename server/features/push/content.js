@@ -1,5 +1,5 @@
 /** @import { PushData } from '../../adapters/types.js' */
-/** @import { Notice } from '../../platform/context.js' */
+/** @import { SocketEvent } from '../../platform/context.js' */
 
 /**
  * Each kind's switch and words. They name nobody, since anyone nearby can read a lock screen.
@@ -12,8 +12,8 @@ export const KINDS = /** @type {const} */ ({
 });
 
 /**
- * The push that a notice calls for, if any. Nobody is told about their own action.
- * @param {Notice} notice
+ * The push that an event calls for, if any. Nobody is told about their own action.
+ * @param {SocketEvent} socketEvent
  * @returns {PushData | null}
  */
 export function pushDataFor({ name, payload, isOwnAction }) {

@@ -10,7 +10,7 @@ import { enqueue } from './queue.js';
 const GATHER_MS = SECOND;
 
 /**
- * Turns notices into pushes. A notice costs a look-up in memory; those of one second are queued
+ * Turns events into pushes. An event costs a look-up in memory; those of one second are queued
  * together, so chat never waits for a push.
  * @param {Context} context
  * @param {Realtime} realtime
@@ -47,9 +47,9 @@ export function createPushSender(context, realtime) {
   }
 
   if (push) {
-    events.on('notice', (notice) => {
-      const { userId } = notice;
-      const data = !realtime.isConnectedHere(userId) && pushDataFor(notice);
+    events.on('socketEvent', (event) => {
+      const { userId } = event;
+      const data = !realtime.isConnectedHere(userId) && pushDataFor(event);
       if (!data) return;
       const topic = topicOf(data);
       gathered.set(userId + topic, { userId, topic, data });

@@ -103,13 +103,13 @@ export async function watchDatabase(url, { isShared, log }) {
  * member concerned to fetch what changed.
  * @param {Context} context
  */
-export function forwardNotices({ db, events }) {
+export function forwardSocketEvents({ db, events }) {
   /** @type {Set<string>} */
   const gathered = new Set();
   /** @type {Promise<void> | undefined} */
   let sending;
 
-  /** Deleting one account can concern thousands, so a commit's notices share one query. */
+  /** Deleting one account can concern thousands, so a commit's events share one query. */
   async function sendGathered() {
     await setImmediate();
     const userIds = [...gathered];
@@ -118,7 +118,7 @@ export function forwardNotices({ db, events }) {
     await sql`select pg_notify('member_changed', unnest(${userIds}::text[]))`.execute(db);
   }
 
-  events.on('notice', ({ userId }) => {
+  events.on('socketEvent', ({ userId }) => {
     gathered.add(userId);
     return (sending ??= sendGathered());
   });

@@ -66,7 +66,7 @@ export async function createHttpServer({ config, log }) {
   await http.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Gift Dating', version: '1' },
+      info: { title: 'Gift Based Dating', version: '1' },
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
       security: [{ bearer: [] }],
     },

@@ -30,7 +30,7 @@ export const discoverStrings = {
     title: 'That’s everyone we saved',
     message: 'More people will appear, and your likes will be sent, once you’re back online.',
   },
-  paused: { notice: 'You’re paused, so no one new can see you.', resume: 'Resume' },
+  paused: { banner: 'You’re paused, so no one new can see you.', resume: 'Resume' },
   filters: {
     title: 'Filters',
     youngest: 'Minimum age',

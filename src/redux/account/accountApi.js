@@ -5,8 +5,8 @@ import { revokeGoogleAccess } from '../../utils/device/socialSignIn';
 import { toCalendarDate } from '../../utils/format';
 import { api } from '../api';
 import { attempt } from '../attempt';
-import { fetchProviders } from '../config/endpoints';
-import { signOut } from '../session/endpoints';
+import { fetchProviders } from '../config/configApi';
+import { signOut } from '../session/sessionApi';
 import { toastShown } from '../toasts/slice';
 
 /** @import { Mutation } from '../api' */

@@ -4,7 +4,7 @@ import { read, say, storedMessages } from '../../../jest/chat';
 import { asyncStorage, network } from '../../../jest/fakes';
 import { createMember, matchMembers } from '../../../jest/members';
 import { setUpServer } from '../../../jest/server';
-import { signOut } from '../session/endpoints';
+import { signOut } from '../session/sessionApi';
 import { signedOut } from '../session/slice';
 import { messageQueued } from './outbox';
 

@@ -1,7 +1,7 @@
 import { billingAvailable, connectBilling } from '../../utils/device/billing';
 import { reportError } from '../../utils/device/crashReports';
 import { isTemporary, toFailure } from '../../utils/network/errors';
-import { configApi } from '../config/endpoints';
+import { configApi } from '../config/configApi';
 import { meChanged } from '../me/slice';
 import { creditsApi } from './creditsApi';
 import { sandboxBilling } from './sandboxBilling';

@@ -5,7 +5,7 @@ import { serverEvent, socketConnected } from '../realtime/events';
 import { refetchOn } from '../realtime/refetchOn';
 import { deckApi } from './deckApi';
 import { CARDS_IN_VIEW, cardOf, searchChanged, selectCards, selectNextCursor } from './deckSlice';
-import { fullCardApi } from './profileApi';
+import { fullCardApi } from './fullCardApi';
 
 /** @import { Listen, RootState } from '../types' */
 

@@ -4,7 +4,7 @@ import { giftsApi } from '../gifts/giftsApi';
 import { serverEvent } from '../realtime/events';
 import { memberBlocked } from '../safety/actions';
 import { deckApi } from './deckApi';
-import { fullCardApi } from './profileApi';
+import { fullCardApi } from './fullCardApi';
 import { swiped, swipeSettled } from './swipesSlice';
 
 /** @import { Card, Gift, Page } from '../../common/rules' */

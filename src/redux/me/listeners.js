@@ -1,7 +1,7 @@
 import { refetchOn } from '../realtime/refetchOn';
 import { serverEvent, socketConnected } from '../realtime/events';
 import { sessionStarted } from '../session/slice';
-import { meApi } from './endpoints';
+import { meApi } from './meApi';
 
 /** @param {import('../types').Listen} listen */
 export function listenToMe(listen) {

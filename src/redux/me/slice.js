@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { serverEvent } from '../realtime/events';
-import { meApi } from './endpoints';
+import { meApi } from './meApi';
 
 /** @import { PayloadAction } from '@reduxjs/toolkit' */
 /** @import { Me } from '../../common/rules' */

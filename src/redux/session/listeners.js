@@ -2,10 +2,10 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { setCrashUser } from '../../utils/device/crashReports';
 import { signOutOfGoogle } from '../../utils/device/socialSignIn';
 import { api } from '../api';
-import { fetchProviders } from '../config/endpoints';
+import { fetchProviders } from '../config/configApi';
 import { cameOnline } from '../connection/slice';
 import { appLaunched } from '../lifecycle';
-import { confirmSignOut } from './endpoints';
+import { confirmSignOut } from './sessionApi';
 import { selectUserId, sessionStarted, signOutConfirmed, signedIn, signedOut } from './slice';
 
 /** @param {import('../types').Listen} listen */

@@ -3,7 +3,7 @@ import { reaches, startStore } from '../../../jest/app';
 import { asyncStorage, keychain, network } from '../../../jest/fakes';
 import { createMember } from '../../../jest/members';
 import { server, setUpServer } from '../../../jest/server';
-import { signOut } from './endpoints';
+import { signOut } from './sessionApi';
 
 setUpServer();
 

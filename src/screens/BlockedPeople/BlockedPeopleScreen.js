@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { navigationStrings } from '../../common/strings/navigation';
 import { safetyStrings } from '../../common/strings/safety';
-import { Screen } from '../../components/Screen';
-import { EmptyState } from '../../components/StateViews';
+import { Screen } from '../../components/layout/Screen';
+import { EmptyState } from '../../components/feedback/StateViews';
 import { useGetBlockedInfiniteQuery } from '../../redux/safety/safetyApi';
 import { formatDate } from '../../utils/format';
 import { PeopleList } from '../shared/PeopleList';

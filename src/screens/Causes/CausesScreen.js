@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { causesStrings } from '../../common/strings/causes';
 import { navigationStrings } from '../../common/strings/navigation';
 import { space } from '../../common/theme';
-import { ListCell } from '../../components/ListCell';
-import { Screen } from '../../components/Screen';
-import { SkeletonRows } from '../../components/Skeleton';
-import { EmptyState, ErrorState } from '../../components/StateViews';
-import { Text } from '../../components/Text';
-import { useScrollEdge } from '../../components/useScrollEdge';
+import { ListCell } from '../../components/lists/ListCell';
+import { Screen } from '../../components/layout/Screen';
+import { SkeletonRows } from '../../components/feedback/Skeleton';
+import { EmptyState, ErrorState } from '../../components/feedback/StateViews';
+import { Text } from '../../components/basics/Text';
+import { useScrollEdge } from '../../components/layout/useScrollEdge';
 import {
   useGetCharitiesQuery,
   useGetCharityQuery,

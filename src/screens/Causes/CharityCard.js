@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import { causeName } from '../../common/rules';
 import { causesStrings } from '../../common/strings/causes';
 import { makeStyles } from '../../common/theme';
-import { Card } from '../../components/Card';
-import { CharityLogo } from '../../components/CharityLogo';
-import { Chip, ChipRow } from '../../components/Chip';
-import { Text } from '../../components/Text';
+import { Card } from '../../components/layout/Card';
+import { CharityLogo } from '../../components/gifts/CharityLogo';
+import { Chip, ChipRow } from '../../components/buttons/Chip';
+import { Text } from '../../components/basics/Text';
 
 /** @import { Charity, CharityShare } from '../../common/rules' */
 

@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import { causesStrings } from '../../common/strings/causes';
 import { commonStrings } from '../../common/strings/common';
 import { makeStyles } from '../../common/theme';
-import { CharityLogo } from '../../components/CharityLogo';
-import { Notice } from '../../components/Notice';
-import { Skeleton } from '../../components/Skeleton';
-import { Text } from '../../components/Text';
+import { CharityLogo } from '../../components/gifts/CharityLogo';
+import { Banner } from '../../components/feedback/Banner';
+import { Skeleton } from '../../components/feedback/Skeleton';
+import { Text } from '../../components/basics/Text';
 import { toFailure } from '../../utils/network/errors';
 
 /** @import { CharityShare } from '../../common/rules' */
@@ -15,7 +15,7 @@ export function MyShare({ query: { data: shares, error, refetch } }) {
   const styles = useStyles();
   if (!shares && error) {
     return (
-      <Notice
+      <Banner
         tone="error"
         message={toFailure(error).message}
         action={{ label: commonStrings.retry, onPress: refetch }}

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { chatStrings } from '../../common/strings/chat';
 import { makeStyles } from '../../common/theme';
-import { Avatar } from '../../components/Avatar';
-import { CauseChips } from '../../components/CauseChips';
-import { GiftMedallion } from '../../components/GiftMedallion';
-import { Quote } from '../../components/Quote';
-import { Text } from '../../components/Text';
+import { Avatar } from '../../components/people/Avatar';
+import { CauseChips } from '../../components/people/CauseChips';
+import { GiftMedallion } from '../../components/gifts/GiftMedallion';
+import { Quote } from '../../components/basics/Quote';
+import { Text } from '../../components/basics/Text';
 import { useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/me/slice';
 import { GiftCharity } from '../shared/GiftCharity';

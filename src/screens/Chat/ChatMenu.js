@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { chatStrings } from '../../common/strings/chat';
-import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
+import { IconButton } from '../../components/buttons/IconButton';
+import { ListRow } from '../../components/lists/ListRow';
 import { useUnmatchMutation } from '../../redux/matches/matchesApi';
 import { RequestDialog } from '../shared/RequestDialog';
 import { SafetyMenu } from '../shared/SafetyMenu';

@@ -1,7 +1,7 @@
 import { chatStrings } from '../../common/strings/chat';
 import { navigationStrings } from '../../common/strings/navigation';
-import { Screen } from '../../components/Screen';
-import { EmptyState, ErrorState } from '../../components/StateViews';
+import { Screen } from '../../components/layout/Screen';
+import { EmptyState, ErrorState } from '../../components/feedback/StateViews';
 import { useAppSelector } from '../../redux/hooks';
 import { useGetMatchQuery } from '../../redux/matches/matchesApi';
 import { selectHasEnded, selectRecentMatch } from '../../redux/matches/slice';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { commonStrings } from '../../common/strings/common';
 import { radius, space } from '../../common/theme';
-import { Skeleton } from '../../components/Skeleton';
+import { Skeleton } from '../../components/feedback/Skeleton';
 
 const WIDTHS = /** @type {const} */ (['62%', '48%', '70%', '36%']);
 

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { chatStrings } from '../../common/strings/chat';
 import { commonStrings } from '../../common/strings/common';
 import { makeStyles } from '../../common/theme';
-import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
-import { ListCell } from '../../components/ListCell';
-import { Notice } from '../../components/Notice';
+import { Button } from '../../components/buttons/Button';
+import { IconButton } from '../../components/buttons/IconButton';
+import { ListCell } from '../../components/lists/ListCell';
+import { Banner } from '../../components/feedback/Banner';
 import { selectUnsent } from '../../redux/chat/outbox';
 import { useAppSelector } from '../../redux/hooks';
 import { toFailure } from '../../utils/network/errors';
@@ -74,7 +74,7 @@ export function MessageList({ match, onOpener }) {
     <View style={styles.fill}>
       {failure && failure.code !== 'offline' && (
         <View style={styles.inset}>
-          <Notice
+          <Banner
             tone="error"
             message={failure.message}
             action={{ label: commonStrings.retry, onPress: history.retry }}

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { chatStrings } from '../../common/strings/chat';
 import { makeStyles } from '../../common/theme';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { Text } from '../../components/basics/Text';
+import { Touchable } from '../../components/buttons/Touchable';
 import { useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/me/slice';
 import { suggestOpeners } from './suggestOpeners';

@@ -3,10 +3,10 @@ import { TextInput, View } from 'react-native';
 import { checkMessage, cleanText } from '../../common/rules';
 import { chatStrings } from '../../common/strings/chat';
 import { makeStyles, useTheme } from '../../common/theme';
-import { IconButton } from '../../components/IconButton';
-import { Notice } from '../../components/Notice';
-import { submitOnEnter } from '../../components/submitOnEnter';
-import { webProps } from '../../components/webProps';
+import { IconButton } from '../../components/buttons/IconButton';
+import { Banner } from '../../components/feedback/Banner';
+import { submitOnEnter } from '../../components/forms/submitOnEnter';
+import { webProps } from '../../components/browser/webProps';
 import { messageQueued } from '../../redux/chat/outbox';
 import { useAppDispatch } from '../../redux/hooks';
 import { useDraft } from './useDraft';
@@ -40,7 +40,7 @@ export function SendBox({ matchId, ref }) {
 
   return (
     <>
-      <Notice tone="error" message={cleanText(text) ? problem : undefined} />
+      <Banner tone="error" message={cleanText(text) ? problem : undefined} />
       <View style={styles.row}>
         <TextInput
           ref={input}

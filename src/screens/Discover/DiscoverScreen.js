@@ -2,18 +2,18 @@ import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { discoverStrings as strings } from '../../common/strings/discover';
 import { navigationStrings } from '../../common/strings/navigation';
-import { CreditsPill } from '../../components/CreditsPill';
-import { IconButton } from '../../components/IconButton';
-import { Screen } from '../../components/Screen';
-import { Sheet } from '../../components/Sheet';
-import { VideoPlayer } from '../../components/VideoPlayer';
+import { CreditsPill } from '../../components/gifts/CreditsPill';
+import { IconButton } from '../../components/buttons/IconButton';
+import { Screen } from '../../components/layout/Screen';
+import { Sheet } from '../../components/overlays/Sheet';
+import { VideoPlayer } from '../../components/media/VideoPlayer';
 import { deckApi } from '../../redux/discover/deckApi';
 import { useAppSelector } from '../../redux/hooks';
 import { selectBalance, selectProfile } from '../../redux/me/slice';
 import { Deck } from './Deck';
 import { FilterSheet } from './FilterSheet';
 import { NoCards } from './NoCards';
-import { PausedNotice } from './PausedNotice';
+import { PausedBanner } from './PausedBanner';
 
 /** How much of the window's height a playing video takes. */
 const VIDEO_SHARE = 0.65;
@@ -45,7 +45,7 @@ export function DiscoverScreen({ navigation }) {
       scroll={false}
       padded={false}
     >
-      {profile.paused && <PausedNotice />}
+      {profile.paused && <PausedBanner />}
       <Deck
         viewerCauseIds={profile.causeIds}
         covered={filtering || playing !== null}

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { AGE_RANGE, DEFAULT_FILTERS, DISTANCE_RANGE_KM } from '../../common/rules';
 import { discoverStrings } from '../../common/strings/discover';
 import { space } from '../../common/theme';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Checkbox } from '../../components/Checkbox';
-import { Notice } from '../../components/Notice';
-import { Sheet } from '../../components/Sheet';
-import { Slider } from '../../components/Slider';
+import { Button } from '../../components/buttons/Button';
+import { Card } from '../../components/layout/Card';
+import { Checkbox } from '../../components/forms/Checkbox';
+import { Banner } from '../../components/feedback/Banner';
+import { Sheet } from '../../components/overlays/Sheet';
+import { Slider } from '../../components/forms/Slider';
 import { useUpdateProfileMutation } from '../../redux/profile/profileApi';
 import { formatDistance } from '../../utils/format';
 import { toFailure } from '../../utils/network/errors';
@@ -35,7 +35,7 @@ export function FilterSheet({ saved, onClose }) {
 
   const footer = (
     <>
-      <Notice tone="error" message={error && toFailure(error).message} />
+      <Banner tone="error" message={error && toFailure(error).message} />
       <View style={styles.buttons}>
         <Button variant="secondary" label={strings.reset} onPress={() => change(DEFAULT_FILTERS)} />
         <Button label={strings.apply} busy={isLoading} onPress={apply} style={styles.apply} />

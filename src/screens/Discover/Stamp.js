@@ -1,8 +1,8 @@
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { discoverStrings } from '../../common/strings/discover';
 import { makeStyles } from '../../common/theme';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
+import { Icon } from '../../components/basics/Icon';
+import { Text } from '../../components/basics/Text';
 
 const LOOKS = /** @type {const} */ ({
   like: { side: 1, icon: 'heart', ink: 'onAccent' },

@@ -4,8 +4,8 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { discoverStrings as strings } from '../../common/strings/discover';
 import { radius, shadow } from '../../common/theme';
-import { ProfileCard } from '../../components/ProfileCard';
-import { webProps } from '../../components/webProps';
+import { ProfileCard } from '../../components/people/ProfileCard';
+import { webProps } from '../../components/browser/webProps';
 import { Stamp } from './Stamp';
 import { useCardMotion } from './useCardMotion';
 

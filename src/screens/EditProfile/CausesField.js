@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { editProfileStrings as strings } from '../../common/strings/myProfile';
-import { Button } from '../../components/Button';
-import { CauseChips } from '../../components/CauseChips';
-import { Sheet } from '../../components/Sheet';
+import { Button } from '../../components/buttons/Button';
+import { CauseChips } from '../../components/people/CauseChips';
+import { Sheet } from '../../components/overlays/Sheet';
 import { CauseCount, CausePicker } from '../shared/profile/CausePicker';
 
 /**

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { editProfileStrings as strings } from '../../common/strings/myProfile';
 import { navigationStrings } from '../../common/strings/navigation';
-import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/buttons/Button';
+import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
+import { Banner } from '../../components/feedback/Banner';
+import { Screen } from '../../components/layout/Screen';
 import { useAppSelector } from '../../redux/hooks';
 import { selectMe } from '../../redux/me/slice';
 import { BasicsFields } from '../shared/profile/BasicsFields';
@@ -43,8 +43,8 @@ function Editor({ me, profile }) {
       footer={
         <>
           {/* The field itself may be scrolled out of view. */}
-          <Notice tone="error" message={editing.holdUp ?? firstError?.message} />
-          {outcome === 'moveRefused' && <Notice message={strings.moveRefused} />}
+          <Banner tone="error" message={editing.holdUp ?? firstError?.message} />
+          {outcome === 'moveRefused' && <Banner message={strings.moveRefused} />}
           <Button label={strings.save} busy={editing.saving} onPress={editing.submit} />
         </>
       }

@@ -10,9 +10,9 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { makeStyles, size } from '../../common/theme';
-import { Decoration } from '../../components/Decoration';
-import { Icon } from '../../components/Icon';
-import { Photo } from '../../components/Photo';
+import { Decoration } from '../../components/basics/Decoration';
+import { Icon } from '../../components/basics/Icon';
+import { Photo } from '../../components/media/Photo';
 
 /** @import { SharedValue } from 'react-native-reanimated' */
 

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { matchesStrings as strings } from '../../common/strings/chat';
 import { makeStyles } from '../../common/theme';
-import { AvatarWithGift } from '../../components/AvatarWithGift';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { VerifiedBadge } from '../../components/VerifiedBadge';
+import { AvatarWithGift } from '../../components/people/AvatarWithGift';
+import { Text } from '../../components/basics/Text';
+import { Touchable } from '../../components/buttons/Touchable';
+import { VerifiedBadge } from '../../components/people/VerifiedBadge';
 import { selectDraft } from '../../redux/chat/drafts';
 import { selectLastUnsent } from '../../redux/chat/outbox';
 import { useAppSelector } from '../../redux/hooks';

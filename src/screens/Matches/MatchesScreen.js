@@ -1,10 +1,10 @@
 import { matchesStrings } from '../../common/strings/chat';
 import { giftsStrings } from '../../common/strings/gifts';
 import { navigationStrings } from '../../common/strings/navigation';
-import { GiftMedallion } from '../../components/GiftMedallion';
-import { PagedList } from '../../components/PagedList';
-import { Screen } from '../../components/Screen';
-import { EmptyState } from '../../components/StateViews';
+import { GiftMedallion } from '../../components/gifts/GiftMedallion';
+import { PagedList } from '../../components/lists/PagedList';
+import { Screen } from '../../components/layout/Screen';
+import { EmptyState } from '../../components/feedback/StateViews';
 import { useAppSelector } from '../../redux/hooks';
 import { useGetMatchesInfiniteQuery } from '../../redux/matches/matchesApi';
 import { selectRecentMatches } from '../../redux/matches/slice';

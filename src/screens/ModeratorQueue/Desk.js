@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { moderationStrings } from '../../common/strings/moderation';
-import { useAnnouncement } from '../../components/useAnnouncement';
+import { useAnnouncement } from '../../components/feedback/useAnnouncement';
 import { selectIsOnline } from '../../redux/connection/slice';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { decide } from '../../redux/moderation/decide';

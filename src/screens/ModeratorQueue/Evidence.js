@@ -2,9 +2,9 @@ import { View } from 'react-native';
 import { moderationStrings } from '../../common/strings/moderation';
 import { safetyStrings } from '../../common/strings/safety';
 import { makeStyles } from '../../common/theme';
-import { Card } from '../../components/Card';
-import { Chip, ChipRow } from '../../components/Chip';
-import { Text } from '../../components/Text';
+import { Card } from '../../components/layout/Card';
+import { Chip, ChipRow } from '../../components/buttons/Chip';
+import { Text } from '../../components/basics/Text';
 import { formatDay, formatTime } from '../../utils/format';
 import { Section } from './Section';
 

@@ -2,10 +2,10 @@ import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { moderationStrings } from '../../common/strings/moderation';
 import { space } from '../../common/theme';
-import { Notice } from '../../components/Notice';
-import { Text } from '../../components/Text';
-import { useShortcuts } from '../../components/useShortcuts';
-import { VideoPlayer } from '../../components/VideoPlayer/VideoPlayer';
+import { Banner } from '../../components/feedback/Banner';
+import { Text } from '../../components/basics/Text';
+import { useShortcuts } from '../../components/browser/useShortcuts';
+import { VideoPlayer } from '../../components/media/VideoPlayer/VideoPlayer';
 import { formatDuration } from '../../utils/format';
 import { KEYS } from './keyMap';
 import { useLayout } from './layout';
@@ -13,7 +13,7 @@ import { PhotoGrid } from './PhotoGrid';
 import { Section } from './Section';
 
 /** @import { VerificationItem, VideoItem } from '../../common/rules' */
-/** @import { PlayerHandle } from '../../components/VideoPlayer/VideoPlayer' */
+/** @import { PlayerHandle } from '../../components/media/VideoPlayer/VideoPlayer' */
 
 /**
  * A selfie or a profile video, beside the member's photos.
@@ -33,7 +33,7 @@ export function MediaReview({ item, shown, takesKeys }) {
 
   return (
     <>
-      <Notice
+      <Banner
         tone="accent"
         icon={isSelfie ? 'hand-left-outline' : 'videocam-outline'}
         message={

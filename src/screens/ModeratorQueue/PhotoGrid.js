@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { moderationStrings } from '../../common/strings/moderation';
 import { radius, space } from '../../common/theme';
-import { Photo } from '../../components/Photo';
-import { Text } from '../../components/Text';
+import { Photo } from '../../components/media/Photo';
+import { Text } from '../../components/basics/Text';
 
 /** @import { OwnPhoto } from '../../common/rules' */
 

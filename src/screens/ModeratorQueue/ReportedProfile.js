@@ -1,10 +1,10 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { moderationStrings } from '../../common/strings/moderation';
-import { Chip } from '../../components/Chip';
-import { Text } from '../../components/Text';
-import { hasKeyboard, useShortcuts } from '../../components/useShortcuts';
-import { VideoPlayer } from '../../components/VideoPlayer/VideoPlayer';
+import { Chip } from '../../components/buttons/Chip';
+import { Text } from '../../components/basics/Text';
+import { hasKeyboard, useShortcuts } from '../../components/browser/useShortcuts';
+import { VideoPlayer } from '../../components/media/VideoPlayer/VideoPlayer';
 import { KEYS } from './keyMap';
 import { KeyCap } from './Keys';
 import { useLayout } from './layout';
@@ -12,7 +12,7 @@ import { PhotoGrid } from './PhotoGrid';
 import { Section } from './Section';
 
 /** @import { Removal, ReviewedMember } from '../../common/rules' */
-/** @import { PlayerHandle } from '../../components/VideoPlayer/VideoPlayer' */
+/** @import { PlayerHandle } from '../../components/media/VideoPlayer/VideoPlayer' */
 
 const MEDIA_HEIGHT = 246;
 

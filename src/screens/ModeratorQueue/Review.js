@@ -2,11 +2,11 @@ import { useRef } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { moderationStrings } from '../../common/strings/moderation';
 import { space } from '../../common/theme';
-import { Chip } from '../../components/Chip';
-import { Notice } from '../../components/Notice';
-import { Text } from '../../components/Text';
-import { useShortcuts } from '../../components/useShortcuts';
-import { VerifiedBadge } from '../../components/VerifiedBadge';
+import { Chip } from '../../components/buttons/Chip';
+import { Banner } from '../../components/feedback/Banner';
+import { Text } from '../../components/basics/Text';
+import { useShortcuts } from '../../components/browser/useShortcuts';
+import { VerifiedBadge } from '../../components/people/VerifiedBadge';
 import { formatDay, formatTime } from '../../utils/format';
 import { Evidence } from './Evidence';
 import { useLayout } from './layout';
@@ -63,7 +63,7 @@ export function Review({ item, shown, takesKeys, failure, removal, onRemovalChan
             {moderationStrings.sent(formatDay(createdAt), formatTime(createdAt))}
           </Text>
         </View>
-        <Notice tone="error" message={failure && moderationStrings.notSaved(failure)} />
+        <Banner tone="error" message={failure && moderationStrings.notSaved(failure)} />
         {'evidence' in item ? (
           <View style={[styles.pair, wide && styles.row]}>
             <View style={column}>

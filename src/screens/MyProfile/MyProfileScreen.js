@@ -3,15 +3,15 @@ import { commonStrings } from '../../common/strings/common';
 import { myProfileStrings as strings } from '../../common/strings/myProfile';
 import { navigationStrings } from '../../common/strings/navigation';
 import { space } from '../../common/theme';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { CauseChips } from '../../components/CauseChips';
-import { CreditsPill } from '../../components/CreditsPill';
-import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/buttons/Button';
+import { Card } from '../../components/layout/Card';
+import { CauseChips } from '../../components/people/CauseChips';
+import { CreditsPill } from '../../components/gifts/CreditsPill';
+import { IconButton } from '../../components/buttons/IconButton';
+import { ListRow } from '../../components/lists/ListRow';
+import { Banner } from '../../components/feedback/Banner';
+import { Screen } from '../../components/layout/Screen';
+import { Text } from '../../components/basics/Text';
 import { useAppSelector } from '../../redux/hooks';
 import { selectMe } from '../../redux/me/slice';
 import { Section } from '../shared/profile/Section';
@@ -44,8 +44,8 @@ export function MyProfileScreen({ navigation }) {
         </>
       }
     >
-      {profile.paused && <Notice icon="pause-circle-outline" message={strings.paused} />}
-      {profile.photos.length === 0 && <Notice tone="error" message={strings.noPhotos} />}
+      {profile.paused && <Banner icon="pause-circle-outline" message={strings.paused} />}
+      {profile.photos.length === 0 && <Banner tone="error" message={strings.noPhotos} />}
       {user.role === 'moderator' && (
         <Card padded={false}>
           <ListRow icon="file-tray-full-outline" {...wayTo('ModeratorQueue')} />

@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { ageOn } from '../../common/rules';
 import { myProfileStrings as strings } from '../../common/strings/myProfile';
 import { makeStyles } from '../../common/theme';
-import { NameLine } from '../../components/NameLine';
-import { Photo } from '../../components/Photo';
-import { PhotoShade } from '../../components/PhotoShade';
-import { PlaceLine } from '../../components/PlaceLine';
+import { NameLine } from '../../components/people/NameLine';
+import { Photo } from '../../components/media/Photo';
+import { PhotoShade } from '../../components/media/PhotoShade';
+import { PlaceLine } from '../../components/people/PlaceLine';
 
 /** @param {{ profile: import('../../common/rules').OwnProfile, verified: boolean }} props */
 export function Portrait({ profile, verified }) {

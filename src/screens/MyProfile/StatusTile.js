@@ -1,9 +1,9 @@
 import { View, useWindowDimensions } from 'react-native';
 import { makeStyles } from '../../common/theme';
-import { Chip } from '../../components/Chip';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { Chip } from '../../components/buttons/Chip';
+import { Icon } from '../../components/basics/Icon';
+import { Text } from '../../components/basics/Text';
+import { Touchable } from '../../components/buttons/Touchable';
 
 const NARROWEST = 136;
 
@@ -19,7 +19,7 @@ const TONES = /** @type {const} */ ({
 /**
  * The way to Video or Verification, with how it stands.
  * @param {object} props
- * @param {import('../../components/Icon').IconName} props.icon
+ * @param {import('../../components/basics/Icon').IconName} props.icon
  * @param {string} props.title
  * @param {keyof typeof TONES} props.status
  * @param {string} [props.state]

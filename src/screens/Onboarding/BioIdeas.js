@@ -1,6 +1,6 @@
 import { onboardingStrings } from '../../common/strings/onboarding';
-import { Chip, ChipRow } from '../../components/Chip';
-import { Field } from '../../components/Field';
+import { Chip, ChipRow } from '../../components/buttons/Chip';
+import { Field } from '../../components/forms/Field';
 
 /**
  * Openings to finish, for anyone who freezes at an empty box.

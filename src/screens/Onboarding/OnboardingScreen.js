@@ -2,11 +2,11 @@ import { StyleSheet } from 'react-native';
 import { navigationStrings } from '../../common/strings/navigation';
 import { onboardingStrings as strings } from '../../common/strings/onboarding';
 import { space } from '../../common/theme';
-import { Appear } from '../../components/Appear';
-import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
+import { Appear } from '../../components/basics/Appear';
+import { Button } from '../../components/buttons/Button';
+import { IconButton } from '../../components/buttons/IconButton';
+import { Banner } from '../../components/feedback/Banner';
+import { Screen } from '../../components/layout/Screen';
 import { BasicsFields } from '../shared/profile/BasicsFields';
 import { BioField } from '../shared/profile/BioField';
 import { CauseCount, CausePicker } from '../shared/profile/CausePicker';
@@ -52,7 +52,7 @@ export function OnboardingScreen({ navigation }) {
       }
       footer={
         <>
-          <Notice tone="error" message={stepProblems[name] ?? errors.root?.message} />
+          <Banner tone="error" message={stepProblems[name] ?? errors.root?.message} />
           {name === 'causes' && <CauseCount control={control} />}
           <Button
             label={step === STEPS.length - 1 ? strings.finish : strings.next}
@@ -67,7 +67,7 @@ export function OnboardingScreen({ navigation }) {
         {name === 'basics' && <BasicsFields control={control} />}
         {name === 'bio' && <BioField control={control} />}
         {name === 'bio' && <BioIdeas form={form} />}
-        {name === 'photos' && photosLapsed && <Notice message={strings.photosLapsed} />}
+        {name === 'photos' && photosLapsed && <Banner message={strings.photosLapsed} />}
         {name === 'photos' && <PhotosField control={control} queue={queue} />}
         {name === 'causes' && <CausePicker control={control} />}
         {name === 'place' && <PlaceField control={control} />}

@@ -13,7 +13,7 @@ import {
 } from '../../../jest/onboarding';
 import { setUpServer } from '../../../jest/server';
 import { press, sees, type } from '../../../jest/user';
-import { signOut } from '../../redux/session/endpoints';
+import { signOut } from '../../redux/session/sessionApi';
 
 setUpServer();
 

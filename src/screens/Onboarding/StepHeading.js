@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { onboardingStrings } from '../../common/strings/onboarding';
 import { makeStyles } from '../../common/theme';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
-import { useAnnouncement } from '../../components/useAnnouncement';
-import { useIsShortScreen } from '../../components/useIsShortScreen';
+import { Icon } from '../../components/basics/Icon';
+import { Text } from '../../components/basics/Text';
+import { useAnnouncement } from '../../components/feedback/useAnnouncement';
+import { useIsShortScreen } from '../../components/layout/useIsShortScreen';
 
 /** @param {{ step: (typeof import('./steps').STEPS)[number] }} props */
 export function StepHeading({ step }) {

@@ -4,7 +4,7 @@ import { UNUSED_UPLOAD_HOURS } from '../../common/rules';
 /** @import { ProfileValues } from '../../common/forms/profile' */
 /** @import { Draft } from '../../redux/profile/draftSlice' */
 
-/** @satisfies {readonly { name: string, icon: import('../../components/Icon').IconName, fields: readonly (keyof ProfileValues)[] }[]} */
+/** @satisfies {readonly { name: string, icon: import('../../components/basics/Icon').IconName, fields: readonly (keyof ProfileValues)[] }[]} */
 export const STEPS = /** @type {const} */ ([
   {
     name: 'basics',

@@ -1,7 +1,7 @@
 import { navigationStrings } from '../../common/strings/navigation';
 import { safetyStrings } from '../../common/strings/safety';
-import { Screen } from '../../components/Screen';
-import { EmptyState } from '../../components/StateViews';
+import { Screen } from '../../components/layout/Screen';
+import { EmptyState } from '../../components/feedback/StateViews';
 import { useGetReportableInfiniteQuery } from '../../redux/safety/safetyApi';
 import { formatDay } from '../../utils/format';
 import { PeopleList } from '../shared/PeopleList';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { profileDetailStrings as strings } from '../../common/strings/discover';
-import { Button } from '../../components/Button';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/buttons/Button';
+import { Text } from '../../components/basics/Text';
 import { swiped } from '../../redux/discover/swipesSlice';
 import { useAppDispatch } from '../../redux/hooks';
 import { DecisionBar } from '../shared/DecisionBar';

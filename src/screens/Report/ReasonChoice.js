@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { safetyStrings } from '../../common/strings/safety';
 import { makeStyles } from '../../common/theme';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
+import { Card } from '../../components/layout/Card';
+import { Icon } from '../../components/basics/Icon';
+import { ListRow } from '../../components/lists/ListRow';
 
 /** @import { ReportReason } from '../../common/rules' */
 

@@ -4,12 +4,12 @@ import { reportSchema } from '../../common/forms/report';
 import { showFieldErrors } from '../../common/forms/showFieldErrors';
 import { TEXT_LIMITS } from '../../common/rules';
 import { safetyStrings } from '../../common/strings/safety';
-import { Button } from '../../components/Button';
-import { Field } from '../../components/Field';
-import { FormTextField } from '../../components/FormTextField';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/buttons/Button';
+import { Field } from '../../components/forms/Field';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { Banner } from '../../components/feedback/Banner';
+import { Screen } from '../../components/layout/Screen';
+import { Text } from '../../components/basics/Text';
 import { useReportMemberMutation } from '../../redux/safety/safetyApi';
 import { toFailure } from '../../utils/network/errors';
 import { LeaveGuard } from '../shared/LeaveGuard';
@@ -31,7 +31,7 @@ export function ReportForm({ person, onSent }) {
   // The reasons may be scrolled out of view, so a missing one is said beside the button.
   const footer = (
     <>
-      <Notice tone="error" message={(errors.reason ?? errors.root)?.message} />
+      <Banner tone="error" message={(errors.reason ?? errors.root)?.message} />
       <Button label={safetyStrings.sendReport} busy={isLoading} onPress={submit} />
     </>
   );
@@ -50,7 +50,7 @@ export function ReportForm({ person, onSent }) {
         hint={safetyStrings.detailsHint}
         limit={TEXT_LIMITS.reportText}
       />
-      <Notice icon="call-outline" message={safetyStrings.emergency} />
+      <Banner icon="call-outline" message={safetyStrings.emergency} />
       <LeaveGuard
         when={Boolean(dirtyFields.text)}
         title={safetyStrings.leaveTitle}

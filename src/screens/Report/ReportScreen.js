@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { navigationStrings } from '../../common/strings/navigation';
 import { safetyStrings } from '../../common/strings/safety';
-import { Button } from '../../components/Button';
-import { Screen } from '../../components/Screen';
-import { EmptyState } from '../../components/StateViews';
-import { useAnnouncement } from '../../components/useAnnouncement';
+import { Button } from '../../components/buttons/Button';
+import { Screen } from '../../components/layout/Screen';
+import { EmptyState } from '../../components/feedback/StateViews';
+import { useAnnouncement } from '../../components/feedback/useAnnouncement';
 import { BlockDialog } from '../shared/BlockDialog';
 import { ReportForm } from './ReportForm';
 

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { causeName } from '../../common/rules';
 import { sendGiftStrings as strings } from '../../common/strings/gifts';
 import { makeStyles } from '../../common/theme';
-import { Card } from '../../components/Card';
-import { CharityLogo } from '../../components/CharityLogo';
-import { Icon } from '../../components/Icon';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { Card } from '../../components/layout/Card';
+import { CharityLogo } from '../../components/gifts/CharityLogo';
+import { Icon } from '../../components/basics/Icon';
+import { Sheet } from '../../components/overlays/Sheet';
+import { Text } from '../../components/basics/Text';
+import { Touchable } from '../../components/buttons/Touchable';
 
 /** @import { RankedCharity } from './rankCharities' */
 

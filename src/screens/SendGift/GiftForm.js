@@ -2,12 +2,12 @@ import { useMemo } from 'react';
 import { GIFT_COSTS, TEXT_LIMITS } from '../../common/rules';
 import { sendGiftStrings as strings } from '../../common/strings/gifts';
 import { navigationStrings } from '../../common/strings/navigation';
-import { Button } from '../../components/Button';
-import { CreditsPill } from '../../components/CreditsPill';
-import { FormTextField } from '../../components/FormTextField';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/buttons/Button';
+import { CreditsPill } from '../../components/gifts/CreditsPill';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { Banner } from '../../components/feedback/Banner';
+import { Screen } from '../../components/layout/Screen';
+import { Text } from '../../components/basics/Text';
 import { selectIsOnline } from '../../redux/connection/slice';
 import { useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/me/slice';
@@ -38,7 +38,7 @@ export function GiftForm({ person, charities, ...events }) {
   const footer = (
     <>
       {isOnline ? (
-        <Notice tone="error" message={errors.root?.message ?? errors.charityId?.message} />
+        <Banner tone="error" message={errors.root?.message ?? errors.charityId?.message} />
       ) : (
         <Text variant="small" color="textMuted" align="center">
           {strings.offline}

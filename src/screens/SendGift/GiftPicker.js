@@ -3,10 +3,10 @@ import { View, useWindowDimensions } from 'react-native';
 import { GIFT_COSTS, GIFT_TYPE_IDS } from '../../common/rules';
 import { giftNames, sendGiftStrings } from '../../common/strings/gifts';
 import { makeStyles, size, space } from '../../common/theme';
-import { GiftArt } from '../../components/GiftArt';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { GiftArt } from '../../components/gifts/GiftArt';
+import { Icon } from '../../components/basics/Icon';
+import { Text } from '../../components/basics/Text';
+import { Touchable } from '../../components/buttons/Touchable';
 
 /** @import { GiftTypeId } from '../../common/rules' */
 

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { sendGiftStrings } from '../../common/strings/gifts';
 import { space } from '../../common/theme';
-import { Appear } from '../../components/Appear';
-import { CharityChip } from '../../components/CharityChip';
-import { GiftBurst } from '../../components/GiftArt';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { useAnnouncement } from '../../components/useAnnouncement';
+import { Appear } from '../../components/basics/Appear';
+import { CharityChip } from '../../components/gifts/CharityChip';
+import { GiftBurst } from '../../components/gifts/GiftArt';
+import { Screen } from '../../components/layout/Screen';
+import { Text } from '../../components/basics/Text';
+import { useAnnouncement } from '../../components/feedback/useAnnouncement';
 
 /** @import { Card, Gift } from '../../common/rules' */
 

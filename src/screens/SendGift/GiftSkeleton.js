@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { GIFT_TYPE_IDS } from '../../common/rules';
 import { commonStrings } from '../../common/strings/common';
 import { radius, space } from '../../common/theme';
-import { Skeleton } from '../../components/Skeleton';
+import { Skeleton } from '../../components/feedback/Skeleton';
 
 export function GiftSkeleton() {
   return (

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { sendGiftStrings } from '../../common/strings/gifts';
-import { Text } from '../../components/Text';
+import { Text } from '../../components/basics/Text';
 
 /** It stays beside the button, so nobody confirms a gift without having been shown it. */
 export function GiftTerms() {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { ERRORS } from '../../common/rules';
 import { sendGiftStrings as strings } from '../../common/strings/gifts';
-import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/StateViews';
+import { Avatar } from '../../components/people/Avatar';
+import { Button } from '../../components/buttons/Button';
+import { EmptyState } from '../../components/feedback/StateViews';
 import { toFailure } from '../../utils/network/errors';
 import { useAcceptGift } from '../shared/useAcceptGift';
 

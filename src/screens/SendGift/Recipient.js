@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 import { sendGiftStrings } from '../../common/strings/gifts';
 import { makeStyles } from '../../common/theme';
-import { Appear } from '../../components/Appear';
-import { Avatar } from '../../components/Avatar';
-import { Chip, ChipRow } from '../../components/Chip';
-import { GiftMedallion } from '../../components/GiftMedallion';
-import { Text } from '../../components/Text';
-import { useIsShortScreen } from '../../components/useIsShortScreen';
+import { Appear } from '../../components/basics/Appear';
+import { Avatar } from '../../components/people/Avatar';
+import { Chip, ChipRow } from '../../components/buttons/Chip';
+import { GiftMedallion } from '../../components/gifts/GiftMedallion';
+import { Text } from '../../components/basics/Text';
+import { useIsShortScreen } from '../../components/layout/useIsShortScreen';
 
 /** @import { FullCard, GiftTypeId } from '../../common/rules' */
 

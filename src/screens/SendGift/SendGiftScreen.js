@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { navigationStrings } from '../../common/strings/navigation';
-import { Screen } from '../../components/Screen';
-import { ErrorState } from '../../components/StateViews';
+import { Screen } from '../../components/layout/Screen';
+import { ErrorState } from '../../components/feedback/StateViews';
 import { useGetCharitiesQuery } from '../../redux/charities/charitiesApi';
-import { useGetProfileQuery } from '../../redux/discover/profileApi';
+import { useGetProfileQuery } from '../../redux/discover/fullCardApi';
 import { GiftForm } from './GiftForm';
 import { GiftSent } from './GiftSent';
 import { GiftSkeleton } from './GiftSkeleton';

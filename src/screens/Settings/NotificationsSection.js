@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { profileStrings } from '../../common/strings/profile';
 import { settingsStrings } from '../../common/strings/settings';
-import { Notice } from '../../components/Notice';
-import { SwitchRow } from '../../components/SwitchRow';
+import { Banner } from '../../components/feedback/Banner';
+import { SwitchRow } from '../../components/forms/SwitchRow';
 import { selectIsForeground } from '../../redux/connection/slice';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import {
@@ -30,7 +30,7 @@ export function NotificationsSection() {
   const [change] = useSetNotificationsMutation();
   return (
     <Section title={strings.title}>
-      <PermissionNotice />
+      <PermissionBanner />
       <RowsCard query={query}>
         {(settings) =>
           KINDS.map(({ kind, icon }) => (
@@ -49,7 +49,7 @@ export function NotificationsSection() {
 }
 
 /** The switches mean nothing while the system holds notifications back. */
-function PermissionNotice() {
+function PermissionBanner() {
   const dispatch = useAppDispatch();
   const foreground = useAppSelector(selectIsForeground);
   const [allowed, setAllowed] = useState(true);
@@ -66,7 +66,7 @@ function PermissionNotice() {
 
   if (allowed) return null;
   return (
-    <Notice
+    <Banner
       tone="accent"
       icon="notifications-off-outline"
       message={strings.off}

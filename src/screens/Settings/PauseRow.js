@@ -1,5 +1,5 @@
 import { profileStrings } from '../../common/strings/profile';
-import { SwitchRow } from '../../components/SwitchRow';
+import { SwitchRow } from '../../components/forms/SwitchRow';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/me/slice';
 import { useUpdateProfileMutation } from '../../redux/profile/profileApi';

@@ -1,8 +1,8 @@
 import { Linking } from 'react-native';
 import { settingsStrings as strings } from '../../common/strings/settings';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { useGetConfigQuery } from '../../redux/config/endpoints';
+import { Icon } from '../../components/basics/Icon';
+import { ListRow } from '../../components/lists/ListRow';
+import { useGetConfigQuery } from '../../redux/config/configApi';
 import { useAppDispatch } from '../../redux/hooks';
 import { toastShown } from '../../redux/toasts/slice';
 import { resolveUrl } from '../../utils/network/resolveUrl';

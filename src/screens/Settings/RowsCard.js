@@ -1,7 +1,7 @@
 import { commonStrings } from '../../common/strings/common';
-import { Card } from '../../components/Card';
-import { Notice } from '../../components/Notice';
-import { SkeletonRows } from '../../components/Skeleton';
+import { Card } from '../../components/layout/Card';
+import { Banner } from '../../components/feedback/Banner';
+import { SkeletonRows } from '../../components/feedback/Skeleton';
 import { toFailure } from '../../utils/network/errors';
 
 /**
@@ -14,7 +14,7 @@ import { toFailure } from '../../utils/network/errors';
 export function RowsCard({ query: { data, error, isFetching, refetch }, children }) {
   if (!data && error && !isFetching) {
     return (
-      <Notice
+      <Banner
         message={toFailure(error).message}
         action={{ label: commonStrings.retry, onPress: refetch }}
       />

@@ -1,8 +1,8 @@
 import { navigationStrings } from '../../common/strings/navigation';
 import { settingsStrings as strings } from '../../common/strings/settings';
-import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { Screen } from '../../components/Screen';
+import { Card } from '../../components/layout/Card';
+import { ListRow } from '../../components/lists/ListRow';
+import { Screen } from '../../components/layout/Screen';
 import { useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/me/slice';
 import { pushAvailable } from '../../utils/device/push';

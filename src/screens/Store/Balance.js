@@ -2,9 +2,9 @@ import { View } from 'react-native';
 import { GIFT_COSTS } from '../../common/rules';
 import { storeStrings } from '../../common/strings/store';
 import { makeStyles } from '../../common/theme';
-import { GiftArt } from '../../components/GiftArt';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
+import { GiftArt } from '../../components/gifts/GiftArt';
+import { Icon } from '../../components/basics/Icon';
+import { Text } from '../../components/basics/Text';
 
 /** @import { GiftTypeId } from '../../common/rules' */
 

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { storeStrings } from '../../common/strings/store';
 import { makeStyles } from '../../common/theme';
-import { GiftMedallion } from '../../components/GiftMedallion';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { Text } from '../../components/Text';
+import { GiftMedallion } from '../../components/gifts/GiftMedallion';
+import { Icon } from '../../components/basics/Icon';
+import { ListRow } from '../../components/lists/ListRow';
+import { Text } from '../../components/basics/Text';
 import { formatDay, formatTime } from '../../utils/format';
 
 const PICTURE = 40;

@@ -3,13 +3,13 @@ import { CREDIT_PACKS, CREDIT_PACK_IDS, GIFT_COSTS } from '../../common/rules';
 import { commonStrings } from '../../common/strings/common';
 import { storeStrings } from '../../common/strings/store';
 import { space } from '../../common/theme';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { GiftMedallion } from '../../components/GiftMedallion';
-import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
-import { SkeletonRows } from '../../components/Skeleton';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/buttons/Button';
+import { Card } from '../../components/layout/Card';
+import { GiftMedallion } from '../../components/gifts/GiftMedallion';
+import { ListRow } from '../../components/lists/ListRow';
+import { Banner } from '../../components/feedback/Banner';
+import { SkeletonRows } from '../../components/feedback/Skeleton';
+import { Text } from '../../components/basics/Text';
 import { selectIsOnline } from '../../redux/connection/slice';
 import {
   packChosen,
@@ -35,10 +35,10 @@ export function Packs() {
 
   if (shop.kind === 'connecting') return <SkeletonRows count={CREDIT_PACK_IDS.length} />;
   if (shop.kind === 'none')
-    return <Notice icon="phone-portrait-outline" message={storeStrings.phoneOnly} />;
+    return <Banner icon="phone-portrait-outline" message={storeStrings.phoneOnly} />;
   if (!('prices' in shop)) {
     return (
-      <Notice
+      <Banner
         message={isOnline ? storeStrings.unreachable : storeStrings.offline}
         action={{ label: commonStrings.retry, onPress: () => dispatch(shopAsked()) }}
       />
@@ -53,9 +53,9 @@ export function Packs() {
       <Text variant="heading" heading={2}>
         {storeStrings.packs}
       </Text>
-      {!isOnline && <Notice message={storeStrings.offline} />}
-      {shop.kind === 'sandbox' && <Notice icon="flask-outline" message={storeStrings.sandbox} />}
-      {onSale.length === 0 && <Notice message={storeStrings.noPacks} />}
+      {!isOnline && <Banner message={storeStrings.offline} />}
+      {shop.kind === 'sandbox' && <Banner icon="flask-outline" message={storeStrings.sandbox} />}
+      {onSale.length === 0 && <Banner message={storeStrings.noPacks} />}
       {onSale.map((id) => (
         <Card key={id} padded={false}>
           <ListRow

@@ -4,11 +4,11 @@ import { GIFT_COSTS, GIFT_TYPE_IDS } from '../../common/rules';
 import { navigationStrings } from '../../common/strings/navigation';
 import { storeStrings } from '../../common/strings/store';
 import { space } from '../../common/theme';
-import { Button } from '../../components/Button';
-import { PagedList } from '../../components/PagedList';
-import { Screen } from '../../components/Screen';
-import { SkeletonRows } from '../../components/Skeleton';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/buttons/Button';
+import { PagedList } from '../../components/lists/PagedList';
+import { Screen } from '../../components/layout/Screen';
+import { SkeletonRows } from '../../components/feedback/Skeleton';
+import { Text } from '../../components/basics/Text';
 import { selectIsOnline } from '../../redux/connection/slice';
 import { useGetLedgerInfiniteQuery } from '../../redux/credits/creditsApi';
 import { selectProgress, shopAsked, storeOpened } from '../../redux/credits/slice';
@@ -17,7 +17,7 @@ import { selectBalance } from '../../redux/me/slice';
 import { Balance } from './Balance';
 import { LedgerRow } from './LedgerRow';
 import { Packs } from './Packs';
-import { ProgressNotice, hasNews } from './ProgressNotice';
+import { ProgressBanner, hasNews } from './ProgressBanner';
 
 /** @param {import('../../common/routes').ScreenProps<'Store'>} props */
 export function StoreScreen({ navigation, route }) {
@@ -44,7 +44,7 @@ export function StoreScreen({ navigation, route }) {
   );
   const footer = (hasNews(progress) || canReturn) && (
     <>
-      <ProgressNotice progress={progress} />
+      <ProgressBanner progress={progress} />
       {canReturn && <Button label={storeStrings.backToGift} onPress={navigation.goBack} />}
     </>
   );

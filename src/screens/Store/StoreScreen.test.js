@@ -78,10 +78,10 @@ test('cancelled, failed and pending payments each say so, and a late approval is
     'service-error': /couldn’t take the payment/,
     pending: /waiting for this payment/,
   };
-  for (const [outcome, notice] of Object.entries(endings)) {
+  for (const [outcome, banner] of Object.entries(endings)) {
     appStore.nextOutcome = outcome;
     await press(BUY);
-    await sees(notice);
+    await sees(banner);
   }
   expect(await grants(member)).toEqual([]);
 

@@ -1,10 +1,10 @@
 import { MAX_SELFIE_SECONDS } from '../../common/rules';
 import { verificationStrings } from '../../common/strings/verification';
 import { space } from '../../common/theme';
-import { Card } from '../../components/Card';
-import { ErrorState, LoadingState } from '../../components/StateViews';
-import { Text } from '../../components/Text';
-import { VideoRecorder } from '../../components/VideoRecorder';
+import { Card } from '../../components/layout/Card';
+import { ErrorState, LoadingState } from '../../components/feedback/StateViews';
+import { Text } from '../../components/basics/Text';
+import { VideoRecorder } from '../../components/media/VideoRecorder';
 
 /**
  * @param {object} props

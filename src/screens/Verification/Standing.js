@@ -1,5 +1,5 @@
 import { verificationStrings } from '../../common/strings/verification';
-import { Chip } from '../../components/Chip';
+import { Chip } from '../../components/buttons/Chip';
 import { Points, PortraitHero } from '../shared/Explainer';
 
 const { pose, review, privacy, erased, keeping } = verificationStrings.steps;

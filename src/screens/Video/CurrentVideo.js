@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { videoStrings } from '../../common/strings/video';
 import { space } from '../../common/theme';
-import { Chip } from '../../components/Chip';
-import { Text } from '../../components/Text';
-import { VideoPlayer } from '../../components/VideoPlayer/VideoPlayer';
+import { Chip } from '../../components/buttons/Chip';
+import { Text } from '../../components/basics/Text';
+import { VideoPlayer } from '../../components/media/VideoPlayer/VideoPlayer';
 import { Points, PortraitHero } from '../shared/Explainer';
 
 const LOOKS = /** @type {const} */ ({

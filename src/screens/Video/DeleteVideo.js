@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { videoStrings } from '../../common/strings/video';
-import { IconButton } from '../../components/IconButton';
+import { IconButton } from '../../components/buttons/IconButton';
 import { useAppDispatch } from '../../redux/hooks';
 import { meChanged } from '../../redux/me/slice';
 import { useDeleteVideoMutation } from '../../redux/video/videoApi';

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { recorderStrings } from '../../common/strings/recorder';
 import { videoStrings } from '../../common/strings/video';
 import { space } from '../../common/theme';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { Button } from '../../components/buttons/Button';
+import { Banner } from '../../components/feedback/Banner';
 import { openSystemSettings } from '../../utils/device/systemSettings';
 
 /**
@@ -17,7 +17,7 @@ export function Sources({ gallery, onRecord, another }) {
   const look = another && { compact: true, style: styles.half };
   return (
     <>
-      <Notice
+      <Banner
         tone="error"
         message={gallery.problem}
         action={

@@ -3,10 +3,10 @@ import { useForm } from 'react-hook-form';
 import { showFieldErrors } from '../../common/forms/showFieldErrors';
 import { emailSchema } from '../../common/forms/signIn';
 import { welcomeStrings } from '../../common/strings/welcome';
-import { Button } from '../../components/Button';
-import { FormTextField } from '../../components/FormTextField';
-import { Notice } from '../../components/Notice';
-import { useRequestCodeMutation } from '../../redux/session/endpoints';
+import { Button } from '../../components/buttons/Button';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { Banner } from '../../components/feedback/Banner';
+import { useRequestCodeMutation } from '../../redux/session/sessionApi';
 import { toFailure } from '../../utils/network/errors';
 
 /** @param {{ email: string, onSent: (email: string) => void }} props */
@@ -35,7 +35,7 @@ export function EmailStep({ email, onSent }) {
         enterKeyHint="go"
         onSubmitEditing={() => submit()}
       />
-      <Notice tone="error" message={form.formState.errors.root?.message} />
+      <Banner tone="error" message={form.formState.errors.root?.message} />
       <Button label={welcomeStrings.sendCode} busy={isLoading} onPress={submit} />
     </>
   );

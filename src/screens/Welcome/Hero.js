@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import { commonStrings } from '../../common/strings/common';
 import { welcomeStrings } from '../../common/strings/welcome';
 import { makeStyles } from '../../common/theme';
-import { Decoration } from '../../components/Decoration';
-import { GiftArt } from '../../components/GiftArt';
-import { Text } from '../../components/Text';
-import { useIsShortScreen } from '../../components/useIsShortScreen';
+import { Decoration } from '../../components/basics/Decoration';
+import { GiftArt } from '../../components/gifts/GiftArt';
+import { Text } from '../../components/basics/Text';
+import { useIsShortScreen } from '../../components/layout/useIsShortScreen';
 
 /** The brand: three gifts, fanned like a hand of cards, over the promise. */
 export function Hero() {

@@ -1,6 +1,6 @@
 import { welcomeStrings } from '../../common/strings/welcome';
-import { Text } from '../../components/Text';
-import { TextLink } from '../../components/TextLink';
+import { Text } from '../../components/basics/Text';
+import { TextLink } from '../../components/buttons/TextLink';
 
 const { legal } = welcomeStrings;
 

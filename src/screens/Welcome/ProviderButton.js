@@ -4,9 +4,9 @@ import { Ionicons } from '@react-native-vector-icons/ionicons/static';
 import { welcomeStrings } from '../../common/strings/welcome';
 import { radius, size, space, useTheme } from '../../common/theme';
 import { GOOGLE_MARK, PROVIDER_COLORS } from '../../common/theme/providerBrands';
-import { Decoration } from '../../components/Decoration';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { Decoration } from '../../components/basics/Decoration';
+import { Text } from '../../components/basics/Text';
+import { Touchable } from '../../components/buttons/Touchable';
 
 /**
  * Apple and Google each prescribe their button's colours, mark and wording.

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../common/theme';
-import { Notice } from '../../components/Notice';
-import { useSocialSignInMutation } from '../../redux/session/endpoints';
+import { Banner } from '../../components/feedback/Banner';
+import { useSocialSignInMutation } from '../../redux/session/sessionApi';
 import { availableProviders } from '../../utils/device/socialSignIn';
 import { toFailure } from '../../utils/network/errors';
 import { ProviderButton } from './ProviderButton';
@@ -21,7 +21,7 @@ export function SocialSignIn({ settings }) {
           onPress={() => signIn({ provider, settings })}
         />
       ))}
-      <Notice tone="error" message={error && toFailure(error).message} />
+      <Banner tone="error" message={error && toFailure(error).message} />
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { appleAccount, crashlytics, googleAccount } from '../../../jest/fakes';
 import { fileOnPhone } from '../../../jest/files';
 import { setUpServer } from '../../../jest/server';
 import { press } from '../../../jest/user';
-import { signOut } from '../../redux/session/endpoints';
+import { signOut } from '../../redux/session/sessionApi';
 
 const { publicKey, privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
 const appleKey = generateKeyPairSync('ec', { namedCurve: 'P-256' }).privateKey;

@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { Screen } from '../../components/Screen';
-import { useGetConfigQuery } from '../../redux/config/endpoints';
+import { Screen } from '../../components/layout/Screen';
+import { useGetConfigQuery } from '../../redux/config/configApi';
 import { useHardwareBack } from '../shared/useHardwareBack';
 import { CodeStep } from './CodeStep';
 import { DemoEntry } from './DemoEntry';
 import { EmailStep } from './EmailStep';
 import { Hero } from './Hero';
 import { LegalLine } from './LegalLine';
-import { SignedOutNotice } from './SignedOutNotice';
+import { SignedOutBanner } from './SignedOutBanner';
 import { SocialSignIn } from './SocialSignIn';
 
 export function WelcomeScreen() {
@@ -25,7 +25,7 @@ export function WelcomeScreen() {
   }
   return (
     <Screen key="email">
-      <SignedOutNotice supportUrl={config?.links.support} />
+      <SignedOutBanner supportUrl={config?.links.support} />
       <Hero />
       <EmailStep
         email={email}

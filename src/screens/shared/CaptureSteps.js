@@ -1,5 +1,5 @@
 import { draftStrings } from '../../common/strings/video';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/layout/Screen';
 import { LeaveGuard } from './LeaveGuard';
 import { useHardwareBack } from './useHardwareBack';
 

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { discoverStrings as strings } from '../../common/strings/discover';
 import { space } from '../../common/theme';
-import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/buttons/Button';
+import { IconButton } from '../../components/buttons/IconButton';
+import { Text } from '../../components/basics/Text';
 import { selectIsOnline } from '../../redux/connection/slice';
 import { useAppSelector } from '../../redux/hooks';
 

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { draftStrings } from '../../common/strings/video';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { VideoPlayer } from '../../components/VideoPlayer/VideoPlayer';
+import { Button } from '../../components/buttons/Button';
+import { Banner } from '../../components/feedback/Banner';
+import { Screen } from '../../components/layout/Screen';
+import { Text } from '../../components/basics/Text';
+import { VideoPlayer } from '../../components/media/VideoPlayer/VideoPlayer';
 import { isTemporary } from '../../utils/network/errors';
 import { UploadProgress } from './UploadProgress';
 
@@ -25,7 +25,7 @@ export function DraftReview({ draft, sendLabel, note, children }) {
   const footer =
     progress === null ? (
       <>
-        <Notice tone="error" message={problem ?? undefined} />
+        <Banner tone="error" message={problem ?? undefined} />
         {!refused && (
           <Button label={failure ? draftStrings.retry : sendLabel} onPress={draft.send} />
         )}

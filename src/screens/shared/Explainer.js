@@ -2,17 +2,17 @@
 import { View } from 'react-native';
 import { draftStrings } from '../../common/strings/video';
 import { makeStyles } from '../../common/theme';
-import { Appear } from '../../components/Appear';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { Photo } from '../../components/Photo';
-import { Text } from '../../components/Text';
-import { useIsShortScreen } from '../../components/useIsShortScreen';
+import { Appear } from '../../components/basics/Appear';
+import { Card } from '../../components/layout/Card';
+import { Icon } from '../../components/basics/Icon';
+import { ListRow } from '../../components/lists/ListRow';
+import { Photo } from '../../components/media/Photo';
+import { Text } from '../../components/basics/Text';
+import { useIsShortScreen } from '../../components/layout/useIsShortScreen';
 import { useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/me/slice';
 
-/** @import { IconName } from '../../components/Icon' */
+/** @import { IconName } from '../../components/basics/Icon' */
 
 /**
  * The member's own portrait with an emblem, over a heading.

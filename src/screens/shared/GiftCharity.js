@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { giftsStrings } from '../../common/strings/gifts';
 import { space } from '../../common/theme';
-import { CharityChip } from '../../components/CharityChip';
-import { Text } from '../../components/Text';
+import { CharityChip } from '../../components/gifts/CharityChip';
+import { Text } from '../../components/basics/Text';
 
 /**
  * What a gift counts toward. The chip opens Causes at that charity.

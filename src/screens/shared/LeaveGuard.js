@@ -1,8 +1,8 @@
 import { StackActions, useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { commonStrings } from '../../common/strings/common';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { useUnloadWarning } from '../../components/useUnloadWarning';
+import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
+import { useUnloadWarning } from '../../components/browser/useUnloadWarning';
 
 /** @import { NavigationAction } from '@react-navigation/native' */
 

@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../common/theme';
-import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
-import { ListRow } from '../../components/ListRow';
-import { PagedList } from '../../components/PagedList';
-import { Text } from '../../components/Text';
+import { Avatar } from '../../components/people/Avatar';
+import { Button } from '../../components/buttons/Button';
+import { ListRow } from '../../components/lists/ListRow';
+import { PagedList } from '../../components/lists/PagedList';
+import { Text } from '../../components/basics/Text';
 
 /**
  * People by name alone, each with one action. Their photos are no longer the member's to see.
  * @template {{ userId: string, displayName: string }} Person
  * @param {object} props
- * @param {import('../../components/PagedList').PagedSource<Person>} props.query
+ * @param {import('../../components/lists/PagedList').PagedSource<Person>} props.query
  * @param {string} props.intro
  * @param {import('react').ReactElement} props.empty
  * @param {(person: Person) => string} props.describe

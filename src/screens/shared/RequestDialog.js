@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { useAppDispatch } from '../../redux/hooks';
 import { toastShown } from '../../redux/toasts/slice';
 import { toFailure } from '../../utils/network/errors';

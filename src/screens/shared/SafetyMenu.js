@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { safetyStrings } from '../../common/strings/safety';
-import { ListRow } from '../../components/ListRow';
-import { Sheet } from '../../components/Sheet';
+import { ListRow } from '../../components/lists/ListRow';
+import { Sheet } from '../../components/overlays/Sheet';
 import { BlockDialog } from './BlockDialog';
 
 /**

@@ -3,9 +3,9 @@ import { Bar } from 'react-native-progress';
 import { useReducedMotion } from 'react-native-reanimated';
 import { draftStrings } from '../../common/strings/video';
 import { radius, space, useTheme } from '../../common/theme';
-import { Decoration } from '../../components/Decoration';
-import { Spinner } from '../../components/Spinner';
-import { Text } from '../../components/Text';
+import { Decoration } from '../../components/basics/Decoration';
+import { Spinner } from '../../components/feedback/Spinner';
+import { Text } from '../../components/basics/Text';
 
 /** @param {{ progress: number }} props at 1 the file is sent, and the server is working on it */
 export function UploadProgress({ progress }) {

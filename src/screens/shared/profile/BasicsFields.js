@@ -2,11 +2,11 @@ import { subYears } from 'date-fns';
 import { useController } from 'react-hook-form';
 import { GENDERS, PROFILE_CHECKS, TEXT_LIMITS, ageOn } from '../../../common/rules';
 import { profileStrings as strings } from '../../../common/strings/profile';
-import { Chip, ChipRow } from '../../../components/Chip';
-import { DateField } from '../../../components/DateField';
-import { Field } from '../../../components/Field';
-import { FormTextField } from '../../../components/FormTextField';
-import { Select } from '../../../components/Select';
+import { Chip, ChipRow } from '../../../components/buttons/Chip';
+import { DateField } from '../../../components/forms/DateField';
+import { Field } from '../../../components/forms/Field';
+import { FormTextField } from '../../../components/forms/FormTextField';
+import { Select } from '../../../components/forms/Select';
 import { toCalendarDate } from '../../../utils/format';
 import { toggled } from './toggled';
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { TEXT_LIMITS } from '../../../common/rules';
 import { profileStrings } from '../../../common/strings/profile';
-import { FormTextField } from '../../../components/FormTextField';
+import { FormTextField } from '../../../components/forms/FormTextField';
 
 /** @param {{ control: import('../../../common/forms/profile').ProfileControl }} props */
 export function BioField({ control }) {

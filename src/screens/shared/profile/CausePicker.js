@@ -5,12 +5,12 @@ import { CAUSES, CAUSE_COUNT } from '../../../common/rules';
 import { commonStrings } from '../../../common/strings/common';
 import { profileStrings } from '../../../common/strings/profile';
 import { makeStyles } from '../../../common/theme';
-import { CharityLogo } from '../../../components/CharityLogo';
-import { Icon } from '../../../components/Icon';
-import { Notice } from '../../../components/Notice';
-import { Skeleton } from '../../../components/Skeleton';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
+import { CharityLogo } from '../../../components/gifts/CharityLogo';
+import { Icon } from '../../../components/basics/Icon';
+import { Banner } from '../../../components/feedback/Banner';
+import { Skeleton } from '../../../components/feedback/Skeleton';
+import { Text } from '../../../components/basics/Text';
+import { Touchable } from '../../../components/buttons/Touchable';
 import { useGetCharitiesQuery } from '../../../redux/charities/charitiesApi';
 import { toggled } from './toggled';
 
@@ -33,7 +33,7 @@ export function CausePicker({ control }) {
 
   return (
     <View role="group" aria-label={profileStrings.causes.label} style={styles.list}>
-      <Notice
+      <Banner
         message={isError && !charities.length ? profileStrings.causes.charitiesMissing : undefined}
         action={{ label: commonStrings.retry, onPress: refetch }}
       />

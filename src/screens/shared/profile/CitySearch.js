@@ -2,13 +2,13 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonStrings } from '../../../common/strings/common';
 import { profileStrings } from '../../../common/strings/profile';
-import { Card } from '../../../components/Card';
-import { ListRow } from '../../../components/ListRow';
-import { Notice } from '../../../components/Notice';
-import { Spinner } from '../../../components/Spinner';
-import { Text } from '../../../components/Text';
-import { TextField } from '../../../components/TextField';
-import { TextLink } from '../../../components/TextLink';
+import { Card } from '../../../components/layout/Card';
+import { ListRow } from '../../../components/lists/ListRow';
+import { Banner } from '../../../components/feedback/Banner';
+import { Spinner } from '../../../components/feedback/Spinner';
+import { Text } from '../../../components/basics/Text';
+import { TextField } from '../../../components/forms/TextField';
+import { TextLink } from '../../../components/buttons/TextLink';
 import { useSearchCitiesQuery } from '../../../redux/profile/profileApi';
 import { toFailure } from '../../../utils/network/errors';
 
@@ -53,7 +53,7 @@ export function CitySearch({ onChoose, reason }) {
         enterKeyHint="search"
       />
       <View style={styles.results}>
-        {query ? <Candidates query={query} onChoose={choose} /> : <Notice message={reason} />}
+        {query ? <Candidates query={query} onChoose={choose} /> : <Banner message={reason} />}
       </View>
       <Text variant="caption" color="textMuted">
         {strings.credit.before}
@@ -69,7 +69,7 @@ function Candidates({ query, onChoose }) {
   const { data, error, isFetching, refetch } = useSearchCitiesQuery(query);
   if (error && !isFetching) {
     return (
-      <Notice
+      <Banner
         tone="error"
         message={toFailure(error).message}
         action={{ label: commonStrings.retry, onPress: refetch }}
@@ -77,7 +77,7 @@ function Candidates({ query, onChoose }) {
     );
   }
   if (!data) return <Spinner />;
-  if (data.items.length === 0) return <Notice message={strings.noResults} />;
+  if (data.items.length === 0) return <Banner message={strings.noResults} />;
   return (
     <Card padded={false} role="group" aria-label={strings.results}>
       {data.items.map((city) => (

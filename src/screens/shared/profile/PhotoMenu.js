@@ -1,6 +1,6 @@
 import { profileStrings } from '../../../common/strings/profile';
-import { ListRow } from '../../../components/ListRow';
-import { Sheet } from '../../../components/Sheet';
+import { ListRow } from '../../../components/lists/ListRow';
+import { Sheet } from '../../../components/overlays/Sheet';
 
 const strings = profileStrings.photos;
 

@@ -5,9 +5,9 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 import { profileStrings } from '../../../common/strings/profile';
 import { makeStyles } from '../../../common/theme';
-import { Photo } from '../../../components/Photo';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
+import { Photo } from '../../../components/media/Photo';
+import { Text } from '../../../components/basics/Text';
+import { Touchable } from '../../../components/buttons/Touchable';
 
 const HOLD_MS = 220;
 const SETTLE = { duration: 180 };

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { PHOTO_COUNT } from '../../../common/rules';
 import { profileStrings } from '../../../common/strings/profile';
 import { makeStyles } from '../../../common/theme';
-import { Icon } from '../../../components/Icon';
-import { Notice } from '../../../components/Notice';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
+import { Icon } from '../../../components/basics/Icon';
+import { Banner } from '../../../components/feedback/Banner';
+import { Text } from '../../../components/basics/Text';
+import { Touchable } from '../../../components/buttons/Touchable';
 import { announce } from '../../../utils/device/announce';
 import { openSystemSettings } from '../../../utils/device/systemSettings';
 import { photoGrid } from './photoGrid';
@@ -91,9 +91,9 @@ export function PhotosField({ control, queue }) {
           </Touchable>
         ))}
       </View>
-      <Notice tone="error" message={queue.problems.join('\n')} />
+      <Banner tone="error" message={queue.problems.join('\n')} />
       {queue.denied && (
-        <Notice
+        <Banner
           message={strings.denied}
           action={{ label: profileStrings.openSettings, onPress: openSystemSettings }}
         />

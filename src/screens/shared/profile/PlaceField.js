@@ -1,13 +1,13 @@
 import { useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { profileStrings } from '../../../common/strings/profile';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
-import { Notice } from '../../../components/Notice';
-import { Sheet } from '../../../components/Sheet';
-import { useAnnouncement } from '../../../components/useAnnouncement';
+import { Button } from '../../../components/buttons/Button';
+import { Card } from '../../../components/layout/Card';
+import { Icon } from '../../../components/basics/Icon';
+import { ListRow } from '../../../components/lists/ListRow';
+import { Banner } from '../../../components/feedback/Banner';
+import { Sheet } from '../../../components/overlays/Sheet';
+import { useAnnouncement } from '../../../components/feedback/useAnnouncement';
 import { locate } from '../../../utils/device/location';
 import { CitySearch } from './CitySearch';
 
@@ -72,7 +72,7 @@ export function PlaceField({ control }) {
         label={strings.chooseCity}
         onPress={search}
       />
-      <Notice icon="lock-closed-outline" message={strings.privacy} />
+      <Banner icon="lock-closed-outline" message={strings.privacy} />
       {/* In a sheet, so that the candidates have room above the keyboard. */}
       <Sheet
         visible={status !== 'idle' && status !== 'locating'}

@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { Bar } from 'react-native-progress';
 import { profileStrings } from '../../../common/strings/profile';
 import { makeStyles, useTheme } from '../../../common/theme';
-import { Icon } from '../../../components/Icon';
-import { IconButton } from '../../../components/IconButton';
-import { Photo } from '../../../components/Photo';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
+import { Icon } from '../../../components/basics/Icon';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { Photo } from '../../../components/media/Photo';
+import { Text } from '../../../components/basics/Text';
+import { Touchable } from '../../../components/buttons/Touchable';
 
 const strings = profileStrings.photos;
 

@@ -1,4 +1,4 @@
 <resources>
-    <string name="app_name">Gift Dating</string>
+    <string name="app_name">Gift Based Dating</string>
     <string name="notification_channel">Gifts, matches and messages</string>
 </resources>
