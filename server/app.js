@@ -3,6 +3,7 @@ import { chatEvents } from './features/chat/events.js';
 import { JOBS, ROUTES } from './features/index.js';
 import { importCities } from './features/places/importCities.js';
 import { createPushSender } from './features/push/sender.js';
+import { SQL_FILES } from './features/sqlFiles.js';
 import { createContext } from './platform/context.js';
 import { claimDatabase, migrate } from './platform/database/migrate.js';
 import { SetupError } from './platform/errors.js';
@@ -26,7 +27,7 @@ import { createRealtime } from './platform/realtime.js';
  */
 export async function prepareDatabase(db, purpose) {
   await claimDatabase(db, purpose);
-  await migrate(db);
+  await migrate(db, SQL_FILES);
   await importCities(db);
 }
 

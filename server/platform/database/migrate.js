@@ -1,33 +1,52 @@
 import { readFile, readdir } from 'node:fs/promises';
-import { CompiledQuery, Migrator, sql } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import { SetupError } from '../errors.js';
 import { takeLock } from './locks.js';
+import { applySources, dropSources, readSources, sourcesAreApplied } from './sqlSources.js';
 
-/** @import { Migration } from 'kysely' */
 /** @import { Database } from './tables.js' */
 
 const FOLDER = new URL('migrations/', import.meta.url);
 
 /**
- * Brings a database to this release's schema. Processes that start together take turns.
+ * Brings a database to this release's schema, in one transaction. Migrations hold tables and data,
+ * and run with no function or trigger in place. Processes that start together run one at a time.
  * @param {Database} db
+ * @param {URL[]} sourceFiles SQL that creates functions, triggers, views and composite types
  */
-export async function migrate(db) {
-  const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
-  if (error) throw error;
+export async function migrate(db, sourceFiles) {
+  const sources = await readSources(sourceFiles);
+  await db.transaction().execute(async (trx) => {
+    await takeLock(trx, 'migration');
+    const pending = await pendingMigrations(trx);
+    if ((await sourcesAreApplied(trx, sources)) && !pending.length) return;
+    await dropSources(trx);
+    for (const name of pending) {
+      const text = await readFile(new URL(`${name}.sql`, FOLDER), 'utf8');
+      await trx.executeQuery(CompiledQuery.raw(text));
+      await sql`insert into kysely_migration values (${name}, ${new Date().toISOString()})`.execute(
+        trx,
+      );
+    }
+    await applySources(trx, sources);
+  });
 }
 
-async function getMigrations() {
-  /** @type {Record<string, Migration>} */
-  const migrations = {};
-  for (const file of await readdir(FOLDER)) {
-    migrations[file.replace('.sql', '')] = {
-      async up(db) {
-        await db.executeQuery(CompiledQuery.raw(await readFile(new URL(file, FOLDER), 'utf8')));
-      },
-    };
+/**
+ * Kysely's Migrator cannot join a transaction, so only its table is used.
+ * @param {Database} trx
+ */
+async function pendingMigrations(trx) {
+  await sql`
+    create table if not exists kysely_migration (name text primary key, timestamp text not null)
+  `.execute(trx);
+  const { rows } = await sql`select name from kysely_migration`.execute(trx);
+  const applied = rows.map((row) => /** @type {{ name: string }} */ (row).name);
+  const known = (await readdir(FOLDER)).map((file) => file.replace('.sql', '')).sort();
+  if (applied.some((name) => !known.includes(name))) {
+    throw new SetupError('A later release has upgraded this database. Start that release instead.');
   }
-  return migrations;
+  return known.filter((name) => !applied.includes(name));
 }
 
 /**

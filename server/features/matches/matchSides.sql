@@ -1,0 +1,9 @@
+-- Each match twice, once from each member's side.
+create view match_sides as
+  select id, user_a_id as user_id, user_b_id as other_id, unread_a as unread_count,
+    origin, gift_id, status, created_at, closed_at, active_at, last_seq
+  from matches
+  union all
+  select id, user_b_id, user_a_id, unread_b,
+    origin, gift_id, status, created_at, closed_at, active_at, last_seq
+  from matches;
