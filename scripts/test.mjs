@@ -10,6 +10,7 @@ ensureBuilt();
 for (const check of [
   'lint',
   'check:format',
+  'check:generated',
   'check:types',
   'test:server',
   'test:app',

@@ -1,26 +1,12 @@
 import { Readable } from 'node:stream';
 import { Type } from 'typebox';
 import { memberOf } from '../../platform/http/access.js';
-import { NoContent, Nullable, OneOf } from '../../platform/http/schemas.js';
-import { User } from '../auth/tokenReply.js';
-import { OwnProfile } from '../profiles/schemas.js';
-import { OwnVideo } from '../videos/schemas.js';
+import { NoContent } from '../../platform/http/schemas.js';
 import { loadBadges } from './badges.js';
 import { downloadData } from './download.js';
 import { loadMe } from './me.js';
 import { deleteAccount } from './withdraw.js';
-
-const Me = Type.Object({
-  user: Type.Object({ ...User.properties, email: Nullable(Type.String()) }),
-  profile: Nullable(OwnProfile),
-  balance: Type.Integer(),
-  video: Nullable(OwnVideo),
-  verification: Type.Object({
-    status: OneOf(['none', 'pending', 'verified', 'rejected']),
-    reason: Nullable(Type.String()),
-  }),
-  comparedPhotoPaths: Type.Array(Type.String()),
-});
+import { Badges, Me } from './schemas.js';
 
 /** @type {import('../index.js').Routes} */
 export function accountRoutes(api, { scope, transact }) {
@@ -56,7 +42,7 @@ export function accountRoutes(api, { scope, transact }) {
   api.get('/me/badges', {
     schema: {
       summary: 'What is waiting for me',
-      response: { 200: Type.Object({ giftsWaiting: Type.Integer(), unreadChats: Type.Integer() }) },
+      response: { 200: Badges },
     },
     handler: (request) => loadBadges(scope(), memberOf(request).id),
   });

@@ -6,7 +6,8 @@ import { NoContent } from '../../platform/http/schemas.js';
 import { emailIdentity } from './accounts.js';
 import { redeemCode, sendCode } from './codes.js';
 import { refresh, signIn, signOut } from './sessions.js';
-import { TokensBody, deliverTokens, forgetRefreshToken, refreshTokenOf } from './tokenReply.js';
+import { Tokens } from './schemas.js';
+import { deliverTokens, forgetRefreshToken, refreshTokenOf } from './tokenReply.js';
 
 const RefreshBody = Type.Object({ refreshToken: Type.Optional(Type.String()) });
 
@@ -38,7 +39,7 @@ export function authRoutes(api, context) {
       summary: 'Sign in, or sign up, with a mailed code',
       security: ANYONE,
       body: Type.Object({ email: Type.String(), code: Type.String() }),
-      response: { 200: TokensBody },
+      response: { 200: Tokens },
     },
     async handler({ body }, reply) {
       const email = readEmail(body.email);
@@ -57,7 +58,7 @@ export function authRoutes(api, context) {
       summary: 'Trade a refresh token for new tokens',
       security: ANYONE,
       body: RefreshBody,
-      response: { 200: TokensBody },
+      response: { 200: Tokens },
     },
     async handler(request, reply) {
       const tokens = await transact((tx) => refresh(tx, refreshTokenOf(request)));

@@ -1,6 +1,4 @@
-import { Type } from 'typebox';
 import { REFRESH_COOKIE_HEADER } from '../../../src/common/rules/index.js';
-import { Id, OneOf } from '../../platform/http/schemas.js';
 import { REFRESH_LIFETIME } from './sessions.js';
 
 /** @import { FastifyReply, FastifyRequest } from 'fastify' */
@@ -12,14 +10,6 @@ const COOKIE_SCOPE = /** @type {const} */ ({
   httpOnly: true,
   sameSite: 'strict',
   secure: 'auto',
-});
-
-export const User = Type.Object({ id: Id, role: OneOf(['member', 'moderator']) });
-
-export const TokensBody = Type.Object({
-  accessToken: Type.String(),
-  refreshToken: Type.Optional(Type.String()),
-  user: User,
 });
 
 /**

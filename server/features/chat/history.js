@@ -5,11 +5,11 @@ import { toPage } from '../../platform/http/paging.js';
 /** @import { RawBuilder, Selectable, SqlBool } from 'kysely' */
 /** @import { Message, Page } from '../../../src/common/rules/index.js' */
 /** @import { Scope } from '../../platform/context.js' */
-/** @import { MessagesTable } from '../../platform/database/tables.js' */
+/** @import { Messages } from '../../platform/database/tables.js' */
 /** @import { PageRequest } from '../../platform/http/paging.js' */
 
 /**
- * @param {Selectable<MessagesTable>} row
+ * @param {Selectable<Messages>} row
  * @returns {Message}
  */
 function toMessage(row) {

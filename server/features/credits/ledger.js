@@ -5,10 +5,10 @@ import { toPage } from '../../platform/http/paging.js';
 /** @import { Insertable } from 'kysely' */
 /** @import { LedgerEntry, Page } from '../../../src/common/rules/index.js' */
 /** @import { Scope, Tx } from '../../platform/context.js' */
-/** @import { CreditLedgerTable } from '../../platform/database/tables.js' */
+/** @import { CreditLedger } from '../../platform/database/tables.js' */
 /** @import { PageRequest } from '../../platform/http/paging.js' */
 
-/** @typedef {Omit<Insertable<CreditLedgerTable>, 'createdAt'>} Entry */
+/** @typedef {Omit<Insertable<CreditLedger>, 'createdAt'>} Entry */
 
 /**
  * The only way that a balance changes. The database refuses an entry that would make it negative.

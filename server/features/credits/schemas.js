@@ -1,4 +1,5 @@
 import { Type } from 'typebox';
+import { GIFT_TYPE_IDS } from '../../../src/common/rules/index.js';
 import { Nullable, OneOf, Time } from '../../platform/http/schemas.js';
 
 export const Balance = Type.Object({ balance: Type.Integer() });
@@ -14,6 +15,6 @@ export const LedgerEntry = Type.Object({
   delta: Type.Integer(),
   reason: OneOf(['purchase', 'gift', 'refund']),
   kind: OneOf(['pack', 'grant', 'gift', 'gift_refund', 'store_refund', 'refund_reversal']),
-  giftTypeId: Nullable(Type.String()),
+  giftTypeId: Nullable(OneOf(GIFT_TYPE_IDS)),
   createdAt: Time,
 });

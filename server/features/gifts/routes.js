@@ -5,10 +5,10 @@ import { PageOf, pageFields, pageOfList } from '../../platform/http/paging.js';
 import { ClientId, Id, IdParams, Nullable, OneOf } from '../../platform/http/schemas.js';
 import { Gift } from '../giftRecords/schemas.js';
 import { Match } from '../matches/schemas.js';
-import { Card } from '../profiles/schemas.js';
 import { acceptGift, declineGift } from './answer.js';
 import { listGifts } from './list.js';
 import { sendGift } from './send.js';
+import { ListedGift } from './schemas.js';
 
 const GIFT_TYPES = Object.entries(GIFT_COSTS).map(([id, creditCost]) => ({
   id,
@@ -20,12 +20,6 @@ const GiftType = Type.Object({
   id: Type.String(),
   creditCost: Type.Integer(),
   animationKey: Type.String(),
-});
-
-const ListedGift = Type.Object({
-  ...Gift.properties,
-  profile: Nullable(Card),
-  matchId: Nullable(Id),
 });
 
 /** @type {import('../index.js').Routes} */

@@ -59,7 +59,7 @@ export async function requireMatch(scope, userId, matchId) {
 /**
  * @param {Scope} scope
  * @param {string} userId
- * @param {import('kysely').Selectable<import('../../platform/database/tables.js').Tables['matchSides']>[]} rows
+ * @param {import('kysely').Selectable<import('../../platform/database/tables.js').DB['matchSides']>[]} rows
  * @returns {Promise<Match[]>}
  */
 async function describe(scope, userId, rows) {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { anyOf } from '../../platform/database/sql.js';
 
 /** @import { Context, Scope } from '../../platform/context.js' */
-/** @import { MediaTable } from '../../platform/database/tables.js' */
+/** @import { Media } from '../../platform/database/tables.js' */
 
 /** The files that each kind of upload is stored as. */
 export const FILES = /** @type {const} */ ({
@@ -21,7 +21,7 @@ export const storageKey = (path, file) => `${path}.${file}`;
 /**
  * Records an upload before its files are written, so that the sweep finds them after a crash.
  * @param {Scope} scope
- * @param {MediaTable['kind']} kind
+ * @param {Media['kind']} kind
  * @param {string | null} ownerId
  */
 export async function registerMedia({ db, now }, kind, ownerId) {
@@ -52,7 +52,7 @@ export async function storeImage({ scope, adapters }, kind, ownerId, files) {
  * Only `uploaded` and `in_use` media is served. Nothing comes back from `removed`.
  * @param {Scope} scope
  * @param {string[]} paths
- * @param {MediaTable['state']} state
+ * @param {Media['state']} state
  */
 export function setMediaState({ db, now }, paths, state) {
   return db

@@ -7,7 +7,7 @@ import { blockAccount } from './accountBlocks.js';
 import { decide } from './decide.js';
 import { readReason } from './log.js';
 import { QUEUE_PAGES } from './queues.js';
-import { Approval, QUEUE_ITEMS, QueueCounts, WithReason } from './schemas.js';
+import { Approval, QueueItems, QueueCounts, WithReason } from './schemas.js';
 import { countWaiting } from './waiting.js';
 
 const ItemParams = Type.Object({ queue: OneOf(MODERATION_QUEUES), id: Id });
@@ -39,7 +39,7 @@ export function moderationRoutes(api, { scope, transact }) {
         summary: `The ${queue} that wait for review, but for my own`,
         security: MODERATORS,
         querystring: Type.Object(pageFields()),
-        response: { 200: PageOf(QUEUE_ITEMS[queue]) },
+        response: { 200: PageOf(QueueItems.properties[queue]) },
       },
       handler: (request) =>
         QUEUE_PAGES[queue](scope(), { ...request.query, moderatorId: memberOf(request).id }),

@@ -7,7 +7,7 @@ const Text = Type.String();
 const Reason = OneOf(REPORT_REASONS);
 
 /** The allow-list of what a moderator sees of a member. */
-const ReviewedMember = Type.Object({
+export const ReviewedMember = Type.Object({
   displayName: Text,
   age: Type.Integer(),
   bio: Text,
@@ -17,28 +17,52 @@ const ReviewedMember = Type.Object({
   status: OneOf(['active', 'blocked', 'deleted']),
 });
 
-const item = { id: Id, userId: Id, createdAt: Time, member: Nullable(ReviewedMember) };
+export const QueueItem = Type.Object({
+  id: Id,
+  userId: Id,
+  createdAt: Time,
+  member: Nullable(ReviewedMember, 'Null once they are erased'),
+});
 
-export const QUEUE_ITEMS = {
-  verifications: Type.Object({ ...item, mediaUrl: Text, posePrompt: Text }),
-  videos: Type.Object({ ...item, mediaUrl: Text, durationSec: Type.Integer() }),
-  reports: Type.Object({
-    ...item,
-    reason: Reason,
-    text: Nullable(Text),
-    evidence: Type.Object({
-      messages: Type.Array(Type.Object({ fromTarget: Type.Boolean(), body: Text, sentAt: Time })),
-      giftNote: Nullable(Text),
-    }),
-    earlierReports: Type.Array(
-      Type.Object({
-        reason: Reason,
-        outcome: OneOf(['open', 'upheld', 'dismissed']),
-        createdAt: Time,
-      }),
-    ),
+export const VerificationItem = Type.Object({
+  ...QueueItem.properties,
+  mediaUrl: Text,
+  posePrompt: Text,
+});
+
+export const VideoItem = Type.Object({
+  ...QueueItem.properties,
+  mediaUrl: Text,
+  durationSec: Type.Integer(),
+});
+
+export const Evidence = Type.Object({
+  messages: Type.Array(Type.Object({ fromTarget: Type.Boolean(), body: Text, sentAt: Time }), {
+    description: 'Oldest first',
   }),
-};
+  giftNote: Nullable(Text),
+});
+
+export const ReportItem = Type.Object({
+  ...QueueItem.properties,
+  reason: Reason,
+  text: Nullable(Text),
+  evidence: Evidence,
+  earlierReports: Type.Array(
+    Type.Object({
+      reason: Reason,
+      outcome: OneOf(['open', 'upheld', 'dismissed']),
+      createdAt: Time,
+    }),
+  ),
+});
+
+/** The item of each queue. */
+export const QueueItems = Type.Object({
+  verifications: VerificationItem,
+  videos: VideoItem,
+  reports: ReportItem,
+});
 
 export const QueueCounts = Type.Object({
   verifications: Type.Integer(),
@@ -48,16 +72,16 @@ export const QueueCounts = Type.Object({
 
 export const WithReason = Type.Object({ reason: Text });
 
+export const Removal = Type.Object(
+  {
+    photoPaths: Type.Optional(Type.Array(Text, { maxItems: PHOTO_COUNT.max })),
+    bio: Type.Optional(Type.Boolean()),
+    video: Type.Optional(Type.Boolean()),
+  },
+  { description: 'For a report: what to take off the profile' },
+);
+
 export const Approval = Type.Object({
   reason: Type.Optional(Nullable(Text)),
-  remove: Type.Optional(
-    Type.Object(
-      {
-        photoPaths: Type.Optional(Type.Array(Text, { maxItems: PHOTO_COUNT.max })),
-        bio: Type.Optional(Type.Boolean()),
-        video: Type.Optional(Type.Boolean()),
-      },
-      { description: 'For a report: what to take off the profile' },
-    ),
-  ),
+  remove: Type.Optional(Removal),
 });

@@ -4,7 +4,7 @@ import { photoWithPath } from '../media/urls.js';
 /** @import { OwnProfile } from '../../../src/common/rules/index.js' */
 /** @import { Scope } from '../../platform/context.js' */
 
-/** @typedef {import('kysely').Selectable<import('../../platform/database/tables.js').ProfilesTable>} ProfileRow */
+/** @typedef {import('kysely').Selectable<import('../../platform/database/tables.js').Profiles>} ProfileRow */
 
 /**
  * @param {Scope} scope

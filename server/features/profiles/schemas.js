@@ -24,9 +24,9 @@ export const Card = Type.Object({
   distanceKm: Type.Integer(),
   verified: Type.Boolean(),
   causeIds: CauseIds,
-  photos: Type.Array(Photo),
+  photos: Type.Array(Photo, { description: 'Empty only after a moderator removed the last one' }),
   videoUrl: Nullable(Type.String()),
-  giftPending: Type.Boolean(),
+  giftPending: Type.Boolean({ description: "The viewer's gift is waiting for this person" }),
 });
 
 export const FullCard = Type.Object({
@@ -36,36 +36,55 @@ export const FullCard = Type.Object({
   giftFromThemId: Nullable(Id),
 });
 
-const required = {
+/** What a member tells about themselves. */
+export const ProfileDetails = Type.Object({
   displayName: Type.String(),
   birthDate: Type.String({ description: 'YYYY-MM-DD' }),
   gender: Gender,
   seekingGenders: Type.Array(Gender),
+  bio: Type.String(),
   photoPaths: Type.Array(Type.String()),
   causeIds: CauseIds,
-};
+});
 
-const optional = {
-  bio: Type.String(),
-  lat: Type.Number({ minimum: -90, maximum: 90 }),
-  lng: Type.Number({ minimum: -180, maximum: 180 }),
-  city: CityText,
+export const Filters = Type.Object({
   ageMin: Age,
   ageMax: Age,
   maxDistanceKm: Type.Integer({ minimum: DISTANCE_RANGE_KM.min, maximum: DISTANCE_RANGE_KM.max }),
   verifiedOnly: Type.Boolean(),
+});
+
+const editable = {
+  ...ProfileDetails.properties,
+  ...Filters.properties,
+  lat: Type.Number({ minimum: -90, maximum: 90 }),
+  lng: Type.Number({ minimum: -180, maximum: 180 }),
+  city: CityText,
   paused: Type.Boolean(),
 };
 
 export const ProfileChanges = Type.Partial(
-  Type.Object({ ...required, ...optional, cityId: Type.String({ pattern: '^\\d{1,9}$' }) }),
+  Type.Object({ ...editable, cityId: Type.String({ pattern: '^\\d{1,9}$' }) }),
+  { description: 'A place is `lat` and `lng`, the `cityId` of a search result, or a `city` name' },
 );
-export const WholeProfile = Type.Object({ ...ProfileChanges.properties, ...required });
 
-export const OwnProfile = Type.Object({
-  userId: Id,
-  ...required,
-  ...optional,
-  photos: Type.Array(OwnPhoto),
+export const WholeProfile = Type.Object({
+  ...ProfileChanges.properties,
+  ...Type.Pick(ProfileDetails, [
+    'displayName',
+    'birthDate',
+    'gender',
+    'seekingGenders',
+    'photoPaths',
+    'causeIds',
+  ]).properties,
 });
-export const SavedProfile = Type.Object({ ...OwnProfile.properties, moveRefused: Type.Boolean() });
+
+export const OwnProfile = Type.Object({ userId: Id, ...editable, photos: Type.Array(OwnPhoto) });
+
+export const SavedProfile = Type.Object({
+  ...OwnProfile.properties,
+  moveRefused: Type.Boolean({
+    description: 'They moved too often today, so the old position stays',
+  }),
+});

@@ -5,7 +5,7 @@ import { settleRefund } from './refund.js';
 /** @import { ErrorCode } from '../../../src/common/rules/index.js' */
 /** @import { Refund, StoreReport } from '../../adapters/storeTypes.js' */
 /** @import { Tx } from '../../platform/context.js' */
-/** @import { StorePurchasesTable } from '../../platform/database/tables.js' */
+/** @import { StorePurchases } from '../../platform/database/tables.js' */
 
 /**
  * Brings the ledger into line with what a store says about one transaction. Receipts,
@@ -55,7 +55,7 @@ function lockPurchase({ db }, id) {
 
 /**
  * @param {Refund} refund
- * @param {Selectable<StorePurchasesTable>} known
+ * @param {Selectable<StorePurchases>} known
  */
 function isNews({ share, asOf }, { refundedShare, refundAsOf }) {
   if (!asOf || asOf.getTime() === refundAsOf?.getTime()) return share > refundedShare;

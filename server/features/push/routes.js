@@ -3,13 +3,7 @@ import { memberOf } from '../../platform/http/access.js';
 import { NoContent, OneOf } from '../../platform/http/schemas.js';
 import { registerDevice } from './devices.js';
 import { loadNotificationSettings, saveNotificationSettings } from './settings.js';
-
-const NotificationSettings = Type.Object({
-  gifts: Type.Boolean(),
-  matches: Type.Boolean(),
-  messages: Type.Boolean(),
-  reviews: Type.Boolean(),
-});
+import { NotificationSettings } from './schemas.js';
 
 /** @type {import('../index.js').Routes} */
 export function pushRoutes(api, { scope, transact }) {

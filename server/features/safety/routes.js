@@ -2,14 +2,11 @@ import { Type } from 'typebox';
 import { REPORT_REASONS } from '../../../src/common/rules/index.js';
 import { memberOf } from '../../platform/http/access.js';
 import { PageOf, pageFields } from '../../platform/http/paging.js';
-import { Id, NoContent, Nullable, OneOf, Time, UserParams } from '../../platform/http/schemas.js';
+import { Id, NoContent, Nullable, OneOf, UserParams } from '../../platform/http/schemas.js';
 import { blockMember, listBlocks, unblockMember } from './blocks.js';
 import { listReportable } from './reportable.js';
 import { fileReport } from './reports.js';
-
-const named = { userId: Id, displayName: Type.String() };
-const BlockedMember = Type.Object({ ...named, createdAt: Time });
-const ReportableMember = Type.Object({ ...named, connection: OneOf(['match', 'gift']), at: Time });
+import { BlockedMember, ReportableMember } from './schemas.js';
 
 /** @type {import('../index.js').Routes} */
 export function safetyRoutes(api, { limits, scope, transact }) {

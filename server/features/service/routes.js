@@ -4,29 +4,11 @@ import { Type } from 'typebox';
 import { SECOND } from '../../platform/clock.js';
 import { Refusal } from '../../platform/errors.js';
 import { ANYONE, UNMETERED } from '../../platform/http/access.js';
-import { Nullable } from '../../platform/http/schemas.js';
+import { PublicConfig } from './schemas.js';
 
 const READY_WITHIN_MS = 3 * SECOND;
 
 const Status = Type.Object({ status: Type.String() });
-const Link = Type.String();
-
-const PublicConfig = Type.Object({
-  demo: Type.Boolean(),
-  providers: Type.Object({
-    apple: Type.Boolean(),
-    google: Nullable(
-      Type.Object({ webClientId: Type.String(), iosClientId: Nullable(Type.String()) }),
-    ),
-  }),
-  links: Type.Object({
-    terms: Link,
-    privacy: Link,
-    communityRules: Link,
-    childSafety: Link,
-    support: Link,
-  }),
-});
 
 /** @type {import('../index.js').Routes} */
 export function serviceRoutes(api, { adapters, config, appFlags, db, redis }) {

@@ -2,7 +2,8 @@ import { Type } from 'typebox';
 import { Refusal } from '../../platform/errors.js';
 import { ANYONE } from '../../platform/http/access.js';
 import { signIn } from '../auth/sessions.js';
-import { TokensBody, deliverTokens } from '../auth/tokenReply.js';
+import { Tokens } from '../auth/schemas.js';
+import { deliverTokens } from '../auth/tokenReply.js';
 import { keepAppleToken } from './appleTokens.js';
 import { issueNonce, spendNonce } from './nonces.js';
 
@@ -51,7 +52,7 @@ export function socialSignInRoutes(api, context) {
         nonce: Nonce,
         authorizationCode: Type.Optional(Type.String({ maxLength: 1000 })),
       }),
-      response: { 200: TokensBody },
+      response: { 200: Tokens },
     },
     async handler({ body }, reply) {
       const { appleSignIn: apple } = adapters;
@@ -68,7 +69,7 @@ export function socialSignInRoutes(api, context) {
       summary: 'Sign in, or sign up, with Google. A browser must send its nonce',
       security: ANYONE,
       body: Type.Object({ idToken: IdToken, nonce: Type.Optional(Nonce) }),
-      response: { 200: TokensBody },
+      response: { 200: Tokens },
     },
     async handler({ body }, reply) {
       if (!adapters.googleSignIn) throw notConfigured('Google');

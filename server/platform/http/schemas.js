@@ -1,4 +1,5 @@
 import { Type } from 'typebox';
+import { ERRORS } from '../../../src/common/rules/index.js';
 
 /** @import { TSchema } from 'typebox' */
 
@@ -15,11 +16,12 @@ export const NoContent = Type.Null({ description: 'Done' });
  * Written as a type list, which serialises much faster than a union.
  * @template {TSchema} Schema
  * @param {Schema} schema
+ * @param {string} [description]
  */
-export function Nullable(schema) {
+export function Nullable(schema, description) {
   const { type } = /** @type {{ type?: string }} */ (schema);
   return /** @type {import('typebox').TUnsafe<import('typebox').Static<Schema> | null>} */ (
-    Type.Unsafe({ ...schema, type: [type, 'null'] })
+    Type.Unsafe({ ...schema, type: [type, 'null'], ...(description && { description }) })
   );
 }
 
@@ -35,12 +37,18 @@ export function OneOf(values) {
 
 export const ErrorBody = Type.Object(
   {
-    code: Type.String(),
+    code: OneOf(/** @type {(keyof typeof ERRORS)[]} */ (Object.keys(ERRORS))),
     message: Type.String(),
-    fields: Type.Optional(Type.Record(Type.String(), Type.String())),
-    status: Type.Optional(Type.String()),
-    giftId: Type.Optional(Id),
-    retryAfterSeconds: Type.Optional(Type.Integer()),
+    fields: Type.Optional(
+      Type.Record(Type.String(), Type.String(), {
+        description: 'With `invalid`: what is wrong with each field',
+      }),
+    ),
+    status: Type.Optional(OneOf(['blocked'])),
+    giftId: Type.Optional(
+      Type.String({ description: 'With `gift_from_them`: the gift to accept' }),
+    ),
+    retryAfterSeconds: Type.Optional(Type.Integer({ description: 'With `rate_limited`' })),
   },
   { description: 'A refusal' },
 );

@@ -38,13 +38,3 @@ export const ERRORS = /** @type {const} */ ({
 });
 
 /** @typedef {keyof typeof ERRORS} ErrorCode */
-
-/**
- * @typedef {object} ErrorBody
- * @property {ErrorCode} code
- * @property {string} message
- * @property {Record<string, string>} [fields] with `invalid`: what is wrong with each field
- * @property {'blocked'} [status] with `blocked`
- * @property {string} [giftId] with `gift_from_them`: the gift to accept
- * @property {number} [retryAfterSeconds] with `rate_limited`
- */

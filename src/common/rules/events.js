@@ -1,5 +1,4 @@
-/** @import { ErrorBody } from './errors.js' */
-/** @import { Gift, Match, Message } from './types.js' */
+/** @import { ErrorBody, Gift, Match, Message, OutgoingMessage } from './apiTypes.js' */
 
 /**
  * What the server sends to each of a member's devices, by event name.
@@ -15,7 +14,6 @@
  * }} ServerEvents
  */
 
-/** @typedef {{ matchId: string, clientId: string, body: string }} OutgoingMessage */
 /** @typedef {{ id: string, sentAt: string, seq: number }} MessageReceipt */
 
 /**

@@ -1,5 +1,6 @@
 // The one rule book, shared by the app and the server.
 export * from './age.js';
+export * from './apiTypes.js';
 export * from './causes.js';
 export * from './chat.js';
 export * from './errors.js';
@@ -8,7 +9,5 @@ export * from './gifts.js';
 export * from './limits.js';
 export * from './profile.js';
 export * from './safety.js';
-export * from './safetyTypes.js';
 export * from './signIn.js';
 export * from './text.js';
-export * from './types.js';

@@ -17,6 +17,11 @@ export const DISTANCE_RANGE_KM = Object.freeze({ min: 1, max: 160 });
 
 export const MAX_JSON_BYTES = 64 * 1024;
 export const MAX_PAGE_SIZE = 100;
+
+/**
+ * @template Item
+ * @typedef {{ items: Item[], nextCursor: string | null }} Page
+ */
 export const MAX_PHOTO_BYTES = 25 * MB;
 export const MAX_PHOTO_PIXELS = 110_000_000;
 export const MAX_VIDEO_BYTES = 500 * MB;

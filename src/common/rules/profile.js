@@ -6,7 +6,7 @@ export const GENDERS = /** @type {const} */ (['woman', 'man', 'nonbinary']);
 
 /** @typedef {(typeof GENDERS)[number]} Gender */
 
-/** @type {Readonly<import('./types.js').Filters>} */
+/** @type {Readonly<import('./apiTypes.js').Filters>} */
 export const DEFAULT_FILTERS = Object.freeze({
   ageMin: 18,
   ageMax: 99,

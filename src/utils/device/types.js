@@ -1,6 +1,6 @@
 // What each wrapper and its `.web.js` twin agree on.
 
-/** @import { PublicConfig } from '../../common/rules/types.js' */
+/** @import { PublicConfig } from '../../common/rules' */
 /** @import { LocalFile, LocalVideo } from './localFile' */
 
 /**

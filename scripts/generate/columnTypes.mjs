@@ -1,0 +1,25 @@
+/** The columns whose type the database cannot tell: JSON, the rule book's lists, and views. */
+export const COLUMN_TYPES = {
+  'charities.cause': 'CauseId',
+  'credit_ledger.reason': 'Generated<LedgerEntry["reason"]>',
+  'gifts.gift_type_id': 'GiftTypeId',
+  'match_sides.closed_at': 'Date | null',
+  'match_sides.gift_id': 'string | null',
+  'match_sides.origin': 'Matches["origin"]',
+  'profiles.cause_ids': 'CauseId[]',
+  'profiles.seeking_genders': 'Gender[]',
+  'push_queue.data': 'PushData',
+  'reports.evidence': 'Evidence | null',
+};
+
+const RULES = '../../../src/common/rules/index.js';
+
+/** Where those types are, seen from tables.d.ts. */
+export const TYPE_IMPORTS = {
+  CauseId: RULES,
+  Evidence: RULES,
+  Gender: RULES,
+  GiftTypeId: RULES,
+  LedgerEntry: RULES,
+  PushData: '../../adapters/types.js',
+};

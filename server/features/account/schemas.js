@@ -1,0 +1,23 @@
+import { Type } from 'typebox';
+import { Nullable, OneOf } from '../../platform/http/schemas.js';
+import { User } from '../auth/schemas.js';
+import { OwnProfile } from '../profiles/schemas.js';
+import { OwnVideo } from '../videos/schemas.js';
+
+export const VerificationStatus = OneOf(['none', 'pending', 'verified', 'rejected']);
+
+export const Me = Type.Object({
+  user: Type.Object({ ...User.properties, email: Nullable(Type.String()) }),
+  profile: Nullable(OwnProfile),
+  balance: Type.Integer(),
+  video: Nullable(OwnVideo),
+  verification: Type.Object({
+    status: VerificationStatus,
+    reason: Nullable(Type.String()),
+  }),
+  comparedPhotoPaths: Type.Array(Type.String(), {
+    description: 'A verification holds while one of these is on the profile',
+  }),
+});
+
+export const Badges = Type.Object({ giftsWaiting: Type.Integer(), unreadChats: Type.Integer() });

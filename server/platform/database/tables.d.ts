@@ -1,0 +1,409 @@
+// Generated from the database by `npm run generate`. Do not edit.
+
+import type {
+  CauseId,
+  Evidence,
+  Gender,
+  GiftTypeId,
+  LedgerEntry,
+} from '../../../src/common/rules/index.js';
+import type { PushData } from '../../adapters/types.js';
+import type { ColumnType } from 'kysely';
+
+export type ArrayType<T> = ArrayTypeImpl<T> extends (infer U)[] ? U[] : ArrayTypeImpl<T>;
+
+export type ArrayTypeImpl<T> =
+  T extends ColumnType<infer S, infer I, infer U> ? ColumnType<S[], I[], U[]> : T[];
+
+export type DiscoveryReason = 'blocked' | 'blocked by' | 'matched' | 'swiped';
+
+export type Generated<T> =
+  T extends ColumnType<infer S, infer I, infer U>
+    ? ColumnType<S, I | undefined, U>
+    : ColumnType<T, T | undefined, T>;
+
+export interface AppleTokens {
+  failures: Generated<number>;
+  retryAt: Date | null;
+  sealedToken: string;
+  userId: string;
+}
+
+export interface BarredSubjects {
+  subjectHash: string;
+}
+
+export interface Blocks {
+  blockedId: string;
+  blockerId: string;
+  createdAt: Date;
+  seq: Generated<number>;
+}
+
+export interface Charities {
+  active: Generated<boolean>;
+  cause: CauseId;
+  description: string;
+  id: Generated<string>;
+  logoPath: string;
+  name: string;
+  seq: Generated<number>;
+}
+
+export interface Cities {
+  countryCode: string;
+  id: number;
+  lat: number;
+  lng: number;
+  name: string;
+  population: number;
+  regionCode: string;
+}
+
+export interface CityNames {
+  cityId: number;
+  isMain: boolean;
+  name: string;
+  population: number;
+}
+
+export interface CreditLedger {
+  createdAt: Date;
+  delta: number;
+  giftId: string | null;
+  id: Generated<number>;
+  kind: 'pack' | 'grant' | 'gift' | 'gift_refund' | 'store_refund' | 'refund_reversal';
+  reason: Generated<LedgerEntry['reason']>;
+  storeTransactionId: string | null;
+  userId: string;
+}
+
+export interface Decisions {
+  action: string;
+  createdAt: Date;
+  itemId: string | null;
+  moderatorId: string | null;
+  reason: string | null;
+  seq: Generated<number>;
+  userId: string | null;
+}
+
+export interface Devices {
+  platform: 'ios' | 'android';
+  sessionId: string;
+  token: string;
+}
+
+export interface DiscoveryHidden {
+  memberNumber: number;
+  reason: DiscoveryReason;
+  since: Date;
+  viewerId: string;
+}
+
+export interface DiscoveryIndex {
+  ageMax: number;
+  ageMin: number;
+  birthDate: string;
+  causeMask: number;
+  lat: number;
+  lng: number;
+  memberNumber: number;
+  seeking: number;
+  strip: number;
+  verified: boolean;
+}
+
+export interface Gifts {
+  charityId: string;
+  clientId: string | null;
+  createdAt: Date;
+  creditsSpent: number;
+  expiresAt: Date;
+  giftTypeId: GiftTypeId;
+  id: Generated<string>;
+  note: string | null;
+  recipientId: string;
+  respondedAt: Date | null;
+  senderId: string;
+  seq: Generated<number>;
+  status: Generated<'sent' | 'accepted' | 'declined' | 'expired'>;
+}
+
+export interface Installation {
+  purpose: string;
+}
+
+export interface JobRuns {
+  dueAt: Date;
+  name: string;
+}
+
+export interface Matches {
+  activeAt: Date;
+  closedAt: Date | null;
+  createdAt: Date;
+  giftId: string | null;
+  id: Generated<string>;
+  lastSeq: Generated<number>;
+  origin: 'mutual_like' | 'gift';
+  readSeqA: Generated<number>;
+  readSeqB: Generated<number>;
+  status: Generated<'active' | 'unmatched'>;
+  unreadA: Generated<number>;
+  unreadB: Generated<number>;
+  userAId: string;
+  userBId: string;
+}
+
+export interface MatchSides {
+  activeAt: Date;
+  closedAt: Date | null;
+  createdAt: Date;
+  giftId: string | null;
+  id: string;
+  lastSeq: number;
+  origin: Matches['origin'];
+  otherId: string;
+  status: string;
+  unreadCount: number;
+  userId: string;
+}
+
+export interface Media {
+  kind: 'photo' | 'logo' | 'video' | 'selfie';
+  ownerId: string | null;
+  path: string;
+  state: 'uploaded' | 'in_use' | 'unused' | 'removed';
+  stateSince: Date;
+}
+
+export interface Messages {
+  body: string;
+  clientId: string;
+  id: Generated<string>;
+  matchId: string;
+  readAt: Date | null;
+  senderId: string;
+  sentAt: Date;
+  seq: number;
+}
+
+export interface NotificationSettings {
+  gifts: Generated<boolean>;
+  matches: Generated<boolean>;
+  messages: Generated<boolean>;
+  reviews: Generated<boolean>;
+  userId: string;
+}
+
+export interface Poses {
+  expiresAt: Date;
+  prompt: string;
+  userId: string;
+}
+
+export interface Profiles {
+  ageMax: number;
+  ageMin: number;
+  anchorLat: number;
+  anchorLng: number;
+  approvedVideoPath: string | null;
+  bio: string;
+  birthDate: string;
+  causeIds: CauseId[];
+  causeMask: number;
+  city: string;
+  comparedPhotoPaths: Generated<string[]>;
+  displayName: string;
+  gender: 'woman' | 'man' | 'nonbinary';
+  lat: number;
+  lng: number;
+  maxDistanceKm: number;
+  movedAt: Generated<ArrayType<Date>>;
+  paused: Generated<boolean>;
+  photoPaths: string[];
+  seekingGenders: Gender[];
+  userId: string;
+  verification: Generated<'none' | 'pending' | 'verified' | 'rejected'>;
+  verifiedOnly: boolean;
+}
+
+export interface ProfileVideos {
+  createdAt: Date;
+  durationSec: number;
+  id: Generated<string>;
+  rejectReason: string | null;
+  seq: Generated<number>;
+  status: Generated<'in_review' | 'approved' | 'rejected'>;
+  storagePath: string;
+  userId: string;
+}
+
+export interface PushQueue {
+  attempts: Generated<number>;
+  data: PushData;
+  dueAt: Date;
+  id: Generated<string>;
+  sessionId: string;
+  topic: string;
+}
+
+export interface RefreshTokens {
+  expiresAt: Date;
+  hash: string;
+  parentHash: string | null;
+  sessionId: string;
+}
+
+export interface Reports {
+  createdAt: Date;
+  evidence: Evidence | null;
+  id: Generated<string>;
+  place: Generated<number>;
+  reason: 'fake' | 'abuse' | 'spam' | 'underage' | 'other';
+  reporterId: string;
+  resolvedAt: Date | null;
+  seq: Generated<number>;
+  status: Generated<'open' | 'resolved'>;
+  targetId: string;
+  text: string | null;
+  upheld: boolean | null;
+}
+
+export interface Sessions {
+  expiresAt: Date;
+  id: Generated<string>;
+  presentedHash: string | null;
+  userId: string;
+}
+
+export interface SignInCodes {
+  codeHash: string;
+  createdAt: Date;
+  emailHash: string;
+  id: Generated<number>;
+  triesLeft: number | null;
+  used: Generated<boolean>;
+}
+
+export interface SignInNonces {
+  expiresAt: Date;
+  nonce: string;
+}
+
+export interface SqlSources {
+  checksum: string;
+  objects: string[];
+}
+
+export interface StoreCatchUps {
+  platform: string;
+  readUntil: Date;
+}
+
+export interface StorePurchases {
+  credits: number | null;
+  grantedAt: Date | null;
+  id: string;
+  refundAsOf: Date | null;
+  refundedShare: Generated<number>;
+  sandbox: boolean | null;
+  userId: string | null;
+}
+
+export interface StoreRefunds {
+  claimed: number;
+  createdAt: Date;
+  id: Generated<number>;
+  purchaseId: string;
+  taken: number;
+}
+
+export interface Swipes {
+  action: 'like' | 'pass';
+  createdAt: Date;
+  swiperId: string;
+  targetId: string;
+}
+
+export interface TallyParts {
+  charityId: string;
+  credits: number;
+  id: Generated<number>;
+}
+
+export interface Users {
+  authSubject: string | null;
+  balance: Generated<number>;
+  createdAt: Date;
+  deletedAt: Date | null;
+  email: string | null;
+  erasedAt: Date | null;
+  id: Generated<string>;
+  lastActiveAt: Date;
+  number: Generated<number>;
+  role: Generated<'member' | 'moderator'>;
+  status: Generated<'active' | 'blocked' | 'deleted'>;
+  subjectHash: string | null;
+  termsAcceptedAt: Date;
+}
+
+export interface VerificationRequests {
+  createdAt: Date;
+  id: Generated<string>;
+  posePrompt: string;
+  reason: string | null;
+  reviewedBy: string | null;
+  selfieVideoPath: string;
+  seq: Generated<number>;
+  status: Generated<'pending' | 'approved' | 'rejected'>;
+  userId: string;
+}
+
+export interface WrongGuesses {
+  createdAt: Date;
+  emailHash: string;
+}
+
+export interface DB {
+  appleTokens: AppleTokens;
+  barredSubjects: BarredSubjects;
+  blocks: Blocks;
+  charities: Charities;
+  cities: Cities;
+  cityNames: CityNames;
+  creditLedger: CreditLedger;
+  decisions: Decisions;
+  devices: Devices;
+  discoveryHidden: DiscoveryHidden;
+  discoveryIndex: DiscoveryIndex;
+  gifts: Gifts;
+  installation: Installation;
+  jobRuns: JobRuns;
+  matches: Matches;
+  matchSides: MatchSides;
+  media: Media;
+  messages: Messages;
+  notificationSettings: NotificationSettings;
+  poses: Poses;
+  profiles: Profiles;
+  profileVideos: ProfileVideos;
+  pushQueue: PushQueue;
+  refreshTokens: RefreshTokens;
+  reports: Reports;
+  sessions: Sessions;
+  signInCodes: SignInCodes;
+  signInNonces: SignInNonces;
+  sqlSources: SqlSources;
+  storeCatchUps: StoreCatchUps;
+  storePurchases: StorePurchases;
+  storeRefunds: StoreRefunds;
+  swipes: Swipes;
+  tallyParts: TallyParts;
+  users: Users;
+  verificationRequests: VerificationRequests;
+  wrongGuesses: WrongGuesses;
+}
+
+export type Database = import('kysely').Kysely<DB>;

@@ -1,0 +1,767 @@
+// Generated from the routes' schemas by `npm run generate`. Do not edit.
+
+/**
+ * A refusal
+ */
+export type ErrorBody = {
+  code:
+    | 'bad_request'
+    | 'unauthorized'
+    | 'invalid_code'
+    | 'invalid_token'
+    | 'insufficient_credits'
+    | 'blocked'
+    | 'forbidden'
+    | 'not_found'
+    | 'match_closed'
+    | 'profile_required'
+    | 'gift_pending'
+    | 'gift_from_them'
+    | 'already_matched'
+    | 'gift_declined'
+    | 'gift_closed'
+    | 'purchase_pending'
+    | 'purchase_refunded'
+    | 'wrong_account'
+    | 'pose_expired'
+    | 'already_decided'
+    | 'too_large'
+    | 'unsupported_type'
+    | 'invalid'
+    | 'invalid_photo'
+    | 'invalid_video'
+    | 'video_too_long'
+    | 'invalid_receipt'
+    | 'rate_limited'
+    | 'gift_limit'
+    | 'sandbox_limit'
+    | 'internal'
+    | 'unavailable'
+    | 'not_configured';
+  message: string;
+  /**
+   * With `invalid`: what is wrong with each field
+   */
+  fields?: {
+    /**
+     * This interface was referenced by `undefined`'s JSON-Schema definition
+     * via the `patternProperty` "^[\s\S]*$".
+     */
+    [k: string]: string;
+  };
+  status?: 'blocked';
+  /**
+   * With `gift_from_them`: the gift to accept
+   */
+  giftId?: string;
+  /**
+   * With `rate_limited`
+   */
+  retryAfterSeconds?: number;
+};
+
+export type Badges = {
+  giftsWaiting: number;
+  unreadChats: number;
+};
+
+export type Me = {
+  user: {
+    id: string;
+    role: 'member' | 'moderator';
+    email: string | null;
+  };
+  profile: OwnProfile | null;
+  balance: number;
+  video: OwnVideo | null;
+  verification: {
+    status: VerificationStatus;
+    reason: string | null;
+  };
+  /**
+   * A verification holds while one of these is on the profile
+   */
+  comparedPhotoPaths: string[];
+};
+
+export type VerificationStatus = 'none' | 'pending' | 'verified' | 'rejected';
+
+export type Tokens = {
+  accessToken: string;
+  refreshToken?: string;
+  user: User;
+};
+
+export type User = {
+  id: string;
+  role: 'member' | 'moderator';
+};
+
+export type Charity = {
+  id: string;
+  name: string;
+  cause:
+    | 'animals'
+    | 'climate'
+    | 'oceans'
+    | 'wildlife'
+    | 'education'
+    | 'children'
+    | 'hunger'
+    | 'housing'
+    | 'health'
+    | 'mental_health'
+    | 'human_rights'
+    | 'refugees'
+    | 'lgbtq'
+    | 'arts'
+    | 'elders'
+    | 'water';
+  logoUrl: string;
+  description: string;
+  active: boolean;
+  /**
+   * Credits spent on its sent, accepted and declined gifts
+   */
+  tally: number;
+};
+
+export type CharityShare = {
+  charity: CharitySummary;
+  credits: number;
+  giftCount: number;
+};
+
+export type CharitySummary = {
+  id: string;
+  name: string;
+  cause:
+    | 'animals'
+    | 'climate'
+    | 'oceans'
+    | 'wildlife'
+    | 'education'
+    | 'children'
+    | 'hunger'
+    | 'housing'
+    | 'health'
+    | 'mental_health'
+    | 'human_rights'
+    | 'refugees'
+    | 'lgbtq'
+    | 'arts'
+    | 'elders'
+    | 'water';
+  logoUrl: string;
+};
+
+export type Message = {
+  id: string;
+  matchId: string;
+  clientId: string;
+  body: string;
+  /**
+   * Its place in the chat, from 1 and without gaps
+   */
+  seq: number;
+  senderId: string;
+  /**
+   * ISO 8601
+   */
+  sentAt: string;
+  /**
+   * ISO 8601
+   */
+  readAt: string | null;
+};
+
+export type OutgoingMessage = {
+  matchId: string;
+  clientId: string;
+  body: string;
+};
+
+export type ReadMark = {
+  matchId: string;
+};
+
+export type Balance = {
+  balance: number;
+};
+
+export type CreditPack = {
+  id: string;
+  productId: string;
+  credits: number;
+};
+
+export type LedgerEntry = {
+  id: string;
+  delta: number;
+  reason: 'purchase' | 'gift' | 'refund';
+  kind: 'pack' | 'grant' | 'gift' | 'gift_refund' | 'store_refund' | 'refund_reversal';
+  giftTypeId: ('kitten' | 'puppy' | 'rose' | 'cocktail' | 'diamond') | null;
+  /**
+   * ISO 8601
+   */
+  createdAt: string;
+};
+
+export type Gift = {
+  id: string;
+  senderId: string;
+  recipientId: string;
+  giftTypeId: 'kitten' | 'puppy' | 'rose' | 'cocktail' | 'diamond';
+  charityId: string;
+  charity: CharitySummary;
+  note: string | null;
+  creditsSpent: number;
+  status: 'sent' | 'accepted' | 'declined' | 'expired';
+  /**
+   * ISO 8601
+   */
+  createdAt: string;
+  /**
+   * ISO 8601
+   */
+  expiresAt: string;
+  /**
+   * ISO 8601
+   */
+  respondedAt: string | null;
+};
+
+export type ListedGift = {
+  id: string;
+  senderId: string;
+  recipientId: string;
+  giftTypeId: 'kitten' | 'puppy' | 'rose' | 'cocktail' | 'diamond';
+  charityId: string;
+  charity: CharitySummary;
+  note: string | null;
+  creditsSpent: number;
+  status: 'sent' | 'accepted' | 'declined' | 'expired';
+  /**
+   * ISO 8601
+   */
+  createdAt: string;
+  /**
+   * ISO 8601
+   */
+  expiresAt: string;
+  /**
+   * ISO 8601
+   */
+  respondedAt: string | null;
+  /**
+   * The other person, and null once they are gone for any reason
+   */
+  profile: Card | null;
+  matchId: string | null;
+};
+
+export type Match = {
+  id: string;
+  origin: 'mutual_like' | 'gift';
+  profile: Card;
+  gift: Gift | null;
+  lastMessage: Message | null;
+  unreadCount: number;
+  /**
+   * ISO 8601
+   */
+  createdAt: string;
+};
+
+export type OwnPhoto = {
+  path: string;
+  url: string;
+  thumbnailUrl: string;
+};
+
+export type Photo = {
+  url: string;
+  thumbnailUrl: string;
+};
+
+export type Approval = {
+  reason?: string | null;
+  /**
+   * For a report: what to take off the profile
+   */
+  remove?: Removal;
+};
+
+export type Evidence = {
+  /**
+   * Oldest first
+   */
+  messages: {
+    fromTarget: boolean;
+    body: string;
+    /**
+     * ISO 8601
+     */
+    sentAt: string;
+  }[];
+  giftNote: string | null;
+};
+
+export type QueueCounts = {
+  verifications: number;
+  videos: number;
+  reports: number;
+};
+
+export type QueueItem = {
+  id: string;
+  userId: string;
+  /**
+   * ISO 8601
+   */
+  createdAt: string;
+  /**
+   * Null once they are erased
+   */
+  member: ReviewedMember | null;
+};
+
+export type QueueItems = {
+  verifications: VerificationItem;
+  videos: VideoItem;
+  reports: ReportItem;
+};
+
+/**
+ * For a report: what to take off the profile
+ */
+export type Removal = {
+  /**
+   * @maxItems 6
+   */
+  photoPaths?: string[];
+  bio?: boolean;
+  video?: boolean;
+};
+
+export type ReportItem = {
+  id: string;
+  userId: string;
+  /**
+   * ISO 8601
+   */
+  createdAt: string;
+  /**
+   * Null once they are erased
+   */
+  member: ReviewedMember | null;
+  reason: 'fake' | 'abuse' | 'spam' | 'underage' | 'other';
+  text: string | null;
+  evidence: Evidence;
+  earlierReports: {
+    reason: 'fake' | 'abuse' | 'spam' | 'underage' | 'other';
+    outcome: 'open' | 'upheld' | 'dismissed';
+    /**
+     * ISO 8601
+     */
+    createdAt: string;
+  }[];
+};
+
+export type ReviewedMember = {
+  displayName: string;
+  age: number;
+  bio: string;
+  photos: OwnPhoto[];
+  videoUrl: string | null;
+  verified: boolean;
+  status: 'active' | 'blocked' | 'deleted';
+};
+
+export type VerificationItem = {
+  id: string;
+  userId: string;
+  /**
+   * ISO 8601
+   */
+  createdAt: string;
+  /**
+   * Null once they are erased
+   */
+  member: ReviewedMember | null;
+  mediaUrl: string;
+  posePrompt: string;
+};
+
+export type VideoItem = {
+  id: string;
+  userId: string;
+  /**
+   * ISO 8601
+   */
+  createdAt: string;
+  /**
+   * Null once they are erased
+   */
+  member: ReviewedMember | null;
+  mediaUrl: string;
+  durationSec: number;
+};
+
+export type WithReason = {
+  reason: string;
+};
+
+export type City = {
+  id: string;
+  name: string;
+  region: string | null;
+  country: string;
+};
+
+export type CityText = string;
+
+export type Card = {
+  userId: string;
+  displayName: string;
+  age: number;
+  gender: 'woman' | 'man' | 'nonbinary';
+  bio: string;
+  city: string;
+  distanceKm: number;
+  verified: boolean;
+  causeIds: (
+    | 'animals'
+    | 'climate'
+    | 'oceans'
+    | 'wildlife'
+    | 'education'
+    | 'children'
+    | 'hunger'
+    | 'housing'
+    | 'health'
+    | 'mental_health'
+    | 'human_rights'
+    | 'refugees'
+    | 'lgbtq'
+    | 'arts'
+    | 'elders'
+    | 'water'
+  )[];
+  /**
+   * Empty only after a moderator removed the last one
+   */
+  photos: Photo[];
+  videoUrl: string | null;
+  /**
+   * The viewer's gift is waiting for this person
+   */
+  giftPending: boolean;
+};
+
+export type Filters = {
+  ageMin: number;
+  ageMax: number;
+  maxDistanceKm: number;
+  verifiedOnly: boolean;
+};
+
+export type FullCard = {
+  userId: string;
+  displayName: string;
+  age: number;
+  gender: 'woman' | 'man' | 'nonbinary';
+  bio: string;
+  city: string;
+  distanceKm: number;
+  verified: boolean;
+  causeIds: (
+    | 'animals'
+    | 'climate'
+    | 'oceans'
+    | 'wildlife'
+    | 'education'
+    | 'children'
+    | 'hunger'
+    | 'housing'
+    | 'health'
+    | 'mental_health'
+    | 'human_rights'
+    | 'refugees'
+    | 'lgbtq'
+    | 'arts'
+    | 'elders'
+    | 'water'
+  )[];
+  /**
+   * Empty only after a moderator removed the last one
+   */
+  photos: Photo[];
+  videoUrl: string | null;
+  /**
+   * The viewer's gift is waiting for this person
+   */
+  giftPending: boolean;
+  usuallyReplies: boolean;
+  matchId: string | null;
+  giftFromThemId: string | null;
+};
+
+export type OwnProfile = {
+  userId: string;
+  displayName: string;
+  /**
+   * YYYY-MM-DD
+   */
+  birthDate: string;
+  gender: 'woman' | 'man' | 'nonbinary';
+  seekingGenders: ('woman' | 'man' | 'nonbinary')[];
+  bio: string;
+  photoPaths: string[];
+  causeIds: (
+    | 'animals'
+    | 'climate'
+    | 'oceans'
+    | 'wildlife'
+    | 'education'
+    | 'children'
+    | 'hunger'
+    | 'housing'
+    | 'health'
+    | 'mental_health'
+    | 'human_rights'
+    | 'refugees'
+    | 'lgbtq'
+    | 'arts'
+    | 'elders'
+    | 'water'
+  )[];
+  ageMin: number;
+  ageMax: number;
+  maxDistanceKm: number;
+  verifiedOnly: boolean;
+  lat: number;
+  lng: number;
+  city: string;
+  paused: boolean;
+  photos: OwnPhoto[];
+};
+
+/**
+ * A place is `lat` and `lng`, the `cityId` of a search result, or a `city` name
+ */
+export type ProfileChanges = {
+  displayName?: string;
+  /**
+   * YYYY-MM-DD
+   */
+  birthDate?: string;
+  gender?: 'woman' | 'man' | 'nonbinary';
+  seekingGenders?: ('woman' | 'man' | 'nonbinary')[];
+  bio?: string;
+  photoPaths?: string[];
+  causeIds?: (
+    | 'animals'
+    | 'climate'
+    | 'oceans'
+    | 'wildlife'
+    | 'education'
+    | 'children'
+    | 'hunger'
+    | 'housing'
+    | 'health'
+    | 'mental_health'
+    | 'human_rights'
+    | 'refugees'
+    | 'lgbtq'
+    | 'arts'
+    | 'elders'
+    | 'water'
+  )[];
+  ageMin?: number;
+  ageMax?: number;
+  maxDistanceKm?: number;
+  verifiedOnly?: boolean;
+  lat?: number;
+  lng?: number;
+  city?: string;
+  paused?: boolean;
+  cityId?: string;
+};
+
+export type ProfileDetails = {
+  displayName: string;
+  /**
+   * YYYY-MM-DD
+   */
+  birthDate: string;
+  gender: 'woman' | 'man' | 'nonbinary';
+  seekingGenders: ('woman' | 'man' | 'nonbinary')[];
+  bio: string;
+  photoPaths: string[];
+  causeIds: (
+    | 'animals'
+    | 'climate'
+    | 'oceans'
+    | 'wildlife'
+    | 'education'
+    | 'children'
+    | 'hunger'
+    | 'housing'
+    | 'health'
+    | 'mental_health'
+    | 'human_rights'
+    | 'refugees'
+    | 'lgbtq'
+    | 'arts'
+    | 'elders'
+    | 'water'
+  )[];
+};
+
+export type SavedProfile = {
+  userId: string;
+  displayName: string;
+  /**
+   * YYYY-MM-DD
+   */
+  birthDate: string;
+  gender: 'woman' | 'man' | 'nonbinary';
+  seekingGenders: ('woman' | 'man' | 'nonbinary')[];
+  bio: string;
+  photoPaths: string[];
+  causeIds: (
+    | 'animals'
+    | 'climate'
+    | 'oceans'
+    | 'wildlife'
+    | 'education'
+    | 'children'
+    | 'hunger'
+    | 'housing'
+    | 'health'
+    | 'mental_health'
+    | 'human_rights'
+    | 'refugees'
+    | 'lgbtq'
+    | 'arts'
+    | 'elders'
+    | 'water'
+  )[];
+  ageMin: number;
+  ageMax: number;
+  maxDistanceKm: number;
+  verifiedOnly: boolean;
+  lat: number;
+  lng: number;
+  city: string;
+  paused: boolean;
+  photos: OwnPhoto[];
+  /**
+   * They moved too often today, so the old position stays
+   */
+  moveRefused: boolean;
+};
+
+export type WholeProfile = {
+  displayName: string;
+  /**
+   * YYYY-MM-DD
+   */
+  birthDate: string;
+  gender: 'woman' | 'man' | 'nonbinary';
+  seekingGenders: ('woman' | 'man' | 'nonbinary')[];
+  bio?: string;
+  photoPaths: string[];
+  causeIds: (
+    | 'animals'
+    | 'climate'
+    | 'oceans'
+    | 'wildlife'
+    | 'education'
+    | 'children'
+    | 'hunger'
+    | 'housing'
+    | 'health'
+    | 'mental_health'
+    | 'human_rights'
+    | 'refugees'
+    | 'lgbtq'
+    | 'arts'
+    | 'elders'
+    | 'water'
+  )[];
+  ageMin?: number;
+  ageMax?: number;
+  maxDistanceKm?: number;
+  verifiedOnly?: boolean;
+  lat?: number;
+  lng?: number;
+  city?: string;
+  paused?: boolean;
+  cityId?: string;
+};
+
+export type Claim = {
+  platform: 'ios' | 'android';
+  /**
+   * StoreKit's signed transaction, or Google Play's purchase token
+   */
+  receipt: string;
+};
+
+export type NotificationSettings = {
+  gifts: boolean;
+  matches: boolean;
+  messages: boolean;
+  reviews: boolean;
+};
+
+export type BlockedMember = {
+  userId: string;
+  displayName: string;
+  /**
+   * ISO 8601
+   */
+  createdAt: string;
+};
+
+export type ReportableMember = {
+  userId: string;
+  displayName: string;
+  connection: 'match' | 'gift';
+  /**
+   * ISO 8601
+   */
+  at: string;
+};
+
+export type PublicConfig = {
+  demo: boolean;
+  providers: {
+    apple: boolean;
+    google: {
+      webClientId: string;
+      iosClientId: string | null;
+    } | null;
+  };
+  links: {
+    terms: string;
+    privacy: string;
+    communityRules: string;
+    childSafety: string;
+    support: string;
+  };
+};
+
+export type OwnVideo = {
+  id: string;
+  storagePath: string;
+  status: 'in_review' | 'approved' | 'rejected';
+  durationSec: number;
+  rejectReason: string | null;
+  /**
+   * Null once rejected
+   */
+  url: string | null;
+};

@@ -1,0 +1,2 @@
+// Types only: apiTypes.d.ts is generated from the server's schemas.
+export {};
