@@ -11,3 +11,4 @@ export * from './profile.js';
 export * from './safety.js';
 export * from './signIn.js';
 export * from './text.js';
+export * from './words/index.js';
