@@ -1,6 +1,12 @@
 import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { object, string } from 'yup';
+import { Type } from 'typebox';
+import { parserFor } from '../platform/validation.js';
+
+const Text = Type.String({ minLength: 1 });
+const parseServiceAccount = parserFor(
+  Type.Object({ project_id: Text, client_email: Text, private_key: Text }),
+);
 
 /** @param {string} path */
 export function readAppleKey(path) {
@@ -11,8 +17,5 @@ export function readAppleKey(path) {
 
 /** @param {string} path */
 export function readServiceAccount(path) {
-  const text = string().required();
-  return object({ project_id: text, client_email: text, private_key: text }).validateSync(
-    JSON.parse(readFileSync(path, 'utf8')),
-  );
+  return parseServiceAccount(JSON.parse(readFileSync(path, 'utf8')));
 }

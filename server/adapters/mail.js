@@ -1,16 +1,21 @@
 import { createTransport } from 'nodemailer';
-import { boolean, string } from 'yup';
 import { CODE_MINUTES } from '../../src/common/rules/index.js';
-import { isLoopback, urlSetting } from '../platform/settingTypes.js';
+import {
+  flagSetting,
+  isLoopback,
+  mustBe,
+  textSetting,
+  urlSetting,
+} from '../platform/settingTypes.js';
 
 const TIMEOUT_MS = 8000;
 
 export const MAIL_SETTINGS = {
-  SMTP_URL: urlSetting(['smtp:', 'smtps:']).required(),
-  SMTP_ALLOW_CLEAR_TEXT: boolean().typeError('${path} must be true or false').default(false),
-  MAIL_FROM: string()
-    .required()
-    .matches(/\S@\S/, '${path} must be an address, such as "Name <hello@example.com>"'),
+  SMTP_URL: urlSetting(['smtp:', 'smtps:']),
+  SMTP_ALLOW_CLEAR_TEXT: flagSetting(false),
+  MAIL_FROM: textSetting(
+    mustBe((from) => /\S@\S/.test(from), 'an address, such as "Name <hello@example.com>"'),
+  ),
 };
 
 /**

@@ -1,26 +1,23 @@
-import { string } from 'yup';
-import { fileSetting, requiredWith } from '../platform/settingTypes.js';
+import { Type } from 'typebox';
+import { allOrNone, fileSetting, requiredWith, textSetting } from '../platform/settingTypes.js';
 import { readAppleKey, readServiceAccount } from './keyFiles.js';
 import { fcmPushAs } from './push.js';
 import { appleSignIn } from './signIn/apple.js';
 import { googleSignIn } from './signIn/google.js';
 
-const APPLE = [
-  'APPLE_SIGN_IN_CLIENT_ID',
-  'APPLE_SIGN_IN_TEAM_ID',
-  'APPLE_SIGN_IN_KEY_ID',
-  'APPLE_SIGN_IN_KEY_FILE',
-];
-
 /** Each service is off until it is given its settings. */
 export const SIGN_IN_AND_PUSH_SETTINGS = {
-  APPLE_SIGN_IN_CLIENT_ID: string().test(requiredWith(APPLE)),
-  APPLE_SIGN_IN_TEAM_ID: string().test(requiredWith(APPLE)),
-  APPLE_SIGN_IN_KEY_ID: string().test(requiredWith(APPLE)),
-  APPLE_SIGN_IN_KEY_FILE: fileSetting("Apple's .p8 key", readAppleKey).test(requiredWith(APPLE)),
-  GOOGLE_WEB_CLIENT_ID: string().test(requiredWith(['GOOGLE_IOS_CLIENT_ID'])),
-  GOOGLE_IOS_CLIENT_ID: string(),
-  FCM_SERVICE_ACCOUNT_FILE: fileSetting("a service account's JSON key", readServiceAccount),
+  ...allOrNone({
+    APPLE_SIGN_IN_CLIENT_ID: Type.String(),
+    APPLE_SIGN_IN_TEAM_ID: Type.String(),
+    APPLE_SIGN_IN_KEY_ID: Type.String(),
+    APPLE_SIGN_IN_KEY_FILE: fileSetting("Apple's .p8 key", readAppleKey),
+  }),
+  GOOGLE_WEB_CLIENT_ID: Type.Optional(textSetting(requiredWith(['GOOGLE_IOS_CLIENT_ID']))),
+  GOOGLE_IOS_CLIENT_ID: Type.Optional(Type.String()),
+  FCM_SERVICE_ACCOUNT_FILE: Type.Optional(
+    fileSetting("a service account's JSON key", readServiceAccount),
+  ),
 };
 
 /**

@@ -1,8 +1,8 @@
 import { X509Certificate, createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { createRemoteJWKSet } from 'jose';
-import { string } from 'yup';
-import { fileSetting, requiredWith } from '../platform/settingTypes.js';
+import { Type } from 'typebox';
+import { allOrNone, fileSetting, mustBe, textSetting } from '../platform/settingTypes.js';
 import { notificationHistory } from './appStore/history.js';
 import { appStore } from './appStore/index.js';
 import { readAppleKey, readServiceAccount } from './keyFiles.js';
@@ -28,31 +28,24 @@ function readAppleRoot(path) {
   throw new Error('Its fingerprint is that of another certificate');
 }
 
-/**
- * @template {Record<string, import('yup').StringSchema<string | undefined>>} Fields
- * @param {Fields} fields
- */
-function allOrNone(fields) {
-  const rule = requiredWith(Object.keys(fields));
-  const entries = Object.entries(fields).map(([name, field]) => [name, field.trim().test(rule)]);
-  return /** @type {Fields} */ (Object.fromEntries(entries));
-}
-
 /** Each store refuses every purchase until it is given all of its settings. */
 export const STORE_SETTINGS = {
   ...allOrNone({
-    APP_STORE_BUNDLE_ID: string(),
-    APP_STORE_APP_ID: string().matches(/^\d+$/, "${path} must be the app's numeric Apple ID"),
+    APP_STORE_BUNDLE_ID: Type.String(),
+    APP_STORE_APP_ID: textSetting(mustBe((id) => /^\d+$/.test(id), "the app's numeric Apple ID")),
     APP_STORE_ROOT_CERT_FILE: fileSetting('the certificate "Apple Root CA - G3"', readAppleRoot),
-    APP_STORE_ISSUER_ID: string(),
-    APP_STORE_KEY_ID: string(),
+    APP_STORE_ISSUER_ID: Type.String(),
+    APP_STORE_KEY_ID: Type.String(),
     APP_STORE_KEY_FILE: fileSetting("Apple's .p8 key", readAppleKey),
   }),
   ...allOrNone({
-    PLAY_PACKAGE_NAME: string(),
+    PLAY_PACKAGE_NAME: Type.String(),
     PLAY_SERVICE_ACCOUNT_FILE: fileSetting("a service account's JSON key", readServiceAccount),
-    PLAY_PUSH_AUDIENCE: string(),
-    PLAY_PUSH_EMAIL: string().lowercase().email(),
+    PLAY_PUSH_AUDIENCE: Type.String(),
+    PLAY_PUSH_EMAIL: Type.String({
+      clean: (/** @type {string} */ text) => text.toLowerCase(),
+      checks: [mustBe((email) => /^[^\s@]+@[^\s@]+$/.test(email), 'an e-mail address')],
+    }),
   }),
 };
 

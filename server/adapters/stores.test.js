@@ -4,7 +4,6 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
-import { object } from 'yup';
 import { sandboxAppStore } from '../demo/store/apple.js';
 import { createChain, rootOf } from '../demo/store/chain.js';
 import { sandboxPlay } from '../demo/store/google.js';
@@ -23,7 +22,7 @@ function file(name, contents) {
   return join(folder, name);
 }
 
-const read = (env) => readSettings(object(STORE_SETTINGS), env);
+const read = (env) => readSettings(STORE_SETTINGS, env);
 const demoChain = await createChain();
 const demoShops = { ios: sandboxAppStore(demoChain), android: sandboxPlay('secret') };
 const unconfigured = await startServer({

@@ -62,7 +62,7 @@ test('a database that no server has prepared is refused', NEEDS_POSTGRES, async 
 
 test('a missing setting or a wrong month is named, with no stack trace', async () => {
   for (const [args, message] of [
-    [['audit'], /^Check these settings:\n- DATABASE_URL is a required field\n$/],
+    [['audit'], /^Check these settings:\n- DATABASE_URL is required\n$/],
     [['statement', '2030-13'], /as 2030-06/],
     [['statement'], /missing required argument 'month'/],
   ]) {

@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
-import { object, string } from 'yup';
+import { Type } from 'typebox';
 import { STORAGE_SETTINGS, openStorage } from '../adapters/storage/index.js';
 import { systemClock } from '../platform/clock.js';
-import { SETTINGS, readSettings } from '../platform/config.js';
+import { defaultConfig, readSettings } from '../platform/config.js';
 import { createContext } from '../platform/context.js';
 import { connectPostgres } from '../platform/database/connect.js';
 import { sqlState } from '../platform/database/sql.js';
@@ -27,18 +27,18 @@ const UNDEFINED_TABLE = '42P01';
  */
 export async function withContext(work, { storage = false, secret = false } = {}) {
   const settings = readSettings(
-    object({
-      DATABASE_URL: string().required(),
-      APP_SECRET: secret ? string().required() : string().default(randomBytes(32).toString('hex')),
-    }),
+    {
+      DATABASE_URL: Type.String(),
+      APP_SECRET: Type.String(secret ? {} : { default: randomBytes(32).toString('hex') }),
+    },
     process.env,
   );
-  const media = storage && openStorage(readSettings(object(STORAGE_SETTINGS), process.env));
+  const media = storage && openStorage(readSettings(STORAGE_SETTINGS, process.env));
   const log = createLog('error', process.stderr);
   const db = connectPostgres(settings.DATABASE_URL, log);
   try {
     const context = createContext({
-      config: SETTINGS.cast(settings, { assert: false }),
+      config: { ...defaultConfig(), ...settings },
       db,
       log,
       clock: systemClock,

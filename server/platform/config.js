@@ -1,66 +1,71 @@
-import { ValidationError, number, object, string } from 'yup';
+import { Type } from 'typebox';
 import { SIGN_IN_AND_PUSH_SETTINGS } from '../adapters/signInAndPush.js';
 import { SetupError } from './errors.js';
+import { countSetting } from './settingTypes.js';
+import { findProblems } from './validation.js';
+
+/** @import { Static, TObject, TProperties } from 'typebox' */
+/** @import { SettingOptions } from './settingTypes.js' */
 
 /** @typedef {ReturnType<typeof loadConfig>} Config */
 
-const MIN_SECRET_LENGTH = 32;
-
-const count = (/** @type {number} */ fallback) =>
-  number().typeError('${path} must be a number').integer().min(1).default(fallback);
-
-const link = () => string().required();
-
 /** Every setting, by its name in the environment. */
-export const SETTINGS = object({
-  HOST: string().default('127.0.0.1'),
-  PORT: count(4000).min(0).max(65535),
-  PUBLIC_URL: string(),
-  TRUST_PROXY: string(),
-  LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-  APP_SECRET: string().required().min(MIN_SECRET_LENGTH),
-  FFMPEG_PATH: string().default('ffmpeg'),
+export const SETTINGS = {
+  HOST: Type.String({ default: '127.0.0.1' }),
+  PORT: countSetting(4000, { minimum: 0, maximum: 65535 }),
+  PUBLIC_URL: Type.Optional(Type.String()),
+  TRUST_PROXY: Type.Optional(Type.String()),
+  LOG_LEVEL: Type.Enum(['debug', 'info', 'warn', 'error', 'silent'], { default: 'info' }),
+  APP_SECRET: Type.String({ minLength: 32 }),
+  FFMPEG_PATH: Type.String({ default: 'ffmpeg' }),
 
-  TERMS_URL: link(),
-  PRIVACY_URL: link(),
-  COMMUNITY_RULES_URL: link(),
-  CHILD_SAFETY_URL: link(),
-  SUPPORT_URL: link(),
+  TERMS_URL: Type.String(),
+  PRIVACY_URL: Type.String(),
+  COMMUNITY_RULES_URL: Type.String(),
+  CHILD_SAFETY_URL: Type.String(),
+  SUPPORT_URL: Type.String(),
 
-  MEMBER_REQUESTS_PER_MINUTE: count(600),
-  ADDRESS_REQUESTS_PER_MINUTE: count(300),
-  MESSAGES_PER_MINUTE: count(300),
-  UPLOADS_PER_HOUR: count(60),
-  REPORTS_PER_DAY: count(30),
-  POSES_PER_DAY: count(10),
-  SANDBOX_CREDITS_PER_ACCOUNT: count(1000).min(0),
+  MEMBER_REQUESTS_PER_MINUTE: countSetting(600),
+  ADDRESS_REQUESTS_PER_MINUTE: countSetting(300),
+  MESSAGES_PER_MINUTE: countSetting(300),
+  UPLOADS_PER_HOUR: countSetting(60),
+  REPORTS_PER_DAY: countSetting(30),
+  POSES_PER_DAY: countSetting(10),
+  SANDBOX_CREDITS_PER_ACCOUNT: countSetting(1000, { minimum: 0 }),
 
   ...SIGN_IN_AND_PUSH_SETTINGS,
-});
+};
 
 /**
  * Reads settings, or names every one that is missing or wrong. An empty one counts as unset.
- * @template {import('yup').AnyObjectSchema} Schema
- * @param {Schema} schema
+ * @template {TProperties} Fields
+ * @param {Fields} fields
  * @param {Record<string, string | undefined>} env
  * @param {string[]} [otherProblems] found elsewhere, to be named with these
- * @returns {import('yup').InferType<Schema>}
+ * @returns {Static<TObject<Fields>>}
  */
-export function readSettings(schema, env, otherProblems = []) {
-  const given = Object.entries(env).filter(([, value]) => value);
-  const problems = [...otherProblems];
-  try {
-    const settings = schema.validateSync(Object.fromEntries(given), {
-      abortEarly: false,
-      stripUnknown: true,
-    });
-    if (!problems.length) return settings;
-  } catch (error) {
-    if (!(error instanceof ValidationError)) throw error;
-    problems.push(...error.errors);
+export function readSettings(fields, env, otherProblems = []) {
+  const options = Object.entries(/** @type {Record<string, SettingOptions>} */ (fields));
+  /** @type {Record<string, unknown>} */
+  const settings = {};
+  for (const [name, { clean = String }] of options) {
+    if (env[name]) settings[name] = clean(env[name]);
   }
-  throw new SetupError(['Check these settings:', ...problems.sort()].join('\n- '));
+
+  const problems = findProblems(Type.Object(fields), settings);
+  for (const [name, { checks = [] }] of options) {
+    const problem = checks.map((check) => check(settings[name], settings)).find(Boolean);
+    if (problem) problems[name] ??= `${name} ${problem}`;
+  }
+
+  const all = [...otherProblems, ...Object.values(problems)];
+  if (all.length) throw new SetupError(['Check these settings:', ...all.sort()].join('\n- '));
+  return /** @type {Static<TObject<Fields>>} */ (settings);
 }
+
+/** For a command that serves no requests, and so needs none of the required settings. */
+export const defaultConfig = () =>
+  /** @type {Config} */ (readSettings(Type.Partial(Type.Object(SETTINGS)).properties, {}));
 
 /** @param {Record<string, string | undefined>} env */
 export function loadConfig(env) {

@@ -11,6 +11,7 @@ const options = {
 };
 const exact = new Ajv({ ...options, strictNumbers: true, validateFormats: false });
 const fromText = new Ajv({ ...options, strictNumbers: true, coerceTypes: true });
+const thorough = new Ajv({ ...options, coerceTypes: true, allErrors: true });
 
 /**
  * A function that returns its input if it fits the schema, and otherwise refuses it by field name.
@@ -25,7 +26,10 @@ export function parserFor(schema, { coerce = false } = {}) {
   let fits;
   return (input) => {
     fits ??= (coerce ? fromText : exact).compile(schema);
-    if (!fits(input)) throw describe(/** @type {ErrorObject[]} */ (fits.errors)[0]);
+    if (!fits(input)) {
+      const [field, problem] = describe(/** @type {ErrorObject[]} */ (fits.errors)[0]);
+      throw invalid({ [field]: `${problem}.` });
+    }
     for (const [field, value] of Object.entries(/** @type {object} */ (input))) {
       // Ajv reads the text "Infinity" as a number, and then checks no limit on it.
       if (value === Infinity || value === -Infinity) {
@@ -37,7 +41,22 @@ export function parserFor(schema, { coerce = false } = {}) {
   };
 }
 
-/** @param {ErrorObject} error */
+/**
+ * What is wrong with each field of the operator's own input, where every value is text. It fills
+ * in defaults and converts values in place.
+ * @param {TSchema} schema
+ * @param {object} input
+ * @returns {Record<string, string>}
+ */
+export function findProblems(schema, input) {
+  thorough.validate(schema, input);
+  return Object.fromEntries((thorough.errors ?? []).map(describe).reverse());
+}
+
+/**
+ * @param {ErrorObject} error
+ * @returns {[field: string, problem: string]}
+ */
 function describe({ instancePath, keyword, message, params }) {
   const field = instancePath.split('/')[1] ?? params.missingProperty ?? 'body';
   /** @type {Record<string, string | undefined>} */
@@ -46,7 +65,7 @@ function describe({ instancePath, keyword, message, params }) {
     pattern: 'is not valid',
     enum: `must be one of: ${params.allowedValues?.join(', ')}`,
   };
-  return invalid({ [field]: `${field} ${plainer[keyword] ?? message}.` });
+  return [field, `${field} ${plainer[keyword] ?? message}`];
 }
 
 /**

@@ -1,13 +1,23 @@
 import { accessSync, constants, statSync } from 'node:fs';
-import { string } from 'yup';
+import { Type } from 'typebox';
 import { Refusal } from '../../platform/errors.js';
-import { requiredWith, urlSetting } from '../../platform/settingTypes.js';
+import { allOrNone, mustBe, textSetting, urlSetting } from '../../platform/settingTypes.js';
 import { diskStorage } from './disk.js';
 import { s3Storage } from './s3.js';
 
 /** @import { Storage } from '../types.js' */
 
-const S3 = ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'];
+const S3_SETTINGS = allOrNone({
+  S3_ENDPOINT: urlSetting(['https:', 'http:']),
+  S3_BUCKET: Type.String(),
+  S3_ACCESS_KEY_ID: Type.String(),
+  S3_SECRET_ACCESS_KEY: Type.String(),
+});
+
+/** @type {import('../../platform/settingTypes.js').Check} */
+const folderOrS3 = (folder, settings) =>
+  Boolean(folder) === Object.keys(S3_SETTINGS).some((name) => settings[name]) &&
+  'or the S3_ settings must be set, and not both';
 
 /** @param {string} path */
 function isWritableFolder(path) {
@@ -21,22 +31,14 @@ function isWritableFolder(path) {
 
 /** The folder is never created here: a missing one is usually a volume that was not mounted. */
 export const STORAGE_SETTINGS = {
-  MEDIA_DIR: string()
-    .test(
-      'one place',
-      'Set either MEDIA_DIR or the S3_ settings',
-      (folder, { parent }) => Boolean(folder) !== S3.some((name) => parent[name]),
-    )
-    .test(
-      'folder',
-      '${path} must be an existing folder that this user can write to',
-      (folder) => !folder || isWritableFolder(folder),
+  MEDIA_DIR: Type.Optional(
+    textSetting(
+      folderOrS3,
+      mustBe(isWritableFolder, 'an existing folder that this user can write to'),
     ),
-  S3_ENDPOINT: urlSetting(['https:', 'http:']).test(requiredWith(S3)),
-  S3_BUCKET: string().test(requiredWith(S3)),
-  S3_REGION: string().default('us-east-1'),
-  S3_ACCESS_KEY_ID: string().test(requiredWith(S3)),
-  S3_SECRET_ACCESS_KEY: string().test(requiredWith(S3)),
+  ),
+  ...S3_SETTINGS,
+  S3_REGION: Type.String({ default: 'us-east-1' }),
 };
 
 /**
