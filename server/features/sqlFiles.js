@@ -10,6 +10,7 @@ export const SQL_FILES = [
   'profiles/distanceAndAge.sql',
   'purchases/refunds.sql',
   'verification/badge.sql',
+  'discovery/sql/listed.sql',
   'discovery/sql/index.sql',
   'discovery/sql/hidden.sql',
   'discovery/sql/rings.sql',

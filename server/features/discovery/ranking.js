@@ -12,7 +12,7 @@ import { lapsedBy } from './lapsedSwipes.js';
 
 /**
  * The people a viewer is shown next, best first. The search runs inside the database, in
- * migrations/043-discovery-search.sql. A viewer without a profile is shown nobody.
+ * sql/search.sql. A viewer without a profile is shown nobody.
  * @param {Pick<Scope, 'db' | 'now'>} scope
  * @param {string} viewerId
  * @param {{ count: number, after?: Rank }} range

@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { sql } from 'kysely';
+import {
+  AGE_RANGE,
+  CAUSE_COUNT,
+  CAUSE_IDS,
+  DISTANCE_RANGE_KM,
+  GENDERS,
+} from '../../../src/common/rules/index.js';
 import { DAY, before } from '../../platform/clock.js';
+import { migrate } from '../../platform/database/migrate.js';
 import { createTestDatabase } from '../../testing/database.js';
 import { loadBruteForce } from '../../testing/population/bruteForce.js';
 import { editAtRandom } from '../../testing/population/edits.js';
@@ -13,6 +21,8 @@ import {
   insertPeople,
 } from '../../testing/population/people.js';
 import { createRandom } from '../../testing/population/random.js';
+import { causeMask } from '../profiles/saveProfile.js';
+import { SQL_FILES } from '../sqlFiles.js';
 import { rank } from './ranking.js';
 
 const { db, close } = await createTestDatabase();
@@ -22,7 +32,7 @@ const random = createRandom(7);
 const START = new Date('2031-02-28T23:59:59Z');
 const CITY = { lat: 51.5, lng: -0.12 };
 
-// Each place is crowded enough for the walk, while viewers with narrow filters stay below it.
+// Each place is crowded enough for the ring search, while viewers with narrow filters stay below it.
 const crowd = (count, centre, meanKm) =>
   Array.from({ length: count }, () => {
     const person = drawPerson(random, START, drawHome(random, centre, meanKm));
@@ -61,7 +71,7 @@ async function assertExact(now) {
 test('equals a brute force in a city, at the poles and across the antimeridian', async () => {
   const bruteForce = await assertExact(START);
   const sizes = viewerIds.map((viewerId) => bruteForce(viewerId).length);
-  assert.ok(sizes.filter((size) => size > 250).length > 20, 'some viewers need the walk');
+  assert.ok(sizes.filter((size) => size > 250).length > 20, 'some viewers need the ring search');
   assert.ok(sizes.filter((size) => size > 0 && size < 100).length > 20, 'and some do not');
 });
 
@@ -102,8 +112,25 @@ test('follows edits, moves, swipes, matches, blocks and lifted blocks', async ()
   }
   await assertExact(START);
   await sql`update users set status = 'active' where status = 'blocked'`.execute(db);
-  await sql`update profiles set paused = false`.execute(db);
+  await sql`update users set absence = 'none', restricted_at = null, suspended_until = null`.execute(
+    db,
+  );
+  await sql`update profiles set paused = false, has_visible_photo = true`.execute(db);
   await assertExact(START);
+});
+
+test('rebuilds the tables that a migration emptied, as the triggers had them', async () => {
+  const read = async () => {
+    const { rows } = await sql`
+      select entry::text from discovery_index entry
+      union all select entry::text from discovery_hidden entry order by 1`.execute(db);
+    return rows;
+  };
+  const kept = await read();
+  await sql`truncate discovery_index, discovery_hidden`.execute(db);
+  await db.updateTable('sqlSources').set({ checksum: 'outdated' }).execute();
+  await migrate(db, SQL_FILES);
+  assert.deepEqual(await read(), kept);
 });
 
 const numbers = new Map();
@@ -114,12 +141,13 @@ async function rowsOf(userId) {
   return (await select.execute(db)).rows;
 }
 
-async function addPerson() {
+async function addPerson(details) {
   const person = {
     ...drawPerson(random, START, CITY),
     status: 'active',
     paused: false,
     verification: 'none',
+    ...details,
   };
   await insertPeople(db, [person]);
   const { rows } = await sql`select number from users where id = ${person.user_id}`.execute(db);
@@ -189,4 +217,68 @@ test('an account blocked during a move stays out of the index', async () => {
     ]);
     assert.deepEqual(await rowsOf(userId), []);
   }
+});
+
+// The SQL cannot import the rule book. These fail when the rule book changes and the SQL has not.
+
+const OPEN_TO_ALL = {
+  seeking_genders: [...GENDERS],
+  age_min: AGE_RANGE.min,
+  age_max: AGE_RANGE.max,
+  max_distance_km: DISTANCE_RANGE_KM.max,
+  verified_only: false,
+};
+const withCauses = (causeIds) => ({ cause_ids: causeIds, cause_mask: causeMask(causeIds) });
+
+test('every gender in the rule book finds and is found by every other, and only if sought', async () => {
+  const home = { lat: -30, lng: 20, ...OPEN_TO_ALL };
+  const people = [];
+  for (const gender of GENDERS) {
+    for (const sought of GENDERS) {
+      people.push({
+        gender,
+        sought,
+        id: await addPerson({ ...home, gender, seeking_genders: [sought] }),
+      });
+    }
+  }
+  for (const { gender, sought } of people) {
+    const viewerId = await addPerson({ ...home, gender, seeking_genders: [sought] });
+    const found = idsOf(await rank({ db, now: START }, viewerId, { count: 100 }));
+    const mutual = people.find((other) => other.gender === sought && other.sought === gender);
+    assert.deepEqual(found, [mutual.id], `${gender} seeking ${sought}`);
+    await sql`delete from users where id = ${viewerId}`.execute(db);
+  }
+});
+
+test('every cause in the rule book counts, up to the most that a member may pick', async () => {
+  for (let first = 0; first < CAUSE_IDS.length; first += CAUSE_COUNT.max) {
+    const causeIds = [...CAUSE_IDS, ...CAUSE_IDS].slice(first, first + CAUSE_COUNT.max);
+    const twin = { ...CITY, ...OPEN_TO_ALL, ...withCauses(causeIds) };
+    const [viewerId, twinId] = [await addPerson(twin), await addPerson(twin)];
+    const ranks = await rank({ db, now: START }, viewerId, { count: 21 });
+    assert.equal(ranks.find(({ userId }) => userId === twinId)?.score, 100 * CAUSE_COUNT.max);
+  }
+});
+
+test("the database's checks allow what the rule book allows, and no more", async () => {
+  const causes = (count) => withCauses(CAUSE_IDS.slice(0, count));
+  const allowed = [
+    causes(CAUSE_COUNT.min),
+    causes(CAUSE_COUNT.max),
+    { max_distance_km: DISTANCE_RANGE_KM.min },
+    OPEN_TO_ALL,
+  ];
+  const refused = [
+    causes(CAUSE_COUNT.min - 1),
+    causes(CAUSE_COUNT.max + 1),
+    { max_distance_km: DISTANCE_RANGE_KM.min - 1 },
+    { max_distance_km: DISTANCE_RANGE_KM.max + 1 },
+    { age_min: AGE_RANGE.min - 1 },
+    { age_max: AGE_RANGE.max + 1 },
+    { gender: 'not in the rule book' },
+    { seeking_genders: [...GENDERS, 'one more'] },
+  ];
+  for (const details of allowed) await addPerson(details);
+  for (const details of refused) await assert.rejects(addPerson(details), /check constraint/);
 });

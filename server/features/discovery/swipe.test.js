@@ -61,6 +61,34 @@ test('a gift keeps two people visible to each other when filters change', async 
   assert.equal((await ok(ada.get(`/profiles/${ben.id}`))).giftPending, true);
 });
 
+test('someone who is not listed takes no new likes or gifts, and keeps their connections', async () => {
+  const { now } = server.context.scope();
+  const account = (id, change) => server.db.updateTable('users').set(change).where('id', '=', id);
+  const profile = (id, change) =>
+    server.db.updateTable('profiles').set(change).where('userId', '=', id);
+  const place = { lat: -40, lng: 60, credits: 30 };
+  const [stranger, friend] = [await server.member(place), await server.member(place)];
+  for (const [update, change] of [
+    [profile, { paused: true }],
+    [profile, { hasVisiblePhoto: false }],
+    [account, { absence: 'away' }],
+    [account, { restrictedAt: now }],
+    [account, { suspendedUntil: now }],
+  ]) {
+    const member = await server.member(place);
+    await server.match(member, friend);
+    await update(member.id, change).execute();
+    const { items } = await ok(stranger.get('/discover'));
+    assert.deepEqual(
+      items.map((card) => card.userId),
+      [friend.id],
+    );
+    await refused(swipe(stranger, member), 404, 'not_found');
+    await refused(server.gift(stranger, member), 404, 'not_found');
+    await ok(friend.get(`/profiles/${member.id}`));
+  }
+});
+
 test('nobody can swipe on themselves, or on an account without a profile', async () => {
   const ada = await server.member();
   await refused(swipe(ada, ada), 404, 'not_found');

@@ -43,7 +43,7 @@ export async function sendGift(tx, senderId, order) {
   if (recipient.matchId) throw new Refusal('already_matched');
   await expireOverdueGifts(tx, [senderId, recipientId]);
   await refuseIfGiftWaits(tx, senderId, recipientId);
-  if (recipient.paused) throw new Refusal('not_found');
+  if (!recipient.isListed) throw new Refusal('not_found');
   await refuseIfLatelyDeclined(tx, senderId, recipientId);
   await refuseIfOverDailyLimit(tx, senderId);
   if ((await balanceOf(tx, senderId)) < creditsSpent) throw new Refusal('insufficient_credits');

@@ -45,11 +45,11 @@ export function isPair(viewerId, otherId) {
 
 /**
  * The one gate for reading, liking and gifting: people see each other if each is within the other's
- * gender and age filters, or if there is a gift or a match between them.
+ * gender and age filters and the target is listed, or if there is a gift or a match between them.
  * @param {Scope} scope
  * @param {string} viewerId
  * @param {string} targetId
- * @returns {Promise<{ paused: boolean, matchId: string | null }>}
+ * @returns {Promise<{ isListed: boolean, matchId: string | null }>}
  */
 export async function requireVisible({ db, now }, viewerId, targetId) {
   const today = utcDate(now);
@@ -64,14 +64,21 @@ export async function requireVisible({ db, now }, viewerId, targetId) {
     where (sender_id = me.user_id and recipient_id = them.user_id)
       or (sender_id = them.user_id and recipient_id = me.user_id)
   )`;
+  const isListed = sql`is_listed(their_account, them)`;
   const isVisible = sql`not ${isGone(viewerId, them)}
-    and ((not them.paused and ${withinFilters}) or ${shareAGift} or ${matchId} is not null)`;
+    and ((${isListed} and ${withinFilters}) or ${shareAGift} or ${matchId} is not null)`;
 
   const found = await db
     .selectFrom('profiles as me')
     .innerJoin('users', 'users.id', 'me.userId')
     .leftJoin('profiles as them', (join) => join.on('them.userId', '=', targetId))
-    .select(['them.paused', matchId.as('matchId'), isVisible.as('isVisible'), 'users.status'])
+    .leftJoin('users as theirAccount', 'theirAccount.id', 'them.userId')
+    .select([
+      isListed.as('isListed'),
+      matchId.as('matchId'),
+      isVisible.as('isVisible'),
+      'users.status',
+    ])
     .where('me.userId', '=', viewerId)
     .executeTakeFirst();
   if (!found) throw new Refusal('profile_required');
@@ -79,5 +86,5 @@ export async function requireVisible({ db, now }, viewerId, targetId) {
   if (!found.isVisible || found.status !== 'active' || viewerId === targetId) {
     throw new Refusal('not_found', { message: 'This profile is no longer available.' });
   }
-  return { paused: Boolean(found.paused), matchId: found.matchId };
+  return { isListed: Boolean(found.isListed), matchId: found.matchId };
 }

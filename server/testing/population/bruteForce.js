@@ -61,6 +61,7 @@ async function readPeople(db, now) {
     .innerJoin('users', 'users.id', 'userId')
     .select(['userId', 'birthDate', 'gender', 'seekingGenders', 'causeIds', 'lat', 'lng', 'paused'])
     .select(['maxDistanceKm', 'ageMin', 'ageMax', 'verifiedOnly', 'verification', 'status'])
+    .select(['hasVisiblePhoto', 'absence', 'restrictedAt', 'suspendedUntil'])
     .select(sql`(extract(epoch from last_active_at) * 1000000)::bigint`.as('activeMicroseconds'))
     .execute();
   return rows.map((row) => {
@@ -68,7 +69,10 @@ async function readPeople(db, now) {
     const hadBirthday = today.slice(5) >= row.birthDate.slice(5);
     return {
       userId: row.userId,
-      isShown: row.status === 'active' && !row.paused,
+      isShown:
+        row.status === 'active' &&
+        row.hasVisiblePhoto &&
+        !(row.paused || row.absence === 'away' || row.restrictedAt || row.suspendedUntil),
       age: parseInt(today) - parseInt(row.birthDate) - (hadBirthday ? 0 : 1),
       point: [Math.cos(lat) * Math.cos(lng), Math.cos(lat) * Math.sin(lng), Math.sin(lat)],
       activeAt: Number(row.activeMicroseconds),

@@ -37,6 +37,10 @@ export async function editAtRandom({ db, now }, random, { viewerId, userId }) {
     copy('verification'),
     sql`update profiles set paused = not paused where user_id = ${userId}`,
     sql`update users set status = ${random.pick(['blocked', 'deleted'])} where id = ${userId}`,
+    sql`update profiles set has_visible_photo = false where user_id = ${userId}`,
+    sql`update users set absence = ${random.pick(['warned', 'away'])} where id = ${userId}`,
+    sql`update users set restricted_at = ${now} where id = ${userId}`,
+    sql`update users set suspended_until = ${now} where id = ${userId}`,
     sql`update users set last_active_at = ${now} where id = ${userId}`,
     sql`insert into blocks (blocker_id, blocked_id, created_at)
       values (${sql.join(pair)}, ${now}) on conflict do nothing`,

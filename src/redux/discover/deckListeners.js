@@ -34,7 +34,7 @@ function hasSearchChanged(state, before) {
 }
 
 /**
- * Keeps the deck full and true.
+ * Fetches more cards before the deck runs out, and refreshes it when the search changes.
  * @param {Listen} listen
  */
 export function listenToDeck(listen) {

@@ -63,7 +63,7 @@ export const deckSlice = createSlice({
   name: 'deck',
   initialState,
   reducers: {
-    /** The member's filters, causes or place changed, so these cards answer an old question. */
+    /** The member's filters, causes or place changed, so these cards no longer apply. */
     searchChanged: (deck) => ({ ...initialState, removedIds: deck.removedIds }),
   },
   extraReducers: (builder) =>

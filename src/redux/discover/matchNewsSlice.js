@@ -11,7 +11,7 @@ import { createSlice } from '@reduxjs/toolkit';
  * @property {boolean} told
  */
 
-/** Mutual likes heard of since launch. Each is told once, though it can be heard of twice. */
+/** Mutual likes since launch. Each is shown once, though both a reply and an event can report it. */
 export const matchNewsSlice = createSlice({
   name: 'matchNews',
   initialState: { busy: false, news: /** @type {MatchNews[]} */ ([]) },
@@ -30,7 +30,7 @@ export const matchNewsSlice = createSlice({
     },
   },
   selectors: {
-    /** One's own match waits for the hand to be free. */
+    /** A match made by the member's own swipe opens a screen, so it waits while the deck is busy. */
     selectDueNews: ({ news, busy }) => news.find(({ told, byMe }) => !told && !(byMe && busy)),
     selectNewMatch: ({ news }, /** @type {string} */ matchId) =>
       news.find(({ match }) => match.id === matchId)?.match,

@@ -61,7 +61,7 @@ export function Deck({ viewerCauseIds, covered, onPlay, whenEmpty }) {
     [dispatch, navigation, online, onPlay],
   );
 
-  // A card can be taken from under the finger, and then no gesture ends.
+  // If the top card is removed during a drag, its gesture never ends, so reset the flag here.
   useEffect(() => void dispatch(deckBusyChanged(covered)), [covered, dispatch, top?.userId]);
   usePhotosAhead(cards);
   useAnnouncement(top && focused ? strings.card.nameAndAge(top.displayName, top.age) : undefined);

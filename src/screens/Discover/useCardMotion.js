@@ -22,12 +22,12 @@ import { COMMIT_DISTANCE, swipeOf } from './swipeOf';
 const RESTING_SCALE = 0.9;
 const DEGREES_PER_POINT = 0.05;
 const SETTLE = { duration: 420, dampingRatio: 0.72 };
-const THROWN = { duration: 260, easing: Easing.out(Easing.quad) };
+const AFTER_DRAG = { duration: 260, easing: Easing.out(Easing.quad) };
 // A pressed card starts slowly, so that its stamp can be read.
-const DEALT = { duration: 380, easing: Easing.in(Easing.quad) };
+const AFTER_PRESS = { duration: 380, easing: Easing.in(Easing.quad) };
 
 /**
- * All of a card's movement. It runs on the UI thread, and React hears only of the outcome.
+ * All of a card's movement. It runs on the UI thread, and React is told only the outcome.
  * @param {object} card
  * @param {string} card.userId
  * @param {string | undefined} card.coveredBy whose card lies on this one
@@ -47,7 +47,7 @@ export function useCardMotion({ userId, coveredBy, exit, pull, onHold, onSwipe, 
   const lean = useDerivedValue(() => Math.max(-1, Math.min(1, x.get() / COMMIT_DISTANCE)));
 
   const fly = useCallback(
-    (/** @type {SwipeAction} */ action, /** @type {typeof THROWN} */ timing) => {
+    (/** @type {SwipeAction} */ action, /** @type {typeof AFTER_DRAG} */ timing) => {
       'worklet';
       if (flying.get()) return;
       flying.set(true);
@@ -71,7 +71,7 @@ export function useCardMotion({ userId, coveredBy, exit, pull, onHold, onSwipe, 
       if (flying.get()) return;
       const action = canceled ? null : swipeOf(translationX, velocityX);
       if (action) {
-        fly(action, THROWN);
+        fly(action, AFTER_DRAG);
         scheduleOnRN(onSwipe, action);
       } else {
         x.set(withSpring(0, SETTLE));
@@ -82,8 +82,8 @@ export function useCardMotion({ userId, coveredBy, exit, pull, onHold, onSwipe, 
 
   useEffect(() => {
     if (!exit) return undefined;
-    fly(exit, DEALT);
-    const timer = setTimeout(onGone, DEALT.duration);
+    fly(exit, AFTER_PRESS);
+    const timer = setTimeout(onGone, AFTER_PRESS.duration);
     return () => clearTimeout(timer);
   }, [exit, fly, onGone]);
 
@@ -104,14 +104,14 @@ export function useCardMotion({ userId, coveredBy, exit, pull, onHold, onSwipe, 
   }, [coveredBy, raised]);
 
   const style = useAnimatedStyle(() => {
-    const sunk = 1 - raised.get();
+    const lowered = 1 - raised.get();
     return {
       opacity: Math.min(1, 5 * (1 - Math.abs(x.get()) / offScreen)),
       transform: [
         { translateX: x.get() },
         { translateY: y.get() },
         { rotate: `${(x.get() * DEGREES_PER_POINT).toFixed(2)}deg` },
-        { scale: 1 - sunk * (1 - RESTING_SCALE) },
+        { scale: 1 - lowered * (1 - RESTING_SCALE) },
       ],
     };
   });

@@ -17,9 +17,9 @@ import { Photo } from '../../components/media/Photo';
 /** @import { SharedValue } from 'react-native-reanimated' */
 
 const MEET_MS = 380;
-const SEAL = 60;
+const BADGE_SIZE = 60;
 const SMALLEST = 80;
-/** About what the words and buttons need; the prints shrink to leave it. */
+/** About what the words and buttons need; the photos shrink to leave it. */
 const WORDS_HEIGHT = 380;
 const HEARTS = Array.from({ length: 14 }, (_, index) => index);
 
@@ -34,7 +34,7 @@ function Portrait({ url, side, width, arrival }) {
     ],
   }));
   return (
-    <Animated.View style={[styles.print, { width, height: width * 1.3 }, moving]}>
+    <Animated.View style={[styles.frame, { width, height: width * 1.3 }, moving]}>
       <Photo url={url} fallbackIcon="person" style={styles.photo} />
     </Animated.View>
   );
@@ -61,7 +61,7 @@ function FlyingHeart({ index, reach, burst }) {
 }
 
 /**
- * Two prints that slide together and are sealed with a heart. Reduced motion shows only the end.
+ * Two photos that slide together, with a heart between them. Reduced motion shows only the end.
  * @param {{ mine?: string, theirs?: string }} props each photo's URL
  */
 export function Portraits({ mine, theirs }) {
@@ -72,27 +72,29 @@ export function Portraits({ mine, theirs }) {
     Math.max(SMALLEST, (window.height - WORDS_HEIGHT) / 2.2),
   );
   const arrival = useSharedValue(0);
-  const sealed = useSharedValue(0);
+  const badgeScale = useSharedValue(0);
   const burst = useSharedValue(0);
 
   useEffect(() => {
     arrival.set(withSpring(1, { duration: 700, dampingRatio: 0.7 }));
-    sealed.set(withDelay(MEET_MS, withSpring(1, { duration: 600, dampingRatio: 0.45 })));
+    badgeScale.set(withDelay(MEET_MS, withSpring(1, { duration: 600, dampingRatio: 0.45 })));
     burst.set(
       withDelay(MEET_MS, withTiming(1, { duration: 2400, easing: Easing.out(Easing.cubic) })),
     );
-  }, [arrival, burst, sealed]);
-  const popping = useAnimatedStyle(() => ({ transform: [{ scale: sealed.get() }] }));
+  }, [arrival, burst, badgeScale]);
+  const popping = useAnimatedStyle(() => ({ transform: [{ scale: badgeScale.get() }] }));
 
   return (
-    <Decoration style={[styles.stage, { height: width * 1.3 + SEAL }]}>
-      <View style={[styles.glow, { width: width * 1.3 + SEAL, height: width * 1.3 + SEAL }]} />
+    <Decoration style={[styles.stage, { height: width * 1.3 + BADGE_SIZE }]}>
+      <View
+        style={[styles.glow, { width: width * 1.3 + BADGE_SIZE, height: width * 1.3 + BADGE_SIZE }]}
+      />
       {HEARTS.map((index) => (
         <FlyingHeart key={index} index={index} reach={width} burst={burst} />
       ))}
       <Portrait url={mine} side={-1} width={width} arrival={arrival} />
       <Portrait url={theirs} side={1} width={width} arrival={arrival} />
-      <Animated.View style={[styles.seal, popping]}>
+      <Animated.View style={[styles.badge, popping]}>
         <Icon name="heart" size={28} color="onAccent" />
       </Animated.View>
     </Decoration>
@@ -108,7 +110,7 @@ const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
     backgroundColor: colors.accentSoft,
     transform: [{ scale: 1.1 }],
   },
-  print: {
+  frame: {
     position: 'absolute',
     padding: space.xs,
     borderRadius: radius.lg + space.xs,
@@ -116,11 +118,11 @@ const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
     boxShadow: shadow.floating,
   },
   photo: { flex: 1, borderRadius: radius.lg },
-  seal: {
+  badge: {
     position: 'absolute',
     bottom: space.xs,
-    width: SEAL,
-    height: SEAL,
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

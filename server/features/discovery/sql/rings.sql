@@ -3,8 +3,8 @@
 -- Whole bands, between two longitudes in millionths of a degree. East is exclusive.
 create type discovery_box as (first_band integer, last_band integer, west integer, east integer);
 
--- A box around all that is shown as radius_km away or less, in the bands of lists of cause_count
--- causes. It may run past 180 degrees, but is never more than 360 wide.
+-- A box that holds everyone whose distance rounds to radius_km or less, in the bands that lists of
+-- cause_count causes use. It may run past 180 degrees, but is never more than 360 wide.
 create function discovery_box_around(lat float8, lng float8, cause_count integer, radius_km integer)
 returns discovery_box language plpgsql immutable as $$
 declare
@@ -24,27 +24,30 @@ begin
   );
 end $$;
 
--- What a box holds outside a smaller one, or all of it if that is null.
-create function discovery_ring(whole discovery_box, hole discovery_box) returns discovery_box[]
-language plpgsql immutable as $$
+-- The boxes that cover the outer box but not the inner one, which may be null.
+create function discovery_ring(outer_box discovery_box, inner_box discovery_box)
+returns discovery_box[] language plpgsql immutable as $$
 declare
-  turn constant integer := 360000000;
-  parts discovery_box[] := array[whole];
+  full_circle constant integer := 360000000;
+  parts discovery_box[] := array[outer_box];
   part discovery_box;
   shift integer;
 begin
-  if hole is not null then
-    -- South, north, west and east of the hole.
+  if inner_box is not null then
+    -- South, north, west and east of the inner box.
     parts := array[
-      (whole.first_band, hole.first_band - 1, whole.west, whole.east),
-      (hole.last_band + 1, whole.last_band, whole.west, whole.east),
-      (hole.first_band, hole.last_band, whole.west, hole.west),
-      (hole.first_band, hole.last_band, hole.east, whole.east)
+      (outer_box.first_band, inner_box.first_band - 1, outer_box.west, outer_box.east),
+      (inner_box.last_band + 1, outer_box.last_band, outer_box.west, outer_box.east),
+      (inner_box.first_band, inner_box.last_band, outer_box.west, inner_box.west),
+      (inner_box.first_band, inner_box.last_band, inner_box.east, outer_box.east)
     ];
   end if;
   foreach part in array parts loop
-    -- What runs past the antimeridian is found one turn of the Earth back.
-    shift := case when part.west <= -180000000 then turn when part.east > 180000000 then -turn end;
+    -- A box that crosses the antimeridian gets a copy, shifted by 360 degrees, for the other side.
+    shift := case
+      when part.west <= -180000000 then full_circle
+      when part.east > 180000000 then -full_circle
+    end;
     continue when shift is null;
     parts := parts
       || (part.first_band, part.last_band, part.west + shift, part.east + shift)::discovery_box;
