@@ -47,7 +47,7 @@ jest.mock(
 jest.mock('@react-native-firebase/messaging', () => require('./fakes/firebase').messagingLibrary);
 jest.mock('@react-native-community/datetimepicker', () => require('./fakes/datePicker').Inline);
 jest.mock('react-native-modal-datetime-picker', () => require('./fakes/datePicker').Modal);
-jest.mock('react-native-iap', () => require('./fakes/appStore').iapLibrary);
+jest.mock('react-native-nitro-modules', () => require('./fakes/appStore').nitroLibrary);
 jest.mock('react-native-share', () => require('./fakes/shareSheet').shareLibrary);
 jest.mock('react-native-video', () => require('./fakes/video').videoLibrary);
 jest.mock('react-native-vision-camera', () => require('./fakes/camera').cameraLibrary);

@@ -1,12 +1,11 @@
-// The App Store or Google Play as react-native-iap presents it. Purchases stay unfinished until the
-// app finishes them, however often it is remounted.
+// The App Store or Google Play, as the native object under react-native-iap's own JavaScript. It
+// follows HybridRnIap.kt and HybridRnIap.swift. Purchases stay unfinished until the app finishes
+// them, however often it is remounted.
 import { randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
-import { controls, nativeError, subscribe } from './support';
+import { controls } from './support';
 
-const { ErrorCode } = jest.requireActual(
-  require.resolve('react-native-iap/package.json').replace('package.json', 'src/types.ts'),
-);
+const isAndroid = Platform.OS === 'android';
 
 export const appStore = controls(
   () => ({
@@ -25,10 +24,12 @@ export const appStore = controls(
     finished: [],
     awaitingApproval: [],
     connected: false,
-    purchaseListeners: new Set(),
+    purchaseListeners: new Map(),
     errorListeners: new Set(),
   }),
   {
+    /** Play's billing service goes, as when the Play Store updates itself. The app is not told. */
+    dropConnection: () => void (appStore.connected = false),
     /** A purchase that was paid for while the app was not listening. */
     async addUnfinished(request) {
       const purchase = await createPurchase(request);
@@ -40,17 +41,33 @@ export const appStore = controls(
   },
 );
 
+// The library's JavaScript has listeners of its own, which a new phone must not have either.
+const resetFields = appStore.reset;
+appStore.reset = () => {
+  resetFields();
+  require('react-native-iap').resetListenerState();
+};
+
 async function createPurchase(request) {
+  const id = randomUUID();
   return {
-    id: randomUUID(),
+    id,
+    transactionId: id,
     productId: request.productId,
+    store: isAndroid ? 'google' : 'apple',
+    transactionDate: Date.now(),
+    quantity: 1,
+    isAutoRenewing: false,
     purchaseState: 'purchased',
     purchaseToken: await appStore.issueReceipt(request),
   };
 }
 
+const errorResult = (code) => ({ responseCode: -1, code, message: code });
+/** A rejection carries its code as JSON in its message. */
+const rejection = (code) => new Error(JSON.stringify(errorResult(code)));
 const announce = (purchase) => appStore.purchaseListeners.forEach((listener) => listener(purchase));
-const refuse = (code) => appStore.errorListeners.forEach((listener) => listener(nativeError(code)));
+const refuse = (code) => appStore.errorListeners.forEach((listener) => listener(errorResult(code)));
 const asPending = (purchase) => ({ ...purchase, purchaseState: 'pending' });
 
 function deliver(purchase) {
@@ -64,68 +81,97 @@ async function pay(request) {
   const owned = [...appStore.unfinished, ...appStore.awaitingApproval].some(
     ({ productId }) => productId === request.productId,
   );
-  if (Platform.OS === 'android' && owned) return refuse(ErrorCode.AlreadyOwned);
+  if (isAndroid && owned) return refuse('already-owned');
   if (outcome === 'purchased') return deliver(await createPurchase(request));
   if (outcome !== 'pending') return refuse(outcome);
 
   const purchase = await createPurchase(request);
   appStore.awaitingApproval.push(purchase);
-  return Platform.OS === 'ios' ? refuse(ErrorCode.DeferredPayment) : announce(asPending(purchase));
+  return isAndroid ? announce(asPending(purchase)) : refuse('deferred-payment');
 }
 
-function connected(action) {
-  return async (...args) => {
-    if (!appStore.connected) throw nativeError(ErrorCode.NotPrepared);
-    return action(...args);
-  };
+async function initConnection() {
+  if (!appStore.available) throw rejection('init-connection');
+  return (appStore.connected = true);
 }
 
-export const iapLibrary = {
-  ErrorCode,
-  async initConnection() {
-    if (!appStore.available) throw nativeError(ErrorCode.InitConnection);
-    return (appStore.connected = true);
-  },
+/** Without a connection, iOS makes one and Android fails. */
+async function requireConnection() {
+  if (appStore.connected) return;
+  if (isAndroid) throw rejection('not-prepared');
+  await initConnection();
+}
+
+function finish(isIt) {
+  const index = appStore.unfinished.findIndex(isIt);
+  if (index >= 0) appStore.finished.push(...appStore.unfinished.splice(index, 1));
+  return index >= 0;
+}
+
+/** Play reports a failure in its result, and does not reject. */
+function finishOnPlay({ purchaseToken, isConsumable }) {
+  if (!appStore.connected) return errorResult('not-prepared');
+  if (appStore.finishError) return errorResult(appStore.finishError);
+  // Without the flag, Play only acknowledges the purchase and the pack stays owned.
+  const done = !isConsumable || finish((held) => held.purchaseToken === purchaseToken);
+  return done ? { responseCode: 0 } : errorResult('item-not-owned');
+}
+
+async function finishOnAppStore({ transactionId }) {
+  await requireConnection();
+  if (appStore.finishError) throw rejection(appStore.finishError);
+  if (finish(({ id }) => id === transactionId)) return true;
+  throw new Error('Transaction not found');
+}
+
+let lastListenerToken = 0;
+
+const nativeObject = {
+  initConnection,
   async endConnection() {
     appStore.connected = false;
+    appStore.purchaseListeners.clear();
+    appStore.errorListeners.clear();
     return true;
   },
-  purchaseUpdatedListener: (listener) => ({
-    remove: subscribe(appStore.purchaseListeners, listener),
-  }),
-  purchaseErrorListener: (listener) => ({ remove: subscribe(appStore.errorListeners, listener) }),
-  fetchProducts: connected(({ skus }) =>
-    skus
+  addPurchaseUpdatedListener(listener) {
+    appStore.purchaseListeners.set((lastListenerToken += 1), listener);
+    return lastListenerToken;
+  },
+  removePurchaseUpdatedListener: (token) => void appStore.purchaseListeners.delete(token),
+  addPurchaseErrorListener: (listener) => void appStore.errorListeners.add(listener),
+  removePurchaseErrorListener: (listener) => void appStore.errorListeners.delete(listener),
+  async fetchProducts(skus, type) {
+    await requireConnection();
+    const product = { type, platform: Platform.OS, title: 'Credits', description: 'A pack' };
+    return skus
       .filter((id) => appStore.prices[id])
-      .map((id) => ({ id, displayPrice: appStore.prices[id] })),
-  ),
-  requestPurchase: connected(({ request: { apple, google } }) => {
-    const request =
-      Platform.OS === 'ios'
-        ? { productId: apple.sku, accountId: apple.appAccountToken }
-        : { productId: google.skus[0], accountId: google.obfuscatedAccountId };
+      .map((id) => ({ ...product, id, displayPrice: appStore.prices[id] }));
+  },
+  async requestPurchase({ apple, google }) {
+    if (isAndroid && !appStore.connected) return refuse('not-prepared');
+    await requireConnection();
+    const request = isAndroid
+      ? { productId: google.skus[0], accountId: google.obfuscatedAccountId }
+      : { productId: apple.sku, accountId: apple.appAccountToken };
     appStore.requests.push(request);
-    pay(request);
-  }),
-  getPendingTransactionsIOS: connected(() =>
-    Platform.OS === 'ios'
-      ? appStore.unfinished.map((purchase) =>
-          appStore.listsReceipts ? purchase : { ...purchase, purchaseToken: null },
-        )
-      : [],
-  ),
-  getAvailablePurchases: connected(({ onlyIncludeActiveItemsIOS = true } = {}) => {
+    return void pay(request);
+  },
+  async getPendingTransactionsIOS() {
+    await requireConnection();
+    return appStore.unfinished.map((purchase) =>
+      appStore.listsReceipts ? purchase : { ...purchase, purchaseToken: null },
+    );
+  },
+  async getAvailablePurchases({ ios, android }) {
+    await requireConnection();
     // StoreKit's current entitlements leave out consumables.
-    if (Platform.OS === 'ios') return onlyIncludeActiveItemsIOS ? [] : [...appStore.unfinished];
+    if (ios) return ios.onlyIncludeActiveItemsIOS ? [] : [...appStore.unfinished];
+    if (android.type === 'subs') return [];
     return [...appStore.unfinished, ...appStore.awaitingApproval.map(asPending)];
-  }),
-  finishTransaction: connected(({ purchase, isConsumable }) => {
-    if (appStore.finishError) throw nativeError(appStore.finishError);
-    const key = Platform.OS === 'ios' ? 'id' : 'purchaseToken';
-    const index = appStore.unfinished.findIndex((held) => held[key] === purchase[key]);
-    if (Platform.OS === 'android' && index < 0) throw nativeError(ErrorCode.ItemNotOwned);
-    // Without the flag, Play only acknowledges the purchase and the pack stays owned.
-    if (index < 0 || (Platform.OS === 'android' && !isConsumable)) return;
-    appStore.finished.push(...appStore.unfinished.splice(index, 1));
-  }),
+  },
+  finishTransaction: async ({ ios, android }) =>
+    android ? finishOnPlay(android) : finishOnAppStore(ios),
 };
+
+export const nitroLibrary = { NitroModules: { createHybridObject: () => nativeObject } };

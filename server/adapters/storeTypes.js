@@ -14,7 +14,7 @@
  * How much of a purchase stands refunded: a total so far, never a step, so a repeat is harmless.
  * @typedef {object} Refund
  * @property {number} share from 0, after a reversal, to 1
- * @property {Date} [asOf] the newest word wins; without it, the share can only grow
+ * @property {Date} [asOf] the newest report wins; without it, the share can only grow
  */
 
 /**

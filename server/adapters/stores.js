@@ -12,7 +12,10 @@ import { accessTokensOf } from './serviceAccount.js';
 
 /** @typedef {Record<keyof typeof STORE_SETTINGS, string>} Settings */
 
-const APPLE_API = 'https://api.storekit.apple.com';
+const APPLE_API = {
+  url: 'https://api.storekit.apple.com',
+  sandboxUrl: 'https://api.storekit-sandbox.apple.com',
+};
 const APPLE_ROOT_SHA256 = '63343abfb89a6a03ebb57e9b3f5fa7be7c4f5c756f3017b3a8c488c3653e9179';
 const PLAY_API = 'https://androidpublisher.googleapis.com/';
 const PLAY_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
@@ -70,7 +73,7 @@ function realAppStore(settings) {
   const keyId = settings.APP_STORE_KEY_ID;
   return appStore(
     { root, checkRevocation: true, bundleId, appAppleId: Number(settings.APP_STORE_APP_ID) },
-    notificationHistory({ url: APPLE_API, privateKey: String(key), keyId, issuerId, bundleId }),
+    notificationHistory({ ...APPLE_API, privateKey: String(key), keyId, issuerId, bundleId }),
   );
 }
 

@@ -23,7 +23,7 @@ export function charityCommands(admin) {
       withContext(
         async (context) => {
           await refuseTakenName(context, details.name);
-          const { id, name } = await addCharity(context, details).catch(blameLogo);
+          const { id, name } = await addCharity(context, details).catch(explainLogoError);
           console.log(`Added ${name}, with id ${id}`);
         },
         { storage: true },
@@ -98,7 +98,7 @@ function change(which, changes, done) {
       throw new SetupError(`No charity is called "${which}". See: gift-dating admin charity list`);
     }
     if (changes.name) await refuseTakenName(context, changes.name, found.id);
-    const { name } = await editCharity(context, found.id, changes).catch(blameLogo);
+    const { name } = await editCharity(context, found.id, changes).catch(explainLogoError);
     console.log(`${done} ${name}`);
   };
   return withContext(work, { storage: Boolean(changes.logo) });
@@ -132,7 +132,7 @@ async function refuseTakenName(context, name, ownId) {
  * @param {unknown} error
  * @returns {never}
  */
-function blameLogo(error) {
+function explainLogoError(error) {
   throw error instanceof Refusal ? new SetupError(`Cannot use that logo. ${error.message}`) : error;
 }
 

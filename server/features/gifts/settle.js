@@ -6,7 +6,7 @@ import { loadGifts, pendingGiftBetween } from '../giftRecords/records.js';
 /** @import { Tx } from '../../platform/context.js' */
 
 /**
- * The one way out of `sent`. Gifts that have already left it are passed over, so a gift has one
+ * The only place where a gift's status changes. Gifts that are no longer `sent` are skipped, so a gift has one
  * outcome and at most one refund however many callers race.
  * @param {Tx} tx
  * @param {string[]} giftIds

@@ -47,6 +47,21 @@ test("a lost purchase and a lost reversal are found in the App Store's history",
   await server.assertBooksAgree();
 });
 
+test("Apple's 401 before the first release is told apart from a bad key", async () => {
+  const job = catchUpJobs.find(({ name }) => name.includes(apple.name));
+  const ada = await server.signIn();
+  await apple.refund(await buy(apple, ada));
+  await whileFailing(apple.service, 401, async () => {
+    await job.run(server.context);
+    assert.match(server.logged.at(-1), /until the app's first release/);
+    await whileFailing(apple.sandboxService, 401, () =>
+      assert.rejects(job.run(server.context), /refuses our key/),
+    );
+  });
+  await job.run(server.context);
+  assert.deepEqual(await ledgerOf(ada), ['pack 30', 'store_refund -30']);
+});
+
 test('a notification that does not verify fails the run, but holds up no other', async () => {
   const ada = await server.signIn();
   const sale = await buy(apple, ada);

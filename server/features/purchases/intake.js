@@ -38,7 +38,7 @@ export async function receiveNotification(context, platform, notification) {
 }
 
 /**
- * Acts on what a store says of its own accord. Nobody is there to hear of a refusal.
+ * Applies a report that no member is waiting for, so a refusal is only logged.
  * @param {Context} context
  * @param {StoreReport} report
  */

@@ -1,3 +1,4 @@
+import { AppNotReleased } from '../../adapters/appStore/history.js';
 import { DAY, HOUR, before } from '../../platform/clock.js';
 import { PLATFORMS, STORE_NAMES, applyReport } from './intake.js';
 
@@ -16,7 +17,11 @@ const OVERLAP = 2 * HOUR;
 export const catchUpJobs = PLATFORMS.map((platform) => ({
   name: `catch up with ${STORE_NAMES[platform]}`,
   everySeconds: 3600,
-  run: (context) => catchUp(context, platform),
+  run: (context) =>
+    catchUp(context, platform).catch((error) => {
+      if (!(error instanceof AppNotReleased)) throw error;
+      context.log.warn(error.message);
+    }),
 }));
 
 /**

@@ -10,18 +10,18 @@ import { settleRefund } from './refund.js';
 /**
  * Brings the ledger into line with what a store says about one transaction. Receipts,
  * notifications and the catch-up all end here, and may come in any order, any number of times.
- * A refusal is returned and not thrown, so that news of a refund is committed even then.
+ * A refusal is returned and not thrown, so that a refund is recorded even then.
  * @param {Tx} tx
  * @param {StoreReport} report
  * @param {{ claimantId?: string, sandboxCap: number }} terms `claimantId` presented the receipt
- * @returns {Promise<ErrorCode | undefined>} why the purchase stands ungranted, if it does
+ * @returns {Promise<ErrorCode | undefined>} why the purchase is not granted, if it is not
  */
 export async function recordReport(tx, { id, purchase, refund }, { claimantId, sandboxCap }) {
   const known = await lockPurchase(tx, id);
   const userId = known.userId ?? purchase?.accountId ?? claimantId;
   if (claimantId && userId !== claimantId) return 'wrong_account';
 
-  const share = refund && isNews(refund, known) ? await noteRefund(tx, id, refund) : undefined;
+  const share = refund && isNewer(refund, known) ? await noteRefund(tx, id, refund) : undefined;
   const refundedShare = share ?? known.refundedShare;
 
   let { credits } = known;
@@ -57,7 +57,7 @@ function lockPurchase({ db }, id) {
  * @param {Refund} refund
  * @param {Selectable<StorePurchases>} known
  */
-function isNews({ share, asOf }, { refundedShare, refundAsOf }) {
+function isNewer({ share, asOf }, { refundedShare, refundAsOf }) {
   if (!asOf || asOf.getTime() === refundAsOf?.getTime()) return share > refundedShare;
   return !refundAsOf || asOf > refundAsOf;
 }

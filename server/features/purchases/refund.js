@@ -22,7 +22,7 @@ export async function settleRefund(tx, { id, userId, refunded }) {
 
   await lockUsers(tx, [userId]);
   const taken =
-    claimed > 0 ? await gatherCredits(tx, userId, claimed) : Math.min(0, refunded - soFar.taken);
+    claimed > 0 ? await freeUpCredits(tx, userId, claimed) : Math.min(0, refunded - soFar.taken);
   await tx.db
     .insertInto('storeRefunds')
     .values({ purchaseId: id, claimed, taken, createdAt: tx.now })
@@ -40,7 +40,7 @@ export async function settleRefund(tx, { id, userId, refunded }) {
  * @param {number} wanted
  * @returns {Promise<number>} how much of it the balance now holds
  */
-async function gatherCredits(tx, userId, wanted) {
+async function freeUpCredits(tx, userId, wanted) {
   await expireOverdueGifts(tx, [userId]);
   let balance = await balanceOf(tx, userId);
   const waiting = await tx.db

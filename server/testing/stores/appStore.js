@@ -23,7 +23,7 @@ export async function startAppStore() {
     return signWith(signer, { signedDate: lastSigned, ...payload });
   };
 
-  const service = await startLoopback(async ({ method, url, headers, body }) => {
+  const answer = async ({ method, url, headers, body }) => {
     const claims = { issuer: ISSUER_ID, audience: 'appstoreconnect-v1' };
     const token = headers.authorization?.slice('Bearer '.length);
     const known = await jwtVerify(token, apiKey.publicKey, claims).catch(() => null);
@@ -34,7 +34,11 @@ export async function startAppStore() {
     const { page, next } = pageOf(inPeriod, url.searchParams.get('paginationToken'));
     const notificationHistory = page.map(({ signedPayload }) => ({ signedPayload }));
     return [200, { notificationHistory, hasMore: Boolean(next), paginationToken: next }];
-  });
+  };
+  const [service, sandboxService] = await Promise.all([
+    startLoopback(answer),
+    startLoopback(answer),
+  ]);
 
   /** `changes` alter the transaction inside; `data`, `signer` and `innerSigner` make forgeries. */
   async function notification(notificationType, sale, options = {}) {
@@ -62,12 +66,14 @@ export async function startAppStore() {
   return {
     name: 'App Store',
     service,
+    sandboxService,
     sign,
     notification,
     adapter: appStore(
       { root: rootOf(chain), checkRevocation: false, ...APP },
       notificationHistory({
         url: service.url,
+        sandboxUrl: sandboxService.url,
         privateKey: apiKey.privateKey.export({ type: 'pkcs8', format: 'pem' }),
         keyId: 'TESTKEY123',
         issuerId: ISSUER_ID,

@@ -13,7 +13,7 @@ import {
   shopAsked,
   shopFound,
 } from './slice';
-import { createTill } from './till';
+import { createStoreConnection } from './storeConnection';
 
 /** @import { Listen, Thunk } from '../types' */
 /** @import { Progress } from './slice' */
@@ -24,27 +24,28 @@ const RETRY_AFTER_MS = 20_000;
 const UNREACHABLE = { step: 'unreachable' };
 
 /** @param {Progress[]} results of several purchases, of which the member is told one */
-const paidFor = (results) =>
+const firstPaid = (results) =>
   results.find(({ step }) => step === 'delayed') ?? results.find(({ step }) => step === 'granted');
 
 /** @param {Listen} listen */
 export function listenToPurchases(listen) {
-  const till = createTill();
+  const connection = createStoreConnection();
 
   /** @returns {Thunk<Promise<void>>} */
   const retryUnfinished = () => async (dispatch, getState) => {
     if (!selectIsSignedIn(getState())) return;
-    const results = await dispatch(till.redeemUnfinished()).catch(() => []);
-    // A refusal is news only to someone who was told to wait. Restore explains the others.
+    const results = await dispatch(connection.redeemUnfinished()).catch(() => []);
+    // A refusal is shown only to someone who is waiting for credits. Restore shows the others.
     const isAwaited = selectProgress(getState()).step === 'delayed';
-    const news = paidFor(results) ?? (isAwaited ? results[0] : undefined);
+    const news = firstPaid(results) ?? (isAwaited ? results[0] : undefined);
     if (news && !selectIsPurchasing(getState())) dispatch(purchaseProgressed(news));
   };
 
   // This effect lasts as long as the app does, and so does the connection to the store.
   listen({
     actionCreator: appLaunched,
-    effect: (_action, { condition }) => condition(() => false).then(till.close, till.close),
+    effect: (_action, { condition }) =>
+      condition(() => false).then(connection.close, connection.close),
   });
 
   // The socket connects at launch, after signing in, and whenever the app or its network is back.
@@ -66,7 +67,7 @@ export function listenToPurchases(listen) {
     actionCreator: shopAsked,
     async effect(_action, { dispatch }) {
       try {
-        const { kind, billing } = await dispatch(till.connect());
+        const { kind, billing } = await dispatch(connection.connect());
         dispatch(
           shopFound(billing ? { kind, prices: await billing.prices(CREDIT_PACK_IDS) } : { kind }),
         );
@@ -79,7 +80,7 @@ export function listenToPurchases(listen) {
   listen({
     actionCreator: packChosen,
     async effect({ payload: productId }, { dispatch, getState }) {
-      const { billing } = await dispatch(till.connect());
+      const { billing } = await dispatch(connection.connect());
       const userId = selectUserId(getState());
       if (userId) await billing?.buy(productId, userId);
     },
@@ -94,7 +95,7 @@ export function listenToPurchases(listen) {
         return;
       }
       dispatch(purchaseProgressed({ step: 'confirming', productId: outcome.purchase.productId }));
-      const result = await dispatch(till.redeem(outcome.purchase)).catch(() => UNREACHABLE);
+      const result = await dispatch(connection.redeem(outcome.purchase)).catch(() => UNREACHABLE);
       dispatch(purchaseProgressed(result));
     },
   });
@@ -102,8 +103,10 @@ export function listenToPurchases(listen) {
   listen({
     actionCreator: restoreAsked,
     async effect(_action, { dispatch }) {
-      const results = await dispatch(till.redeemUnfinished()).catch(() => [UNREACHABLE]);
-      dispatch(purchaseProgressed(paidFor(results) ?? results[0] ?? { step: 'nothingToRestore' }));
+      const results = await dispatch(connection.redeemUnfinished()).catch(() => [UNREACHABLE]);
+      dispatch(
+        purchaseProgressed(firstPaid(results) ?? results[0] ?? { step: 'nothingToRestore' }),
+      );
     },
   });
 }

@@ -28,7 +28,7 @@ function bannerOf(progress) {
 }
 
 /** @param {Progress} progress */
-export const hasNews = (progress) => bannerOf(progress) !== null;
+export const hasBanner = (progress) => bannerOf(progress) !== null;
 
 /** @param {{ progress: Progress }} props */
 export function ProgressBanner({ progress }) {

@@ -17,7 +17,7 @@ import { selectBalance } from '../../redux/me/slice';
 import { Balance } from './Balance';
 import { LedgerRow } from './LedgerRow';
 import { Packs } from './Packs';
-import { ProgressBanner, hasNews } from './ProgressBanner';
+import { ProgressBanner, hasBanner } from './ProgressBanner';
 
 /** @param {import('../../common/routes').ScreenProps<'Store'>} props */
 export function StoreScreen({ navigation, route }) {
@@ -42,7 +42,7 @@ export function StoreScreen({ navigation, route }) {
       </Text>
     </View>
   );
-  const footer = (hasNews(progress) || canReturn) && (
+  const footer = (hasBanner(progress) || canReturn) && (
     <>
       <ProgressBanner progress={progress} />
       {canReturn && <Button label={storeStrings.backToGift} onPress={navigation.goBack} />}

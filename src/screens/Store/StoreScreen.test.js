@@ -46,6 +46,19 @@ test('in the demo a pack comes from the sandbox store, and the screen says so', 
   expect(appStore.connected).toBe(false);
 });
 
+test('the demo’s store keeps a payment that was called safe across a restart', async () => {
+  const member = await createMember();
+  const app = await openStore(member);
+  network.failNext(PURCHASE);
+  await press('Buy 100 credits, Free');
+  await sees(/Your payment is safe/);
+  await app.close();
+  expect(await grants(member)).toEqual([]);
+
+  const { store } = await startStore();
+  await waitFor(() => expect(store.getState().me.balance).toBe(100));
+});
+
 test('a pack is bought at the store’s price, for this account, and then finished', async () => {
   const member = await createBuyer();
   await openStore(member);

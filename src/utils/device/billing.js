@@ -34,6 +34,26 @@ const toStorePurchase = ({ id, productId }, receipt) => ({
   receipt,
 });
 
+async function connect() {
+  if (!(await initConnection())) throw new Error('The store refused the connection.');
+}
+
+/**
+ * Play's billing service can drop at any time, and the library neither reports that nor reconnects.
+ * So each call on Android connects first. `endConnection` is no way to start over, because it also
+ * removes the listeners. On iOS the library reconnects by itself.
+ * @template {unknown[]} Args
+ * @template Result
+ * @param {(...args: Args) => Promise<Result>} call
+ * @returns {(...args: Args) => Promise<Result>}
+ */
+const withConnection =
+  (call) =>
+  async (...args) => {
+    if (phonePlatform === 'android') await connect();
+    return call(...args);
+  };
+
 /** @param {Purchase} purchase */
 async function findReceipt({ id, purchaseToken }) {
   const receipt = purchaseToken || (await savedReceipts.getItem(id));
@@ -127,19 +147,19 @@ export async function connectBilling(onOutcome) {
   ];
   const stopListening = () => subscriptions.forEach((subscription) => subscription.remove());
   try {
-    if (!(await initConnection())) throw new Error('The store refused the connection.');
+    await connect();
   } catch (error) {
     stopListening();
     throw error;
   }
 
   return {
-    prices,
-    unfinished,
-    finish,
+    prices: withConnection(prices),
+    unfinished: withConnection(unfinished),
+    finish: withConnection(finish),
     async buy(productId, userId) {
       lastRequested = productId;
-      await requestPurchase({
+      await withConnection(requestPurchase)({
         type: 'in-app',
         request: {
           apple: { sku: productId, appAccountToken: userId },

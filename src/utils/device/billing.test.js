@@ -94,14 +94,35 @@ test('buying a pack that is still owned hands back the earlier purchase', async 
   expect(await buy()).toEqual(earlier);
 });
 
-test('a request that the library rejects is an outcome too', async () => {
-  const { buy } = await launch();
-  appStore.connected = false;
-  expect(await buy()).toEqual({ status: 'failed', code: 'not-prepared' });
+test('prices, purchases and finishing all work again after the store’s service drops', async () => {
+  const { billing, buy } = await launch();
+  appStore.dropConnection();
+  expect(await billing.prices(['credits_30'])).toEqual({ credits_30: '$2.99' });
+  appStore.dropConnection();
+  const { purchase } = await buy();
+  appStore.dropConnection();
+  expect(await billing.unfinished()).toEqual([purchase]);
+  appStore.dropConnection();
+  await billing.finish(purchase);
+  expect(appStore.finished).toHaveLength(1);
+  expect(appStore.purchaseListeners.size).toBe(1);
 });
 
-test('an unreachable store rejects and leaves no listener', async () => {
+test('a purchase fails while the store cannot be reconnected, and works once it can', async () => {
+  const { buy } = await launch();
+  appStore.dropConnection();
   appStore.available = false;
-  await expect(launch()).rejects.toMatchObject({ code: 'init-connection' });
-  expect(appStore.purchaseListeners.size + appStore.errorListeners.size).toBe(0);
+  expect(await buy()).toEqual({ status: 'failed', code: 'init-connection' });
+  appStore.available = true;
+  expect((await buy()).status).toBe('purchased');
+});
+
+test('an unreachable store rejects, and that connection hears of no later purchase', async () => {
+  appStore.available = false;
+  const onOutcome = jest.fn();
+  await expect(connectBilling(onOutcome)).rejects.toMatchObject({ code: 'init-connection' });
+
+  appStore.available = true;
+  await (await launch()).buy();
+  expect(onOutcome).not.toHaveBeenCalled();
 });

@@ -54,7 +54,7 @@ const grantAndFinish = (billing, purchase) => async (dispatch) => {
 };
 
 /** The app's one connection to a store, and the purchases that are being redeemed through it. */
-export function createTill() {
+export function createStoreConnection() {
   /** @type {Promise<Connection> | undefined} */
   let connection;
   /** @type {Map<string, Promise<Progress>>} */
