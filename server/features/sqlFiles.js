@@ -11,6 +11,7 @@ export const SQL_FILES = [
   'purchases/refunds.sql',
   'verification/badge.sql',
   'discovery/sql/listed.sql',
+  'media/shownPhotos.sql',
   'discovery/sql/index.sql',
   'discovery/sql/hidden.sql',
   'discovery/sql/rings.sql',

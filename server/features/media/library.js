@@ -49,7 +49,7 @@ export async function storeImage({ scope, adapters }, kind, ownerId, files) {
 }
 
 /**
- * Only `uploaded` and `in_use` media is served. Nothing comes back from `removed`.
+ * Leaves removed media as it is.
  * @param {Scope} scope
  * @param {string[]} paths
  * @param {Media['state']} state

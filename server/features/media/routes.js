@@ -5,6 +5,7 @@ import { Refusal } from '../../platform/errors.js';
 import { ANYONE, UNMETERED } from '../../platform/http/access.js';
 import { Id, OneOf } from '../../platform/http/schemas.js';
 import { FILES, storageKey } from './library.js';
+import { IS_PINNED } from './pins.js';
 import { receivePhoto } from './receivePhoto.js';
 import { UPLOAD } from './receiveUpload.js';
 import { OwnPhoto } from './schemas.js';
@@ -86,12 +87,10 @@ async function isServed({ db }, path, audience) {
   const media = await db
     .selectFrom('media')
     .leftJoin('users', 'users.id', 'ownerId')
-    .select(['state', 'status'])
+    .select(['state', 'status', IS_PINNED.as('isPinned')])
     .where('path', '=', path)
     .executeTakeFirst();
-  if (!media || media.state === 'removed') return false;
-  return (
-    audience === 'moderator' ||
-    (media.state !== 'unused' && (media.status ?? 'active') === 'active')
-  );
+  if (!media) return false;
+  if (audience === 'moderator') return media.state !== 'removed' || media.isPinned;
+  return media.state !== 'removed' && (media.status ?? 'active') === 'active';
 }

@@ -5,6 +5,7 @@ import { UNUSED_UPLOAD_HOURS } from '../../../src/common/rules/index.js';
 import { HOUR, before } from '../../platform/clock.js';
 import { anyOf } from '../../platform/database/sql.js';
 import { FILES, setMediaState, storageKey } from './library.js';
+import { IS_PINNED } from './pins.js';
 import { SCRATCH_PREFIX } from './receiveUpload.js';
 
 /** @import { Context, Tx } from '../../platform/context.js' */
@@ -16,7 +17,8 @@ const UNUSED_LIFETIME = UNUSED_UPLOAD_HOURS * HOUR;
 const SCRATCH_LIFETIME = 6 * HOUR;
 
 /**
- * Stops serving uploads, for good. Their files are erased as soon as that is committed.
+ * Stops serving uploads, for good. Their files are erased as soon as that is committed,
+ * unless they are pinned.
  * @param {Tx} tx
  * @param {string[]} paths
  */
@@ -32,7 +34,11 @@ export async function removeMedia(tx, paths) {
  * @param {{ paths?: string[], ownerId?: string }} [only]
  */
 export async function eraseRemovedMedia({ db, adapters }, { paths, ownerId } = {}) {
-  let query = db.selectFrom('media').select(['path', 'kind']).where('state', '=', 'removed');
+  let query = db
+    .selectFrom('media')
+    .select(['path', 'kind'])
+    .where('state', '=', 'removed')
+    .where((eb) => eb.not(IS_PINNED));
   if (paths) query = query.where('path', '=', anyOf(paths));
   if (ownerId) query = query.where('ownerId', '=', ownerId);
   let batch;
@@ -55,7 +61,7 @@ export const sweepMedia = {
     await context.db
       .updateTable('media')
       .set({ state: 'removed' })
-      .where('state', 'in', ['uploaded', 'unused'])
+      .where('state', '=', 'uploaded')
       .where('stateSince', '<=', before(context.clock.now(), UNUSED_LIFETIME))
       .execute();
     await eraseRemovedMedia(context);

@@ -11,7 +11,9 @@ import { DAY, HOUR } from '../../platform/clock.js';
 import { reviewing } from '../../testing/reviews.js';
 import { SMALL_PHOTO, ok, startServer } from '../../testing/server.js';
 import { registerMedia, storageKey } from './library.js';
+import { pinMedia, unpinMedia } from './pins.js';
 import { SCRATCH_PREFIX } from './receiveUpload.js';
+import { photoUrls, videoUrl } from './urls.js';
 
 const server = await startServer();
 const { approvedVideo, download, storedFiles } = await reviewing(server);
@@ -45,6 +47,7 @@ test('uploads that nothing uses are swept after a day, and the rest stay', async
   const [takenDown] = member.profile.photos;
   const [inUse, neverUsed] = [await upload(), await upload()];
   await ok(member.patch('/me/profile', { photoPaths: [inUse.path] }));
+  assert.deepEqual(await storedFiles(takenDown.path), [], 'a removed photo is erased at once');
   const video = await approvedVideo(member);
   const { logoPath } = await server.charity();
 
@@ -59,6 +62,36 @@ test('uploads that nothing uses are swept after a day, and the rest stay', async
     files.map((found) => found.length),
     [0, 0, 2, 1, 1],
   );
+});
+
+test('pinned media stays for moderators alone through removal and erasure, until it is unpinned', async () => {
+  const { scope, transact } = server.context;
+  const member = await server.member();
+  const [photo] = member.profile.photos;
+  const video = await approvedVideo(member);
+  const holderId = crypto.randomUUID();
+  await transact((tx) => pinMedia(tx, holderId, [photo.path, video.storagePath]));
+  const statuses = (audience) =>
+    Promise.all(
+      [
+        photoUrls(scope(), photo.path, audience).url,
+        videoUrl(scope(), video.storagePath, audience),
+      ].map(async (url) => (await download(url)).status),
+    );
+
+  const { path } = await ok(member.upload('/me/photos', SMALL_PHOTO));
+  await ok(member.patch('/me/profile', { photoPaths: [path] }));
+  await ok(member.delete('/me/video'));
+  assert.deepEqual(await statuses('member'), [404, 404]);
+  await ok(member.delete('/me'));
+  server.clock.advance(30 * DAY);
+  await server.runJobs();
+  assert.deepEqual(await storedFiles(path), []);
+  assert.deepEqual(await statuses('moderator'), [200, 200]);
+
+  await unpinMedia(scope(), [holderId]);
+  await server.runJobs();
+  assert.deepEqual([await storedFiles(photo.path), await storedFiles(video.storagePath)], [[], []]);
 });
 
 test('a file that storage failed to erase is not served, and the sweep erases it later', async (t) => {

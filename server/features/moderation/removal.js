@@ -1,5 +1,4 @@
-import { anyOf } from '../../platform/database/sql.js';
-import { removeMedia } from '../media/sweep.js';
+import { removePhotos } from '../media/profilePhotos.js';
 import { findProfile } from '../profiles/ownProfile.js';
 import { decideVideo } from '../videos/videos.js';
 
@@ -19,21 +18,10 @@ const VIDEO_REMOVED = 'It breaks the community rules.';
 export async function removeFromProfile(tx, userId, { photoPaths = [], bio, video }) {
   const profile = await findProfile(tx, userId);
   if (!profile) return [];
-  // Photos that the member has just taken down go too, or they could be put back.
-  const photos = await tx.db
-    .selectFrom('media')
-    .select('path')
-    .where((eb) => eb.and({ ownerId: userId, kind: 'photo' }))
-    .where('path', '=', anyOf(photoPaths))
-    .execute();
-  await removeMedia(
-    tx,
-    photos.map(({ path }) => path),
-  );
+  const photos = await removePhotos(tx, userId, photoPaths);
   await tx.db
     .updateTable('profiles')
     .set({
-      photoPaths: profile.photoPaths.filter((path) => !photoPaths.includes(path)),
       bio: bio ? '' : profile.bio,
     })
     .where('userId', '=', userId)

@@ -36,7 +36,7 @@ export async function loadCards(scope, viewerId, userIds) {
       'them.bio',
       'them.city',
       'them.causeIds',
-      'them.photoPaths',
+      'them.shownPhotoPaths as photoPaths',
       'them.approvedVideoPath',
       'them.verification',
       age.as('age'),

@@ -1,5 +1,5 @@
 import { Refusal } from '../../platform/errors.js';
-import { photoWithPath } from '../media/urls.js';
+import { ownPhotos } from '../media/profilePhotos.js';
 
 /** @import { OwnProfile } from '../../../src/common/rules/index.js' */
 /** @import { Scope } from '../../platform/context.js' */
@@ -31,5 +31,5 @@ export async function requireProfile(scope, userId) {
  * @returns {OwnProfile}
  */
 export function toOwnProfile(scope, row) {
-  return { ...row, photos: row.photoPaths.map((path) => photoWithPath(scope, path)) };
+  return { ...row, photos: ownPhotos(scope, row) };
 }

@@ -4,9 +4,9 @@ import {
   PROFILE_CHECKS,
   cleanText,
 } from '../../../src/common/rules/index.js';
-import { Refusal, assertValid, invalid } from '../../platform/errors.js';
+import { Refusal, assertValid } from '../../platform/errors.js';
 import { lockActiveUser } from '../auth/accounts.js';
-import { setMediaState } from '../media/library.js';
+import { swapPhotos } from '../media/profilePhotos.js';
 import { checkLanguage } from './language.js';
 import { findProfile, toOwnProfile } from './ownProfile.js';
 import { relocate } from './relocate.js';
@@ -88,23 +88,4 @@ function checkDetails(details, { ageMin, ageMax }, now) {
     causeIds: causeIds && check.causeIds(causeIds),
     ageMin: ageMin > ageMax ? 'The lowest age cannot be above the highest.' : undefined,
   });
-}
-
-/**
- * @param {Tx} tx
- * @param {string} userId
- * @param {string[]} before
- * @param {string[]} after
- */
-async function swapPhotos(tx, userId, before, after) {
-  const usable = await setMediaState(tx, after, 'in_use');
-  const own = usable.filter(({ kind, ownerId }) => kind === 'photo' && ownerId === userId);
-  if (own.length < after.length) {
-    throw invalid({ photoPaths: 'One of those photos is no longer available. Upload it again.' });
-  }
-  await setMediaState(
-    tx,
-    before.filter((path) => !after.includes(path)),
-    'unused',
-  );
 }

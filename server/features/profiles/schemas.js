@@ -24,7 +24,9 @@ export const Card = Type.Object({
   distanceKm: Type.Integer(),
   verified: Type.Boolean(),
   causeIds: CauseIds,
-  photos: Type.Array(Photo, { description: 'Empty only after a moderator removed the last one' }),
+  photos: Type.Array(Photo, {
+    description: 'Empty while all are in review, or after a moderator removed the last one',
+  }),
   videoUrl: Nullable(Type.String()),
   giftPending: Type.Boolean({ description: "The viewer's gift is waiting for this person" }),
 });

@@ -149,9 +149,8 @@ test('a request verifies only photos that the moderator was shown', async () => 
     [shown],
   );
 
-  await setPhotos(member, shown, hidden, added);
   await ok(decide('verifications', request, 'approve'));
-  await setPhotos(member, hidden, added);
+  await setPhotos(member, added);
   await assertStatus(member, 'none');
 });
 

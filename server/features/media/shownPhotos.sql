@@ -1,0 +1,28 @@
+-- Others see a photo unless screening holds it, or it came after its owner's selfie and no
+-- moderator has compared it with the verified ones.
+create function set_shown_photos() returns trigger language plpgsql as $$
+begin
+  new.shown_photo_paths := array(
+    select photo.path from unnest(new.photo_paths) with ordinality photo (path, place)
+    where (select hold from media where media.path = photo.path) is null
+      and (new.verification not in ('pending', 'verified') or photo.path = any(new.compared_photo_paths))
+    order by place
+  );
+  new.has_visible_photo := new.shown_photo_paths <> '{}';
+  return new;
+end $$;
+
+-- Triggers fire in the order of their names, so this one sees what `guard_badge` changed.
+create trigger set_shown_photos
+  before insert or update of photo_paths, compared_photo_paths, verification, birth_date
+  on profiles for each row execute function set_shown_photos();
+
+create function refresh_shown_photos() returns trigger language plpgsql as $$
+begin
+  update profiles set photo_paths = photo_paths
+  where user_id = new.owner_id and new.path = any(photo_paths);
+  return null;
+end $$;
+
+create trigger refresh_shown_photos after update of hold on media
+  for each row when (old.hold is distinct from new.hold) execute function refresh_shown_photos();
