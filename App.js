@@ -2,6 +2,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
+import { TapGuard } from './src/components/buttons/TapGuard';
 import { ErrorBoundary } from './src/components/feedback/ErrorBoundary';
 import { KeyboardRoot } from './src/components/layout/keyboard';
 import { AppNavigator } from './src/navigators/AppNavigator';
@@ -16,7 +17,9 @@ export default function App({ store, persistor }) {
           <ErrorBoundary onError={reportError}>
             <Provider store={store}>
               <PersistGate persistor={persistor}>
-                <AppNavigator />
+                <TapGuard>
+                  <AppNavigator />
+                </TapGuard>
               </PersistGate>
             </Provider>
           </ErrorBoundary>

@@ -5,6 +5,7 @@ import { chromium, expect as strictExpect } from '@playwright/test';
 import sharp from 'sharp';
 import { findChromium } from '../scripts/setup/programs.mjs';
 import { launchDemo } from './demoServer.js';
+import { spaceOutInput } from './steps/taps.js';
 
 const FOLDER = join(import.meta.dirname, '../docs/images');
 const PHONE = { width: 402, height: 890 };
@@ -17,6 +18,7 @@ const expect = strictExpect.configure({ timeout: 90_000 });
 
 async function enter(browser, url, as, viewport) {
   const page = await browser.newPage({ viewport, deviceScaleFactor: 2, reducedMotion: 'reduce' });
+  await spaceOutInput(page);
   await page.goto(url);
   await page.getByRole('button', { name: as }).click();
   return page;

@@ -6,6 +6,7 @@ import { createClient, ok } from '../../server/testing/client.js';
 import { SHORT_CLIP } from '../../server/testing/reviews.js';
 import { PROFILE } from '../../server/testing/server.js';
 import { signIn } from '../fixtures.js';
+import { spaceOutInput } from '../steps/taps.js';
 
 // Decoding it needs a worker file and a WebAssembly module, which a package could leave out.
 const HEIC = await readFile(new URL('../../server/testing/sideways.heic', import.meta.url));
@@ -43,6 +44,7 @@ export async function mainJourney(url) {
   const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage({ viewport: { width: 390, height: 844 } });
+    await spaceOutInput(page);
     const errors = [];
     page.on('pageerror', (error) => errors.push(error));
     const script = page.waitForResponse(/\/assets\/index.*\.js$/);

@@ -2,7 +2,8 @@
 export const hasKeyboard = /** @type {boolean} */ (false);
 
 /**
- * Single keys for a browser, by lower-case `KeyboardEvent.key`. Phones have none.
- * @type {(handlers: Record<string, (() => void) | undefined>, enabled: boolean) => void}
+ * Single keys for a browser, by lower-case `KeyboardEvent.key`. Phones have none. A key that is
+ * held or struck twice acts once, unless it is `repeatable`, as keys that only scroll or move are.
+ * @type {(handlers: Record<string, (() => void) | undefined>, enabled: boolean, options?: { repeatable?: boolean }) => void}
  */
 export const useShortcuts = () => {};

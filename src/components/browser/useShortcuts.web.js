@@ -1,16 +1,17 @@
 import { useEffect, useEffectEvent } from 'react';
+import { isIgnoredInput } from '../buttons/repeatedInput';
 
 export const hasKeyboard = matchMedia('(hover: hover)').matches;
 
 /** @type {typeof import('./useShortcuts').useShortcuts} */
-export const useShortcuts = (handlers, enabled) => {
+export const useShortcuts = (handlers, enabled, { repeatable } = {}) => {
   const onKeyDown = useEffectEvent((/** @type {KeyboardEvent} */ event) => {
     const typing = event.target instanceof Element && event.target.matches('input, textarea');
     if (typing || event.altKey || event.ctrlKey || event.metaKey) return;
     const handler = handlers[event.key.toLowerCase()];
-    // A held key would decide on things unseen. Held Enter presses the focused button over and over.
+    // Held Enter presses the focused button over and over.
     if (handler || (event.repeat && event.key === 'Enter')) event.preventDefault();
-    if (!event.repeat) handler?.();
+    if (repeatable || !(event.repeat || isIgnoredInput())) handler?.();
   });
 
   useEffect(() => {

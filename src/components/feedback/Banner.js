@@ -3,6 +3,7 @@ import { radius, space, useTheme } from '../../common/theme';
 import { Button } from '../buttons/Button';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
+import { useErrorInView } from '../layout/errorScroll';
 import { useAnnouncement } from './useAnnouncement';
 
 const TONES = /** @type {const} */ ({
@@ -24,10 +25,12 @@ const TONES = /** @type {const} */ ({
 export function Banner({ message, tone = 'info', icon, action, children }) {
   const { colors } = useTheme();
   const { ground, ink, icon: toneIcon } = TONES[tone];
-  useAnnouncement(tone === 'error' ? message : undefined);
+  const error = tone === 'error' ? message : undefined;
+  const banner = useErrorInView(error);
+  useAnnouncement(error);
   if (!message) return null;
   return (
-    <View style={[styles.banner, { backgroundColor: colors[ground] }]}>
+    <View ref={banner} style={[styles.banner, { backgroundColor: colors[ground] }]}>
       <View role={tone === 'error' ? 'alert' : 'status'} aria-live="polite" style={styles.row}>
         <Icon name={icon ?? toneIcon} size={20} color={ink} />
         <Text variant="small" style={styles.message}>

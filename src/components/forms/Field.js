@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { makeStyles } from '../../common/theme';
 import { Text } from '../basics/Text';
 import { useAnnouncement } from '../feedback/useAnnouncement';
+import { useErrorInView } from '../layout/errorScroll';
 
 /** @import { ReactNode } from 'react' */
 
@@ -14,9 +15,10 @@ import { useAnnouncement } from '../feedback/useAnnouncement';
  */
 export function Field({ label, hint, error, aside, noteId, children }) {
   const styles = useFieldStyles();
+  const field = useErrorInView(error);
   useAnnouncement(error);
   return (
-    <View style={styles.field}>
+    <View ref={field} style={styles.field}>
       <View style={styles.labelRow}>
         <Text variant="label" style={styles.label}>
           {label}

@@ -4,8 +4,9 @@ import { use, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, space } from '../../common/theme';
+import { ErrorScrollContext, useErrorScroll } from './errorScroll';
 import { Header } from './Header';
-import { KeyboardAvoider, KeyboardFooter, KeyboardScrollView } from './keyboard';
+import { KeyboardAvoider, KeyboardFooter, KeyboardScrollView, keyboardHeight } from './keyboard';
 import { OfflineBanner } from '../feedback/OfflineBanner';
 import { useScrollEdge } from './useScrollEdge';
 
@@ -21,8 +22,8 @@ function useStackBack() {
 }
 
 /**
- * The frame of every screen. It owns the safe area, the keyboard, scrolling, the offline banner
- * and the centred column on a desktop.
+ * The frame of every screen. It owns the safe area, the keyboard, scrolling (also to an error),
+ * the offline banner and the centred column on a desktop.
  * @param {object} props
  * @param {ReactNode} props.children
  * @param {ReactNode} [props.title]
@@ -46,7 +47,8 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const stackBack = useStackBack();
-  const edge = useScrollEdge();
+  const errors = useErrorScroll(keyboardHeight);
+  const edge = useScrollEdge(errors.onScroll);
   const [footerHeight, setFooterHeight] = useState(0);
 
   const back = onBack === undefined ? stackBack : (onBack ?? undefined);
@@ -69,15 +71,19 @@ export function Screen({
       {scroll ? (
         <>
           <KeyboardScrollView
+            ref={errors.scroller}
             clearance={footerHeight + space.xxxl}
             {...edge}
             style={[styles.fill, edge.style]}
             contentContainerStyle={[styles.grow, !footer && { paddingBottom: inset }]}
           >
-            <View style={[column, styles.grow, padded && styles.padded]}>{children}</View>
+            <View style={[column, styles.grow, padded && styles.padded]}>
+              <ErrorScrollContext value={errors.track}>{children}</ErrorScrollContext>
+            </View>
           </KeyboardScrollView>
           {footerContent && (
             <KeyboardFooter
+              {...errors.footerProps}
               inset={inset}
               onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
               style={[styles.ground, { paddingBottom: inset }]}

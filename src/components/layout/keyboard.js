@@ -1,12 +1,17 @@
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
+  KeyboardController,
   KeyboardProvider,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 
-/** @import { ReactNode } from 'react' */
-/** @import { ScrollViewProps, ViewProps } from 'react-native' */
+/** @import { ReactNode, Ref } from 'react' */
+/** @import { ScrollView, ScrollViewProps, ViewProps } from 'react-native' */
+
+/** How much of the bottom of the screen the keyboard covers just now. */
+export const keyboardHeight = () =>
+  KeyboardController.isVisible() ? KeyboardController.state().height : 0;
 
 /** @param {{ children: ReactNode }} props */
 export function KeyboardRoot({ children }) {
@@ -15,11 +20,16 @@ export function KeyboardRoot({ children }) {
 
 /**
  * Scrolls the focused field clear of the keyboard, and of `clearance` points above it.
- * @param {ScrollViewProps & { clearance: number }} props
+ * @param {ScrollViewProps & { clearance: number, ref: Ref<ScrollView> }} props
  */
-export function KeyboardScrollView({ clearance, ...rest }) {
+export function KeyboardScrollView({ clearance, ref, ...rest }) {
   return (
     <KeyboardAwareScrollView
+      ref={
+        /** @type {Ref<import('react-native-keyboard-controller').KeyboardAwareScrollViewRef>} */ (
+          ref
+        )
+      }
       bottomOffset={clearance}
       keyboardShouldPersistTaps="handled"
       {...rest}

@@ -3,6 +3,9 @@ import { ScrollView, View } from 'react-native';
 
 /** @import * as Native from './keyboard' */
 
+/** @type {typeof Native.keyboardHeight} */
+export const keyboardHeight = () => 0;
+
 /** @type {typeof Native.KeyboardRoot} */
 export const KeyboardRoot = ({ children }) => <>{children}</>;
 

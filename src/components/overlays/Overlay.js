@@ -4,6 +4,7 @@ import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, space } from '../../common/theme';
+import { ErrorScrollContext } from '../layout/errorScroll';
 import { KeyboardAvoider } from '../layout/keyboard';
 import { useAnnouncement } from '../feedback/useAnnouncement';
 import { webProps } from '../browser/webProps';
@@ -54,7 +55,10 @@ function OpenOverlay({ label, onClose, place, children }) {
           onAccessibilityEscape={onClose}
           style={[styles.stage, { justifyContent: place, paddingTop: insets.top + space.xl }]}
         >
-          <CoverContext value={setCover}>{children}</CoverContext>
+          <CoverContext value={setCover}>
+            {/* An error in here must not scroll the screen underneath. */}
+            <ErrorScrollContext value={null}>{children}</ErrorScrollContext>
+          </CoverContext>
           {/* Last, so that the keyboard's focus starts on the content. */}
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
         </View>

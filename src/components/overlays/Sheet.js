@@ -6,6 +6,7 @@ import { Appear } from '../basics/Appear';
 import { IconButton } from '../buttons/IconButton';
 import { Overlay } from './Overlay';
 import { Text } from '../basics/Text';
+import { ErrorScrollContext, useErrorScroll } from '../layout/errorScroll';
 import { useScrollEdge } from '../layout/useScrollEdge';
 
 /** @import { ReactNode } from 'react' */
@@ -42,24 +43,34 @@ export function Sheet({ visible, title, onClose, children, footer, padded = true
           </Text>
           <IconButton icon="close" label={commonStrings.close} onPress={onClose} />
         </View>
-        <Body padded={padded}>{children}</Body>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        <Body padded={padded} footer={footer}>
+          {children}
+        </Body>
       </Appear>
     </Overlay>
   );
 }
 
-/** @param {{ padded: boolean, children: ReactNode }} props */
-function Body({ padded, children }) {
+/** @param {{ padded: boolean, children: ReactNode, footer: ReactNode }} props */
+function Body({ padded, children, footer }) {
   const styles = useStyles();
+  const errors = useErrorScroll();
   return (
-    <ScrollView
-      {...useScrollEdge()}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, padded && styles.padded]}
-    >
-      {children}
-    </ScrollView>
+    <>
+      <ScrollView
+        ref={errors.scroller}
+        {...useScrollEdge(errors.onScroll)}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, padded && styles.padded]}
+      >
+        <ErrorScrollContext value={errors.track}>{children}</ErrorScrollContext>
+      </ScrollView>
+      {footer && (
+        <View {...errors.footerProps} style={styles.footer}>
+          {footer}
+        </View>
+      )}
+    </>
   );
 }
 
