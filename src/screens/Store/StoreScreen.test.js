@@ -30,6 +30,9 @@ async function openStore(member) {
   return app;
 }
 
+/** Keeps the app from recovering by itself before it is closed. */
+const alwaysFail = (fault) => Array.from({ length: 50 }, () => fault(PURCHASE));
+
 const grants = async (member) =>
   (await member.call('GET', '/credits')).items.map(({ delta }) => delta);
 
@@ -49,12 +52,13 @@ test('in the demo a pack comes from the sandbox store, and the screen says so', 
 test('the demo’s store keeps a payment that was called safe across a restart', async () => {
   const member = await createMember();
   const app = await openStore(member);
-  network.failNext(PURCHASE);
+  alwaysFail(network.failNext);
   await press('Buy 100 credits, Free');
   await sees(/Your payment is safe/);
   await app.close();
   expect(await grants(member)).toEqual([]);
 
+  Object.assign(network, { faults: [] });
   const { store } = await startStore();
   await waitFor(() => expect(store.getState().me.balance).toBe(100));
 });
@@ -176,9 +180,6 @@ test('a store that cannot be reached can be tried again', async () => {
 describe('closing the app ends in one grant and a finished purchase', () => {
   const reaches = ({ store }, step) =>
     waitFor(() => expect(store.getState().purchases.progress.step).toBe(step));
-
-  /** Keeps the app from recovering by itself before it is closed. */
-  const alwaysFail = (fault) => Array.from({ length: 50 }, () => fault(PURCHASE));
 
   const moments = {
     'while the payment sheet is open': async (app, buy) => {
