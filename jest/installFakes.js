@@ -7,7 +7,7 @@ import { netInfoModule, networkingModule, webSocketModule } from './fakes/networ
 import { geolocationModule } from './fakes/geolocation';
 import { imagePickerModule } from './fakes/gallery';
 import { permissionsModule } from './fakes/permissions';
-import { appleAuthModule, googleSignInModule } from './fakes/signIn';
+import { appleAuthModule, googleSignInModule, settingsModule } from './fakes/signIn';
 import { keychainModule } from './fakes/storage';
 import { systemModules } from './fakes/system';
 
@@ -20,6 +20,7 @@ Object.assign(NativeModules, systemModules, {
   RNCNetInfo: netInfoModule,
   RNGoogleSignin: googleSignInModule,
   RNKeychainManager: keychainModule,
+  SettingsManager: settingsModule,
   WebSocketModule: webSocketModule,
 });
 

@@ -1,4 +1,5 @@
 import { authenticate } from './features/auth/accessTokens.js';
+import { hashMissingMailboxes } from './features/auth/mailbox.js';
 import { chatEvents } from './features/chat/events.js';
 import { JOBS, ROUTES } from './features/index.js';
 import { importCities } from './features/places/importCities.js';
@@ -37,6 +38,7 @@ export async function prepareDatabase(db, purpose) {
  */
 export async function buildApp(parts) {
   const context = createContext(parts);
+  await hashMissingMailboxes(context);
   const identify = (/** @type {unknown} */ token) => authenticate(context.scope(), token);
   const http = await createHttpServer(context);
   const realtime = createRealtime(http.server, context, identify);

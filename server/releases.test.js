@@ -58,10 +58,11 @@ for (const { version, saved, server, people } of await Promise.all(
 
   test(`accounts and bars of ${version} hold at sign-in`, async () => {
     assert.equal((await server.signIn(saved.adaEmail)).id, ada.id);
-    const email = saved.barredEmail;
-    await ok(server.stranger.post('/auth/email', { email }));
-    const code = server.inbox.latestCode(email);
-    await refused(server.stranger.post('/auth/email/verify', { email, code }), 403, 'blocked');
+    for (const email of [saved.barredEmail, saved.barredEmail.replace('@', '+again@')]) {
+      await ok(server.stranger.post('/auth/email', { email }));
+      const code = server.inbox.latestCode(email);
+      await refused(server.stranger.post('/auth/email/verify', { email, code }), 403, 'blocked');
+    }
   });
 
   test(`chats, likes, purchases and gifts of ${version} carry on`, async () => {

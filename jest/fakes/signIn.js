@@ -10,9 +10,10 @@ const APPLE_CANCELLED = '1001';
  */
 export const appleAccount = controls(() => ({ issueToken: null }));
 
-/** As `appleAccount`, with the claims `{ aud }`. */
+/** As `appleAccount`, with the claims `{ aud }`. `urlSchemes` are those of the iOS build. */
 export const googleAccount = controls(() => ({
   issueToken: null,
+  urlSchemes: ['com.googleusercontent.apps.ios'],
   configuration: null,
   signedIn: false,
   revoked: false,
@@ -31,6 +32,17 @@ export const appleAuthModule = {
   },
 };
 
+/** The user defaults, as AppDelegate.swift registers them. */
+export const settingsModule = {
+  getConstants: () => ({
+    settings: {
+      get URLSchemes() {
+        return googleAccount.urlSchemes;
+      },
+    },
+  }),
+};
+
 function configured(action) {
   return async () => {
     if (!googleAccount.configuration) throw new Error('apiClient is null - call configure() first');
@@ -46,6 +58,10 @@ export const googleSignInModule = {
   playServicesAvailable: async () => true,
   hasPreviousSignIn: () => googleAccount.signedIn,
   signIn: configured(async () => {
+    const scheme = googleAccount.configuration.iosClientId?.split('.').reverse().join('.');
+    if (Platform.OS === 'ios' && !googleAccount.urlSchemes.includes(scheme)) {
+      throw new Error(`Your app is missing support for the following URL schemes: ${scheme}`);
+    }
     if (!googleAccount.issueToken) throw nativeError('cancelled');
     const idToken = await googleAccount.issueToken({
       aud: googleAccount.configuration.webClientId,

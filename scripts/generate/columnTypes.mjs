@@ -7,6 +7,11 @@ export const COLUMN_TYPES = {
   'match_sides.gift_id': 'string | null',
   'match_sides.origin': 'Matches["origin"]',
   'profiles.cause_ids': 'CauseId[]',
+  'profiles.cause_notes': 'Generated<CauseNotes>',
+  'profiles.children': 'OptionalDetails["children"]',
+  'profiles.drinking': 'OptionalDetails["drinking"]',
+  'profiles.looking_for': 'OptionalDetails["lookingFor"]',
+  'profiles.smoking': 'OptionalDetails["smoking"]',
   'profiles.seeking_genders': 'Gender[]',
   'push_queue.data': 'PushData',
   'reports.evidence': 'Evidence | null',
@@ -17,9 +22,11 @@ const RULES = '../../../src/common/rules/index.js';
 /** Where those types are, seen from tables.d.ts. */
 export const TYPE_IMPORTS = {
   CauseId: RULES,
+  CauseNotes: RULES,
   Evidence: RULES,
   Gender: RULES,
   GiftTypeId: RULES,
   LedgerEntry: RULES,
+  OptionalDetails: RULES,
   PushData: '../../adapters/types.js',
 };

@@ -29,6 +29,7 @@
 /**
  * @typedef {IdentityProvider & {
  *   exchange: (authorizationCode: string) => Promise<{ sub: string, refreshToken: string }>,
+ *   readNotification: (payload: string, now: Date) => Promise<{ type: string, sub: string }>,
  *   revoke: (refreshToken: string) => Promise<void>,
  * }} AppleSignIn
  */

@@ -1,10 +1,10 @@
 import { cleanEmail } from '../../src/common/rules/index.js';
 import { deleteAccount } from '../features/account/withdraw.js';
-import { emailIdentity } from '../features/auth/accounts.js';
+import { emailIdentity, hashIdentity } from '../features/auth/accounts.js';
+import { findBar } from '../features/auth/bars.js';
 import { findIdentity, liftBar } from '../features/moderation/accountBlocks.js';
 import { logDecision, readReason } from '../features/moderation/log.js';
 import { SetupError } from '../platform/errors.js';
-import { keyedHash } from '../platform/keys.js';
 import { withContext } from './context.js';
 import { MEMBER_HELP, findMember } from './findMember.js';
 
@@ -61,9 +61,11 @@ export function memberCommands(admin) {
  */
 async function unblock(tx, member, { reason, deleted }) {
   const userId = deleted ? null : (await findMember(tx, member)).id;
-  const subjectHash = userId
-    ? (await findIdentity(tx, userId)).subjectHash
-    : keyedHash(tx.keys.subjects, emailIdentity(cleanEmail(member)).subject);
-  if (!(await liftBar(tx, subjectHash))) throw new SetupError(`${member.trim()} is not blocked.`);
+  const barred = userId
+    ? await findIdentity(tx, userId)
+    : await findBar(tx, hashIdentity(tx.keys, emailIdentity(cleanEmail(member))));
+  if (!barred || !(await liftBar(tx, barred.mailboxHash))) {
+    throw new SetupError(`${member.trim()} is not blocked.`);
+  }
   await logDecision(tx, operatorsRuling(reason), { action: 'block lifted', userId });
 }

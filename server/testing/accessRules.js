@@ -68,6 +68,7 @@ export const ROUTE_RULES = {
   ],
   'POST /auth/nonce': [everyone(200)],
   'POST /auth/apple': [everyone(503), json({ idToken: 'unchecked', nonce: 'unchecked' })],
+  'POST /auth/apple/notifications': [everyone(503), json({ payload: 'unchecked' })],
   'POST /auth/google': [everyone(503), json({ idToken: 'unchecked' })],
   'POST /store-notifications/apple': [everyone(401), json({ signedPayload: 'unsigned' })],
   'POST /store-notifications/google': [everyone(401), json({ message: { data: 'e30=' } })],

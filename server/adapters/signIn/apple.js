@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { SignJWT, decodeJwt } from 'jose';
 import { Refusal } from '../../platform/errors.js';
-import { idTokenVerifier } from './idTokens.js';
+import { tokenVerifier } from './idTokens.js';
 
 const ISSUER = 'https://appleid.apple.com';
 const TIMEOUT_MS = 5000;
@@ -16,7 +16,7 @@ const TIMEOUT_MS = 5000;
  * @returns {import('../types.js').AppleSignIn}
  */
 export function appleSignIn({ clientId, teamId, keyId, privateKey, baseUrl = ISSUER }) {
-  const verifyToken = idTokenVerifier({
+  const { claimsOf, identityOf } = tokenVerifier({
     name: 'Apple',
     keysUrl: `${baseUrl}/auth/keys`,
     issuer: [ISSUER],
@@ -45,11 +45,17 @@ export function appleSignIn({ clientId, teamId, keyId, privateKey, baseUrl = ISS
 
   return {
     async verify({ idToken, nonce = '' }, now) {
-      const { sub, email, claims } = await verifyToken(idToken, now);
+      const { sub, email, claims } = await identityOf(idToken, now);
       // The app's library hashes the nonce before Apple sees it.
       const hashed = createHash('sha256').update(nonce).digest('hex');
       if (claims.nonce !== hashed) throw new Refusal('invalid_token');
       return { sub, email };
+    },
+    async readNotification(payload, now) {
+      const { events } = await claimsOf(payload, now, ['events']);
+      // Apple's documentation shows an object, and its servers send that object as JSON text.
+      const { type, sub } = typeof events === 'string' ? JSON.parse(events) : events;
+      return { type, sub };
     },
     async exchange(code) {
       const answer = await post('/auth/token', { grant_type: 'authorization_code', code });

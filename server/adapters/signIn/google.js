@@ -1,5 +1,5 @@
 import { Refusal } from '../../platform/errors.js';
-import { idTokenVerifier } from './idTokens.js';
+import { tokenVerifier } from './idTokens.js';
 
 const KEYS_URL = 'https://www.googleapis.com/oauth2/v3/certs';
 
@@ -8,7 +8,7 @@ const KEYS_URL = 'https://www.googleapis.com/oauth2/v3/certs';
  * @returns {import('../types.js').GoogleSignIn}
  */
 export function googleSignIn({ webClientId, iosClientId, keysUrl = KEYS_URL }) {
-  const verifyToken = idTokenVerifier({
+  const { identityOf } = tokenVerifier({
     name: 'Google',
     keysUrl,
     issuer: ['https://accounts.google.com', 'accounts.google.com'],
@@ -18,7 +18,7 @@ export function googleSignIn({ webClientId, iosClientId, keysUrl = KEYS_URL }) {
   return {
     clientIds: { webClientId, iosClientId: iosClientId ?? null },
     async verify({ idToken, nonce }, now) {
-      const { sub, email, claims } = await verifyToken(idToken, now);
+      const { sub, email, claims } = await identityOf(idToken, now);
       // The phones' library cannot pass our nonce on. A browser can, so its token must carry one.
       const isFromBrowser = (claims.azp ?? claims.aud) === webClientId;
       const isBound = nonce ? claims.nonce === nonce : !isFromBrowser;

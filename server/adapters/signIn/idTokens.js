@@ -5,10 +5,10 @@ import { Refusal } from '../../platform/errors.js';
 const CLOCK_TOLERANCE_SECONDS = 30;
 
 /**
- * Checks OpenID Connect identity tokens against a provider's published keys.
+ * Checks a provider's tokens against its published keys.
  * @param {{ name: string, keysUrl: string, issuer: string[], audience: string[] }} provider
  */
-export function idTokenVerifier({ name, keysUrl, issuer, audience }) {
+export function tokenVerifier({ name, keysUrl, issuer, audience }) {
   const publishedKeys = createRemoteJWKSet(new URL(keysUrl));
 
   /** @type {import('jose').JWTVerifyGetKey} */
@@ -23,24 +23,35 @@ export function idTokenVerifier({ name, keysUrl, issuer, audience }) {
     });
 
   /**
-   * @param {string} idToken
+   * @param {string} token
    * @param {Date} now
+   * @param {string[]} requiredClaims
    */
-  return async (idToken, now) => {
-    const { payload } = await jwtVerify(idToken, keyFor, {
+  async function claimsOf(token, now, requiredClaims) {
+    const { payload } = await jwtVerify(token, keyFor, {
       algorithms: ['RS256'],
       issuer,
       audience,
-      requiredClaims: ['sub', 'exp'],
+      requiredClaims,
       clockTolerance: CLOCK_TOLERANCE_SECONDS,
       currentDate: now,
     }).catch((error) => {
       throw error instanceof Refusal ? error : new Refusal('invalid_token');
     });
+    return payload;
+  }
+
+  /**
+   * @param {string} idToken an OpenID Connect identity token
+   * @param {Date} now
+   */
+  async function identityOf(idToken, now) {
+    const claims = await claimsOf(idToken, now, ['sub', 'exp']);
     // Apple may send the flag as text.
-    const isVerified = String(payload.email_verified) === 'true';
-    const email =
-      isVerified && typeof payload.email === 'string' ? cleanEmail(payload.email) : null;
-    return { sub: String(payload.sub), email, claims: payload };
-  };
+    const isVerified = String(claims.email_verified) === 'true';
+    const email = isVerified && typeof claims.email === 'string' ? cleanEmail(claims.email) : null;
+    return { sub: String(claims.sub), email, claims };
+  }
+
+  return { claimsOf, identityOf };
 }

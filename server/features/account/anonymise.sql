@@ -12,7 +12,7 @@ begin
     execute format('delete from %s where %I = $1', link.table_name, link.column_name) using member;
   end loop;
   update users
-  set id = gen_random_uuid(), number = default, erased_at = erased, deleted_at = null,
+  set id = gen_random_uuid(), number = default, erased_at = erased, deleted_at = null, consented_at = null,
     created_at = erased, terms_accepted_at = erased, last_active_at = erased
   where id = member;
 end $$;

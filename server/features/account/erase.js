@@ -60,15 +60,15 @@ async function erase(context, userId) {
 }
 
 /**
- * An erased account keeps the hash of its identity only while a report about it is open, so that a
- * moderator can still bar that identity.
+ * An erased account keeps the hashes of its identity and mailbox only while a report about it is
+ * open, so that a moderator can still bar them.
  * @param {Tx} tx
  */
 async function forgetErasedSuspects({ db }) {
   const openReports = db.selectFrom('reports').select('targetId').where('status', '=', 'open');
   await db
     .updateTable('users')
-    .set({ subjectHash: null })
+    .set({ subjectHash: null, mailboxHash: null })
     .where('erasedAt', 'is not', null)
     .where('subjectHash', 'is not', null)
     .where('id', 'not in', openReports)

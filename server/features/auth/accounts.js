@@ -1,9 +1,12 @@
-import { lockUsers } from '../../platform/database/locks.js';
+import { lockUsers, takeLock } from '../../platform/database/locks.js';
 import { Refusal } from '../../platform/errors.js';
 import { keyedHash } from '../../platform/keys.js';
+import { findBar } from './bars.js';
+import { hashMailbox } from './mailbox.js';
 
 /** @import { User } from '../../../src/common/rules/index.js' */
 /** @import { Tx } from '../../platform/context.js' */
+/** @import { Keys } from '../../platform/keys.js' */
 
 /** @typedef {{ subject: string, email: string | null }} Identity */
 
@@ -14,26 +17,36 @@ import { keyedHash } from '../../platform/keys.js';
 export const emailIdentity = (email) => ({ subject: `email:${email}`, email });
 
 /**
+ * An identity with no address is a mailbox of its own.
+ * @param {Keys} keys
+ * @param {Identity} identity
+ */
+export function hashIdentity(keys, { subject, email }) {
+  const subjectHash = keyedHash(keys.subjects, subject);
+  return { subjectHash, mailboxHash: email ? hashMailbox(keys, email) : subjectHash };
+}
+
+/**
  * The account of a proven identity, made on its first sign-in. Identities are never merged by
- * e-mail address, since providers differ in what they vouch for.
+ * e-mail address or mailbox, since providers differ in what they vouch for.
  * @param {Tx} tx
  * @param {Identity} identity
  * @returns {Promise<User>}
  */
-export async function findOrCreateAccount({ db, keys, now }, { subject, email }) {
-  const subjectHash = keyedHash(keys.subjects, subject);
-  const barred = await db
-    .selectFrom('barredSubjects')
-    .select('subjectHash')
-    .where('subjectHash', '=', subjectHash)
-    .executeTakeFirst();
-  if (barred) throw new Refusal('blocked');
+export async function findOrCreateAccount(tx, identity) {
+  const { db, keys, now } = tx;
+  const { subject, email } = identity;
+  const { subjectHash, mailboxHash } = hashIdentity(keys, identity);
+  // A block takes this lock too, so an alias cannot join while its mailbox is being barred.
+  await takeLock(db, mailboxHash);
+  if (await findBar(tx, { subjectHash, mailboxHash })) throw new Refusal('blocked');
 
   const { id, role, status } = await db
     .insertInto('users')
     .values({
       authSubject: subject,
       subjectHash,
+      mailboxHash,
       email,
       createdAt: now,
       termsAcceptedAt: now,

@@ -4,13 +4,15 @@ import { DAY, MINUTE, before } from '../../platform/clock.js';
 import { takeLock } from '../../platform/database/locks.js';
 import { Refusal } from '../../platform/errors.js';
 import { keyedHash } from '../../platform/keys.js';
+import { hashMailbox } from './mailbox.js';
 
 /** @import { Context, Tx } from '../../platform/context.js' */
+/** @import { Keys } from '../../platform/keys.js' */
 
 const TRIES_PER_CODE = 5;
 const CODES_PER_WINDOW = 5;
 const WINDOW_MINUTES = 15;
-/** Past this many wrong guesses in a day, an address gets codes too long to guess. */
+/** Past this many wrong guesses in a day, a mailbox gets codes too long to guess. */
 const GUESSES_BEFORE_LONG_CODES = 20;
 const LONG_CODE_DIGITS = 12;
 
@@ -37,12 +39,12 @@ export async function sendCode({ transact, adapters, db }, email) {
  */
 async function createCode(tx, email) {
   const { db, keys, realNow } = tx;
-  const emailHash = await lockAddress(tx, email);
+  const mailboxHash = await lockMailbox(tx, email);
   const windowStart = before(realNow, WINDOW_MINUTES * MINUTE);
   const recent = await db
     .selectFrom('signInCodes')
     .select('createdAt')
-    .where('emailHash', '=', emailHash)
+    .where('mailboxHash', '=', mailboxHash)
     .where('createdAt', '>', windowStart)
     .orderBy('createdAt')
     .execute();
@@ -56,7 +58,7 @@ async function createCode(tx, email) {
   const { guesses } = await db
     .selectFrom('wrongGuesses')
     .select((eb) => eb.fn.countAll().as('guesses'))
-    .where('emailHash', '=', emailHash)
+    .where('mailboxHash', '=', mailboxHash)
     .where('createdAt', '>', before(realNow, DAY))
     .executeTakeFirstOrThrow();
   const isLong = Number(guesses) >= GUESSES_BEFORE_LONG_CODES;
@@ -65,8 +67,8 @@ async function createCode(tx, email) {
   const { id } = await db
     .insertInto('signInCodes')
     .values({
-      emailHash,
-      codeHash: keyedHash(keys.signInCodes, code),
+      mailboxHash,
+      codeHash: hashCode(keys, email, code),
       triesLeft: isLong ? null : TRIES_PER_CODE,
       createdAt: realNow,
     })
@@ -76,7 +78,7 @@ async function createCode(tx, email) {
 }
 
 /**
- * Uses up a right code, or counts a wrong one against every live code of the address.
+ * Uses up a right code, or counts a wrong one against every live code of the mailbox.
  * @param {Tx} tx
  * @param {string} email
  * @param {string} code
@@ -84,35 +86,43 @@ async function createCode(tx, email) {
  */
 export async function redeemCode(tx, email, code) {
   const { db, keys, realNow } = tx;
-  const emailHash = await lockAddress(tx, email);
+  const mailboxHash = await lockMailbox(tx, email);
   const liveCodes = db
     .updateTable('signInCodes')
-    .where('emailHash', '=', emailHash)
+    .where('mailboxHash', '=', mailboxHash)
     .where('used', '=', false)
     .where('createdAt', '>', before(realNow, CODE_MINUTES * MINUTE))
     .where((eb) => eb('triesLeft', 'is', null).or('triesLeft', '>', 0))
     .returning('id');
 
   const redeemed = await liveCodes
-    .where('codeHash', '=', keyedHash(keys.signInCodes, code))
+    .where('codeHash', '=', hashCode(keys, email, code))
     .set({ used: true })
     .executeTakeFirst();
   if (redeemed) return true;
 
   const guessedAt = await liveCodes.set((eb) => ({ triesLeft: eb('triesLeft', '-', 1) })).execute();
   if (guessedAt.length) {
-    await db.insertInto('wrongGuesses').values({ emailHash, createdAt: realNow }).execute();
+    await db.insertInto('wrongGuesses').values({ mailboxHash, createdAt: realNow }).execute();
   }
   return false;
 }
 
 /**
- * Requests for one address take turns, so that parallel ones cannot slip past a limit.
+ * Requests for one mailbox run one at a time, so that parallel ones cannot slip past a limit.
  * @param {Tx} tx
  * @param {string} email
  */
-async function lockAddress({ db, keys }, email) {
-  const emailHash = keyedHash(keys.signInCodes, email);
-  await takeLock(db, emailHash);
-  return emailHash;
+async function lockMailbox({ db, keys }, email) {
+  const mailboxHash = hashMailbox(keys, email);
+  await takeLock(db, mailboxHash);
+  return mailboxHash;
 }
+
+/**
+ * A code opens only the address that it was sent to, and none of its aliases.
+ * @param {Keys} keys
+ * @param {string} email
+ * @param {string} code
+ */
+const hashCode = (keys, email, code) => keyedHash(keys.signInCodes, `${email} ${code}`);

@@ -112,3 +112,18 @@ test('a code that could not be mailed is an error, and does not count toward the
   broken.mock.restore();
   await ok(verify(email, await codeFor(email)));
 });
+
+test('aliases of a mailbox share its limit on codes, but no code or account', async () => {
+  const aliases = [
+    'ada.king@gmail.com',
+    'adaking+1@gmail.com',
+    'a.d.a.king@googlemail.com',
+    'adaking@ｇｍａｉｌ.com',
+  ];
+  const ids = new Set();
+  for (const alias of aliases) ids.add((await server.signIn(alias)).id);
+  assert.equal(ids.size, 4);
+  await refused(verify(aliases[0], await codeFor(aliases[1])), 401, 'invalid_code');
+  await refused(ask('adaking+2@gmail.com'), 429, 'rate_limited');
+  await ok(ask('ada.king@example.com'));
+});

@@ -1,6 +1,7 @@
-import { lockUsers } from '../../platform/database/locks.js';
+import { lockUsers, takeLock } from '../../platform/database/locks.js';
 import { Refusal } from '../../platform/errors.js';
 import { withdrawAccount } from '../account/withdraw.js';
+import { barAccounts } from '../auth/bars.js';
 import { resolveReport } from './decide.js';
 import { logDecision } from './log.js';
 
@@ -8,25 +9,20 @@ import { logDecision } from './log.js';
 /** @import { Ruling } from './log.js' */
 
 /**
- * Bars an account's sign-in identity and upholds the open reports about it. If its owner deleted it
- * and signed up again, the new account is blocked too.
+ * Bars an account's mailbox, blocks every account on it, and upholds the open reports about them.
  * @param {Tx} tx
  * @param {string} userId
  * @param {Ruling} ruling
  */
 export async function blockAccount(tx, userId, ruling) {
   const { db } = tx;
-  const { subjectHash, accountIds } = await findIdentity(tx, userId);
+  await takeLock(db, (await findIdentity(tx, userId)).mailboxHash);
+  const { accountIds } = await findIdentity(tx, userId);
   if (ruling.moderatorId && accountIds.includes(ruling.moderatorId)) {
     throw new Refusal('forbidden', { message: 'You cannot block your own account.' });
   }
   const accounts = await lockUsers(tx, accountIds);
-  const newlyBarred = await db
-    .insertInto('barredSubjects')
-    .values({ subjectHash })
-    .onConflict((known) => known.doNothing())
-    .returning('subjectHash')
-    .executeTakeFirst();
+  const newlyBarred = await barAccounts(tx, accountIds);
   const active = accounts.filter(({ status }) => status === 'active');
   const open = await db
     .selectFrom('reports')
@@ -47,38 +43,44 @@ export async function blockAccount(tx, userId, ruling) {
 }
 
 /**
- * Lets a barred identity sign in again. Chats that the block closed stay closed.
+ * Lets a barred mailbox sign in again. Chats that the block closed stay closed.
  * @param {Tx} tx
- * @param {string} subjectHash
+ * @param {string} mailboxHash
  * @returns {Promise<boolean>} whether it was barred
  */
-export async function liftBar({ db }, subjectHash) {
+export async function liftBar({ db }, mailboxHash) {
   await db
     .updateTable('users')
     .set({ status: 'active' })
-    .where((eb) => eb.and({ subjectHash, status: 'blocked' }))
+    .where((eb) => eb.and({ mailboxHash, status: 'blocked' }))
     .execute();
   const lifted = await db
     .deleteFrom('barredSubjects')
-    .where('subjectHash', '=', subjectHash)
+    .where('mailboxHash', '=', mailboxHash)
     .returning('subjectHash')
     .execute();
   return lifted.length > 0;
 }
 
 /**
- * An account's sign-in identity, and every account that it has had.
+ * An account's mailbox, and every account that is on it or has had the same sign-in identity.
  * @param {Scope} scope
  * @param {string} userId
  */
 export async function findIdentity({ db }, userId) {
+  const { subjectHash, mailboxHash } =
+    (await db
+      .selectFrom('users')
+      .select(['subjectHash', 'mailboxHash'])
+      .where('id', '=', userId)
+      .executeTakeFirst()) ?? {};
+  if (!subjectHash || !mailboxHash) {
+    throw new Refusal('not_found', { message: 'There is no such account.' });
+  }
   const accounts = await db
-    .selectFrom('users as named')
-    .innerJoin('users', 'users.subjectHash', 'named.subjectHash')
-    .select(['users.id', 'users.subjectHash'])
-    .where('named.id', '=', userId)
+    .selectFrom('users')
+    .select('id')
+    .where((eb) => eb.or({ subjectHash, mailboxHash }))
     .execute();
-  const subjectHash = accounts[0]?.subjectHash;
-  if (!subjectHash) throw new Refusal('not_found', { message: 'There is no such account.' });
-  return { subjectHash, accountIds: accounts.map(({ id }) => id) };
+  return { mailboxHash, accountIds: accounts.map(({ id }) => id) };
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
-import { DAY } from '../../platform/clock.js';
+import { DAY, MINUTE } from '../../platform/clock.js';
 import { SHORT_CLIP, reviewing } from '../../testing/reviews.js';
 import { ok, refused, startServer } from '../../testing/server.js';
 
@@ -111,4 +111,20 @@ test('a block needs a reason and someone else’s account', async () => {
   await refused(blockAccount(moderator), 403, 'forbidden');
   await refused(blockAccount({ id: crypto.randomUUID() }), 404, 'not_found');
   await ok(reporter.get('/me'));
+});
+
+test('a block covers the mailbox: its other accounts go, and 200 plus tags stay out', async () => {
+  const him = await server.signIn('con.man+first@gmail.com');
+  const alias = await server.signIn('conman@googlemail.com');
+  const bystander = await server.signIn('con.man@example.com');
+  await ok(him.delete('/me'));
+  await ok(blockAccount(him));
+  await refused(alias.get('/me'), 403, 'blocked');
+  await ok(bystander.get('/me'));
+
+  for (let tag = 0; tag < 200; tag++) {
+    // Past the limit on codes, and past the moderator's token: keep this test last.
+    server.clock.advanceReal(15 * MINUTE);
+    await refused(trySignIn({ email: `conman+${tag}@gmail.com` }), 403, 'blocked');
+  }
 });

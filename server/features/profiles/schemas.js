@@ -3,7 +3,10 @@ import {
   AGE_RANGE,
   CAUSE_IDS,
   DISTANCE_RANGE_KM,
+  DISTANCE_UNITS,
   GENDERS,
+  HEIGHT_RANGE_CM,
+  PROFILE_CHOICES,
 } from '../../../src/common/rules/index.js';
 import { Id, Nullable, OneOf } from '../../platform/http/schemas.js';
 import { OwnPhoto, Photo } from '../media/schemas.js';
@@ -12,6 +15,28 @@ import { CityText } from '../places/schemas.js';
 const Gender = OneOf(GENDERS);
 const CauseIds = Type.Array(OneOf(CAUSE_IDS));
 const Age = Type.Integer({ minimum: AGE_RANGE.min, maximum: AGE_RANGE.max });
+
+/** @type {<Value extends string>(values: readonly Value[]) => import('typebox').TUnsafe<Value | null>} */
+const Answer = (values) => Type.Unsafe({ type: ['string', 'null'], enum: [...values, null] });
+
+export const CauseNotes = Type.Object(
+  /** @type {Record<(typeof CAUSE_IDS)[number], import('typebox').TOptional<import('typebox').TString>>} */ (
+    Object.fromEntries(CAUSE_IDS.map((id) => [id, Type.Optional(Type.String())]))
+  ),
+  { description: 'Why a cause matters to them, by cause id. A line goes with its cause' },
+);
+
+/** What a member may add to a profile. An unanswered question is null, or empty text. */
+export const OptionalDetails = Type.Object({
+  lookingFor: Answer(PROFILE_CHOICES.lookingFor),
+  children: Answer(PROFILE_CHOICES.children),
+  smoking: Answer(PROFILE_CHOICES.smoking),
+  drinking: Answer(PROFILE_CHOICES.drinking),
+  work: Type.String(),
+  heightCm: Nullable(Type.Integer({ minimum: HEIGHT_RANGE_CM.min, maximum: HEIGHT_RANGE_CM.max })),
+  causeNotes: CauseNotes,
+  favouriteCharityId: Nullable(Id),
+});
 
 /** The allow-list of what one member sees of another. */
 export const Card = Type.Object({
@@ -24,6 +49,7 @@ export const Card = Type.Object({
   distanceKm: Type.Integer(),
   verified: Type.Boolean(),
   causeIds: CauseIds,
+  ...OptionalDetails.properties,
   photos: Type.Array(Photo, {
     description: 'Empty while all are in review, or after a moderator removed the last one',
   }),
@@ -58,11 +84,14 @@ export const Filters = Type.Object({
 
 const editable = {
   ...ProfileDetails.properties,
+  ...OptionalDetails.properties,
   ...Filters.properties,
   lat: Type.Number({ minimum: -90, maximum: 90 }),
   lng: Type.Number({ minimum: -180, maximum: 180 }),
   city: CityText,
   paused: Type.Boolean(),
+  giftsFromVerifiedOnly: Type.Boolean(),
+  distanceUnit: OneOf(DISTANCE_UNITS),
 };
 
 export const ProfileChanges = Type.Partial(

@@ -4,12 +4,13 @@ import { ANYONE } from '../../platform/http/access.js';
 import { signIn } from '../auth/sessions.js';
 import { Tokens } from '../auth/schemas.js';
 import { deliverTokens } from '../auth/tokenReply.js';
+import { applyAppleEvent } from './appleNotifications.js';
 import { keepAppleToken } from './appleTokens.js';
 import { issueNonce, spendNonce } from './nonces.js';
 
 /** @import { Credential, IdentityProvider } from '../../adapters/types.js' */
 
-const IdToken = Type.String({ maxLength: 8192 });
+const SignedToken = Type.String({ maxLength: 8192 });
 const Nonce = Type.String({ minLength: 1, maxLength: 100 });
 
 /** @param {string} provider */
@@ -48,7 +49,7 @@ export function socialSignInRoutes(api, context) {
       summary: 'Sign in, or sign up, with Apple',
       security: ANYONE,
       body: Type.Object({
-        idToken: IdToken,
+        idToken: SignedToken,
         nonce: Nonce,
         authorizationCode: Type.Optional(Type.String({ maxLength: 1000 })),
       }),
@@ -64,11 +65,26 @@ export function socialSignInRoutes(api, context) {
     },
   });
 
+  api.post('/auth/apple/notifications', {
+    schema: {
+      summary: "Sign in with Apple's server-to-server notifications",
+      security: ANYONE,
+      body: Type.Object({ payload: SignedToken }),
+      response: { 200: Type.Object({}) },
+    },
+    async handler({ body }) {
+      if (!adapters.appleSignIn) throw notConfigured('Apple');
+      const event = await adapters.appleSignIn.readNotification(body.payload, clock.realNow());
+      await transact((tx) => applyAppleEvent(tx, event));
+      return {};
+    },
+  });
+
   api.post('/auth/google', {
     schema: {
       summary: 'Sign in, or sign up, with Google. A browser must send its nonce',
       security: ANYONE,
-      body: Type.Object({ idToken: IdToken, nonce: Type.Optional(Nonce) }),
+      body: Type.Object({ idToken: SignedToken, nonce: Type.Optional(Nonce) }),
       response: { 200: Tokens },
     },
     async handler({ body }, reply) {

@@ -187,6 +187,47 @@ test("Apple's token is kept encrypted, and revoked after deletion once Apple ans
   assert.equal((await kept()).length, 1);
 });
 
+const notify = async (events, key) => {
+  const payload = await provider.sign({ iss: APPLE_ISSUER, aud: 'app.example', events }, key);
+  return stranger.post('/auth/apple/notifications', { payload });
+};
+async function appleMember() {
+  const sub = randomUUID();
+  const tokens = await ok(withApple({ sub }, { authorizationCode: provider.issueCode(sub) }));
+  return Object.assign(createClient(server.url, tokens.accessToken), { sub, id: tokens.user.id });
+}
+
+test('consent revoked at Apple signs the member out, and keeps their account', async () => {
+  const { sub, id, get } = await appleMember();
+  await ok(notify(JSON.stringify({ type: 'email-disabled', sub })));
+  await ok(notify(JSON.stringify({ type: 'consent-revoked', sub: 'a stranger' })));
+  await ok(get('/me'));
+  await ok(notify(JSON.stringify({ type: 'consent-revoked', sub })));
+  await refused(get('/me'), 401, 'unauthorized');
+  assert.equal((await ok(withApple({ sub }))).user.id, id);
+});
+
+for (const type of ['account-deleted', 'account-delete']) {
+  test(`Apple's ${type} deletes the account, and can be repeated`, async () => {
+    const { sub, id } = await appleMember();
+    await ok(notify({ type, sub }));
+    await ok(notify({ type, sub }));
+    const left = db.selectFrom('users').leftJoin('appleTokens', 'userId', 'id');
+    assert.deepEqual(await left.select(['status', 'sealedToken']).where('id', '=', id).execute(), [
+      { status: 'deleted', sealedToken: null },
+    ]);
+  });
+}
+
+test('a notification that Apple did not sign, or an identity token, changes nothing', async () => {
+  const { sub, get } = await appleMember();
+  const forged = { ...newSigningKey(), kid: provider.key.kid };
+  await refused(notify({ type: 'account-deleted', sub }, forged), 401, 'invalid_token');
+  const { idToken: payload } = await appleBody({ sub });
+  await refused(stranger.post('/auth/apple/notifications', { payload }), 401, 'invalid_token');
+  await ok(get('/me'));
+});
+
 test("a spent code, or another account's, signs in but keeps no token", async () => {
   for (const authorizationCode of ['spent', provider.issueCode('someone else')]) {
     const { user } = await ok(withApple({}, { authorizationCode }));

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { CAUSE_IDS, DEFAULT_FILTERS } from '../../../src/common/rules/index.js';
 import { snap } from '../../features/places/grid.js';
-import { causeMask } from '../../features/profiles/saveProfile.js';
+import { causeMask } from '../../features/profiles/details.js';
 import { DAY, before, utcDate } from '../../platform/clock.js';
 
 /** @import { CauseId } from '../../../src/common/rules/index.js' */

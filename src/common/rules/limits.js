@@ -4,6 +4,8 @@ const MB = 1024 * 1024;
 export const TEXT_LIMITS = Object.freeze({
   displayName: 30,
   bio: 500,
+  work: 60,
+  causeNote: 140,
   giftNote: 140,
   message: 1000,
   reportText: 1000,
@@ -13,6 +15,7 @@ export const TEXT_LIMITS = Object.freeze({
 export const PHOTO_COUNT = Object.freeze({ min: 1, max: 6 });
 export const CAUSE_COUNT = Object.freeze({ min: 1, max: 5 });
 export const AGE_RANGE = Object.freeze({ min: 18, max: 99 });
+export const HEIGHT_RANGE_CM = Object.freeze({ min: 90, max: 240 });
 export const DISTANCE_RANGE_KM = Object.freeze({ min: 1, max: 160 });
 
 export const MAX_JSON_BYTES = 64 * 1024;

@@ -40,3 +40,24 @@ test('addresses and codes are read as people type them', () => {
   expect(checkEmail('zoe@example')).toMatch(/like name@/);
   expect(cleanCode(' 123-４５６\n')).toBe('123456');
 });
+
+test.each(['۹۹۵۰۲۰', '٩٩٥٠٢٠', '९९५ ०२०', '๙๙๕๐๒๐', '𝟫𝟫𝟧𝟢𝟤𝟢'])('the code %s is 995020', (typed) => {
+  expect(cleanCode(typed)).toBe('995020');
+});
+
+test.each([
+  ['a direction override', 'Ada\u202e', 'Ada'],
+  ['an isolate left open', '\u2067Ada\u0007', 'Ada'],
+  ['empty Braille', '\u2800\u2800', ''],
+  ['blanks around a name', '\u3164Ada\u2800', 'Ada'],
+  ['marks with no letter', '\u0301\u0302', ''],
+  ['150 marks', `x${'\u0301'.repeat(150)}`, `x${'\u0301'.repeat(5)}`],
+  ['marks between joiners', `x${'\u0301\u034f'.repeat(9)}`, 'x\u0301\u034f\u0301\u034f\u0301'],
+])('text with %s is cleaned', (_case, typed, stored) => {
+  expect(cleanText(typed)).toBe(stored);
+});
+
+test.each(['Nguyễn', 'می\u200cخواهم', 'שָׁלוֹם', 'བསྒྲུབས', 'ကျွှော်', 'น้ำ', '👩🏽‍❤️‍💋‍👨🏿 🏴󠁧󠁢󠁳󠁣󠁴󠁿 1️⃣', 'a\n\tb'])(
+  '%s is kept as it is',
+  (text) => expect(cleanText(text)).toBe(text.normalize('NFC')),
+);

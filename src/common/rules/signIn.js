@@ -26,8 +26,19 @@ export function checkEmail(email) {
 
 /**
  * Codes are digits: usually six, and more for an address that is being guessed at.
- * @param {string} code as typed or pasted
+ * @param {string} code as typed or pasted, in any script's digits
  */
 export function cleanCode(code) {
-  return code.normalize('NFKC').replace(/\D/g, '');
+  return (code.match(/\p{Nd}/gu) ?? []).map(digitValue).join('');
+}
+
+/**
+ * Unicode keeps every script's digits in a run of ten that starts at zero.
+ * @param {string} digit
+ */
+function digitValue(digit) {
+  const codePoint = Number(digit.codePointAt(0));
+  let first = codePoint;
+  while (/\p{Nd}/u.test(String.fromCodePoint(first - 1))) first--;
+  return (codePoint - first) % 10;
 }

@@ -18,7 +18,7 @@ setUpServer({
     NODE_OPTIONS: `--import=${pathToFileURL(join(__dirname, '../../../jest/providerKeys.mjs'))}`,
     PROVIDER_PUBLIC_KEY: JSON.stringify(publicKey.export({ format: 'jwk' })),
     GOOGLE_WEB_CLIENT_ID: 'web-client',
-    GOOGLE_IOS_CLIENT_ID: 'ios-client',
+    GOOGLE_IOS_CLIENT_ID: 'ios.apps.googleusercontent.com',
     APPLE_SIGN_IN_CLIENT_ID: 'app.example',
     APPLE_SIGN_IN_TEAM_ID: 'TEAM',
     APPLE_SIGN_IN_KEY_ID: 'KEY',

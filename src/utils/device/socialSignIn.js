@@ -1,8 +1,18 @@
 import { appleAuth } from '@invertase/react-native-apple-authentication';
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
-import { Platform } from 'react-native';
+import { Platform, Settings } from 'react-native';
 
 /** @import { Provider, ProviderSettings, SignInWith, SocialCredential } from './types' */
+
+/**
+ * Google's iOS SDK crashes unless the app's URL schemes include its client id, reversed.
+ * AppDelegate.swift publishes this build's.
+ * @param {string | null} iosClientId
+ */
+function canReturnFromGoogle(iosClientId) {
+  const schemes = /** @type {string[]} */ (Settings.get('URLSchemes'));
+  return schemes.includes(iosClientId?.split('.').reverse().join('.') ?? '');
+}
 
 /**
  * The providers that both the server and this phone support, in the order to show them.
@@ -12,7 +22,8 @@ export function availableProviders({ apple, google }) {
   /** @type {Provider[]} */
   const providers = [];
   if (apple && appleAuth.isSupported) providers.push('apple');
-  if (google && (Platform.OS === 'android' || google.iosClientId)) providers.push('google');
+  if (google && (Platform.OS === 'android' || canReturnFromGoogle(google.iosClientId)))
+    providers.push('google');
   return providers;
 }
 

@@ -8,7 +8,10 @@ import {
   signOutOfGoogle,
 } from './socialSignIn';
 
-const settings = { apple: true, google: { webClientId: 'web-id', iosClientId: 'ios-id' } };
+const settings = {
+  apple: true,
+  google: { webClientId: 'web-id', iosClientId: 'ios.apps.googleusercontent.com' },
+};
 const fetchNonce = async () => 'raw-nonce';
 
 test.each([
@@ -26,6 +29,14 @@ test.each([
 });
 
 if (Platform.OS === 'ios') {
+  test.each([['app.giftdating'], ['com.googleusercontent.apps.another']])(
+    'a build whose URL scheme is %s does not offer Google',
+    (scheme) => {
+      googleAccount.urlSchemes = [scheme];
+      expect(availableProviders(settings)).toEqual(['apple']);
+    },
+  );
+
   test('Apple signs the nonce’s hash, and the server gets it raw', async () => {
     appleAccount.issueToken = ({ nonce }) => `token for ${nonce}`;
     expect(await signInWith('apple', settings, fetchNonce)).toEqual({
