@@ -2,8 +2,9 @@ import { authenticate } from './features/auth/accessTokens.js';
 import { hashMissingMailboxes } from './features/auth/mailbox.js';
 import { chatEvents } from './features/chat/events.js';
 import { JOBS, ROUTES } from './features/index.js';
+import { unsubscribeRoutes } from './features/mail/unsubscribe.js';
+import { noticeJobs } from './features/notices/jobs.js';
 import { importCities } from './features/places/importCities.js';
-import { createPushSender } from './features/push/sender.js';
 import { SQL_FILES } from './features/sqlFiles.js';
 import { createContext } from './platform/context.js';
 import { claimDatabase, migrate } from './platform/database/migrate.js';
@@ -42,8 +43,8 @@ export async function buildApp(parts) {
   const identify = (/** @type {unknown} */ token) => authenticate(context.scope(), token);
   const http = await createHttpServer(context);
   const realtime = createRealtime(http.server, context, identify);
-  const pushes = createPushSender(context, realtime);
-  const jobs = createJobRunner(context, [...JOBS, pushes.retries]);
+  const publicUrl = () => context.config.PUBLIC_URL ?? http.listeningOrigin;
+  const jobs = createJobRunner(context, [...JOBS, ...noticeJobs(publicUrl)]);
 
   /**
    * Routes added here need a signed-in member unless their schema says otherwise.
@@ -59,6 +60,7 @@ export async function buildApp(parts) {
   }
 
   await addRoutes('/api', (api) => ROUTES.forEach((routes) => routes(api, context)));
+  await addRoutes('/unsubscribe', (api) => unsubscribeRoutes(api, context));
   await serveWebApp(http);
   chatEvents(realtime, context);
 
@@ -78,7 +80,6 @@ export async function buildApp(parts) {
     },
     async close() {
       await Promise.all([realtime.close(), http.close(), jobs.stop()]);
-      await pushes.close();
     },
   };
 }

@@ -22,7 +22,11 @@ export const messaging = controls(
   }),
   {
     /** The member taps a notification while the app is in the background. */
-    tap: (data) => messaging.tapListeners.forEach((listener) => listener({ data })),
+    tap(data) {
+      // As RNFBMessaging+UNUserNotificationCenter.m does, until `getInitialNotification` takes it.
+      if (Platform.OS === 'ios') messaging.launchedBy = { data };
+      messaging.tapListeners.forEach((listener) => listener({ data }));
+    },
     /** The member taps a notification while the app is closed. Call it before mounting the app. */
     launchFrom(data) {
       messaging.launchedBy = { data };

@@ -6,6 +6,8 @@ export const COLUMN_TYPES = {
   'match_sides.closed_at': 'Date | null',
   'match_sides.gift_id': 'string | null',
   'match_sides.origin': 'Matches["origin"]',
+  'notices.details': 'object',
+  'notices.kind': 'StoredKind',
   'profiles.cause_ids': 'CauseId[]',
   'profiles.cause_notes': 'Generated<CauseNotes>',
   'profiles.children': 'OptionalDetails["children"]',
@@ -13,7 +15,6 @@ export const COLUMN_TYPES = {
   'profiles.looking_for': 'OptionalDetails["lookingFor"]',
   'profiles.smoking': 'OptionalDetails["smoking"]',
   'profiles.seeking_genders': 'Gender[]',
-  'push_queue.data': 'PushData',
   'reports.evidence': 'Evidence | null',
 };
 
@@ -28,5 +29,5 @@ export const TYPE_IMPORTS = {
   GiftTypeId: RULES,
   LedgerEntry: RULES,
   OptionalDetails: RULES,
-  PushData: '../../adapters/types.js',
+  StoredKind: '../../features/notices/kinds.js',
 };

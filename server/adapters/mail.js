@@ -49,22 +49,37 @@ export function smtpOptions({ SMTP_URL, SMTP_ALLOW_CLEAR_TEXT }) {
  */
 export function smtpMail(settings) {
   const transport = createTransport(smtpOptions(settings));
+
+  /** @param {import('./types.js').PlainMail} mail */
+  async function send({ to, subject, text, unsubscribeUrl }) {
+    const mail = {
+      from: settings.MAIL_FROM,
+      to: { name: '', address: to },
+      subject,
+      text,
+      // RFC 8058's one-click unsubscribe.
+      ...(unsubscribeUrl && {
+        list: { unsubscribe: unsubscribeUrl },
+        headers: { 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' },
+      }),
+    };
+    await transport.sendMail(mail).catch(({ code: kind, command, responseCode = '' }) => {
+      // A mail server's own words may quote the address or the subject, and errors are logged.
+      throw new Error(`SMTP failed at ${command}: ${kind} ${responseCode}`.trim());
+    });
+  }
+
   return {
     check: () => transport.verify(),
-    async sendSignInCode(email, code) {
-      const mail = {
-        from: settings.MAIL_FROM,
-        to: { name: '', address: email },
+    send,
+    sendSignInCode: (to, code) =>
+      send({
+        to,
         subject: `${code} is your Gift Based Dating code`,
         text: [
           `Your sign-in code is ${code}. It works once, for ${CODE_MINUTES} minutes.`,
           'If you did not ask for it, you can ignore this message.',
         ].join('\n\n'),
-      };
-      await transport.sendMail(mail).catch(({ code: kind, command, responseCode = '' }) => {
-        // A mail server's own words may quote the address or the subject, and errors are logged.
-        throw new Error(`SMTP failed at ${command}: ${kind} ${responseCode}`.trim());
-      });
-    },
+      }),
   };
 }

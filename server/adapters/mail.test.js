@@ -25,6 +25,14 @@ test('a code is mailed through a relay on this machine', async () => {
   assert.match(received.pop(), /To: ada@example.com[^]*Your sign-in code is 123456/);
 });
 
+test('a mail with an unsubscribe address has the one-click headers', async () => {
+  const unsubscribeUrl = 'https://dating.example/unsubscribe?token=abc';
+  await mail.send({ to: 'ada@example.com', subject: 'News', text: 'Hello', unsubscribeUrl });
+  const sent = received.pop();
+  assert.ok(sent.includes(`List-Unsubscribe: <${unsubscribeUrl}>`), sent);
+  assert.ok(sent.includes('List-Unsubscribe-Post: List-Unsubscribe=One-Click'), sent);
+});
+
 test('a remote host that offers no TLS gets no mail, unless that is allowed', async () => {
   const sendAsIfRemote = (SMTP_ALLOW_CLEAR_TEXT) => {
     const options = smtpOptions({ SMTP_URL: `smtp://mail.example:${port}`, SMTP_ALLOW_CLEAR_TEXT });

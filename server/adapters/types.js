@@ -3,7 +3,13 @@
 /** @import { Readable } from 'node:stream' */
 /** @import { Store, StorePlatform } from './storeTypes.js' */
 
-/** @typedef {{ sendSignInCode: (email: string, code: string) => Promise<void> }} Mail */
+/** @typedef {{ to: string, subject: string, text: string, unsubscribeUrl?: string }} PlainMail */
+
+/**
+ * @typedef {object} Mail
+ * @property {(email: string, code: string) => Promise<void>} sendSignInCode
+ * @property {(mail: PlainMail) => Promise<void>} send
+ */
 
 /** @typedef {{ start: number, end: number }} ByteRange both ends included */
 
@@ -34,8 +40,10 @@
  * }} AppleSignIn
  */
 
-/** @typedef {{ kind: 'gift' | 'match' | 'message' | 'review', matchId?: string, review?: 'video' | 'verification' }} PushData */
-/** @typedef {{ token: string, topic: string, title: string, body: string, data: PushData }} PushMessage */
+/**
+ * One with the same `topic` replaces it on the phone.
+ * @typedef {{ token: string, topic: string, title: string, body: string, data: Record<string, string | undefined> }} PushMessage
+ */
 /** @typedef {{ status: 'sent' | 'dead_token' } | { status: 'failed', reason: string, waitSeconds: number }} PushOutcome */
 /** @typedef {{ send: (message: PushMessage) => Promise<PushOutcome> }} Push */
 

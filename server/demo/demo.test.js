@@ -56,7 +56,11 @@ test('the sample member has credits, gifts and a chat waiting, also after the gi
   const maya = await enter('member');
   assert.equal((await ok(maya.get('/me'))).balance, 30);
   assert.equal((await ok(maya.get('/charities'))).items.length, 24);
-  assert.deepEqual(await ok(maya.get('/me/badges')), { giftsWaiting: 3, unreadChats: 1 });
+  assert.deepEqual(await ok(maya.get('/me/badges')), {
+    giftsWaiting: 3,
+    unreadChats: 1,
+    newMatches: 1,
+  });
   const sent = (await ok(maya.get('/gifts?box=sent'))).items;
   assert.deepEqual(
     sent.map(({ status }) => status),
@@ -71,7 +75,11 @@ test('the sample member has credits, gifts and a chat waiting, also after the gi
   await ok(client().post('/demo/clock', { advanceSeconds: 7 * 86400 }));
   assert.equal((await ok(maya.get('/me/badges'))).giftsWaiting, 0);
   await enter('member');
-  assert.deepEqual(await ok(maya.get('/me/badges')), { giftsWaiting: 3, unreadChats: 1 });
+  assert.deepEqual(await ok(maya.get('/me/badges')), {
+    giftsWaiting: 3,
+    unreadChats: 1,
+    newMatches: 1,
+  });
 });
 
 test('a request under a foreign host name cannot reach the demo routes', async () => {

@@ -13,6 +13,7 @@ import { matchRoutes } from './matches/routes.js';
 import { mediaRoutes } from './media/routes.js';
 import { sweepMedia, sweepScratchFolders } from './media/sweep.js';
 import { moderationRoutes } from './moderation/routes.js';
+import { noticeRoutes } from './notices/routes.js';
 import { placeRoutes } from './places/routes.js';
 import { profileRoutes } from './profiles/routes.js';
 import { catchUpJobs } from './purchases/jobs.js';
@@ -40,6 +41,7 @@ export const ROUTES = [
   authRoutes,
   socialSignInRoutes,
   pushRoutes,
+  noticeRoutes,
   accountRoutes,
   profileRoutes,
   placeRoutes,

@@ -14,8 +14,7 @@ import { createRateLimits } from './rateLimits.js';
 
 /**
  * A socket event for a member's devices. The other devices of the caller it is `from` hear it too.
- * `isOwnAction` marks news that the member made, which needs no push.
- * @typedef {{ from?: Caller, isOwnAction?: boolean } & {
+ * @typedef {{ from?: Caller } & {
  *   [Name in keyof ServerEvents]: { userId: string, name: Name, payload: ServerEvents[Name] }
  * }[keyof ServerEvents]} SocketEvent
  */

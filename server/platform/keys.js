@@ -17,6 +17,7 @@ export function deriveKeys(secret) {
     mediaUrls: keyFor('media urls'),
     signInCodes: keyFor('sign-in codes'),
     subjects: keyFor('subjects'),
+    unsubscribe: keyFor('unsubscribe'),
   };
 }
 

@@ -89,6 +89,11 @@ export const ROUTE_RULES = {
   'PUT /me/device': [members(204), () => ({ body: { token: randomUUID(), platform: 'ios' } })],
   'GET /me/notifications': [members(200)],
   'PATCH /me/notifications': [members(200), json({ gifts: false })],
+  'GET /notices': [members(200)],
+  'POST /notices/{id}/seen': [
+    members(404, { owner: 204 }),
+    async ({ owner }) => ({ id: (await ok(owner.get('/notices'))).items[0].id }),
+  ],
   'PUT /me/profile': [
     members(422, { owner: 200 }),
     ({ owner }) => ({ body: { ...PROFILE, photoPaths: owner.profile.photoPaths } }),

@@ -17,8 +17,13 @@ export async function loadBadges(scope, userId) {
     .where((eb) => eb.and({ recipientId: userId, status: 'sent' }))
     .where('expiresAt', '>', now);
   const chats = openMatches(scope, userId).select(count).where('unreadCount', '>', 0);
+  const matches = openMatches(scope, userId).select(count).where('isNew', '=', true);
   const counts = await db
-    .selectNoFrom([gifts.as('gifts'), chats.as('chats')])
+    .selectNoFrom([gifts.as('gifts'), chats.as('chats'), matches.as('matches')])
     .executeTakeFirstOrThrow();
-  return { giftsWaiting: Number(counts.gifts), unreadChats: Number(counts.chats) };
+  return {
+    giftsWaiting: Number(counts.gifts),
+    unreadChats: Number(counts.chats),
+    newMatches: Number(counts.matches),
+  };
 }

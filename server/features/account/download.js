@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { loadNotificationSettings } from '../push/settings.js';
+import { loadNotificationSettings } from '../notices/settings.js';
 import { findRequest } from '../verification/requests.js';
 import { loadMe } from './me.js';
 
@@ -96,6 +96,7 @@ function listsOf(scope, userId) {
     messages,
     credits: own('credit_ledger', 'user_id', 'id', 'delta, kind, gift_id, created_at'),
     purchases: own('store_purchases', 'user_id', 'id', 'id, credits, refunded_share, granted_at'),
+    notices: own('notices', 'user_id', 'seq', 'kind, details, created_at, seen_at'),
     blocks: own('blocks', 'blocker_id', 'blocked_id', 'blocked_id, created_at'),
     reports: own('reports', 'reporter_id', 'seq', 'target_id, reason, text, status, created_at'),
   };

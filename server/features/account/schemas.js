@@ -20,4 +20,8 @@ export const Me = Type.Object({
   }),
 });
 
-export const Badges = Type.Object({ giftsWaiting: Type.Integer(), unreadChats: Type.Integer() });
+export const Badges = Type.Object({
+  giftsWaiting: Type.Integer(),
+  unreadChats: Type.Integer(),
+  newMatches: Type.Integer({ description: 'Not opened, and with no message yet' }),
+});

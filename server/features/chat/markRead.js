@@ -3,7 +3,7 @@ import { Refusal } from '../../platform/errors.js';
 /** @import { Tx } from '../../platform/context.js' */
 
 /**
- * Marks all that the other person has sent as read, and tells both people's devices.
+ * Marks the chat as opened and all that the other person has sent as read, and tells both people's devices.
  * @param {Tx} tx
  * @param {string} readerId
  * @param {string} matchId
@@ -17,7 +17,7 @@ export async function markRead({ db, now, notify }, readerId, matchId) {
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => new Refusal('match_closed'));
   const side = match.userAId === readerId ? 'A' : 'B';
-  if (match[`unread${side}`] === 0) return;
+  if (match[`unread${side}`] === 0 && match[`opened${side}`]) return;
 
   await db
     .updateTable('messages')
@@ -30,10 +30,15 @@ export async function markRead({ db, now, notify }, readerId, matchId) {
     .updateTable('matches')
     .set(`readSeq${side}`, match.lastSeq)
     .set(`unread${side}`, 0)
+    .set(`unreadSince${side}`, null)
+    .set(`opened${side}`, true)
     .where('id', '=', matchId)
     .execute();
 
   const receipt = { matchId, readerId, throughSeq: match.lastSeq, readAt: now.toISOString() };
-  notify(match.userAId, 'message:read', receipt);
-  notify(match.userBId, 'message:read', receipt);
+  notify(readerId, 'message:read', receipt);
+  // That a chat with nothing to read was opened is no business of the other person's.
+  if (match[`unread${side}`]) {
+    notify(side === 'A' ? match.userBId : match.userAId, 'message:read', receipt);
+  }
 }

@@ -50,7 +50,9 @@ export async function storeMessages({ db, now }, drafts) {
     ), counted as (
       update matches
       set last_seq = added.last_seq, active_at = ${now},
-        unread_a = unread_a + added.to_a, unread_b = unread_b + added.to_b
+        unread_a = unread_a + added.to_a, unread_b = unread_b + added.to_b,
+        unread_since_a = coalesce(unread_since_a, case when added.to_a > 0 then ${now}::timestamptz end),
+        unread_since_b = coalesce(unread_since_b, case when added.to_b > 0 then ${now}::timestamptz end)
       from (
         select match_id, max(seq) as last_seq,
           count(*) filter (where not from_a) as to_a, count(*) filter (where from_a) as to_b

@@ -11,6 +11,7 @@ import { lockUsers } from '../../platform/database/locks.js';
 import { Refusal, assertValid } from '../../platform/errors.js';
 import { balanceOf, postEntry } from '../credits/ledger.js';
 import { loadGifts, pendingGiftBetween, selectGifts, toGift } from '../giftRecords/records.js';
+import { addNotice } from '../notices/add.js';
 import { checkLanguage } from '../profiles/language.js';
 import { requireVisible } from '../profiles/visibility.js';
 import { expireOverdueGifts } from './settle.js';
@@ -67,6 +68,7 @@ export async function sendGift(tx, senderId, order) {
 
   const [gift] = await loadGifts(tx, [id]);
   tx.notify(recipientId, 'gift:received', gift);
+  await addNotice(tx, recipientId, 'gift', { giftId: id, aboutId: senderId });
   return gift;
 }
 

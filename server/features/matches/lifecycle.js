@@ -1,3 +1,4 @@
+import { addNotice } from '../notices/add.js';
 import { requireMatch } from './list.js';
 
 /** @import { Match } from '../../../src/common/rules/index.js' */
@@ -18,13 +19,9 @@ export async function createMatch(tx, pair, reason) {
     .returning('id')
     .executeTakeFirstOrThrow();
   const match = await requireMatch(tx, actorId, id);
-  tx.announce('socketEvent', {
-    userId: actorId,
-    name: 'match:new',
-    payload: match,
-    isOwnAction: true,
-  });
+  tx.notify(actorId, 'match:new', match);
   tx.notify(otherId, 'match:new', await requireMatch(tx, otherId, id));
+  await addNotice(tx, otherId, 'match', { matchId: id, aboutId: actorId });
   return match;
 }
 

@@ -73,7 +73,7 @@ async function describe(scope, userId, rows) {
     rows.flatMap((row) => row.giftId ?? []),
   );
   const messages = await loadLastMessages(scope, rows);
-  return rows.flatMap(({ id, origin, otherId, giftId, unreadCount, createdAt }) => {
+  return rows.flatMap(({ id, origin, otherId, giftId, unreadCount, isNew, createdAt }) => {
     const profile = cards.get(otherId);
     if (!profile) return [];
     return {
@@ -83,6 +83,7 @@ async function describe(scope, userId, rows) {
       gift: gifts.find((gift) => gift.id === giftId) ?? null,
       lastMessage: messages.find((message) => message.matchId === id) ?? null,
       unreadCount,
+      isNew,
       createdAt: createdAt.toISOString(),
     };
   });

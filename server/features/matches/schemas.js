@@ -11,5 +11,6 @@ export const Match = Type.Object({
   gift: Nullable(Gift),
   lastMessage: Nullable(Message),
   unreadCount: Type.Integer(),
+  isNew: Type.Boolean({ description: 'I have not opened it, and it has no message yet' }),
   createdAt: Time,
 });

@@ -8,7 +8,7 @@ import { Refusal } from '../../platform/errors.js';
 /**
  * Whether someone is gone from a member's world: blocked by a moderator, deleted, blocked either
  * way, or unmatched. All four look the same from outside.
- * @param {string} viewerId
+ * @param {string | Expression<unknown>} viewerId
  * @param {Expression<unknown>} otherId
  * @returns {RawBuilder<boolean>}
  */
@@ -35,7 +35,7 @@ export function matchBetween(viewerId, otherId) {
 
 /**
  * The condition on `matches` that picks two members' one row.
- * @param {string} viewerId
+ * @param {string | Expression<unknown>} viewerId
  * @param {Expression<unknown>} otherId
  */
 export function isPair(viewerId, otherId) {

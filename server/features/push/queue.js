@@ -1,52 +1,37 @@
 import { sql } from 'kysely';
-import { MINUTE, after } from '../../platform/clock.js';
+import { HOUR, MINUTE, after } from '../../platform/clock.js';
+import { isNews } from '../notices/conditions.js';
 
-/** @import { PushData } from '../../adapters/types.js' */
 /** @import { Scope } from '../../platform/context.js' */
 
-/** @typedef {{ userId: string, topic: string, data: PushData }} WantedPush */
 /** @typedef {Awaited<ReturnType<typeof claimDue>>[number]} ClaimedPush */
 
 /** If the process that claimed a push dies, another takes it after this long. */
 const LEASE = MINUTE;
+const MAIL_AFTER_A_PUSH = 12 * HOUR;
 
 /**
- * Whether a claimed push would still lead somewhere. While it waited, its gift may have been
- * answered, its messages read, or the other person blocked.
- * @param {Date} now
- * @returns {import('kysely').RawBuilder<boolean>}
- */
-const isStillNews = (now) => sql`
-  case data->>'kind'
-    when 'review' then true
-    when 'gift' then exists (
-      select from gifts where recipient_id = users.id and status = 'sent' and expires_at > ${now}
-    )
-    else exists (
-      select from match_sides
-      where id = (data->>'matchId')::uuid and user_id = users.id and status = 'active'
-        and (data->>'kind' = 'match' or unread_count > 0)
-    )
-  end`;
-
-/**
- * Queues each push for each of the member's devices. One that replaces a waiting push keeps its
- * turn, so a busy chat cannot hurry a retry.
+ * Queues each due notice for each of its member's devices. A renewed notice keeps its place in the
+ * queue, so a busy chat cannot hurry a retry.
  * @param {Scope} scope
- * @param {WantedPush[]} pushes no two with the same member and topic
+ * @param {number} limit
+ * @returns {Promise<number>} how many notices were due
  */
-export async function enqueue({ db, realNow }, pushes) {
-  await sql`
-    insert into push_queue (session_id, topic, data, due_at)
-    select session_id, topic, data, ${realNow}
-    from jsonb_to_recordset(${JSON.stringify(pushes)}::jsonb)
-      as push ("userId" uuid, topic text, data jsonb)
-    join sessions on user_id = push."userId"
-    join devices on session_id = sessions.id
-    order by session_id, topic
-    for key share of devices
-    on conflict (session_id, topic) do update set id = excluded.id
+export async function enqueueDue({ db, now, realNow }, limit) {
+  const { numAffectedRows } = await sql`
+    with due as materialized (
+      select id, user_id from notices where push_at <= ${now}
+      order by push_at limit ${limit} for no key update skip locked
+    ), queued as (
+      insert into push_queue (notice_id, session_id, due_at)
+      select due.id, session_id, ${realNow}
+      from due join sessions using (user_id) join devices on session_id = sessions.id
+      for key share of devices
+      on conflict (notice_id, session_id) do update set id = excluded.id
+    )
+    update notices set push_at = null where id in (select id from due)
   `.execute(db);
+  return Number(numAffectedRows);
 }
 
 /**
@@ -76,13 +61,27 @@ export function claimDue({ db, now, realNow }, limit) {
         .returningAll(),
     )
     .selectFrom('claimed')
+    .innerJoin('notices', 'notices.id', 'noticeId')
     .innerJoin('devices', 'devices.sessionId', 'claimed.sessionId')
     .innerJoin('sessions', 'sessions.id', 'claimed.sessionId')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .leftJoin('notificationSettings', 'notificationSettings.userId', 'users.id')
-    .select(['claimed.id', 'topic', 'data', 'attempts', 'token', 'sessions.userId'])
-    .select(['gifts', 'matches', 'messages', 'reviews'])
+    .select(['claimed.id', 'noticeId', 'kind', 'details', 'attempts', 'token', 'switchedOff'])
     .select((eb) => eb('status', '=', 'active').and('expiresAt', '>', realNow).as('isSignedIn'))
-    .select(isStillNews(now).as('isStillNews'))
+    .select(isNews(now).as('isNews'))
+    .execute();
+}
+
+/**
+ * Someone who got a push is given time to open the app before a mail says the same.
+ * @param {Scope} scope
+ * @param {string} noticeId
+ */
+export async function postponeMail({ db, now }, noticeId) {
+  await db
+    .updateTable('notices')
+    .set({ mailAt: after(now, MAIL_AFTER_A_PUSH) })
+    .where('id', '=', noticeId)
+    .where('mailAt', 'is not', null)
     .execute();
 }

@@ -95,7 +95,11 @@ test('a block that races a gift or a like leaves no open chat and no waiting gif
     const [her, him] = await pair();
     await ok(like(her, him));
     await Promise.all([server.gift(him, her), like(him, her), ok(block(her, him))]);
-    assert.deepEqual(await ok(her.get('/me/badges')), { giftsWaiting: 0, unreadChats: 0 });
+    assert.deepEqual(await ok(her.get('/me/badges')), {
+      giftsWaiting: 0,
+      unreadChats: 0,
+      newMatches: 0,
+    });
     assert.deepEqual((await ok(him.get('/matches'))).items, []);
   }
 });

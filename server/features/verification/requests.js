@@ -3,6 +3,7 @@ import { Refusal } from '../../platform/errors.js';
 import { setMediaState } from '../media/library.js';
 import { removeMedia } from '../media/sweep.js';
 import { requireProfile } from '../profiles/ownProfile.js';
+import { addNotice } from '../notices/add.js';
 
 /** @import { VerificationStatus } from '../../../src/common/rules/index.js' */
 /** @import { Scope, Tx } from '../../platform/context.js' */
@@ -83,6 +84,7 @@ export async function decideRequest(tx, userId, { approved, reason, moderatorId 
   await tx.db.deleteFrom('poses').where('userId', '=', userId).execute();
   await setStatus(tx, userId, approved ? 'verified' : 'rejected');
   tx.notify(userId, 'review:decided', { kind: 'verification', approved });
+  await addNotice(tx, userId, 'review', { review: 'verification', approved });
 }
 
 /**

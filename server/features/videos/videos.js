@@ -1,6 +1,7 @@
 import { setMediaState } from '../media/library.js';
 import { removeMedia } from '../media/sweep.js';
 import { videoUrl } from '../media/urls.js';
+import { addNotice } from '../notices/add.js';
 
 /** @import { OwnVideo } from '../../../src/common/rules/index.js' */
 /** @import { Scope, Tx } from '../../platform/context.js' */
@@ -67,6 +68,7 @@ export async function decideVideo(tx, userId, { approved, reason }) {
   await showOnCard(tx, userId, approved ? storagePath : null);
   if (!approved) await removeMedia(tx, [storagePath]);
   tx.notify(userId, 'review:decided', { kind: 'video', approved });
+  await addNotice(tx, userId, 'review', { review: 'video', approved });
 }
 
 /**

@@ -1,4 +1,4 @@
-/** @import { ErrorBody, Gift, Match, Message, OutgoingMessage } from './apiTypes.js' */
+/** @import { ErrorBody, Gift, Match, Message, Notice, OutgoingMessage } from './apiTypes.js' */
 
 /**
  * What the server sends to each of a member's devices, by event name.
@@ -9,6 +9,8 @@
  *   'gift:updated': Gift,
  *   'match:new': Match,
  *   'match:closed': { matchId: string },
+ *   'notice:new': Notice,
+ *   'notice:seen': { id: string, seenAt: string },
  *   'credits:changed': { balance: number },
  *   'review:decided': { kind: 'video' | 'verification', approved: boolean },
  * }} ServerEvents

@@ -7,6 +7,7 @@ export * from './errors.js';
 export * from './events.js';
 export * from './gifts.js';
 export * from './limits.js';
+export * from './notices.js';
 export * from './profile.js';
 export * from './safety.js';
 export * from './signIn.js';

@@ -18,6 +18,8 @@ export const serverEvent = {
   'gift:updated': createAction('server/gift:updated'),
   'match:new': createAction('server/match:new'),
   'match:closed': createAction('server/match:closed'),
+  'notice:new': createAction('server/notice:new'),
+  'notice:seen': createAction('server/notice:seen'),
   'credits:changed': createAction('server/credits:changed'),
   'review:decided': createAction('server/review:decided'),
 };

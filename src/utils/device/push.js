@@ -19,10 +19,13 @@ import { phonePlatform } from './phonePlatform';
 const ANDROID_13 = 33;
 const KINDS = ['gift', 'match', 'message', 'review'];
 
+let isLaunchRead = false;
+
 export const pushAvailable = hasFirebase;
 
 /** Call it at launch. Android runs a task for each notification, and the system shows them itself. */
 export function startPush() {
+  isLaunchRead = false;
   setBackgroundMessageHandler(getMessaging(), async () => {});
 }
 
@@ -74,9 +77,14 @@ export async function deletePushToken() {
 const readData = (message) =>
   KINDS.includes(String(message?.data?.kind)) ? /** @type {PushData} */ (message?.data) : null;
 
-/** The notification whose tap launched the app. It is handed over once. */
+/**
+ * The notification whose tap launched the app. It is read once after `startPush`, because Firebase
+ * on iOS also keeps each later tap as the initial one, and the next sign-in would replay it.
+ */
 export async function takeLaunchPush() {
-  return pushAvailable() ? readData(await getInitialNotification(getMessaging())) : null;
+  if (isLaunchRead || !pushAvailable()) return null;
+  isLaunchRead = true;
+  return readData(await getInitialNotification(getMessaging()));
 }
 
 /**

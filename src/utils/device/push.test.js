@@ -2,6 +2,8 @@ import { Platform } from 'react-native';
 import { firebase, messaging, permissions, system } from '../../../jest/fakes';
 import * as push from './push';
 
+beforeEach(() => push.startPush());
+
 test('permission is asked for, not assumed', async () => {
   expect(await push.hasPushPermission()).toBe(false);
   expect(await push.requestPushPermission()).toBe(true);
@@ -42,6 +44,12 @@ test('taps of known kinds are passed on', () => {
 test('the tap that launched the app is handed over once', async () => {
   messaging.launchFrom({ kind: 'gift' });
   expect(await push.takeLaunchPush()).toEqual({ kind: 'gift' });
+  expect(await push.takeLaunchPush()).toBeNull();
+});
+
+test('a later tap is not mistaken for the one that launched the app', async () => {
+  expect(await push.takeLaunchPush()).toBeNull();
+  messaging.tap({ kind: 'gift' });
   expect(await push.takeLaunchPush()).toBeNull();
 });
 

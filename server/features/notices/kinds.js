@@ -1,0 +1,14 @@
+import { CHAT_NOTICES } from '../chat/noticeKinds.js';
+import { GIFT_NOTICES } from '../gifts/noticeKinds.js';
+import { MATCH_NOTICES } from '../matches/noticeKinds.js';
+import { REVIEW_NOTICES } from '../videos/noticeKinds.js';
+
+/** Every kind of notice. Each is declared in its feature's noticeKinds.js. */
+export const KINDS = {
+  ...CHAT_NOTICES,
+  ...GIFT_NOTICES,
+  ...MATCH_NOTICES,
+  ...REVIEW_NOTICES,
+};
+
+/** @typedef {keyof typeof KINDS} StoredKind */

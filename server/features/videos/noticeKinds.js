@@ -1,0 +1,13 @@
+import { Type } from 'typebox';
+import { OneOf } from '../../platform/http/schemas.js';
+import { noticeKind } from '../notices/noticeKind.js';
+
+export const REVIEW_NOTICES = {
+  review: noticeKind({
+    setting: 'reviews',
+    title: 'Your review is done',
+    body: 'See the result.',
+    details: { review: OneOf(['video', 'verification']), approved: Type.Boolean() },
+    path: ({ review }) => `/me/${review}`,
+  }),
+};
