@@ -3,7 +3,7 @@ import { CompiledQuery } from 'kysely';
 import pg from 'pg';
 import { prepareDatabase } from '../app.js';
 import { openEmbeddedDatabase } from '../demo/embeddedDatabase.js';
-import { importCities } from '../features/places/importCities.js';
+import { CITY_DATA_VERSION, importCities } from '../features/places/importCities.js';
 import { connectPostgres } from '../platform/database/connect.js';
 import { createLog } from '../platform/log.js';
 
@@ -27,7 +27,7 @@ async function createEmbedded() {
 
 /** Loading the cities takes seconds, so each database is a copy of one that has them. */
 async function createOnPostgres() {
-  const template = 'gift_dating_cities';
+  const template = `gift_dating_cities_${CITY_DATA_VERSION}`;
   const admin = new pg.Client(POSTGRES_URL);
   const urlOf = (name) => new URL(`/${name}`, POSTGRES_URL).href;
   await admin.connect();

@@ -1,14 +1,15 @@
 import { sql } from 'kysely';
-import { areaNames, foldName } from './names.js';
+import { isPostcode } from '../../../src/common/rules/index.js';
+import { areaScore } from './areas.js';
+import { foldName } from './names.js';
 
 /** @import { Scope } from '../../platform/context.js' */
-/** @import { Position } from './grid.js' */
 
 /** The most common name belongs to about 300 places, so a qualifier can always pick among them. */
 const CANDIDATES = 500;
 /** A shorter text matches whole names only: it starts too many to be of help. */
 const MIN_PREFIX_LENGTH = 2;
-/** Two letters can start 15,000 spellings. Only the weightiest are worth grouping by city. */
+/** Two letters can start 15,000 spellings. Only the likeliest are worth grouping by city. */
 const PREFIX_SPELLINGS = 200;
 /**
  * A city weighs its population under its own name, or that name's first words. GeoNames' other
@@ -17,50 +18,50 @@ const PREFIX_SPELLINGS = 200;
  */
 const OTHER_NAME = { share: 0.2, atMost: 40_000 };
 const UNFINISHED_SHARE = 0.05;
-const NEARBY_DEGREES = 0.5;
+const MOST_WORDS_IN_A_NAME = 8;
 
 /**
- * Cities for what someone typed, likeliest first. "Portland, Maine", "Paris, FR" and "austin tx"
- * name a city and then its region or country.
+ * Cities for what someone typed, likeliest first. Whatever follows the name, as in "Portland,
+ * Maine" or "austin tx 78701", only changes the order.
  * @param {Scope} scope
  * @param {string} text
  * @param {{ partial: boolean }} options whether the last word may be unfinished
  */
 export async function findCities(scope, text, { partial }) {
-  for (const [name, ...areas] of readings(text)) {
-    const cities = await citiesNamed(scope, name, partial && !areas.length);
-    const found = cities.filter((city) =>
-      areas.every((area) =>
-        areaNames(city).some(
-          (known) =>
-            initialsOf(known) === area || (partial ? known.startsWith(area) : known === area),
-        ),
-      ),
-    );
-    if (found.length) return found;
+  if (isPostcode(text)) return [];
+  for (const [name, ...qualifiers] of readings(text)) {
+    const cities = await citiesNamed(scope, name, partial && !qualifiers.length);
+    if (!cities.length) continue;
+    if (!qualifiers.length) return cities;
+    return cities
+      .map((city) => ({ city, score: areaScore(city, qualifiers) }))
+      .sort((a, b) => b.score - a.score)
+      .map(({ city }) => city);
   }
   return [];
 }
 
-/** @param {string} name folded: "british columbia" gives "bc" */
-const initialsOf = (name) => name.includes(' ') && name.replace(/(\S)\S* ?/g, '$1');
-
 /**
- * The ways to split a text into a name and its areas, the plainest first.
+ * The ways to split a text into a name and its qualifiers, the longest name first. Words with
+ * digits, such as postcodes, are left out.
  * @param {string} text
  */
 function readings(text) {
-  const parts = text
+  const [first, ...rest] = text
     .split(/[,，、،]/)
-    .map(foldName)
+    .map((part) =>
+      foldName(part)
+        .replace(/\S*\p{N}\S* ?/gu, '')
+        .trim(),
+    )
     .filter(Boolean);
-  if (parts.length !== 1) return parts.length ? [parts, [parts.join(' ')]] : [];
-  const words = parts[0].split(' ');
-  const areaLengths = [1, 2].filter((length) => length < words.length);
-  return [
-    parts,
-    ...areaLengths.map((n) => [words.slice(0, -n).join(' '), words.slice(-n).join(' ')]),
-  ];
+  if (!first) return [];
+  const words = first.split(' ');
+  const splits = words
+    .slice(0, MOST_WORDS_IN_A_NAME)
+    .map((_word, index) => [words.slice(0, index + 1), words.slice(index + 1)])
+    .map((halves) => [...halves.map((half) => half.join(' ')).filter(Boolean), ...rest]);
+  return splits.reverse();
 }
 
 /**
@@ -107,22 +108,4 @@ function citiesNamed({ db }, name, partial) {
  */
 export function cityById({ db }, id) {
   return db.selectFrom('cities').selectAll().where('id', '=', id).executeTakeFirst();
-}
-
-/**
- * What to call a position: a big city a little way off outweighs a hamlet next door.
- * @param {Scope} scope
- * @param {Position} position
- * @returns {Promise<string>} empty far from any town
- */
-export async function nameOfPlace({ db }, { lat, lng }) {
-  const city = await db
-    .selectFrom('cities')
-    .select('name')
-    .where((eb) => eb.between('lat', lat - NEARBY_DEGREES, lat + NEARBY_DEGREES))
-    .where((eb) => eb.between('lng', lng - 2 * NEARBY_DEGREES, lng + 2 * NEARBY_DEGREES))
-    .orderBy(sql`(population + 500) / (distance_km(lat, lng, ${lat}, ${lng}) + 4) ^ 3`, 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return city?.name ?? '';
 }

@@ -1,7 +1,7 @@
 import { Type } from 'typebox';
 import { PageOf, pageFields, pageOfList } from '../../platform/http/paging.js';
+import { countryName } from './areas.js';
 import { findCities } from './cities.js';
-import { describeArea } from './names.js';
 import { City, CityText } from './schemas.js';
 
 /** @type {import('../index.js').Routes} */
@@ -19,7 +19,8 @@ export function placeRoutes(api, { scope }) {
         items: items.map((city) => ({
           id: String(city.id),
           name: city.name,
-          ...describeArea(city),
+          region: city.region,
+          country: countryName(city.countryCode),
         })),
         nextCursor,
       };

@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
-import { MAX_MOVES_PER_DAY } from '../../../src/common/rules/index.js';
+import { MAX_MOVES_PER_DAY, POSTCODE_HINT, isPostcode } from '../../../src/common/rules/index.js';
 import { DAY, before } from '../../platform/clock.js';
 import { invalid } from '../../platform/errors.js';
-import { cityById, findCities, nameOfPlace } from '../places/cities.js';
+import { cityById, findCities } from '../places/cities.js';
 import { snap } from '../places/grid.js';
+import { nameOfPlace } from '../places/nameOfPlace.js';
 
 /** @import { ProfileChanges } from '../../../src/common/rules/index.js' */
 /** @import { Scope } from '../../platform/context.js' */
@@ -25,6 +26,7 @@ export async function relocate(scope, current, { lat, lng, city, cityId }) {
   if (lat !== undefined && lng !== undefined) return moveTo(scope, current, snap({ lat, lng }));
   if (lat !== undefined || lng !== undefined) throw invalid({ lat: 'Send lat and lng together.' });
   if (cityId !== undefined) return settleIn(await cityById(scope, Number(cityId)));
+  if (city !== undefined && isPostcode(city)) throw invalid({ city: POSTCODE_HINT });
   if (city !== undefined) return settleIn((await findCities(scope, city, { partial: false }))[0]);
   if (!current) throw invalid({ city: 'Share your location or choose a city.' });
   return {};

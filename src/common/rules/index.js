@@ -8,6 +8,7 @@ export * from './events.js';
 export * from './gifts.js';
 export * from './limits.js';
 export * from './notices.js';
+export * from './places.js';
 export * from './profile.js';
 export * from './safety.js';
 export * from './signIn.js';

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { POSTCODE_HINT, isPostcode } from '../../../common/rules';
 import { commonStrings } from '../../../common/strings/common';
 import { profileStrings } from '../../../common/strings/profile';
 import { Card } from '../../../components/layout/Card';
@@ -77,7 +78,9 @@ function Candidates({ query, onChoose }) {
     );
   }
   if (!data) return <Spinner />;
-  if (data.items.length === 0) return <Banner message={strings.noResults} />;
+  if (data.items.length === 0) {
+    return <Banner message={isPostcode(query) ? POSTCODE_HINT : strings.noResults} />;
+  }
   return (
     <Card padded={false} role="group" aria-label={strings.results}>
       {data.items.map((city) => (

@@ -54,7 +54,7 @@ export function PlaceField({ control }) {
         <Card padded={false} role="status">
           <ListRow
             leading={<Icon name="location" color="accent" />}
-            title={field.value.label}
+            title={field.value.label || strings.located}
             trailing={<Icon name="checkmark-circle" color="success" />}
           />
         </Card>
