@@ -5,6 +5,7 @@ import { JOBS, ROUTES } from './features/index.js';
 import { unsubscribeRoutes } from './features/mail/unsubscribe.js';
 import { noticeJobs } from './features/notices/jobs.js';
 import { importCities } from './features/places/importCities.js';
+import { recordRequestOutcomes } from './features/requests/hooks.js';
 import { SQL_FILES } from './features/sqlFiles.js';
 import { createContext } from './platform/context.js';
 import { claimDatabase, migrate } from './platform/database/migrate.js';
@@ -54,6 +55,7 @@ export async function buildApp(parts) {
   async function addRoutes(prefix, define) {
     const plugin = async (/** @type {Api} */ api) => {
       guardRoutes(api, context, identify);
+      recordRequestOutcomes(api, context);
       define(api);
     };
     await http.register(plugin, { prefix });

@@ -45,6 +45,8 @@ export const network = controls(() => ({ online: true, ...untouched() }), {
   failNext: (pattern) => void network.faults.push({ pattern, stage: 'request' }),
   /** The server handles the next matching request, but its reply is lost. */
   loseNextReply: (pattern) => void network.faults.push({ pattern, stage: 'reply' }),
+  /** As `loseNextReply`, and the phone then stays offline, so it cannot ask what happened. */
+  goOfflineAfter: (pattern) => void network.faults.push({ pattern, stage: 'network' }),
   /** Every matching reply has these fields laid over its JSON. */
   amendReplies: (pattern, fields) => void network.edits.push({ pattern, fields }),
   reset() {
@@ -101,7 +103,8 @@ async function exchange(id, { method, url, headers, data, responseType, incremen
     request.on('response', resolve).on('error', reject),
   );
   const body = amend(line, Buffer.concat(await response.toArray()));
-  if (fault === 'reply') throw new Error('The network connection was lost.');
+  if (fault === 'network') setOnline(false);
+  if (fault) throw new Error('The network connection was lost.');
 
   emit('didReceiveNetworkResponse', [id, response.statusCode, response.headers, url]);
   if (responseType === 'base64') emit('didReceiveNetworkData', [id, body.toString('base64')]);

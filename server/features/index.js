@@ -20,6 +20,8 @@ import { catchUpJobs } from './purchases/jobs.js';
 import { purchaseRoutes } from './purchases/routes.js';
 import { forgetEndedDevices } from './push/devices.js';
 import { pushRoutes } from './push/routes.js';
+import { forgetOldOutcomes } from './requests/outcomes.js';
+import { requestRoutes } from './requests/routes.js';
 import { forgetOldEvidence } from './safety/reports.js';
 import { safetyRoutes } from './safety/routes.js';
 import { serviceRoutes } from './service/routes.js';
@@ -38,6 +40,7 @@ import { videoRoutes } from './videos/routes.js';
 /** @type {Routes[]} */
 export const ROUTES = [
   serviceRoutes,
+  requestRoutes,
   authRoutes,
   socialSignInRoutes,
   pushRoutes,
@@ -64,6 +67,7 @@ export const JOBS = [
   expireGifts,
   forgetOldSignIns,
   forgetOldNonces,
+  forgetOldOutcomes,
   revokeAppleTokens,
   forgetEndedDevices,
   ...catchUpJobs,

@@ -15,6 +15,7 @@ export function deriveKeys(secret) {
     appleTokens: keyFor('apple tokens'),
     cursors: keyFor('cursors'),
     mediaUrls: keyFor('media urls'),
+    requests: keyFor('requests'),
     signInCodes: keyFor('sign-in codes'),
     subjects: keyFor('subjects'),
     unsubscribe: keyFor('unsubscribe'),

@@ -53,6 +53,7 @@ export const ROUTE_RULES = {
   'GET /ready': [everyone(200)],
   'GET /openapi.json': [everyone(200)],
   'GET /config': [everyone(200)],
+  'POST /requests/outcome': [everyone(200), () => ({ body: { key: randomUUID() } })],
   'POST /auth/email': [everyone(202), () => ({ body: { email: `${randomUUID()}@example.com` } })],
   'POST /auth/email/verify': [
     everyone(401),

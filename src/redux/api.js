@@ -39,26 +39,28 @@ const baseQuery = async (request, { extra, signal }) => {
  * @typedef {(request: Request | string) => ReturnType<typeof baseQuery>} SendQuery
  */
 
+export const TAGS = /** @type {const} */ ([
+  'Badges',
+  'Blocks',
+  'Charities',
+  'Credits',
+  'DemoInbox',
+  'Discover',
+  'Gifts',
+  'Matches',
+  'Me',
+  'Messages',
+  'Moderation',
+  'Notifications',
+  'Profile',
+  'Reportable',
+]);
+
 /** Each feature adds its endpoints to this with `injectEndpoints`. */
 export const api = createApi({
   baseQuery,
   refetchOnReconnect: true,
-  tagTypes: [
-    'Badges',
-    'Blocks',
-    'Charities',
-    'Credits',
-    'DemoInbox',
-    'Discover',
-    'Gifts',
-    'Matches',
-    'Me',
-    'Messages',
-    'Moderation',
-    'Notifications',
-    'Profile',
-    'Reportable',
-  ],
+  tagTypes: TAGS,
   endpoints: () => ({}),
 });
 
@@ -81,4 +83,4 @@ export const api = createApi({
  * @typedef {import('@reduxjs/toolkit/query').InfiniteQueryDefinition<Arg, string | null, typeof baseQuery, Tag, Page<Item> & Extra, 'api'>} PagedQuery
  */
 
-/** @typedef {Extract<Parameters<typeof api.util.invalidateTags>[0][number], string>} Tag */
+/** @typedef {(typeof TAGS)[number]} Tag */

@@ -9,6 +9,7 @@ import { tokenStore as deviceTokenStore } from '../utils/device/tokenStore';
 import { createNetwork } from '../utils/network/createNetwork';
 import { api } from './api';
 import { cameOnline, networkChanged, wentOffline } from './connection/slice';
+import { requestUnconfirmed } from './connection/unconfirmed';
 import { appBackgrounded, appForegrounded, appLaunched } from './lifecycle';
 import { LISTENERS } from './listeners';
 import { persistedReducer } from './persistence';
@@ -29,6 +30,7 @@ export function createStore({
   storage = AsyncStorage,
   tokenStore = deviceTokenStore,
 } = {}) {
+  /** @type {import('../utils/network/createNetwork').Network} */
   const network = createNetwork(serverUrl, tokenStore, {
     onSignedIn: (user) => void store.dispatch(signedIn(user)),
     onRefused: (reason) => void store.dispatch(signedOut(reason)),
@@ -38,6 +40,8 @@ export function createStore({
       // A newer server may send events that this version has never heard of.
       if (name in serverEvent) store.dispatch({ type: serverEvent[name].type, payload });
     },
+    isOnline: () => store.getState().connection.online,
+    onUnconfirmed: (key) => void store.dispatch(requestUnconfirmed(key)),
     onReachable(reachable) {
       if (reachable === store.getState().connection.online) return;
       store.dispatch(reachable ? cameOnline() : wentOffline());

@@ -22,6 +22,7 @@ export const ERRORS = /** @type {const} */ ({
   wrong_account: [409, 'This purchase belongs to another account.'],
   pose_expired: [409, 'That pose has expired. Get a new one and record again.'],
   already_decided: [409, 'This item has already been decided.'],
+  request_repeated: [409, 'A request with this key has already been received.'],
   too_large: [413, 'That is too large.'],
   unsupported_type: [415, 'That content type is not supported.'],
   invalid: [422, 'Some details need another look.'],

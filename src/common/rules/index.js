@@ -10,6 +10,7 @@ export * from './limits.js';
 export * from './notices.js';
 export * from './places.js';
 export * from './profile.js';
+export * from './requests.js';
 export * from './safety.js';
 export * from './signIn.js';
 export * from './text.js';

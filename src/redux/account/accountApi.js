@@ -26,7 +26,7 @@ export const accountApi = api.injectEndpoints({
       attempt(async (_arg, { network, dispatch }) => {
         // First, since signing out forgets the Google account. Its failure must not stop a deletion.
         await revokeGoogleAccess(await fetchProviders(network)).catch(reportError);
-        await network.request({ url: '/me', method: 'DELETE' });
+        await network.request({ url: '/me', method: 'DELETE', endsSignIn: true });
         dispatch(signOut());
         // Said here, because signing out cancels this mutation before its caller hears the end.
         dispatch(toastShown(settingsStrings.deletion.done));

@@ -3,6 +3,7 @@ import { HEALTH_CHECK } from '../../utils/network/http';
 import { api } from '../api';
 import { appForegrounded } from '../lifecycle';
 import { cameOnline, networkChanged, selectIsOnline, wentOffline } from './slice';
+import { listenToUnconfirmed } from './unconfirmed';
 
 const FIRST_PAUSE_MS = 500;
 const LONGEST_PAUSE_MS = 8_000;
@@ -11,6 +12,8 @@ const isWorthTryingNow = isAnyOf(networkChanged, appForegrounded, cameOnline);
 
 /** @param {import('../types').Listen} listen */
 export function listenToConnection(listen) {
+  listenToUnconfirmed(listen);
+
   listen({
     actionCreator: networkChanged,
     effect({ payload: hasNetwork }, { dispatch, getState }) {

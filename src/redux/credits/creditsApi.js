@@ -14,7 +14,7 @@ export const creditsApi = api.injectEndpoints({
 
     /** @type {Mutation<{ balance: number }, { platform: string, receipt: string }>} */
     redeemReceipt: build.mutation({
-      query: (body) => ({ url: '/purchases', method: 'POST', body }),
+      query: (body) => ({ url: '/purchases', method: 'POST', body, repeatable: true }),
       invalidatesTags: (_balance, error) => (error ? [] : ['Credits']),
     }),
   }),

@@ -31,7 +31,12 @@ export function listenToSwipes(listen) {
         const swiperId = selectUserId(getState());
         const body = { targetId: swipe.targetId, action: swipe.action };
         try {
-          const answer = await network.request({ url: '/swipes', method: 'POST', body });
+          const answer = await network.request({
+            url: '/swipes',
+            method: 'POST',
+            body,
+            repeatable: true,
+          });
           const { match } = /** @type {{ match: Match | null }} */ (answer);
           const isSameAccount = swiperId === selectUserId(getState());
           if (match && isSameAccount) dispatch(matchMade({ match, byMe: true }));

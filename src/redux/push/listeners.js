@@ -43,7 +43,9 @@ export function listenToPush(listen) {
     async effect(_action, { extra: { network } }) {
       if (!(await hasPushPermission())) return;
       await getPushDevice()
-        .then((body) => network.request({ url: '/me/device', method: 'PUT', body }))
+        .then((body) =>
+          network.request({ url: '/me/device', method: 'PUT', body, repeatable: true }),
+        )
         .catch(() => {});
     },
   });

@@ -78,12 +78,9 @@ test('a refusal for too few credits opens Store too', async () => {
   expect(await sent()).toEqual([]);
 });
 
-test('sending again after a lost reply costs nothing more', async () => {
+test('a gift whose reply is lost is told as sent, and costs once', async () => {
   const { me, sent } = await openGift({ credits: 10 });
   network.loseNextReply('POST /api/gifts');
-  await press(SEND_ROSE);
-  await sees(/won’t be charged twice/);
-  await screen.findAllByLabelText('0 credits');
   await press(SEND_ROSE);
 
   await sees('Your rose is on its way');

@@ -58,14 +58,14 @@ export function useGiftForm(recipientId, firstCharityId, { onUnanswered, onSent 
     const answer = await sendGift({ ...values, recipientId, clientId });
     if (answer.data) return onSent(answer.data);
     const failure = toFailure(answer.error);
-    if (failure.code === 'offline')
+    if (failure.code === 'unconfirmed')
       return form.setError('root', { message: sendGiftStrings.unconfirmed });
     onUnanswered(false);
     return failure.code === 'insufficient_credits' ? openStore() : showFieldErrors(form, failure);
   });
 
   // If the reply was lost, the credits may be spent already, and trying again costs no more.
-  const mayBePaid = isLoading || toFailure(error).code === 'offline';
+  const mayBePaid = isLoading || toFailure(error).code === 'unconfirmed';
   return {
     form,
     giftTypeId,

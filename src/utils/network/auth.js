@@ -12,7 +12,7 @@ import { signedOutError, toFailure } from './errors';
 
 /**
  * One sign-in on this device. Work that outlives it is dropped by comparing identity.
- * @typedef {{ userId: string, accessToken?: string, refreshing?: Promise<string> }} SignIn
+ * @typedef {{ userId: string, accessToken?: string, refreshing?: Promise<string>, ending?: Promise<unknown> }} SignIn
  */
 
 /** @typedef {ReturnType<typeof createAuth>} Auth */
@@ -44,6 +44,8 @@ export function createAuth(send, tokenStore, { onSignedIn, onRefused }) {
    * @param {'expired' | 'blocked'} reason
    */
   async function end(signIn, reason) {
+    // The socket learns of a deletion before its reply comes.
+    await signIn.ending?.catch(() => {});
     if (signIn !== current) return;
     current = null;
     onRefused(reason);
@@ -55,7 +57,7 @@ export function createAuth(send, tokenStore, { onSignedIn, onRefused }) {
     try {
       const body = await tokenStore.read();
       if (!body) throw signedOutError();
-      const tokens = await post({ url: '/auth/refresh', body });
+      const tokens = await post({ url: '/auth/refresh', body, repeatable: true });
       if (signIn !== current) throw signedOutError();
       await tokenStore.save(tokens.refreshToken);
       if (tokens.user.id !== signIn.userId) {
@@ -98,8 +100,11 @@ export function createAuth(send, tokenStore, { onSignedIn, onRefused }) {
     const token = await accessToken(refused);
     try {
       const headers = { ...request.headers, authorization: `Bearer ${token}` };
-      const answer = await send({ ...request, headers });
+      const sent = send({ ...request, headers });
+      if (signIn && request.endsSignIn) signIn.ending = sent;
+      const answer = await sent;
       if (signIn !== current) throw signedOutError();
+      if (request.endsSignIn) current = null;
       return answer;
     } catch (error) {
       if (!signIn || signIn !== current) throw signedOutError();
@@ -114,7 +119,7 @@ export function createAuth(send, tokenStore, { onSignedIn, onRefused }) {
   async function revoke() {
     // A token that the phone can no longer decrypt must not stand in the way of every later sign-in.
     const body = await tokenStore.read().catch(() => null);
-    if (body) await post({ url: '/auth/sign-out', body });
+    if (body) await post({ url: '/auth/sign-out', body, repeatable: true });
     await tokenStore.clear();
   }
 

@@ -5,8 +5,9 @@ import { commonStrings } from '../../common/strings/common';
 
 /**
  * Why a call failed, as plain data with a message fit to show. `offline` means that no answer
- * came, so the server may or may not have acted.
- * @typedef {Omit<ErrorBody, 'code'> & { code: ErrorCode | 'offline' | 'unexpected' }} Failure
+ * came; unless the request was `repeatable`, it changed nothing. `unconfirmed` means that it may
+ * have, and the server cannot be asked yet.
+ * @typedef {Omit<ErrorBody, 'code'> & { code: ErrorCode | 'offline' | 'unconfirmed' | 'unexpected' }} Failure
  */
 
 export class ApiError extends Error {
@@ -20,6 +21,9 @@ export class ApiError extends Error {
 
 export const offlineError = () =>
   new ApiError({ code: 'offline', message: commonStrings.unreachable });
+
+export const unconfirmedError = () =>
+  new ApiError({ code: 'unconfirmed', message: commonStrings.unconfirmed });
 
 export const signedOutError = () =>
   new ApiError({ code: 'unauthorized', message: ERRORS.unauthorized[1] });
@@ -48,6 +52,13 @@ export function toFailure(error) {
  * @param {unknown} error
  */
 export function isTemporary(error) {
-  const temporary = ['offline', 'unauthorized', 'rate_limited', 'internal', 'unavailable'];
+  const temporary = [
+    'offline',
+    'unconfirmed',
+    'unauthorized',
+    'rate_limited',
+    'internal',
+    'unavailable',
+  ];
   return temporary.includes(toFailure(error).code);
 }

@@ -20,6 +20,10 @@ const uploadTimeout = ({ size = 0 }) => UPLOAD_TIMEOUT_MS + Math.ceil(size / SLO
  * @property {import('../device/localFile').LocalFile} [file] sent as multipart `file`
  * @property {(fraction: number) => void} [onProgress] of the upload, from 0 to 1
  * @property {boolean} [anonymous] needs no sign-in
+ * @property {boolean} [repeatable] does no harm twice, and its sender retries it, so a lost reply
+ *   is not asked for
+ * @property {boolean} [endsSignIn] its success ends the sign-in, which is then no expiry
+ * @property {number} [timeoutMs]
  * @property {boolean} [demo] the `url` is under /demo
  * @property {Record<string, string>} [headers]
  * @property {AbortSignal} [signal]
@@ -39,7 +43,8 @@ export const HEALTH_CHECK = { url: '/health', anonymous: true };
 export function createHttp(serverUrl, onReachable) {
   const client = axios.create({ baseURL: serverUrl, validateStatus: null });
 
-  return async ({ url, method, params, body, file, onProgress, demo, headers, signal }) => {
+  return async (request) => {
+    const { url, method, params, body, file, onProgress, demo, headers, signal } = request;
     const { status, data } = await client
       .request({
         url: `${demo ? '/demo' : '/api'}${url}`,
@@ -47,7 +52,7 @@ export function createHttp(serverUrl, onReachable) {
         params,
         signal,
         data: file ? toFormData(file) : body,
-        timeout: file ? uploadTimeout(file) : TIMEOUT_MS,
+        timeout: file ? uploadTimeout(file) : (request.timeoutMs ?? TIMEOUT_MS),
         onUploadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)),
         headers: {
           // Left to itself, axios labels a phone's form, and an empty POST, as URL-encoded.

@@ -1,0 +1,7 @@
+import { Type } from 'typebox';
+import { OneOf } from '../../platform/http/schemas.js';
+
+export const RequestOutcome = Type.Object({
+  status: OneOf(['running', 'done', 'not_done']),
+  reply: Type.Optional(Type.Unknown({ description: 'With `done`: the body that was sent' })),
+});
