@@ -2,7 +2,9 @@
 export const COLUMN_TYPES = {
   'charities.cause': 'CauseId',
   'credit_ledger.reason': 'Generated<LedgerEntry["reason"]>',
+  'gifts.decline_reason': 'DeclineReason | null',
   'gifts.gift_type_id': 'GiftTypeId',
+  'gifts.quote': 'Gift["quote"]',
   'match_sides.closed_at': 'Date | null',
   'match_sides.gift_id': 'string | null',
   'match_sides.origin': 'Matches["origin"]',
@@ -24,8 +26,10 @@ const RULES = '../../../src/common/rules/index.js';
 export const TYPE_IMPORTS = {
   CauseId: RULES,
   CauseNotes: RULES,
+  DeclineReason: RULES,
   Evidence: RULES,
   Gender: RULES,
+  Gift: RULES,
   GiftTypeId: RULES,
   LedgerEntry: RULES,
   OptionalDetails: RULES,

@@ -7,7 +7,7 @@ import { chatRoutes } from './chat/routes.js';
 import { creditRoutes } from './credits/routes.js';
 import { clearLapsedSwipes } from './discovery/lapsedSwipes.js';
 import { discoveryRoutes } from './discovery/routes.js';
-import { expireGifts } from './gifts/jobs.js';
+import { expireGifts, warnOfExpiringGifts } from './gifts/jobs.js';
 import { giftRoutes } from './gifts/routes.js';
 import { matchRoutes } from './matches/routes.js';
 import { mediaRoutes } from './media/routes.js';
@@ -65,6 +65,7 @@ export const ROUTES = [
 /** @type {Job[]} */
 export const JOBS = [
   expireGifts,
+  warnOfExpiringGifts,
   forgetOldSignIns,
   forgetOldNonces,
   forgetOldOutcomes,

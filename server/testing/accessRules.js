@@ -124,6 +124,7 @@ export const ROUTE_RULES = {
   'GET /discover': [members(200), () => ({ query: 'limit=100' })],
   'GET /profiles/{userId}': [whoeverSees(), ({ owner }) => ({ userId: owner.id })],
   'POST /swipes': [whoeverSees(), onOwner({ action: 'like' })],
+  'GET /gift-checks/{userId}': [whoeverSees(), ({ owner }) => ({ userId: owner.id })],
   'POST /gifts': [
     whoeverSees({ partner: 409 }),
     ({ owner, charity }) => ({

@@ -48,7 +48,7 @@ async function erase(context, userId) {
     await lockUsers(tx, [userId]);
     await db
       .updateTable('gifts')
-      .set({ note: null, clientId: null })
+      .set({ note: null, quote: null, clientId: null })
       .where((eb) => eb.or({ senderId: userId, recipientId: userId }))
       .execute();
     const reports = db.updateTable('reports');

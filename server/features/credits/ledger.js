@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
-import { anyOf } from '../../platform/database/sql.js';
 import { toPage } from '../../platform/http/paging.js';
 
-/** @import { Insertable } from 'kysely' */
+/** @import { Insertable, RawBuilder } from 'kysely' */
 /** @import { LedgerEntry, Page } from '../../../src/common/rules/index.js' */
 /** @import { Scope, Tx } from '../../platform/context.js' */
 /** @import { CreditLedger } from '../../platform/database/tables.js' */
@@ -17,16 +16,19 @@ import { toPage } from '../../platform/http/paging.js';
  * @returns the members concerned, with their new balances
  */
 export async function postEntries({ db, now, notify }, entries) {
-  await sql`
-    insert into credit_ledger (user_id, delta, kind, gift_id, store_transaction_id, created_at)
-    select *, ${now} from json_to_recordset(${JSON.stringify(entries)}::json)
-      as entry ("userId" uuid, delta integer, kind text, "giftId" uuid, "storeTransactionId" text)
-  `.execute(db);
-  const members = await db
-    .selectFrom('users')
-    .select(['id', 'balance'])
-    .where('id', '=', anyOf(entries.map(({ userId }) => userId)))
-    .execute();
+  // The trigger updates the balances when the statement ends, so the query adds the change itself.
+  /** @type {RawBuilder<{ id: string, balance: number }>} */
+  const post = sql`
+    with posted as (
+      insert into credit_ledger (user_id, delta, kind, gift_id, store_transaction_id, created_at)
+      select *, ${now} from json_to_recordset(${JSON.stringify(entries)}::json)
+        as entry ("userId" uuid, delta integer, kind text, "giftId" uuid, "storeTransactionId" text)
+      returning user_id, delta
+    )
+    select id, balance + change as balance
+    from users join (select user_id as id, sum(delta) as change from posted group by 1) sums using (id)
+    for no key update of users`;
+  const { rows: members } = await post.execute(db);
   for (const { id, balance } of members) notify(id, 'credits:changed', { balance });
   return members;
 }
@@ -64,7 +66,15 @@ export async function listEntries({ db }, userId, { cursor, limit }) {
   const rows = await db
     .selectFrom('creditLedger as entry')
     .leftJoin('gifts', 'gifts.id', 'giftId')
-    .select(['entry.id', 'delta', 'reason', 'kind', 'giftTypeId', 'entry.createdAt'])
+    .select([
+      'entry.id',
+      'delta',
+      'reason',
+      'kind',
+      'giftTypeId',
+      'withdrawnFor',
+      'entry.createdAt',
+    ])
     .where('userId', '=', userId)
     .$if(Boolean(cursor), (query) => query.where('entry.id', '<', Number(cursor)))
     .orderBy('entry.id', 'desc')

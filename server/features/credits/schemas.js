@@ -1,5 +1,5 @@
 import { Type } from 'typebox';
-import { GIFT_TYPE_IDS } from '../../../src/common/rules/index.js';
+import { GIFT_TYPE_IDS, WITHDRAWAL_REASONS } from '../../../src/common/rules/index.js';
 import { Nullable, OneOf, Time } from '../../platform/http/schemas.js';
 
 export const Balance = Type.Object({ balance: Type.Integer() });
@@ -16,5 +16,6 @@ export const LedgerEntry = Type.Object({
   reason: OneOf(['purchase', 'gift', 'refund']),
   kind: OneOf(['pack', 'grant', 'gift', 'gift_refund', 'store_refund', 'refund_reversal']),
   giftTypeId: Nullable(OneOf(GIFT_TYPE_IDS)),
+  withdrawnFor: Nullable(OneOf(WITHDRAWAL_REASONS), 'As on its gift'),
   createdAt: Time,
 });

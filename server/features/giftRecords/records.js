@@ -1,4 +1,4 @@
-// How a gift is read. It stands apart from `gifts` because accepting a gift makes a match, and a
+// How a gift is read. It is separate from `gifts` because accepting a gift makes a match, and a
 // match shows its gift.
 import { anyOf } from '../../platform/database/sql.js';
 import { logoUrl } from '../media/urls.js';
@@ -9,7 +9,7 @@ import { logoUrl } from '../media/urls.js';
 
 /** @typedef {InferResult<ReturnType<typeof selectGifts>>[number]} GiftRow */
 
-/** @param {Scope} scope */
+/** @param {Pick<Scope, 'db'>} scope */
 export function selectGifts({ db }) {
   return db
     .selectFrom('gifts')
@@ -39,12 +39,26 @@ export function toGift(scope, row) {
       logoUrl: logoUrl(scope, row.logoPath),
     },
     note,
+    quote: row.quote,
     creditsSpent,
     status: row.status === 'sent' && row.expiresAt <= scope.now ? 'expired' : row.status,
+    declineReason: row.declineReason,
+    withdrawnFor: row.withdrawnFor,
     createdAt: row.createdAt.toISOString(),
     expiresAt: row.expiresAt.toISOString(),
     respondedAt: row.respondedAt?.toISOString() ?? null,
   };
+}
+
+/**
+ * To its recipient a withdrawn gift has simply expired. Anything more would reveal a block.
+ * @param {Gift} gift
+ * @returns {Gift}
+ */
+export function asRecipientSees(gift) {
+  if (!gift.withdrawnFor) return gift;
+  const expiresAt = gift.respondedAt ?? gift.expiresAt;
+  return { ...gift, status: 'expired', expiresAt, respondedAt: null, withdrawnFor: null };
 }
 
 /**

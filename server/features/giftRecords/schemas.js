@@ -1,5 +1,11 @@
 import { Type } from 'typebox';
-import { GIFT_STATUSES, GIFT_TYPE_IDS } from '../../../src/common/rules/index.js';
+import {
+  CAUSE_IDS,
+  DECLINE_REASON_IDS,
+  GIFT_STATUSES,
+  GIFT_TYPE_IDS,
+  WITHDRAWAL_REASONS,
+} from '../../../src/common/rules/index.js';
 import { Id, Nullable, OneOf, Time } from '../../platform/http/schemas.js';
 import { CharitySummary } from '../charities/schemas.js';
 
@@ -11,8 +17,17 @@ export const Gift = Type.Object({
   charityId: Id,
   charity: CharitySummary,
   note: Nullable(Type.String()),
+  quote: Nullable(
+    Type.Object({ causeId: OneOf(CAUSE_IDS), text: Type.String() }),
+    "The recipient's cause line that the gift replies to",
+  ),
   creditsSpent: Type.Integer(),
   status: OneOf(GIFT_STATUSES),
+  declineReason: Nullable(OneOf(DECLINE_REASON_IDS), 'The fixed sentence sent with a decline'),
+  withdrawnFor: Nullable(
+    OneOf(WITHDRAWAL_REASONS),
+    "For the sender only: their own block, or a store's refund, ended it",
+  ),
   createdAt: Time,
   expiresAt: Time,
   respondedAt: Nullable(Time),

@@ -1,11 +1,12 @@
 import { lockUsers } from '../../platform/database/locks.js';
 import { Refusal } from '../../platform/errors.js';
-import { loadGifts } from '../giftRecords/records.js';
+import { asRecipientSees, loadGifts } from '../giftRecords/records.js';
 import { createMatch } from '../matches/lifecycle.js';
 import { requireMatch } from '../matches/list.js';
 import { requireVisible } from '../profiles/visibility.js';
 import { settleGifts } from './settle.js';
 
+/** @import { DeclineReason } from '../../../src/common/rules/index.js' */
 /** @import { Tx } from '../../platform/context.js' */
 
 /**
@@ -24,9 +25,10 @@ export async function acceptGift(tx, recipientId, giftId) {
  * @param {Tx} tx
  * @param {string} recipientId
  * @param {string} giftId
+ * @param {DeclineReason | null} [reason] the fixed sentence that the sender is shown
  */
-export async function declineGift(tx, recipientId, giftId) {
-  return (await answer(tx, recipientId, giftId, 'declined')).gift;
+export async function declineGift(tx, recipientId, giftId, reason) {
+  return (await answer(tx, recipientId, giftId, 'declined', reason)).gift;
 }
 
 /**
@@ -34,8 +36,9 @@ export async function declineGift(tx, recipientId, giftId) {
  * @param {string} recipientId
  * @param {string} giftId
  * @param {'accepted' | 'declined'} status
+ * @param {DeclineReason | null} [declineReason]
  */
-async function answer(tx, recipientId, giftId, status) {
+async function answer(tx, recipientId, giftId, status, declineReason = null) {
   const { senderId } = await tx.db
     .selectFrom('gifts')
     .select('senderId')
@@ -45,8 +48,9 @@ async function answer(tx, recipientId, giftId, status) {
   await lockUsers(tx, [senderId, recipientId]);
   const { matchId } = await requireVisible(tx, recipientId, senderId);
 
-  const [found] = await loadGifts(tx, [giftId]);
-  const [gift] = found.status === 'sent' ? await settleGifts(tx, [giftId], status) : [found];
+  const [found] = (await loadGifts(tx, [giftId])).map(asRecipientSees);
+  const [gift] =
+    found.status === 'sent' ? await settleGifts(tx, [giftId], status, { declineReason }) : [found];
   if (gift?.status === status) return { gift, matchId };
   const outcome = gift?.status ?? 'expired';
   const message =

@@ -21,8 +21,8 @@ async function waitingRose(recipient) {
     (await ok(ada.get('/credits'))).balance,
     (await ok(ada.get(`/charities/${charity.id}`))).tally,
   ];
-  const answer = (action, who = ben) => who.post(`/gifts/${id}/${action}`);
-  return { ada, ben, outcome, answer };
+  const answer = (action, who = ben, body) => who.post(`/gifts/${id}/${action}`, body);
+  return { id, ada, ben, outcome, answer };
 }
 
 test('accepting makes one match, however often and by the recipient only', async () => {
@@ -45,6 +45,56 @@ test('a declined gift is never refunded, and still counts', async () => {
   clock.advance(8 * DAY);
   await server.runJobs();
   assert.deepEqual(await outcome(), ['declined', 0, 10]);
+});
+
+test('a decline can carry one of the fixed sentences, and no other', async () => {
+  const { ada, ben, answer } = await waitingRose();
+  await refused(answer('decline', ben, { reason: 'You bore me' }), 422, 'invalid');
+  await ok(answer('decline', ben, { reason: 'seeing_someone' }));
+  await ok(answer('decline'));
+  assert.equal((await ok(ada.get('/gifts?box=sent'))).items[0].declineReason, 'seeing_someone');
+});
+
+test('a sender who blocks is told that they gave the gift up, and the recipient is not', async () => {
+  const { ada, ben, outcome, answer } = await waitingRose();
+  const socket = await ben.connect();
+  await ok(ada.post('/blocks', { targetId: ben.id }));
+  assert.deepEqual(await outcome(), ['declined', 0, 10]);
+  assert.equal((await ok(ada.get('/gifts?box=sent'))).items[0].withdrawnFor, 'block');
+
+  const heard = await socket.next('gift:updated');
+  await ok(ada.delete(`/blocks/${ben.id}`));
+  const [listed] = (await ok(ben.get('/gifts?box=received'))).items;
+  for (const { status, withdrawnFor, respondedAt } of [heard, listed]) {
+    assert.deepEqual([status, withdrawnFor, respondedAt], ['expired', null, null]);
+  }
+  assert.match((await refused(answer('decline'), 409, 'gift_closed')).message, /expired/);
+});
+
+test('to its sender, a gift whose recipient blocks them is an ordinary decline', async () => {
+  const { ada, ben } = await waitingRose();
+  await ok(ben.post('/blocks', { targetId: ada.id }));
+  const [{ status, withdrawnFor }] = (await ok(ada.get('/gifts?box=sent'))).items;
+  assert.deepEqual([status, withdrawnFor], ['declined', null]);
+});
+
+test('the recipient is told of a gift and warned a day before, and the sender of a refund', async () => {
+  const { id, ada, ben } = await waitingRose();
+  const noticesOf = async (who) => (await ok(who.get('/notices'))).items;
+  const kindsOf = async (who) => (await noticesOf(who)).map(({ kind }) => kind);
+  clock.advance(6 * DAY - 1);
+  await server.runJobs();
+  assert.deepEqual(await kindsOf(ben), ['gift']);
+  clock.advance(1);
+  await Promise.all([server.runJobs(), server.runJobs()]);
+  assert.deepEqual(await kindsOf(ben), ['gift_expiring', 'gift']);
+  assert.deepEqual(await kindsOf(ada), []);
+  clock.advance(DAY);
+  await server.runJobs();
+  assert.deepEqual(
+    (await noticesOf(ada)).map(({ kind, giftId, credits }) => [kind, giftId, credits]),
+    [['gift_refunded', id, 10]],
+  );
 });
 
 test('a gift expires at 168 hours exactly, and is refunded once', async () => {
@@ -89,8 +139,7 @@ test('accept racing expiry has one outcome', async () => {
 test('"usually replies" takes 70% of five or more gifts in 90 days', async () => {
   const [ben, viewer] = [await member(), await member()];
   const replies = async () => (await ok(viewer.get(`/profiles/${ben.id}`))).usuallyReplies;
-  for (let i = 0; i < 4; i++)
-    await ok((await waitingRose(ben)).answer(i % 2 ? 'accept' : 'decline'));
+  for (let i = 0; i < 4; i++) await ok((await waitingRose(ben)).answer('decline'));
   await waitingRose(ben);
   assert.equal(await replies(), false, 'four answered and one still waiting');
   clock.advance(7 * DAY);
@@ -98,8 +147,15 @@ test('"usually replies" takes 70% of five or more gifts in 90 days', async () =>
   await waitingRose(ben);
   clock.advance(7 * DAY);
   assert.equal(await replies(), false, 'four of six');
-  await ok((await waitingRose(ben)).answer('accept'));
+  const { match } = await ok((await waitingRose(ben)).answer('accept'));
+  assert.equal(await replies(), false, 'accepting without a word is no reply');
+  const hello = { matchId: match.id, clientId: 'hello', body: 'Hello' };
+  await (await ben.connect()).emitWithAck('message:send', hello);
   assert.equal(await replies(), true, 'five of seven');
+  const { ada } = await waitingRose(ben);
+  await ok(ada.post('/blocks', { targetId: ben.id }));
+  await ok((await waitingRose(ben)).ada.delete('/me'));
+  assert.equal(await replies(), true, 'gifts that their senders ended are left out');
   clock.advance(76 * DAY);
   assert.equal(await replies(), false, 'the first five are too old');
 });

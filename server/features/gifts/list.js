@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { toPage } from '../../platform/http/paging.js';
-import { selectGifts, toGift } from '../giftRecords/records.js';
+import { asRecipientSees, selectGifts, toGift } from '../giftRecords/records.js';
 import { loadCards } from '../profiles/cards.js';
 import { isGone, matchBetween } from '../profiles/visibility.js';
 
@@ -40,7 +40,7 @@ export async function listGifts(scope, userId, { box, status, cursor, limit }) {
   );
   return {
     items: items.map((row) => ({
-      ...toGift(scope, row),
+      ...(box === 'sent' ? toGift(scope, row) : asRecipientSees(toGift(scope, row))),
       profile: cards.get(row[theirs]) ?? null,
       matchId: row.gone ? null : row.matchId,
     })),

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { Type } from 'typebox';
 import { Id } from '../../platform/http/schemas.js';
 import { noticeKind } from '../notices/noticeKind.js';
 
@@ -16,5 +17,23 @@ export const GIFT_NOTICES = {
     details: { giftId: Id },
     path: () => '/gifts',
     isCurrent: isStillWaiting,
+  }),
+
+  gift_expiring: noticeKind({
+    setting: 'reminders',
+    title: 'A gift expires within a day',
+    body: 'Accept or decline it while you can.',
+    details: { giftId: Id },
+    path: () => '/gifts',
+    isCurrent: isStillWaiting,
+  }),
+
+  gift_refunded: noticeKind({
+    setting: 'gifts',
+    title: 'Your credits are back',
+    body: 'A gift that you sent was not answered.',
+    details: { giftId: Id, credits: Type.Integer() },
+    path: () => '/gifts?box=sent',
+    outlivesPerson: true,
   }),
 };

@@ -1,14 +1,16 @@
 import { Type } from 'typebox';
-import { GIFT_COSTS } from '../../../src/common/rules/index.js';
+import { DECLINE_REASON_IDS, GIFT_COSTS } from '../../../src/common/rules/index.js';
 import { memberOf } from '../../platform/http/access.js';
 import { PageOf, pageFields, pageOfList } from '../../platform/http/paging.js';
-import { ClientId, Id, IdParams, Nullable, OneOf } from '../../platform/http/schemas.js';
+import { IdParams, OneOf, UserParams } from '../../platform/http/schemas.js';
 import { Gift } from '../giftRecords/schemas.js';
 import { Match } from '../matches/schemas.js';
 import { acceptGift, declineGift } from './answer.js';
+import { checkGift } from './eligibility.js';
 import { listGifts } from './list.js';
+import { createRecipientQueue } from './recipientQueue.js';
 import { sendGift } from './send.js';
-import { ListedGift } from './schemas.js';
+import { GiftCheck, GiftOrder, ListedGift } from './schemas.js';
 
 const GIFT_TYPES = Object.entries(GIFT_COSTS).map(([id, creditCost]) => ({
   id,
@@ -24,6 +26,8 @@ const GiftType = Type.Object({
 
 /** @type {import('../index.js').Routes} */
 export function giftRoutes(api, { scope, transact }) {
+  const queueFor = createRecipientQueue();
+
   api.get('/gift-types', {
     schema: {
       summary: 'The five gifts and their costs',
@@ -33,19 +37,25 @@ export function giftRoutes(api, { scope, transact }) {
     handler: async ({ query }) => pageOfList(GIFT_TYPES, query),
   });
 
+  api.get('/gift-checks/:userId', {
+    schema: {
+      summary: 'Whether I could send this person a gift now, and if not, why',
+      params: UserParams,
+      response: { 200: GiftCheck },
+    },
+    handler: (request) => checkGift(scope(), memberOf(request).id, request.params.userId),
+  });
+
   api.post('/gifts', {
     schema: {
       summary: 'Send a gift; repeating a clientId gives the first gift again',
-      body: Type.Object({
-        recipientId: Id,
-        giftTypeId: Gift.properties.giftTypeId,
-        charityId: Id,
-        note: Type.Optional(Nullable(Type.String())),
-        clientId: ClientId,
-      }),
+      body: GiftOrder,
       response: { 200: Gift },
     },
-    handler: (request) => transact((tx) => sendGift(tx, memberOf(request).id, request.body)),
+    handler: (request) =>
+      queueFor(request.body.recipientId, () =>
+        transact((tx) => sendGift(tx, memberOf(request).id, request.body)),
+      ),
   });
 
   api.get('/gifts', {
@@ -73,8 +83,15 @@ export function giftRoutes(api, { scope, transact }) {
   });
 
   api.post('/gifts/:id/decline', {
-    schema: { summary: 'Decline a gift', params: IdParams, response: { 200: Gift } },
+    schema: {
+      summary: 'Decline a gift, with one of the fixed sentences or with none',
+      params: IdParams,
+      body: Type.Object({ reason: Type.Optional(OneOf(DECLINE_REASON_IDS)) }),
+      response: { 200: Gift },
+    },
     handler: (request) =>
-      transact((tx) => declineGift(tx, memberOf(request).id, request.params.id)),
+      transact((tx) =>
+        declineGift(tx, memberOf(request).id, request.params.id, request.body.reason),
+      ),
   });
 }

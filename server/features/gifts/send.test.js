@@ -2,6 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { GIFT_COSTS } from '../../../src/common/rules/index.js';
 import { DAY, HOUR } from '../../platform/clock.js';
+import { lockUsers } from '../../platform/database/locks.js';
+import { NEEDS_POSTGRES } from '../../testing/admin.js';
+import { reviewing } from '../../testing/reviews.js';
 import { ok, refused, startServer } from '../../testing/server.js';
 
 const server = await startServer();
@@ -75,7 +78,7 @@ test('a refused gift costs nothing', async () => {
   await refused(gift(ada, ben, { giftTypeId: 'diamond' }), 402, 'insufficient_credits');
   await refused(gift(ada, ben, { note: 'x'.repeat(141) }), 422, 'invalid');
   assert.match(
-    (await refused(gift(ada, ben, { note: 'hey bitch' }), 422, 'invalid')).fields.note,
+    (await refused(gift(ada, ben, { note: 'go kill yourself' }), 422, 'invalid')).fields.note,
     /rephrase/,
   );
   assert.match(
@@ -128,3 +131,93 @@ test('after a decline the sender waits 30 days, and the recipient need not', asy
   clock.advance(1);
   await ok(gift(ada, ben));
 });
+
+test('the check says what sending would, with the time that is really left', async () => {
+  const [ada, ben] = [await member({ credits: 300 }), await member()];
+  const check = async (who) => (await ok(ada.get(`/gift-checks/${who.id}`))).refusal;
+  const hoursLeft = async (who) => {
+    const { code, retryAfterSeconds } = await check(who);
+    await refused(gift(ada, who), code === 'gift_limit' ? 429 : 409, code);
+    return [code, retryAfterSeconds / 3600];
+  };
+  assert.equal(await check(ben), null);
+  const { id } = await ok(gift(ada, ben));
+  clock.advance(2 * DAY);
+  assert.deepEqual(await hoursLeft(ben), ['gift_pending', 5 * 24]);
+  await ok(ben.post(`/gifts/${id}/decline`));
+  clock.advance(18 * DAY);
+  assert.deepEqual(await hoursLeft(ben), ['gift_declined', 12 * 24]);
+  assert.match((await check(ben)).message, /in 12 days/);
+
+  const [last, ...others] = await crowd(21);
+  for (const recipient of others) await ok(gift(ada, recipient));
+  clock.advance(21 * HOUR);
+  assert.deepEqual(await hoursLeft(last), ['gift_limit', 3]);
+  await ok(ben.patch('/me/profile', { paused: true }));
+  assert.equal((await check(ben)).code, 'not_found');
+});
+
+test('a member can take gifts from verified members only', async () => {
+  const [ada, ben] = [await member({ credits: 10 }), await member()];
+  await ok(ben.patch('/me/profile', { giftsFromVerifiedOnly: true }));
+  await refused(gift(ada, ben), 409, 'gift_verified_only');
+  const review = await reviewing(server);
+  await review.verify(ada);
+  await ok(gift(ada, ben));
+});
+
+test('a member whom reports have restricted neither sends nor gets new gifts', async () => {
+  const [ada, ben] = [await member({ credits: 10 }), await member({ credits: 10 })];
+  const restrictedAt = clock.now();
+  await server.db.updateTable('users').set({ restrictedAt }).where('id', '=', ada.id).execute();
+  await refused(gift(ada, ben), 409, 'gift_restricted');
+  await refused(gift(ben, ada), 404, 'not_found');
+});
+
+test('a gift quotes a cause line only as the recipient wrote it, and keeps it', async () => {
+  const quote = { causeId: 'mental_health', text: 'A helpline got my brother through.' };
+  const ada = await member({ credits: 10 });
+  const ben = await member({
+    causeIds: [quote.causeId],
+    causeNotes: { [quote.causeId]: quote.text },
+  });
+  const forged = gift(ada, ben, { quote: { ...quote, text: 'Something else' } });
+  assert.match((await refused(forged, 422, 'invalid')).fields.quote, /changed that line/);
+  await ok(gift(ada, ben, { quote }));
+  await ok(ben.patch('/me/profile', { causeNotes: {} }));
+  assert.deepEqual((await ok(ben.get('/gifts?box=received'))).items[0].quote, quote);
+});
+
+test('a note that may be a scam is sent and flagged, and one on a hard cause is just sent', async () => {
+  const ada = await member({ credits: 20 });
+  const note = 'Message me on WhatsApp about my crypto investment';
+  await ok(gift(ada, await member(), { note }));
+  await ok(gift(ada, await member(), { note: 'I volunteer against human trafficking too' }));
+  const flags = server.db.selectFrom('flags').where('userId', '=', ada.id);
+  assert.deepEqual(await flags.select(['field', 'text']).execute(), [
+    { field: 'giftNote', text: note },
+  ]);
+});
+
+test(
+  'gifts that wait for one member hold one connection between them',
+  NEEDS_POSTGRES,
+  async () => {
+    const [ben, other, ...senders] = await crowd(32);
+    await Promise.all(senders.map((sender) => server.grant(sender, 10)));
+    const { id: charityId } = await server.charity();
+    let arrived = 0;
+    const allArrived = new Promise((resolve) => {
+      server.app.http.server.on('request', () => ++arrived === senders.length && resolve());
+    });
+    let rush;
+    await server.context.transact(async (tx) => {
+      await lockUsers(tx, [ben.id]);
+      rush = Promise.all(senders.map((sender) => ok(gift(sender, ben, { charityId }))));
+      await allArrived;
+      // With the pool full these would wait for the lock, which is held until they are answered.
+      for (let turn = 0; turn < 5; turn += 1) await ok(other.get('/credits'));
+    });
+    assert.equal((await rush).length, senders.length);
+  },
+);

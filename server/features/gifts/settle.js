@@ -1,8 +1,10 @@
 import { lockUsers } from '../../platform/database/locks.js';
 import { anyOf } from '../../platform/database/sql.js';
 import { postEntries } from '../credits/ledger.js';
-import { loadGifts, pendingGiftBetween } from '../giftRecords/records.js';
+import { asRecipientSees, loadGifts, pendingGiftBetween } from '../giftRecords/records.js';
+import { addNotices } from '../notices/add.js';
 
+/** @import { Gift } from '../../../src/common/rules/index.js' */
 /** @import { Tx } from '../../platform/context.js' */
 
 /**
@@ -11,15 +13,16 @@ import { loadGifts, pendingGiftBetween } from '../giftRecords/records.js';
  * @param {Tx} tx
  * @param {string[]} giftIds
  * @param {'accepted' | 'declined' | 'expired'} status
+ * @param {Partial<Pick<Gift, 'declineReason' | 'withdrawnFor'>>} [reason]
  */
-export async function settleGifts(tx, giftIds, status) {
+export async function settleGifts(tx, giftIds, status, reason = {}) {
   if (!giftIds.length) return [];
   const settled = await tx.db
     .updateTable('gifts')
     .set((eb) =>
       status === 'expired'
-        ? { status, expiresAt: eb.fn('least', ['expiresAt', eb.val(tx.now)]) }
-        : { status, respondedAt: tx.now },
+        ? { status, ...reason, expiresAt: eb.fn('least', ['expiresAt', eb.val(tx.now)]) }
+        : { status, ...reason, respondedAt: tx.now },
     )
     .where('id', '=', anyOf(giftIds))
     .where('status', '=', 'sent')
@@ -38,23 +41,36 @@ export async function settleGifts(tx, giftIds, status) {
       }),
     );
   }
+  // Credits that a store's refund takes at once have not come back.
+  if (status === 'expired' && !reason.withdrawnFor) {
+    const notices = gifts.map(({ id, senderId, recipientId, creditsSpent }) => ({
+      userId: senderId,
+      details: { giftId: id, credits: creditsSpent, aboutId: recipientId },
+    }));
+    await addNotices(tx, 'gift_refunded', notices);
+  }
   for (const gift of gifts) {
     tx.notify(gift.senderId, 'gift:updated', gift);
-    tx.notify(gift.recipientId, 'gift:updated', gift);
+    tx.notify(gift.recipientId, 'gift:updated', asRecipientSees(gift));
   }
   return gifts;
 }
 
 /**
- * Answers whichever gift is waiting between two members.
+ * Answers whichever gift is waiting between two members, after a mutual like or a block. A sender
+ * who blocks gives their gift up: it is not refunded, and is marked so that it is not shown as the
+ * recipient's answer.
  * @param {Tx} tx with both members locked
- * @param {[string, string]} pair
+ * @param {[string, string]} pair the member who acted, then the other
  * @param {'accepted' | 'declined'} status
  * @returns {Promise<string | null>} the gift's id, if there was one
  */
 export async function settleGiftBetween(tx, pair, status) {
   const pending = await pendingGiftBetween(tx, pair);
-  const [gift] = await settleGifts(tx, pending ? [pending.id] : [], status);
+  if (!pending) return null;
+  const isForfeit = status === 'declined' && pending.senderId === pair[0];
+  const withdrawnFor = isForfeit ? 'block' : null;
+  const [gift] = await settleGifts(tx, [pending.id], status, { withdrawnFor });
   return gift?.id ?? null;
 }
 

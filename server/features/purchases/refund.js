@@ -27,8 +27,8 @@ export async function settleRefund(tx, { id, userId, refunded }) {
     .insertInto('storeRefunds')
     .values({ purchaseId: id, claimed, taken, createdAt: tx.now })
     .execute();
-  if (!taken) return;
-  const kind = taken > 0 ? 'store_refund' : 'refund_reversal';
+  // Also when nothing was taken, so that the member's history shows every refund.
+  const kind = claimed > 0 ? 'store_refund' : 'refund_reversal';
   await postEntry(tx, { userId, delta: -taken, kind, storeTransactionId: id });
 }
 
@@ -52,7 +52,7 @@ async function freeUpCredits(tx, userId, wanted) {
     .execute();
   for (const gift of waiting) {
     if (balance >= wanted) break;
-    await settleGifts(tx, [gift.id], 'expired');
+    await settleGifts(tx, [gift.id], 'expired', { withdrawnFor: 'store_refund' });
     balance = await balanceOf(tx, userId);
   }
   return Math.min(balance, wanted);

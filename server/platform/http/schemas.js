@@ -48,7 +48,9 @@ export const ErrorBody = Type.Object(
     giftId: Type.Optional(
       Type.String({ description: 'With `gift_from_them`: the gift to accept' }),
     ),
-    retryAfterSeconds: Type.Optional(Type.Integer({ description: 'With `rate_limited`' })),
+    retryAfterSeconds: Type.Optional(
+      Type.Integer({ description: 'With a refusal that ends by itself' }),
+    ),
   },
   { description: 'A refusal' },
 );

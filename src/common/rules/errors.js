@@ -16,6 +16,8 @@ export const ERRORS = /** @type {const} */ ({
   gift_from_them: [409, 'They already sent you a gift. Accept it to start chatting.'],
   already_matched: [409, 'You two have already matched.'],
   gift_declined: [409, `After a declined gift, you can send another in ${DECLINE_WAIT_DAYS} days.`],
+  gift_verified_only: [409, 'They take gifts from verified members only.'],
+  gift_restricted: [409, 'You can’t send new gifts until a moderator has looked at your account.'],
   gift_closed: [409, 'This gift is no longer waiting.'],
   purchase_pending: [409, 'The store has not confirmed this payment yet.'],
   purchase_refunded: [409, 'The store refunded this purchase.'],

@@ -1,5 +1,6 @@
 import { TEXT_LIMITS } from './limits.js';
 import { checkText } from './text.js';
+import { checkWords } from './words/index.js';
 
 export const GIFT_COSTS = Object.freeze({
   kitten: 5,
@@ -13,6 +14,19 @@ export const GIFT_COSTS = Object.freeze({
 
 export const GIFT_TYPE_IDS = /** @type {GiftTypeId[]} */ (Object.keys(GIFT_COSTS));
 export const GIFT_STATUSES = /** @type {const} */ (['sent', 'accepted', 'declined', 'expired']);
+/** Why the sender's side ended a gift before it was answered. */
+export const WITHDRAWAL_REASONS = /** @type {const} */ (['block', 'store_refund']);
+
+/** The sentences that a recipient may send with a decline. Nothing else can be sent with one. */
+export const DECLINE_REASONS = Object.freeze({
+  not_a_match: 'Thank you, that was kind. I don’t think we’re a match.',
+  seeing_someone: 'Thank you. I’m getting to know someone else right now.',
+  taking_a_break: 'Thank you. I’m taking a break from dating.',
+});
+
+/** @typedef {keyof typeof DECLINE_REASONS} DeclineReason */
+
+export const DECLINE_REASON_IDS = /** @type {DeclineReason[]} */ (Object.keys(DECLINE_REASONS));
 
 /** An unanswered gift expires, and is refunded, after this many days of 24 hours. */
 export const GIFT_LIFETIME_DAYS = 7;
@@ -30,5 +44,5 @@ export const CREDIT_PACK_IDS = /** @type {CreditPackId[]} */ (Object.keys(CREDIT
 
 /** @param {string} note */
 export function checkGiftNote(note) {
-  return checkText(note, { max: TEXT_LIMITS.giftNote });
+  return checkText(note, { max: TEXT_LIMITS.giftNote }) ?? checkWords(note);
 }
