@@ -1,10 +1,13 @@
 import { useCallback, useEffect, useEffectEvent, useReducer } from 'react';
-import { AppState, View } from 'react-native';
+import { AppState, Platform, StyleSheet, View } from 'react-native';
 import { ask, permissions } from './permissions';
 import { controls } from './support';
 
-/** Set `path` to the real file that a take produces, and `present` to false for no camera. */
-export const camera = controls(() => ({ present: true, path: null, take: null }), {
+/**
+ * Set `path` to the real file that a take produces, and `present` to false for no camera.
+ * `mirrored` says whether the open camera's `preview` and `recording` are.
+ */
+export const camera = controls(() => ({ present: true, path: null, take: null, mirrored: null }), {
   reachMaxDuration: () => endTake().onFinished(camera.path, 'max-duration-reached'),
   failRecording: (error = new Error('Recording failed.')) => endTake().onError(error),
 });
@@ -52,7 +55,21 @@ const videoOutput = {
   },
 };
 
+/**
+ * One mode goes to both outputs. On Android "auto" is CameraX's "front only" for each, and a
+ * preview ignores its mode before API 33. On iOS "auto" mirrors the front preview alone.
+ */
+function mirroring({ device, mirrorMode = 'auto', style }) {
+  const isFront = device === 'front';
+  const byMode = (auto) => ({ on: true, off: false, auto })[mirrorMode];
+  const isAndroid = Platform.OS === 'android';
+  const preview = isAndroid && Platform.Version < 33 ? isFront : byMode(isFront);
+  const isFlipped = StyleSheet.flatten(style)?.transform?.some(({ scaleX }) => scaleX < 0);
+  return { preview: isFlipped ? !preview : preview, recording: byMode(isAndroid && isFront) };
+}
+
 function Camera({ isActive, onStarted, onError, ...props }) {
+  useEffect(() => void (camera.mirrored = mirroring(props)));
   const start = useEffectEvent(() =>
     camera.present ? onStarted?.() : onError(new Error('No camera exists at that position.')),
   );

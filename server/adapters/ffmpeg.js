@@ -42,7 +42,7 @@ export const isFfmpegInstalled = (command) =>
  * @returns {Transcoder}
  */
 export function ffmpegTranscoder(command) {
-  const inTurn = workQueue({
+  const enqueue = workQueue({
     atOnce: 2,
     maxWaiting: 16,
     whenFull: 'Many videos are being prepared right now. Try again in a few minutes.',
@@ -63,7 +63,7 @@ export function ffmpegTranscoder(command) {
   }
 
   return {
-    prepare: (source, target, facts) => inTurn(() => convert(argumentsFor(source, target, facts))),
+    prepare: (source, target, facts) => enqueue(() => convert(argumentsFor(source, target, facts))),
   };
 }
 

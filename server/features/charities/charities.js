@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { renderLogo } from '../media/images.js';
+import { renderLogo } from '../media/images/render.js';
 import { setMediaState, storeImage } from '../media/library.js';
 import { logoUrl } from '../media/urls.js';
 

@@ -1,7 +1,7 @@
 import { MAX_PHOTO_BYTES } from '../../../src/common/rules/index.js';
 import { memberOf } from '../../platform/http/access.js';
 import { workQueue } from '../../platform/workQueue.js';
-import { renderPhoto } from './images.js';
+import { renderPhoto } from './images/render.js';
 import { storeImage } from './library.js';
 import { receiveUpload } from './receiveUpload.js';
 
@@ -11,7 +11,7 @@ import { receiveUpload } from './receiveUpload.js';
 const LIMIT = { what: 'photo', maxBytes: MAX_PHOTO_BYTES, atOnce: 60 };
 
 // The largest photos take hundreds of megabytes to decode.
-const inTurn = workQueue({
+const enqueue = workQueue({
   atOnce: 2,
   maxWaiting: 200,
   whenFull: 'Many photos are being prepared right now. Try again in a minute.',
@@ -25,7 +25,7 @@ const inTurn = workQueue({
  */
 export async function receivePhoto(context, request) {
   const files = await receiveUpload(context, request, LIMIT, (filePath) =>
-    inTurn(() => renderPhoto(filePath)),
+    enqueue(() => renderPhoto(filePath)),
   );
   return storeImage(context, 'photo', memberOf(request).id, files);
 }

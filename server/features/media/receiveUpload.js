@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { Refusal, invalid } from '../../platform/errors.js';
 import { memberOf } from '../../platform/http/access.js';
-import { inOwnLane } from './lanes.js';
+import { withUploadLimit } from './uploadLimit.js';
 
 /** @import { FastifyRequest } from 'fastify' */
 /** @import { Context } from '../../platform/context.js' */
@@ -38,13 +38,13 @@ export async function receiveUpload({ limits }, request, limit, use) {
     new Refusal('too_large', { message: `A ${what} can be at most ${maxBytes / 2 ** 20} MB.` });
   if (Number(request.headers['content-length']) > maxBytes + ENVELOPE_BYTES) throw tooLarge();
 
-  return inOwnLane(id, limit, async (inTurn) => {
+  return withUploadLimit(id, limit, async (enqueue) => {
     await limits.uploads(id);
     const folder = await mkdtemp(join(tmpdir(), SCRATCH_PREFIX));
     try {
       const filePath = join(folder, 'upload');
       await saveFile(request, filePath, maxBytes, tooLarge);
-      return await inTurn(() => use(filePath));
+      return await enqueue(() => use(filePath));
     } finally {
       await rm(folder, { recursive: true, force: true });
     }

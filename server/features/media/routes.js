@@ -10,7 +10,7 @@ import { receivePhoto } from './receivePhoto.js';
 import { UPLOAD } from './receiveUpload.js';
 import { OwnPhoto } from './schemas.js';
 import { eraseRemovedMedia } from './sweep.js';
-import { isValidPass, newPhoto } from './urls.js';
+import { isValidSignature, newPhoto } from './urls.js';
 
 /** @import { Scope } from '../../platform/context.js' */
 /** @import { Audience } from './urls.js' */
@@ -50,10 +50,10 @@ export function mediaRoutes(api, context) {
     async handler({ params, query, headers }, reply) {
       const scope = context.scope();
       const path = `${params.folder}/${params.id}`;
-      const pass = { ...query, audience: /** @type {Audience} */ (query.audience) };
+      const signed = { ...query, audience: /** @type {Audience} */ (query.audience) };
       const key = storageKey(path, params.file);
       const allowed =
-        isValidPass(scope, path, pass) && (await isServed(scope, path, pass.audience));
+        isValidSignature(scope, path, signed) && (await isServed(scope, path, signed.audience));
       const size = allowed ? await storage.size(key) : null;
       if (size === null) throw new Refusal('not_found');
 
@@ -63,12 +63,12 @@ export function mediaRoutes(api, context) {
       const contents = await storage.read(key, range);
       if (range)
         reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${size}`);
-      const secondsLeft = Math.floor(pass.expires - +scope.realNow / 1000);
+      const secondsLeft = Math.floor(signed.expires - +scope.realNow / 1000);
       return reply
         .headers({
           'accept-ranges': 'bytes',
           'cache-control':
-            pass.audience === 'moderator' ? 'no-store' : `private, max-age=${secondsLeft}`,
+            signed.audience === 'moderator' ? 'no-store' : `private, max-age=${secondsLeft}`,
           'content-length': range ? range.end - range.start + 1 : size,
           'content-type': CONTENT_TYPES[extname(params.file)],
         })

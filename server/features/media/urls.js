@@ -6,17 +6,17 @@ import { keyedHash } from '../../platform/keys.js';
 /** @import { OwnPhoto, Photo } from '../../../src/common/rules/index.js' */
 /** @import { Scope } from '../../platform/context.js' */
 
-/** A URL stays the same for one window, so that it is cached, and lapses at the end of the next. */
+/** A URL stays the same for one window, so that it is cached, and expires at the end of the next. */
 const WINDOW = 12 * HOUR;
 const SIGNATURE_LENGTH = 22;
 
 /** @typedef {'member' | 'moderator'} Audience */
-/** @typedef {{ expires: number, audience: Audience, signature: string }} Pass */
+/** @typedef {{ expires: number, audience: Audience, signature: string }} Signature */
 
 /**
  * @param {Scope} scope
  * @param {string} path
- * @param {Omit<Pass, 'signature'>} terms
+ * @param {Omit<Signature, 'signature'>} terms
  */
 function sign({ keys }, path, { expires, audience }) {
   return keyedHash(keys.mediaUrls, `${path} ${expires} ${audience}`).slice(0, SIGNATURE_LENGTH);
@@ -27,15 +27,15 @@ function sign({ keys }, path, { expires, audience }) {
  * @param {Scope} scope
  * @param {string} path
  * @param {Audience} [audience]
- * @param {number} [lapsesAt] in milliseconds
+ * @param {number} [expiresAt] in milliseconds
  */
 function signedUrls(
   scope,
   path,
   audience = 'member',
-  lapsesAt = (Math.floor(+scope.realNow / WINDOW) + 2) * WINDOW,
+  expiresAt = (Math.floor(+scope.realNow / WINDOW) + 2) * WINDOW,
 ) {
-  const expires = Math.floor(lapsesAt / 1000);
+  const expires = Math.floor(expiresAt / 1000);
   const signature = sign(scope, path, { expires, audience });
   const query = `expires=${expires}&audience=${audience}&signature=${signature}`;
   return (/** @type {string} */ file) => `/api/media/${path}/${file}?${query}`;
@@ -44,13 +44,13 @@ function signedUrls(
 /**
  * @param {Scope} scope
  * @param {string} path
- * @param {Pass} pass
+ * @param {Signature} signed
  */
-export function isValidPass(scope, path, pass) {
-  const given = Buffer.from(pass.signature);
-  const expected = Buffer.from(sign(scope, path, pass));
+export function isValidSignature(scope, path, signed) {
+  const given = Buffer.from(signed.signature);
+  const expected = Buffer.from(sign(scope, path, signed));
   return (
-    pass.expires * 1000 > +scope.realNow &&
+    signed.expires * 1000 > +scope.realNow &&
     given.length === expected.length &&
     timingSafeEqual(given, expected)
   );
@@ -73,8 +73,8 @@ export const photoUrls = (scope, path, audience) => bothSizes(signedUrls(scope, 
  * @returns {OwnPhoto}
  */
 export function newPhoto(scope, path) {
-  const lapsesAt = +scope.realNow + UNUSED_UPLOAD_HOURS * HOUR;
-  return { path, ...bothSizes(signedUrls(scope, path, 'member', lapsesAt)) };
+  const expiresAt = +scope.realNow + UNUSED_UPLOAD_HOURS * HOUR;
+  return { path, ...bothSizes(signedUrls(scope, path, 'member', expiresAt)) };
 }
 
 /**

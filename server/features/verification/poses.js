@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { POSE_MINUTES } from '../../../src/common/rules/index.js';
+import { POSE_MINUTES, POSE_RENEWAL_MINUTES } from '../../../src/common/rules/index.js';
 import { MINUTE, after } from '../../platform/clock.js';
 import { Refusal } from '../../platform/errors.js';
 
@@ -31,18 +31,22 @@ const MOVES = [
 const oneOf = (/** @type {string[]} */ choices) => choices[randomInt(choices.length)];
 
 /**
- * Picks a pose, in place of any earlier one. They are rationed, or someone could ask until one
- * fitted a video of another person. Past the limit, the last one stands until its time is up.
+ * The member's pose. It stays the same, on every device, until it is due for renewal. New ones are
+ * rationed, or someone could ask until one fitted a video of another person.
  * @param {Context} context
  * @param {string} userId
  */
 export async function issuePose({ limits, scope }, userId) {
+  const { db, now } = scope();
+  const renewableBy = after(now, POSE_RENEWAL_MINUTES * MINUTE);
+  const current = await livePose(scope(), userId).executeTakeFirst();
+  if (current && current.expiresAt > renewableBy) return current;
   try {
     await limits.poses(userId);
   } catch (refusal) {
-    return livePose(scope(), userId).executeTakeFirstOrThrow(() => /** @type {Error} */ (refusal));
+    if (current) return current;
+    throw refusal;
   }
-  const { db, now } = scope();
   const pose = {
     prompt: `${oneOf(GESTURES)}, then ${oneOf(MOVES)}`,
     expiresAt: after(now, POSE_MINUTES * MINUTE),
@@ -50,20 +54,23 @@ export async function issuePose({ limits, scope }, userId) {
   await db
     .insertInto('poses')
     .values({ userId, ...pose })
-    .onConflict((earlier) => earlier.column('userId').doUpdateSet(pose))
+    // Of two requests at the same moment, the first decides.
+    .onConflict((earlier) =>
+      earlier.column('userId').doUpdateSet(pose).where('poses.expiresAt', '<=', renewableBy),
+    )
     .execute();
-  return pose;
+  return livePose(scope(), userId).executeTakeFirstOrThrow();
 }
 
 /**
  * A pose lasts until its time or a decision, so an upload whose answer was lost can be sent again.
  * @param {Scope} scope
  * @param {string} userId
+ * @param {string} [filmed] the pose that the member was shown
  */
-export async function requirePose(scope, userId) {
-  const pose = await livePose(scope, userId).executeTakeFirstOrThrow(
-    () => new Refusal('pose_expired'),
-  );
+export async function requirePose(scope, userId, filmed) {
+  const pose = await livePose(scope, userId).executeTakeFirst();
+  if (!pose || (filmed ?? pose.prompt) !== pose.prompt) throw new Refusal('pose_expired');
   return pose.prompt;
 }
 

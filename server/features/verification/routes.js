@@ -1,11 +1,13 @@
 import { Type } from 'typebox';
+import { SECOND } from '../../platform/clock.js';
 import { memberOf } from '../../platform/http/access.js';
-import { Id, Time } from '../../platform/http/schemas.js';
+import { Id } from '../../platform/http/schemas.js';
 import { lockActiveUser } from '../auth/accounts.js';
 import { UPLOAD } from '../media/receiveUpload.js';
 import { receiveVideo } from '../media/receiveVideo.js';
 import { issuePose, requirePose } from './poses.js';
 import { assertVerifiable, submitRequest } from './requests.js';
+import { Pose } from './schemas.js';
 
 /** @type {import('../index.js').Routes} */
 export function verificationRoutes(api, context) {
@@ -13,14 +15,15 @@ export function verificationRoutes(api, context) {
 
   api.post('/me/verification/pose', {
     schema: {
-      summary: 'A random pose for my selfie video',
-      response: { 200: Type.Object({ posePrompt: Type.String(), expiresAt: Time }) },
+      summary: 'The random pose for my selfie video, which stays the same for some minutes',
+      response: { 200: Pose },
     },
     async handler(request) {
       const { id } = memberOf(request);
       await assertVerifiable(scope(), id);
       const { prompt, expiresAt } = await issuePose(context, id);
-      return { posePrompt: prompt, expiresAt: expiresAt.toISOString() };
+      const secondsLeft = Math.floor((+expiresAt - +scope().now) / SECOND);
+      return { posePrompt: prompt, expiresAt: expiresAt.toISOString(), secondsLeft };
     },
   });
 
@@ -28,13 +31,16 @@ export function verificationRoutes(api, context) {
     schema: {
       summary: 'Upload a selfie video of the pose, for a moderator to compare with my photos',
       ...UPLOAD,
+      querystring: Type.Object({
+        posePrompt: Type.Optional(Type.String({ description: 'The pose that was filmed' })),
+      }),
       response: { 200: Type.Object({ id: Id, status: Type.String() }) },
     },
     async handler(request) {
       const { id } = memberOf(request);
       await assertVerifiable(scope(), id);
       // Asked before the upload, so that a slow connection does not use up the pose's time.
-      const posePrompt = await requirePose(scope(), id);
+      const posePrompt = await requirePose(scope(), id, request.query.posePrompt);
       const { path } = await receiveVideo(context, request, 'selfie');
       return transact(async (tx) => {
         await lockActiveUser(tx, id);

@@ -10,6 +10,8 @@ export const MODERATION_QUEUES = /** @type {const} */ (['verifications', 'videos
 /** Past matches and gift senders stay reportable for this long. */
 export const REPORTABLE_DAYS = 30;
 export const POSE_MINUTES = 10;
+/** A pose with no more than this left is replaced when the member asks for one. */
+export const POSE_RENEWAL_MINUTES = 5;
 
 /** @param {string} text */
 export function checkReportText(text) {

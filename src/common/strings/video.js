@@ -19,6 +19,9 @@ export const videoStrings = {
   rejectedTitle: 'This one can’t go on your profile',
   rejectedMessage: 'Nobody else can see it. You’re welcome to try another.',
   replaces: 'This replaces your current video, and is reviewed afresh.',
+  replacesApproved:
+    'Your approved video is deleted as soon as you upload this one. Your profile has no video until this one is approved.',
+  replaceApproved: 'Replace my video',
   upload: 'Upload',
   delete: 'Delete video',
   deleteTitle: 'Delete your video?',

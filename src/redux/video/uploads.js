@@ -10,7 +10,7 @@ import { meChanged } from '../me/slice';
 
 /**
  * @param {string} url
- * @param {Upload} upload
+ * @param {Upload & Pick<Request, 'params'>} upload
  * @returns {Thunk<Promise<unknown>>}
  */
 const send =
@@ -27,8 +27,8 @@ export const uploadVideo = (upload) => async (dispatch) => {
   dispatch(meChanged({ video }));
 };
 
-/** @type {(upload: Upload) => Thunk<Promise<void>>} */
-export const uploadSelfie = (upload) => async (dispatch) => {
-  await dispatch(send('/me/verification', upload));
+/** @type {(upload: Upload, posePrompt: string | undefined) => Thunk<Promise<void>>} */
+export const uploadSelfie = (upload, posePrompt) => async (dispatch) => {
+  await dispatch(send('/me/verification', { ...upload, params: { posePrompt } }));
   dispatch(meChanged({ verification: { status: 'pending', reason: null } }));
 };

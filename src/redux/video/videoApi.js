@@ -1,5 +1,6 @@
 import { api } from '../api';
 
+/** @import { Pose } from '../../common/rules' */
 /** @import { Mutation } from '../api' */
 
 export const videoApi = api.injectEndpoints({
@@ -10,9 +11,11 @@ export const videoApi = api.injectEndpoints({
       invalidatesTags: ['Me'],
     }),
 
-    /** @type {Mutation<{ posePrompt: string }>} */
+    /** @type {Mutation<Pose>} */
     requestPose: build.mutation({
       query: () => ({ url: '/me/verification/pose', method: 'POST' }),
+      // A refusal may mean that the member was verified, or lost their last photo, meanwhile.
+      invalidatesTags: (_pose, error) => (error ? ['Me'] : []),
     }),
   }),
 });

@@ -1,5 +1,6 @@
 import { verificationStrings } from '../../common/strings/verification';
 import { Chip } from '../../components/buttons/Chip';
+import { Banner } from '../../components/feedback/Banner';
 import { Points, PortraitHero } from '../shared/Explainer';
 
 const { pose, review, privacy, erased, keeping } = verificationStrings.steps;
@@ -31,6 +32,7 @@ const LOOKS = /** @type {const} */ ({
 
 /** @param {import('../../common/rules').Me['verification']} props */
 export function Standing({ status, reason }) {
+  if (!(status in LOOKS)) return <Banner message={verificationStrings.unknownStatus} />;
   const { tone, icon } = LOOKS[status];
   return (
     <>

@@ -5,7 +5,7 @@ import { network, permissions } from '../../../jest/fakes';
 import { createAccount, createMember } from '../../../jest/members';
 import { server, setUpServer } from '../../../jest/server';
 import { openTab, press } from '../../../jest/user';
-import { startFilming } from '../../../jest/videos';
+import { sampleVideo, startFilming } from '../../../jest/videos';
 import { POSE_MINUTES } from '../../common/rules';
 
 setUpServer();
@@ -46,7 +46,7 @@ test('a rejection shows its reason, and a second selfie, sent with Retry, earns 
 
   await press('Try again');
   await film();
-  network.failNext(/POST \/api\/me\/verification$/);
+  network.failNext(/POST \/api\/me\/verification(\?|$)/);
   await press('Send for review');
   await press('Retry');
   await (await waitingItem(member)).decide('approve', {});
@@ -75,4 +75,42 @@ test('a pose that does not load can be asked for again, and a refused camera lea
   await press('Open settings');
 
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('reopening the camera, or asking on another device, keeps the pose', async () => {
+  const member = await start();
+  const pose = (await screen.findByText(/, then /)).props.children;
+  for (let count = 0; count < 10; count += 1) await member.call('POST', '/me/verification/pose');
+  await press('Back');
+  await press('Get verified');
+  expect(await film()).toBe(pose);
+  await member.call('POST', '/me/verification/pose');
+  await press('Send for review');
+
+  expect((await waitingItem(member)).posePrompt).toBe(pose);
+});
+
+test('a member who was verified on another device is told so, and the camera closes', async () => {
+  const member = await start();
+  await screen.findByText(/, then /);
+  const { id } = await member.upload('/me/verification', sampleVideo().bytes);
+  const moderator = await createAccount({ moderator: true });
+  await moderator.call('POST', `/moderation/verifications/${id}/approve`, {});
+
+  expect(await screen.findByText('You’re verified')).toBeOnTheScreen();
+  expect(screen.queryByTestId('camera')).toBeNull();
+});
+
+test('with no photo left, the way on is to add one', async () => {
+  const [member, reporter] = [await createMember(), await createMember()];
+  const moderator = await createAccount({ moderator: true });
+  const { id } = await reporter.call('POST', '/reports', { targetId: member.id, reason: 'fake' });
+  const remove = { photoPaths: member.profile.photoPaths };
+  await moderator.call('POST', `/moderation/reports/${id}/approve`, { remove });
+  await launchApp({ as: member });
+  await openTab('My Profile');
+  await press(/^Verification\./);
+  await press('Add a photo');
+
+  expect(await screen.findByRole('button', { name: 'Add photos' })).toBeOnTheScreen();
 });

@@ -1,9 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { POSE_MINUTES } from '../../common/rules';
 import { useRequestPoseMutation } from '../../redux/video/videoApi';
 
 /** A pose is replaced early enough to leave time for filming it and looking it over. */
-const FRESH_MS = (POSE_MINUTES - 2) * 60_000;
+const SPARE_SECONDS = 120;
 
 /**
  * The server's pose, renewed if it grows old while the camera is open. It is timed from its
@@ -20,7 +19,11 @@ export function usePose({ filming, onRenew }) {
     onRenew();
     setPose(null);
     const { data } = await requestPose();
-    if (data) setPose({ prompt: data.posePrompt, staleAt: Date.now() + FRESH_MS });
+    if (!data) return;
+    const { posePrompt, secondsLeft } = data;
+    // The day's last pose has no replacement, so it is kept to its end.
+    const seconds = secondsLeft > SPARE_SECONDS ? secondsLeft - SPARE_SECONDS : secondsLeft + 1;
+    setPose({ prompt: posePrompt, staleAt: Date.now() + seconds * 1000 });
   }
 
   const renewStale = useEffectEvent(renew);

@@ -34,7 +34,11 @@ export function CurrentVideo({ video }) {
     );
   }
 
-  const status = <Chip {...LOOKS[video.status]} label={videoStrings.status[video.status]} />;
+  // A newer server may know more statuses.
+  const isKnown = video.status in LOOKS;
+  const status = isKnown && (
+    <Chip {...LOOKS[video.status]} label={videoStrings.status[video.status]} />
+  );
   if (video.status === 'rejected') {
     return (
       <PortraitHero
@@ -51,12 +55,14 @@ export function CurrentVideo({ video }) {
       {video.url && (
         <VideoPlayer url={video.url} label={videoStrings.yourVideo} style={styles.player} />
       )}
-      <View aria-live="polite" style={styles.status}>
-        {status}
-        <Text variant="small" color="textMuted" align="center">
-          {video.status === 'approved' ? videoStrings.approved : videoStrings.inReview}
-        </Text>
-      </View>
+      {isKnown && (
+        <View aria-live="polite" style={styles.status}>
+          {status}
+          <Text variant="small" color="textMuted" align="center">
+            {video.status === 'approved' ? videoStrings.approved : videoStrings.inReview}
+          </Text>
+        </View>
+      )}
     </>
   );
 }

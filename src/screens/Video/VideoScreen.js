@@ -21,6 +21,7 @@ export function VideoScreen() {
   const draft = useVideoDraft(uploadVideo);
   const gallery = useGallery(draft.replace);
   const hasVideo = Boolean(current && current.status !== 'rejected');
+  const isApproved = current?.status === 'approved';
 
   function record() {
     gallery.dismiss();
@@ -30,8 +31,9 @@ export function VideoScreen() {
   const review = (
     <DraftReview
       draft={draft}
-      sendLabel={videoStrings.upload}
-      note={hasVideo ? videoStrings.replaces : undefined}
+      sendLabel={isApproved ? videoStrings.replaceApproved : videoStrings.upload}
+      warning={isApproved ? videoStrings.replacesApproved : undefined}
+      note={hasVideo && !isApproved ? videoStrings.replaces : undefined}
     >
       <Sources another gallery={gallery} onRecord={record} />
     </DraftReview>

@@ -77,6 +77,11 @@ test('a failed upload keeps the file, and decisions arrive live through replacin
   await press('Try again');
   expect(screen.getByTestId('video')).toBeOnTheScreen();
 
+  await choose(sampleVideo(2), 'Choose another');
+  expect(await screen.findByText(/approved video is deleted as soon as/)).toBeOnTheScreen();
+  await press('Replace my video');
+  await screen.findByText(/Only you and our moderators/);
+
   await press('Delete video');
   await press('Delete');
   await screen.findByText('Let them hear your voice');

@@ -14,9 +14,10 @@ import { UploadProgress } from './UploadProgress';
  * @param {import('./useVideoDraft').VideoDraft} props.draft
  * @param {string} props.sendLabel
  * @param {string} [props.note]
+ * @param {string} [props.warning] what sending costs, shown beside the button
  * @param {import('react').ReactNode} props.children the ways to get another video
  */
-export function DraftReview({ draft, sendLabel, note, children }) {
+export function DraftReview({ draft, sendLabel, note, warning, children }) {
   const { video, progress, failure } = draft;
   // Sending the same file again cannot change a refusal of the file itself.
   const refused = failure && !isTemporary(failure) && failure.code !== 'unexpected';
@@ -26,6 +27,7 @@ export function DraftReview({ draft, sendLabel, note, children }) {
     progress === null ? (
       <>
         <Banner tone="error" message={problem ?? undefined} />
+        {!failure && <Banner message={warning} />}
         {!refused && (
           <Button label={failure ? draftStrings.retry : sendLabel} onPress={draft.send} />
         )}

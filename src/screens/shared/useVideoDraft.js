@@ -10,7 +10,7 @@ import { toFailure } from '../../utils/network/errors';
 /** @typedef {ReturnType<typeof useVideoDraft>} VideoDraft */
 
 /**
- * A video on this device and its upload. It is let go only once the server has it.
+ * A video on this device and its upload. It is kept until the server has it.
  * @param {(upload: Upload) => Thunk<Promise<void>>} upload
  */
 export function useVideoDraft(upload) {

@@ -1,5 +1,5 @@
 import { useEffect, useImperativeHandle, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import {
   Camera,
   CommonResolutions,
@@ -71,6 +71,10 @@ export function Viewfinder({ active, facing, withSound, onStatus, ref }) {
   useEffect(() => onStatus(status), [status, onStatus]);
 
   if (access !== 'granted') return null;
+  // On Android "auto" mirrors the front camera's recording as well as its preview. From Android 13,
+  // "off" unmirrors both, so the preview is flipped back.
+  const mirrorMode = Platform.OS === 'android' ? 'off' : 'auto';
+  const flipsPreview = Platform.OS === 'android' && Platform.Version >= 33 && facing === 'front';
   return (
     <Camera
       // Not `useCameraDevice`, which gives the same answer for "still looking" and "none".
@@ -82,7 +86,10 @@ export function Viewfinder({ active, facing, withSound, onStatus, ref }) {
       implementationMode="compatible"
       onStarted={() => setSession('ready')}
       onError={() => setSession('unavailable')}
-      style={StyleSheet.absoluteFill}
+      mirrorMode={mirrorMode}
+      style={[StyleSheet.absoluteFill, flipsPreview && styles.flipped]}
     />
   );
 }
+
+const styles = StyleSheet.create({ flipped: { transform: [{ scaleX: -1 }] } });

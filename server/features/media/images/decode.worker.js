@@ -2,6 +2,8 @@ import { crc32, deflateSync } from 'node:zlib';
 import decode from 'heic-decode';
 import sharp from 'sharp';
 
+export { toSrgb } from './colour.js';
+
 /** @typedef {Awaited<ReturnType<typeof decode>>} Pixels */
 /** @typedef {{ width: number, height: number, decode: () => Promise<Pixels> }} Picture */
 
@@ -17,7 +19,7 @@ const PNG_HEADER_BYTES = 33;
  * @param {number} heic.longestSide of the result
  * @returns {Promise<Uint8Array>}
  */
-export default async function decodeHeic({ contents, pixels, icc, longestSide }) {
+export async function decodeHeic({ contents, pixels, icc, longestSide }) {
   // The library's types leave out the sizes and `dispose`.
   const pictures = /** @type {Picture[] & { dispose: () => void }} */ (
     await decode.all({ buffer: contents })
