@@ -26,6 +26,7 @@ const UNLIMITED = Object.fromEntries(
     'MESSAGES_PER_MINUTE',
     'MEMBER_REQUESTS_PER_MINUTE',
     'ADDRESS_REQUESTS_PER_MINUTE',
+    'ADDRESS_CODES_PER_HOUR',
     'UPLOADS_PER_HOUR',
   ].map((name) => [name, '1000000']),
 );

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { createTransport } from 'nodemailer';
 import { CODE_MINUTES } from '../../src/common/rules/index.js';
 import {
@@ -9,6 +10,9 @@ import {
 } from '../platform/settingTypes.js';
 
 const TIMEOUT_MS = 8000;
+
+/** The mail server was handed a mail and then fell silent, so the mail may well arrive. */
+export class UnconfirmedMail extends Error {}
 
 export const MAIL_SETTINGS = {
   SMTP_URL: urlSetting(['smtp:', 'smtps:']),
@@ -52,11 +56,14 @@ export function smtpMail(settings) {
 
   /** @param {import('./types.js').PlainMail} mail */
   async function send({ to, subject, text, unsubscribeUrl }) {
+    // Nodemailer reads a stream only once it has connected and logged in.
+    const body = Readable.from([text], { objectMode: false });
     const mail = {
       from: settings.MAIL_FROM,
       to: { name: '', address: to },
       subject,
-      text,
+      text: body,
+      textEncoding: /** @type {const} */ ('quoted-printable'),
       // RFC 8058's one-click unsubscribe.
       ...(unsubscribeUrl && {
         list: { unsubscribe: unsubscribeUrl },
@@ -65,21 +72,28 @@ export function smtpMail(settings) {
     };
     await transport.sendMail(mail).catch(({ code: kind, command, responseCode = '' }) => {
       // A mail server's own words may quote the address or the subject, and errors are logged.
-      throw new Error(`SMTP failed at ${command}: ${kind} ${responseCode}`.trim());
+      const message = `SMTP failed at ${command}: ${kind} ${responseCode}`.trim();
+      throw body.readableDidRead && !responseCode
+        ? new UnconfirmedMail(message)
+        : new Error(message);
     });
   }
+
+  /** @type {(what: string) => (to: string, code: string) => Promise<void>} */
+  const sendCode = (what) => (to, code) =>
+    send({
+      to,
+      subject: `${code} is your Gift Based Dating code`,
+      text: [
+        `Your ${what} is ${code}. It works once, for ${CODE_MINUTES} minutes.`,
+        'If you did not ask for it, you can ignore this message.',
+      ].join('\n\n'),
+    });
 
   return {
     check: () => transport.verify(),
     send,
-    sendSignInCode: (to, code) =>
-      send({
-        to,
-        subject: `${code} is your Gift Based Dating code`,
-        text: [
-          `Your sign-in code is ${code}. It works once, for ${CODE_MINUTES} minutes.`,
-          'If you did not ask for it, you can ignore this message.',
-        ].join('\n\n'),
-      }),
+    sendSignInCode: sendCode('sign-in code'),
+    sendEmailChangeCode: sendCode('code to move your account to this address'),
   };
 }

@@ -4,16 +4,22 @@ import { text } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 import { createTransport } from 'nodemailer';
 import { SMTPServer } from 'smtp-server';
-import { smtpMail, smtpOptions } from './mail.js';
+import { UnconfirmedMail, smtpMail, smtpOptions } from './mail.js';
 
 const received = [];
 const server = new SMTPServer({
   authOptional: true,
   disabledCommands: ['STARTTLS'],
   disableReverseLookup: true,
+  closeTimeout: 1,
   onRcptTo: ({ address }, _session, done) =>
     done(address.startsWith('gone') ? new Error(`No mailbox ${address}`) : null),
-  onData: (stream, _session, done) => text(stream).then((mail) => (received.push(mail), done())),
+  async onData(stream, { envelope }, done) {
+    const mail = await text(stream);
+    if (envelope.rcptTo[0].address.startsWith('slow')) return;
+    received.push(mail);
+    done();
+  },
 });
 await once(server.listen(0, '127.0.0.1'), 'listening');
 after(() => server.close());
@@ -49,4 +55,13 @@ test("a refusal's error does not quote the address", async () => {
   await assert.rejects(mail.sendSignInCode('gone@example.com', '123456'), {
     message: 'SMTP failed at RCPT TO: EENVELOPE 550',
   });
+});
+
+test('a mail that was taken but not acknowledged in time is told from one that never left', async () => {
+  await assert.rejects(mail.sendSignInCode('slow@example.com', '123456'), UnconfirmedMail);
+  await new Promise((resolve) => server.close(resolve));
+  await assert.rejects(
+    mail.sendSignInCode('ada@example.com', '123456'),
+    (error) => !(error instanceof UnconfirmedMail),
+  );
 });

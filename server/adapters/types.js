@@ -8,6 +8,7 @@
 /**
  * @typedef {object} Mail
  * @property {(email: string, code: string) => Promise<void>} sendSignInCode
+ * @property {(email: string, code: string) => Promise<void>} sendEmailChangeCode
  * @property {(mail: PlainMail) => Promise<void>} send
  */
 

@@ -1,3 +1,4 @@
+import { warnOldAddresses } from './account/changeEmail.js';
 import { eraseDeletedAccounts } from './account/erase.js';
 import { accountRoutes } from './account/routes.js';
 import { forgetOldSignIns } from './auth/jobs.js';
@@ -76,5 +77,6 @@ export const JOBS = [
   sweepScratchFolders,
   forgetOldEvidence,
   eraseDeletedAccounts,
+  warnOldAddresses,
   clearLapsedSwipes,
 ];

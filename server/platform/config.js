@@ -27,6 +27,8 @@ export const SETTINGS = {
 
   MEMBER_REQUESTS_PER_MINUTE: countSetting(600),
   ADDRESS_REQUESTS_PER_MINUTE: countSetting(300),
+  ADDRESS_CODES_PER_HOUR: countSetting(100),
+  REFRESHES_PER_HOUR: countSetting(120),
   MESSAGES_PER_MINUTE: countSetting(300),
   UPLOADS_PER_HOUR: countSetting(60),
   REPORTS_PER_DAY: countSetting(30),

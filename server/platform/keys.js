@@ -16,6 +16,7 @@ export function deriveKeys(secret) {
     cursors: keyFor('cursors'),
     mediaUrls: keyFor('media urls'),
     requests: keyFor('requests'),
+    refreshTokens: keyFor('refresh tokens'),
     signInCodes: keyFor('sign-in codes'),
     subjects: keyFor('subjects'),
     unsubscribe: keyFor('unsubscribe'),

@@ -41,6 +41,8 @@ export function createRateLimits(config, redis) {
   return {
     memberRequests: limit('MEMBER_REQUESTS_PER_MINUTE', 'requests', 'a minute'),
     addressRequests: limit('ADDRESS_REQUESTS_PER_MINUTE', 'requests', 'a minute'),
+    addressCodes: limit('ADDRESS_CODES_PER_HOUR', 'codes for one network', 'an hour'),
+    refreshes: limit('REFRESHES_PER_HOUR', 'renewals of a sign-in', 'an hour'),
     messages: limit('MESSAGES_PER_MINUTE', 'messages', 'a minute'),
     uploads: limit('UPLOADS_PER_HOUR', 'uploads', 'an hour'),
     reports: limit('REPORTS_PER_DAY', 'reports', 'a day'),

@@ -85,6 +85,13 @@ export const ROUTE_RULES = {
   'GET /me': [members(200)],
   'DELETE /me': [members(204)],
   'GET /me/export': [members(200)],
+  'GET /me/export.zip': [members(200)],
+  'POST /me/email': [members(202), () => ({ body: { email: `${randomUUID()}@example.com` } })],
+  'POST /me/email/verify': [
+    members(401),
+    ({ owner }) => ({ body: { email: owner.email, code: '000000' } }),
+  ],
+  'POST /me/age-check': [members(204), json({ birthDate: PROFILE.birthDate })],
   'GET /me/badges': [members(200)],
   'GET /me/charities': [members(200)],
   'PUT /me/device': [members(204), () => ({ body: { token: randomUUID(), platform: 'ios' } })],

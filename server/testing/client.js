@@ -18,8 +18,10 @@ export function createClient(baseUrl, accessToken) {
         ...headers,
       },
     });
-    const text = await response.text();
-    return { status: response.status, body: text && JSON.parse(text), headers: response.headers };
+    const bytes = Buffer.from(await response.arrayBuffer());
+    const isZip = response.headers.get('content-type') === 'application/zip';
+    const answer = isZip ? bytes : String(bytes) && JSON.parse(bytes);
+    return { status: response.status, body: answer, headers: response.headers };
   }
 
   const client = {

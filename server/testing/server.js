@@ -67,6 +67,7 @@ export async function startServer({ env, adapters, log, dump } = {}) {
       PORT: '0',
       APP_SECRET: randomUUID(),
       ADDRESS_REQUESTS_PER_MINUTE: '1000000',
+      ADDRESS_CODES_PER_HOUR: '1000000',
       ...env,
     }),
     db: database.db,

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
+import { strFromU8, unzipSync } from 'fflate';
 import { sql } from 'kysely';
-import { DAY } from '../../platform/clock.js';
+import sharp from 'sharp';
+import { DAY, MINUTE } from '../../platform/clock.js';
 import { reviewing } from '../../testing/reviews.js';
 import { SMALL_PHOTO, ok, refused } from '../../testing/server.js';
 import { startServerWithStores } from '../../testing/stores/index.js';
@@ -96,6 +98,7 @@ test('within 30 days no table and no file holds anything of the member', async (
     her.id,
     her.email,
     user.subjectHash,
+    user.mailboxHash,
     'Zqxj',
     place.birthDate,
     her.profile.lng,
@@ -195,4 +198,78 @@ test('a long history comes whole and in order, and so does an empty one', async 
 
   const { profile, messages } = await ok((await server.signIn()).get('/me/export'));
   assert.deepEqual([profile, messages], [null, []]);
+});
+
+test('the ZIP holds the photos and video, and names beside ids', async () => {
+  const { her, partner, charity } = await busyMember('Zip');
+  await ok(partner.patch('/me/profile', { displayName: 'Zoë' }));
+  const files = unzipSync(await ok(her.get('/me/export.zip')));
+  const text = strFromU8(files['data.json']);
+  const data = JSON.parse(text);
+  assert.doesNotMatch(text, /\/api\/media/);
+  const [gift] = data.giftsSent;
+  assert.deepEqual(
+    [gift.recipientId, gift.recipientName, gift.charityName, data.matches[0].otherName],
+    [partner.id, 'Zoë', charity.name, 'Zoë'],
+  );
+  assert.equal(data.swipes[0].targetName, null, 'someone who blocked her');
+
+  const { profile, video } = await ok(her.get('/me'));
+  assert.equal((await sharp(files[data.profile.photos[0].file]).metadata()).width, 30);
+  const served = await fetch(server.url + video.url);
+  assert.deepEqual(files[data.video.file], new Uint8Array(await served.arrayBuffer()));
+  assert.equal(data.profile.bio, profile.bio);
+});
+
+test('a ZIP whose media cannot be read is broken off', async (t) => {
+  const her = await server.member();
+  t.mock.method(server.context.log, 'child', () => ({ error() {}, warn() {}, info() {} }));
+  t.mock.method(server.context.adapters.storage, 'read', () => Promise.reject(new Error('Down')));
+  await assert.rejects(ok(her.get('/me/export.zip')));
+});
+
+async function changeEmail(member, email) {
+  await ok(member.post('/me/email', { email }));
+  return member.post('/me/email/verify', { email, code: server.inbox.latestCode(email) });
+}
+
+test('a new address needs its own code, takes over sign-in, and the old one is warned', async () => {
+  const her = await server.member();
+  const email = 'new.address@example.com';
+  await ok(server.stranger.post('/auth/email', { email }));
+  const signInCode = { email, code: server.inbox.latestCode(email) };
+  await refused(her.post('/me/email/verify', signInCode), 401, 'invalid_code');
+  assert.deepEqual(server.inbox.mailTo(her.email), []);
+
+  assert.equal((await ok(changeEmail(her, email))).user.email, email);
+  await server.runJobs();
+  const [warning, ...others] = server.inbox.mailTo(her.email);
+  assert.match(warning.text, /If you did not make this change/);
+  assert.deepEqual(others, []);
+  assert.equal((await server.signIn(email)).id, her.id);
+  assert.notEqual((await server.signIn(her.email)).id, her.id);
+});
+
+test('a taken or blocked address is refused, and only to someone who can read its mail', async () => {
+  const [her, other, blocked] = [
+    await server.member(),
+    await server.signIn(),
+    await server.signIn(),
+  ];
+  await ok(review.blockAccount(blocked));
+  const problem = async (answer) => (await refused(answer, 422, 'invalid')).fields.email;
+  assert.match(await problem(changeEmail(her, other.email)), /Another account/);
+  assert.match(await problem(changeEmail(her, blocked.email.replace('@', '+1@'))), /blocked/);
+  assert.match(await problem(her.post('/me/email', { email: her.email })), /already your/);
+  assert.equal((await ok(her.get('/me'))).user.email, her.email);
+});
+
+test('a warning that could not be mailed is sent later', async (t) => {
+  const her = await server.signIn();
+  const down = t.mock.method(server.inbox, 'send', () => Promise.reject(new Error('Down')));
+  await ok(changeEmail(her, 'later@example.com'));
+  down.mock.restore();
+  server.clock.advanceReal(10 * MINUTE);
+  await server.runJobs();
+  assert.equal(server.inbox.mailTo(her.email).length, 1);
 });

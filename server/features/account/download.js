@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { loadNotificationSettings } from '../notices/settings.js';
 import { findRequest } from '../verification/requests.js';
 import { loadMe } from './me.js';
+import { withNames } from './names.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { Scope } from '../../platform/context.js' */
@@ -15,13 +16,15 @@ const NIL_UUID = '00000000-0000-0000-0000-000000000000';
  * A member's data as JSON text, a page at a time, so that memory use does not grow with it.
  * @param {Scope} scope
  * @param {string} userId
+ * @param {(key: string, value: unknown) => unknown} [replacer] for all but the lists
  */
-export async function* downloadData(scope, userId) {
-  yield JSON.stringify(await loadSummary(scope, userId)).slice(0, -1);
+export async function* downloadData(scope, userId, replacer) {
+  yield JSON.stringify(await loadSummary(scope, userId), replacer, 2).slice(0, -2);
   for (const [name, pages] of Object.entries(listsOf(scope, userId))) {
     yield `,\n"${name}":[`;
     let separator = '\n';
-    for await (const rows of pages) {
+    for await (const page of pages) {
+      const rows = await withNames(scope, userId, page);
       yield separator + rows.map((row) => JSON.stringify(row)).join(',\n');
       separator = ',\n';
     }
@@ -38,7 +41,7 @@ async function loadSummary(scope, userId) {
   const me = await loadMe(scope, userId);
   const account = await scope.db
     .selectFrom('users')
-    .select(['authSubject', 'createdAt', 'termsAcceptedAt', 'lastActiveAt'])
+    .select(['authSubject', 'createdAt', 'termsAcceptedAt', 'consentedAt', 'lastActiveAt'])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
   const devices = await scope.db

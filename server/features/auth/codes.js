@@ -1,10 +1,17 @@
 import { randomInt } from 'node:crypto';
-import { CODE_DIGITS, CODE_MINUTES } from '../../../src/common/rules/index.js';
+import {
+  CODE_DIGITS,
+  CODE_MINUTES,
+  checkEmail,
+  cleanCode,
+  cleanEmail,
+} from '../../../src/common/rules/index.js';
+import { UnconfirmedMail } from '../../adapters/mail.js';
 import { DAY, MINUTE, before } from '../../platform/clock.js';
 import { takeLock } from '../../platform/database/locks.js';
-import { Refusal } from '../../platform/errors.js';
+import { Refusal, assertValid } from '../../platform/errors.js';
 import { keyedHash } from '../../platform/keys.js';
-import { hashMailbox } from './mailbox.js';
+import { mailboxOf } from './mailbox.js';
 
 /** @import { Context, Tx } from '../../platform/context.js' */
 /** @import { Keys } from '../../platform/keys.js' */
@@ -17,15 +24,35 @@ const GUESSES_BEFORE_LONG_CODES = 20;
 const LONG_CODE_DIGITS = 12;
 
 /**
+ * A code is for signing in at `email`, or with `userId` for moving that account to it.
+ * @typedef {{ email: string, userId?: string }} Purpose
+ */
+
+/** @param {string} typed */
+export function readEmail(typed) {
+  assertValid({ email: checkEmail(typed) });
+  return cleanEmail(typed);
+}
+
+/**
  * Mails a code. It does the same whether or not the address has an account.
  * @param {Context} context
- * @param {string} email
+ * @param {Purpose} purpose
+ * @param {string} network the caller's
  */
-export async function sendCode({ transact, adapters, db }, email) {
-  const { id, code } = await transact((tx) => createCode(tx, email));
+export async function sendCode({ transact, adapters, db, limits, log }, purpose, network) {
+  const { id, code } = await transact(async (tx) => {
+    const created = await createCode(tx, purpose);
+    await limits.addressCodes(network);
+    return created;
+  });
+  const { mail } = adapters;
   try {
-    await adapters.mail.sendSignInCode(email, code);
+    await (purpose.userId ? mail.sendEmailChangeCode : mail.sendSignInCode)(purpose.email, code);
   } catch (cause) {
+    if (cause instanceof UnconfirmedMail) {
+      return log.warn({ err: cause }, 'The mail server took a code without confirming it');
+    }
     // A code that never left must not count toward the limit.
     await db.deleteFrom('signInCodes').where('id', '=', id).execute();
     const message = 'We could not send the e-mail. Check the address and try again.';
@@ -35,11 +62,11 @@ export async function sendCode({ transact, adapters, db }, email) {
 
 /**
  * @param {Tx} tx
- * @param {string} email
+ * @param {Purpose} purpose
  */
-async function createCode(tx, email) {
+async function createCode(tx, purpose) {
   const { db, keys, realNow } = tx;
-  const mailboxHash = await lockMailbox(tx, email);
+  const mailboxHash = await lockMailbox(tx, purpose.email);
   const windowStart = before(realNow, WINDOW_MINUTES * MINUTE);
   const recent = await db
     .selectFrom('signInCodes')
@@ -68,7 +95,7 @@ async function createCode(tx, email) {
     .insertInto('signInCodes')
     .values({
       mailboxHash,
-      codeHash: hashCode(keys, email, code),
+      codeHash: hashCode(keys, purpose, code),
       triesLeft: isLong ? null : TRIES_PER_CODE,
       createdAt: realNow,
     })
@@ -80,13 +107,13 @@ async function createCode(tx, email) {
 /**
  * Uses up a right code, or counts a wrong one against every live code of the mailbox.
  * @param {Tx} tx
- * @param {string} email
- * @param {string} code
+ * @param {Purpose} purpose
+ * @param {string} code as typed
  * @returns {Promise<boolean>} whether the code was right
  */
-export async function redeemCode(tx, email, code) {
+export async function redeemCode(tx, purpose, code) {
   const { db, keys, realNow } = tx;
-  const mailboxHash = await lockMailbox(tx, email);
+  const mailboxHash = await lockMailbox(tx, purpose.email);
   const liveCodes = db
     .updateTable('signInCodes')
     .where('mailboxHash', '=', mailboxHash)
@@ -96,7 +123,7 @@ export async function redeemCode(tx, email, code) {
     .returning('id');
 
   const redeemed = await liveCodes
-    .where('codeHash', '=', hashCode(keys, email, code))
+    .where('codeHash', '=', hashCode(keys, purpose, cleanCode(code)))
     .set({ used: true })
     .executeTakeFirst();
   if (redeemed) return true;
@@ -114,15 +141,16 @@ export async function redeemCode(tx, email, code) {
  * @param {string} email
  */
 async function lockMailbox({ db, keys }, email) {
-  const mailboxHash = hashMailbox(keys, email);
+  const mailboxHash = keyedHash(keys.signInCodes, mailboxOf(email));
   await takeLock(db, mailboxHash);
   return mailboxHash;
 }
 
 /**
- * A code opens only the address that it was sent to, and none of its aliases.
+ * A code serves only its purpose, and no alias of the address that it was sent to.
  * @param {Keys} keys
- * @param {string} email
+ * @param {Purpose} purpose
  * @param {string} code
  */
-const hashCode = (keys, email, code) => keyedHash(keys.signInCodes, `${email} ${code}`);
+const hashCode = (keys, { email, userId = '' }, code) =>
+  keyedHash(keys.signInCodes, `${email} ${userId} ${code}`);

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { randomUUID } from 'node:crypto';
+import { UnconfirmedMail } from '../../adapters/mail.js';
 import { DAY, MINUTE } from '../../platform/clock.js';
+import { createRateLimits } from '../../platform/rateLimits.js';
 import { ok, refused, startServer } from '../../testing/server.js';
 
 const server = await startServer();
@@ -126,4 +128,25 @@ test('aliases of a mailbox share its limit on codes, but no code or account', as
   await refused(verify(aliases[0], await codeFor(aliases[1])), 401, 'invalid_code');
   await refused(ask('adaking+2@gmail.com'), 429, 'rate_limited');
   await ok(ask('ada.king@example.com'));
+});
+
+test('a code that the mail server acknowledged too late works, and counts', async (t) => {
+  const email = newEmail();
+  t.mock.method(inbox, 'sendSignInCode', async (to, code) => {
+    await inbox.sendEmailChangeCode(to, code);
+    throw new UnconfirmedMail('Timeout');
+  });
+  for (let i = 0; i < 5; i++) await ok(ask(email));
+  await refused(ask(email), 429, 'rate_limited');
+  await ok(verify(email, inbox.latestCode(email)));
+});
+
+test('a network address gets a limited number of codes an hour', async (t) => {
+  const { config, limits } = server.context;
+  const { addressCodes } = createRateLimits({ ...config, ADDRESS_CODES_PER_HOUR: 2 });
+  t.mock.method(limits, 'addressCodes', addressCodes);
+  const emails = [newEmail(), newEmail(), newEmail()];
+  for (const email of emails.slice(0, 2)) await ok(ask(email));
+  assert.match((await refused(ask(emails[2]), 429, 'rate_limited')).message, /2 codes for one/);
+  assert.equal(inbox.latestCode(emails[2]), undefined);
 });

@@ -1,25 +1,18 @@
 import { Type } from 'typebox';
-import { checkEmail, cleanCode, cleanEmail } from '../../../src/common/rules/index.js';
-import { Refusal, assertValid } from '../../platform/errors.js';
-import { ANYONE, UNMETERED } from '../../platform/http/access.js';
+import { Refusal } from '../../platform/errors.js';
+import { ANYONE, UNMETERED, networkOf } from '../../platform/http/access.js';
 import { NoContent } from '../../platform/http/schemas.js';
 import { emailIdentity } from './accounts.js';
-import { redeemCode, sendCode } from './codes.js';
+import { readEmail, redeemCode, sendCode } from './codes.js';
 import { refresh, signIn, signOut } from './sessions.js';
 import { Tokens } from './schemas.js';
 import { deliverTokens, forgetRefreshToken, refreshTokenOf } from './tokenReply.js';
 
 const RefreshBody = Type.Object({ refreshToken: Type.Optional(Type.String()) });
 
-/** @param {string} typed */
-function readEmail(typed) {
-  assertValid({ email: checkEmail(typed) });
-  return cleanEmail(typed);
-}
-
 /** @type {import('../index.js').Routes} */
 export function authRoutes(api, context) {
-  const { transact } = context;
+  const { limits, transact } = context;
 
   api.post('/auth/email', {
     schema: {
@@ -28,8 +21,8 @@ export function authRoutes(api, context) {
       body: Type.Object({ email: Type.String() }),
       response: { 202: Type.Object({}) },
     },
-    async handler({ body }, reply) {
-      await sendCode(context, readEmail(body.email));
+    async handler({ body, ip }, reply) {
+      await sendCode(context, { email: readEmail(body.email) }, networkOf(ip));
       return reply.code(202).send({});
     },
   });
@@ -44,7 +37,7 @@ export function authRoutes(api, context) {
     async handler({ body }, reply) {
       const email = readEmail(body.email);
       const tokens = await transact(async (tx) => {
-        const isRight = await redeemCode(tx, email, cleanCode(body.code));
+        const isRight = await redeemCode(tx, { email }, body.code);
         return isRight ? signIn(tx, emailIdentity(email)) : null;
       });
       if (!tokens) throw new Refusal('invalid_code');
@@ -61,9 +54,11 @@ export function authRoutes(api, context) {
       response: { 200: Tokens },
     },
     async handler(request, reply) {
-      const tokens = await transact((tx) => refresh(tx, refreshTokenOf(request)));
-      if (!tokens) throw new Refusal('unauthorized');
-      return deliverTokens(reply, tokens);
+      const tokens = await transact((tx) => refresh(tx, refreshTokenOf(request), limits.refreshes));
+      if (tokens) return deliverTokens(reply, tokens);
+      // Only refusals count for the address, which many members may share.
+      await limits.addressRequests(networkOf(request.ip));
+      throw new Refusal('unauthorized');
     },
   });
 

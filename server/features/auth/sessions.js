@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { DAY, after } from '../../platform/clock.js';
+import { keyedHash } from '../../platform/keys.js';
 import { signAccessToken } from './accessTokens.js';
 import { assertActive, findOrCreateAccount } from './accounts.js';
 
@@ -27,13 +28,14 @@ export async function signIn(tx, identity) {
 }
 
 /**
- * Trades a refresh token for new tokens. It can be traded again until a successor has been used,
+ * Trades a refresh token for new tokens. It can be traded again until its successor has been used,
  * in case the reply was lost. Seeing it after that means that it was copied, and ends the session.
  * @param {Tx} tx
  * @param {string} refreshToken
+ * @param {(sessionId: string) => Promise<void>} countUse refuses past the session's limit
  * @returns {Promise<Required<Tokens> | null>} null if refused, so that ending the session commits
  */
-export async function refresh(tx, refreshToken) {
+export async function refresh(tx, refreshToken, countUse) {
   const found = await findSession(tx, refreshToken);
   if (!found) return null;
   const { userId, sessionId, role, hash, parentHash, presentedHash } = found;
@@ -43,12 +45,13 @@ export async function refresh(tx, refreshToken) {
     await endSession(tx, found);
     return null;
   }
+  await countUse(sessionId);
   await tx.db
     .updateTable('sessions')
     .set({ presentedHash: hash, expiresAt: after(tx.realNow, REFRESH_LIFETIME) })
     .where('id', '=', sessionId)
     .execute();
-  return issueTokens(tx, { id: userId, role }, sessionId, hash);
+  return issueTokens(tx, { id: userId, role }, sessionId, refreshToken);
 }
 
 /**
@@ -105,15 +108,24 @@ function findSession({ db, realNow }, refreshToken) {
  * @param {Tx} tx
  * @param {User} user
  * @param {string} sessionId
- * @param {string | null} parentHash
+ * @param {string | null} parent the refresh token that is being traded
  * @returns {Promise<Required<Tokens>>}
  */
-async function issueTokens(tx, user, sessionId, parentHash) {
-  const refreshToken = randomBytes(32).toString('base64url');
+async function issueTokens(tx, user, sessionId, parent) {
+  // A token has one successor, so trading it again adds no row.
+  const refreshToken = parent
+    ? keyedHash(tx.keys.refreshTokens, parent)
+    : randomBytes(32).toString('base64url');
   const expiresAt = after(tx.realNow, REFRESH_LIFETIME);
   await tx.db
     .insertInto('refreshTokens')
-    .values({ hash: hashOf(refreshToken), sessionId, parentHash, expiresAt })
+    .values({
+      hash: hashOf(refreshToken),
+      sessionId,
+      parentHash: parent && hashOf(parent),
+      expiresAt,
+    })
+    .onConflict((issued) => issued.column('hash').doUpdateSet({ expiresAt }))
     .execute();
   const accessToken = await signAccessToken(tx, { userId: user.id, sessionId });
   return { accessToken, refreshToken, user };

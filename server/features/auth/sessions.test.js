@@ -44,7 +44,21 @@ test('a refresh token works again until its successor is used', async () => {
   await ok(me(await ok(refresh(retried))));
 });
 
-test("reuse after that ends that device's chain and no other", async () => {
+test('a token that is replayed again and again adds no rows, and is then limited', async () => {
+  const ada = await server.signIn();
+  for (let i = 0; i < 120; i++) await ok(refresh(ada));
+  await refused(refresh(ada), 429, 'rate_limited');
+  const rows = await server.db
+    .selectFrom('refreshTokens')
+    .innerJoin('sessions', 'sessions.id', 'sessionId')
+    .select('hash')
+    .where('userId', '=', ada.id)
+    .execute();
+  assert.equal(rows.length, 2);
+  await ok(refresh(await server.signIn(ada.email)));
+});
+
+test("reuse after its successor was used ends that device's chain and no other", async () => {
   const phone = await server.signIn();
   const laptop = await server.signIn(phone.email);
   const newest = await ok(refresh(await ok(refresh(phone))));

@@ -1,31 +1,57 @@
-import { DEFAULT_FILTERS } from '../../../src/common/rules/index.js';
-import { Refusal } from '../../platform/errors.js';
+import { DEFAULT_FILTERS, PROFILE_CHECKS } from '../../../src/common/rules/index.js';
+import { Refusal, assertValid } from '../../platform/errors.js';
 import { lockActiveUser } from '../auth/accounts.js';
 import { swapPhotos } from '../media/profilePhotos.js';
 import { checkDetails, cleanDetails } from './details.js';
 import { flagTexts } from './flagTexts.js';
-import { findProfile, toOwnProfile } from './ownProfile.js';
+import { findProfile, requireProfile, toOwnProfile } from './ownProfile.js';
 import { relocate } from './relocate.js';
 
-/** @import { ProfileChanges, SavedProfile } from '../../../src/common/rules/index.js' */
+/** @import { ProfileChanges, SavedProfile, WholeProfile } from '../../../src/common/rules/index.js' */
 /** @import { Tx } from '../../platform/context.js' */
 /** @import { ProfileRow } from './ownProfile.js' */
 
 const NEW_PROFILE = { ...DEFAULT_FILTERS, bio: '' };
 
 /**
- * Makes or changes a profile. Fields that are not given stay as they are.
+ * Makes or replaces a profile. Optional fields that are not given stay as they are.
+ * @param {Tx} tx
+ * @param {string} userId
+ * @param {WholeProfile} profile
+ */
+export async function putProfile(tx, userId, { consent, createOnly, ...fields }) {
+  await lockActiveUser(tx, userId);
+  const current = await findProfile(tx, userId);
+  if (current && createOnly) throw new Refusal('profile_exists');
+  if (consent !== undefined) {
+    assertValid({ consent: PROFILE_CHECKS.consent(consent) });
+    await tx.db
+      .updateTable('users')
+      .set({ consentedAt: tx.now })
+      .where('id', '=', userId)
+      .execute();
+  }
+  return save(tx, userId, current, fields);
+}
+
+/**
  * @param {Tx} tx
  * @param {string} userId
  * @param {ProfileChanges} changes
- * @param {{ mayCreate: boolean }} options with `mayCreate`, `changes` holds every required field
+ */
+export async function changeProfile(tx, userId, changes) {
+  await lockActiveUser(tx, userId);
+  return save(tx, userId, await requireProfile(tx, userId), changes);
+}
+
+/**
+ * @param {Tx} tx with the member locked
+ * @param {string} userId
+ * @param {ProfileRow | undefined} current
+ * @param {ProfileChanges} changes every required field, if there is no profile yet
  * @returns {Promise<SavedProfile>}
  */
-export async function saveProfile(tx, userId, changes, { mayCreate }) {
-  await lockActiveUser(tx, userId);
-  const current = await findProfile(tx, userId);
-  if (!current && !mayCreate) throw new Refusal('profile_required');
-
+async function save(tx, userId, current, changes) {
   const details = cleanDetails(changes, current);
   await checkDetails(tx, details, { ...NEW_PROFILE, ...current });
   const place = await relocate(tx, current, changes);
@@ -41,6 +67,7 @@ export async function saveProfile(tx, userId, changes, { mayCreate }) {
         .returningAll();
   const saved = await write.executeTakeFirstOrThrow();
   await flagTexts(tx, saved, current);
+  tx.notify(userId, 'me:changed', {});
   if (place?.lat !== undefined) tx.announce('placed', { userId, lat: saved.lat, lng: saved.lng });
   return { ...toOwnProfile(tx, saved), moveRefused: place === null };
 }

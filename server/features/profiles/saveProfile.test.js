@@ -181,3 +181,43 @@ test('a wrong detail is named', async () => {
     assert.deepEqual(Object.keys(await problems(edit(ada, changes))), [field]);
   }
 });
+
+test('an old draft cannot replace a finished profile, and other devices hear of a change', async () => {
+  const ada = await server.member({ createOnly: true });
+  const draft = { ...PROFILE, photoPaths: ada.profile.photoPaths, bio: 'Old', createOnly: true };
+  await refused(ada.put('/me/profile', draft), 409, 'profile_exists');
+  assert.equal((await ok(ada.get('/me'))).profile.bio, PROFILE.bio);
+
+  const socket = await ada.connect();
+  await ok(edit(ada, { paused: true }));
+  assert.deepEqual(await socket.next('me:changed'), {});
+});
+
+test('consent is recorded when it is given, and its refusal makes no profile', async () => {
+  const consentOf = async (member) => (await ok(member.get('/me/export'))).user.consentedAt;
+  const asked = await server.member({ consent: true });
+  assert.equal(await consentOf(asked), server.clock.now().toISOString());
+  assert.equal(await consentOf(await server.member()), null);
+  const refusing = { ...PROFILE, photoPaths: [], consent: false };
+  assert.ok((await problems((await server.signIn()).put('/me/profile', refusing))).consent);
+});
+
+test('a birth date under 18 flags the account, however it is given', async () => {
+  const flagsOf = ({ id }) =>
+    server.db.selectFrom('flags').select('kind').where('userId', '=', id).execute();
+  const birthDate = `${server.clock.now().getUTCFullYear() - 17}-01-01`;
+  for (const give of [
+    (member) => member.post('/me/age-check', { birthDate }),
+    (member) => member.put('/me/profile', { ...PROFILE, photoPaths: [], birthDate }),
+    (member) => edit(member, { birthDate }),
+  ]) {
+    const member = await server.member();
+    assert.match((await problems(give(member))).birthDate, /18 or older/);
+    await problems(give(member));
+    assert.deepEqual(await flagsOf(member), [{ kind: 'underage' }]);
+  }
+  const adult = await server.signIn();
+  await ok(adult.post('/me/age-check', { birthDate: PROFILE.birthDate }));
+  await problems(adult.post('/me/age-check', { birthDate: '1890-01-01' }));
+  assert.deepEqual(await flagsOf(adult), []);
+});

@@ -109,6 +109,12 @@ export const WholeProfile = Type.Object({
     'photoPaths',
     'causeIds',
   ]).properties,
+  consent: Type.Optional(
+    Type.Boolean({ description: 'They agree to the use of whom they seek and of their causes' }),
+  ),
+  createOnly: Type.Optional(
+    Type.Boolean({ description: 'Refuses with `profile_exists` in place of replacing one' }),
+  ),
 });
 
 export const OwnProfile = Type.Object({ userId: Id, ...editable, photos: Type.Array(OwnPhoto) });

@@ -60,7 +60,7 @@ export function guardRoutes(api, { limits }, authenticate) {
  * An IPv6 subscriber has a whole /64 of addresses to choose from, so those count as one.
  * @param {string} address
  */
-function networkOf(address) {
+export function networkOf(address) {
   const parsed = ipaddr.isValid(address) ? ipaddr.process(address) : address;
   return parsed instanceof ipaddr.IPv6 ? parsed.parts.slice(0, 4).join(':') : String(parsed);
 }

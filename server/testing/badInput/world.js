@@ -28,7 +28,9 @@ const newEmail = () => `${randomUUID()}@example.com`;
 export async function startWorld() {
   const provider = await startIdentityProvider();
   const server = await startServerWithStores({
-    env: Object.fromEntries([...RATES, 'REPORTS_PER_DAY'].map((name) => [name, '1000000'])),
+    env: Object.fromEntries(
+      [...RATES, 'REFRESHES_PER_HOUR', 'REPORTS_PER_DAY'].map((name) => [name, '1000000']),
+    ),
     adapters: {
       appleSignIn: appleSignIn(provider.appleSettings),
       googleSignIn: googleSignIn({ webClientId: 'web.example', keysUrl: provider.keysUrl }),

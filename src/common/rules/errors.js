@@ -12,6 +12,7 @@ export const ERRORS = /** @type {const} */ ({
   not_found: [404, 'This is no longer available.'],
   match_closed: [404, 'This chat has ended.'],
   profile_required: [409, 'Finish your profile first.'],
+  profile_exists: [409, 'You already finished your profile on another device.'],
   gift_pending: [409, 'You already have a gift waiting'],
   gift_from_them: [409, 'They already sent you a gift. Accept it to start chatting.'],
   already_matched: [409, 'You two have already matched.'],

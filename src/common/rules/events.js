@@ -11,6 +11,7 @@
  *   'match:closed': { matchId: string },
  *   'notice:new': Notice,
  *   'notice:seen': { id: string, seenAt: string },
+ *   'me:changed': {},
  *   'credits:changed': { balance: number },
  *   'review:decided': { kind: 'video' | 'verification', approved: boolean },
  * }} ServerEvents

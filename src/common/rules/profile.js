@@ -46,6 +46,8 @@ export const PROFILE_CHECKS = Object.freeze({
   bio: publicText({ max: TEXT_LIMITS.bio }),
   work: publicText({ max: TEXT_LIMITS.work }),
   causeNote: publicText({ max: TEXT_LIMITS.causeNote }),
+  consent: (/** @type {boolean} */ agreed) =>
+    agreed ? undefined : 'We need your agreement to introduce you to anyone.',
   photoPaths: countWithin(PHOTO_COUNT, `Add ${PHOTO_COUNT.min} to ${PHOTO_COUNT.max} photos.`),
   causeIds: countWithin(CAUSE_COUNT, `Pick ${CAUSE_COUNT.min} to ${CAUSE_COUNT.max} causes.`),
 });

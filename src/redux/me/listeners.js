@@ -11,7 +11,11 @@ export function listenToMe(listen) {
     effect: (_action, { dispatch }) => void dispatch(meApi.endpoints.getMe.initiate()),
   });
 
-  refetchOn(listen, ['Me'], [socketConnected, serverEvent['review:decided']]);
+  refetchOn(
+    listen,
+    ['Me'],
+    [socketConnected, serverEvent['me:changed'], serverEvent['review:decided']],
+  );
   refetchOn(
     listen,
     ['Badges'],

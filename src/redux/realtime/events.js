@@ -20,6 +20,7 @@ export const serverEvent = {
   'match:closed': createAction('server/match:closed'),
   'notice:new': createAction('server/notice:new'),
   'notice:seen': createAction('server/notice:seen'),
+  'me:changed': createAction('server/me:changed'),
   'credits:changed': createAction('server/credits:changed'),
   'review:decided': createAction('server/review:decided'),
 };
