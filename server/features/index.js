@@ -4,6 +4,8 @@ import { accountRoutes } from './account/routes.js';
 import { forgetOldSignIns } from './auth/jobs.js';
 import { authRoutes } from './auth/routes.js';
 import { charityRoutes } from './charities/routes.js';
+import { remindToReply } from './chat/reminders.js';
+import { eraseClosedChats } from './chat/retention.js';
 import { chatRoutes } from './chat/routes.js';
 import { creditRoutes } from './credits/routes.js';
 import { clearLapsedSwipes } from './discovery/lapsedSwipes.js';
@@ -72,6 +74,8 @@ export const JOBS = [
   forgetOldOutcomes,
   revokeAppleTokens,
   forgetEndedDevices,
+  remindToReply,
+  eraseClosedChats,
   ...catchUpJobs,
   sweepMedia,
   sweepScratchFolders,

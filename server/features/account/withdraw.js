@@ -25,7 +25,7 @@ export async function withdrawAccount(tx, userId, status) {
     .where((eb) => eb.or({ senderId: userId, recipientId: userId }))
     .execute();
   await refundGifts(tx, waiting);
-  await closeMatches(tx, userId, {});
+  await closeMatches(tx, userId, {}, { restorable: status === 'blocked' });
 
   if ((await findRequest(tx, userId))?.status === 'pending') await withdrawRequest(tx, userId);
   if ((await findOwnVideo(tx, userId))?.status === 'in_review') await deleteVideo(tx, userId);

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { randomUUID } from 'node:crypto';
-import { MINUTE } from '../../platform/clock.js';
+import { DAY, MINUTE } from '../../platform/clock.js';
 import { ok, refused, startServer } from '../../testing/server.js';
+import { withdrawAccount } from '../account/withdraw.js';
+import { restoreMatches } from '../matches/lifecycle.js';
 import { createMessageWriter } from './messageWriter.js';
 
 const server = await startServer();
@@ -125,6 +127,118 @@ test('reading clears the unread count and tells both people', async () => {
     (await history()).map(({ readAt }) => readAt),
     [receipt.readAt, null, receipt.readAt],
   );
+});
+
+test('reading through a message leaves later ones unread, and an older mark undoes nothing', async () => {
+  const { ben, matchId, say, history, adaSocket, benSocket } = await chat();
+  for (const body of ['One', 'Two', 'Three']) await say(adaSocket, body);
+  async function unreadAfter(throughSeq) {
+    assert.deepEqual(await benSocket.emitWithAck('message:read', { matchId, throughSeq }), {});
+    const { unreadCount } = await ok(ben.get(`/matches/${matchId}`));
+    return [unreadCount, (await history()).filter(({ readAt }) => !readAt).length];
+  }
+  assert.deepEqual(await unreadAfter(2), [1, 1]);
+  assert.deepEqual(await unreadAfter(1), [1, 1]);
+  assert.deepEqual(await unreadAfter(1e20), [0, 0]);
+});
+
+const needsLocks = { skip: !server.databaseUrl && 'PGlite has one connection, and so no locks' };
+
+const whileLocked = (matchId, work) =>
+  server.db.transaction().execute(async (trx) => {
+    await trx.selectFrom('matches').select('id').where('id', '=', matchId).forUpdate().execute();
+    return work();
+  });
+
+test(
+  'a locked chat delays no other, and its own messages keep their order',
+  needsLocks,
+  async () => {
+    const [locked, free] = [await chat(), await chat()];
+    const numbers = Array.from({ length: 100 }, (_, i) => String(i));
+    const answers = [];
+    await whileLocked(locked.matchId, async () => {
+      for (const body of numbers.slice(0, 90)) {
+        answers.push(locked.say(locked.adaSocket, body));
+        if (body.endsWith('9')) assert.ok((await free.say(free.adaSocket, body)).id);
+      }
+    });
+    answers.push(...numbers.slice(90).map((body) => locked.say(locked.adaSocket, body)));
+    await Promise.all(answers);
+    assert.deepEqual(
+      (await locked.history()).map(({ body }) => body),
+      numbers,
+    );
+  },
+);
+
+test('a lock that lasts too long is answered as unavailable', needsLocks, async () => {
+  const { ada, matchId } = await chat();
+  const write = createMessageWriter(server.context, { maxWaiting: 1, maxLockMs: 20 });
+  const draft = { matchId, senderId: ada.id, clientId: 'a', body: 'Hi' };
+  await whileLocked(matchId, () => assert.rejects(write(draft), { status: 503 }));
+  assert.equal((await write(draft)).seq, 1);
+});
+
+test('messages past the limit on waiting are answered as unavailable', async () => {
+  const { ada, matchId } = await chat();
+  const write = createMessageWriter(server.context, { maxWaiting: 2, maxLockMs: MINUTE });
+  const send = (clientId) =>
+    write({ matchId, senderId: ada.id, clientId, body: 'Hi' }).then(
+      ({ seq }) => seq,
+      ({ body }) => body.code,
+    );
+  assert.deepEqual(await Promise.all([...'abcd'].map(send)), [1, 2, 3, 'unavailable']);
+  assert.equal(await send('d'), 4);
+});
+
+const blockAccount = ({ id }) =>
+  server.context.transact((tx) => withdrawAccount(tx, id, 'blocked'));
+const liftBlock = ({ id }) =>
+  server.context.transact(async (tx) => {
+    await tx.db.updateTable('users').set({ status: 'active' }).where('id', '=', id).execute();
+    await restoreMatches(tx, id);
+  });
+
+test('lifting an account block restores the chats that it alone closed', async () => {
+  const { ada, ben, matchId, say, history, adaSocket, benSocket } = await chat();
+  await say(adaSocket, 'Before the block');
+  const [unmatched, blocker, blocked] = await Promise.all([1, 2, 3].map(() => server.member()));
+  const { id: endedId } = await server.match(ada, unmatched);
+  await ok(unmatched.delete(`/matches/${endedId}`));
+  await server.match(ada, blocker);
+  const { id: laterId } = await server.match(ada, blocked);
+  await blockAccount(ada);
+  await blockAccount(blocked);
+  await ok(blocker.post('/blocks', { targetId: ada.id }));
+  await ok(blocker.delete(`/blocks/${ada.id}`));
+
+  await liftBlock(ada);
+  assert.deepEqual(await benSocket.next('match:restored'), { matchId });
+  const again = await server.signIn(ada.email);
+  const openIds = async () => (await ok(again.get('/matches'))).items.map(({ id }) => id).sort();
+  assert.deepEqual(await openIds(), [matchId]);
+  assert.equal((await history())[0].body, 'Before the block');
+  assert.equal((await ok(ben.get('/me/badges'))).unreadChats, 1);
+  await liftBlock(blocked);
+  assert.deepEqual(await openIds(), [matchId, laterId].sort());
+});
+
+test("a closed chat's messages are erased after 90 days, and an open one's stay", async () => {
+  const [closed, open] = [await chat(), await chat()];
+  for (const { say, adaSocket } of [closed, open]) await say(adaSocket, 'Hello');
+  await blockAccount(closed.ada);
+  async function storedAfter(wait) {
+    server.clock.advance(wait);
+    await server.runJobs();
+    const rows = await server.db.selectFrom('messages').select('matchId').execute();
+    return [closed, open].map(({ matchId }) => rows.some((row) => row.matchId === matchId));
+  }
+  assert.deepEqual(await storedAfter(90 * DAY - MINUTE), [true, true]);
+  assert.deepEqual(await storedAfter(MINUTE), [false, true]);
+
+  await liftBlock(closed.ada);
+  assert.equal((await closed.say(closed.benSocket, 'Welcome back')).seq, 1);
 });
 
 test('a stranger and an unmatched member are refused', async () => {

@@ -33,9 +33,9 @@ export function chatEvents(realtime, context) {
     return { id, seq, sentAt };
   });
 
-  realtime.on('message:read', ReadMark, async ({ member }, { matchId }) => {
+  realtime.on('message:read', ReadMark, async ({ member }, mark) => {
     await limits.memberRequests(member.id);
-    await transact((tx) => markRead(tx, member.id, matchId));
+    await transact((tx) => markRead(tx, member.id, mark));
     return {};
   });
 }

@@ -1,14 +1,16 @@
 import { Refusal } from '../../platform/errors.js';
 
+/** @import { ReadMark } from '../../../src/common/rules/index.js' */
 /** @import { Tx } from '../../platform/context.js' */
 
 /**
- * Marks the chat as opened and all that the other person has sent as read, and tells both people's devices.
+ * Marks a chat as opened and the other person's messages as read, and tells both people's devices.
  * @param {Tx} tx
  * @param {string} readerId
- * @param {string} matchId
+ * @param {ReadMark} mark
  */
-export async function markRead({ db, now, notify }, readerId, matchId) {
+export async function markRead({ db, now, notify }, readerId, mark) {
+  const { matchId } = mark;
   const match = await db
     .selectFrom('matches')
     .selectAll()
@@ -16,29 +18,33 @@ export async function markRead({ db, now, notify }, readerId, matchId) {
     .where((eb) => eb.or({ userAId: readerId, userBId: readerId }))
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => new Refusal('match_closed'));
-  const side = match.userAId === readerId ? 'A' : 'B';
+  const [side, writerId] =
+    match.userAId === readerId
+      ? /** @type {const} */ (['A', match.userBId])
+      : /** @type {const} */ (['B', match.userAId]);
   if (match[`unread${side}`] === 0 && match[`opened${side}`]) return;
 
-  await db
+  const readSeq = match[`readSeq${side}`];
+  const throughSeq = Math.max(readSeq, Math.min(match.lastSeq, mark.throughSeq ?? Infinity));
+  const { numUpdatedRows } = await db
     .updateTable('messages')
     .set({ readAt: now })
     .where('matchId', '=', matchId)
-    .where('seq', '>', match[`readSeq${side}`])
-    .where('senderId', '<>', readerId)
-    .execute();
+    .where((eb) => eb.between('seq', readSeq + 1, throughSeq))
+    .where('senderId', '=', writerId)
+    .executeTakeFirstOrThrow();
+  const unread = throughSeq < match.lastSeq ? match[`unread${side}`] - Number(numUpdatedRows) : 0;
   await db
     .updateTable('matches')
-    .set(`readSeq${side}`, match.lastSeq)
-    .set(`unread${side}`, 0)
-    .set(`unreadSince${side}`, null)
+    .set(`readSeq${side}`, throughSeq)
+    .set(`unread${side}`, unread)
+    .set(`unreadSince${side}`, unread ? match[`unreadSince${side}`] : null)
     .set(`opened${side}`, true)
     .where('id', '=', matchId)
     .execute();
 
-  const receipt = { matchId, readerId, throughSeq: match.lastSeq, readAt: now.toISOString() };
+  const receipt = { matchId, readerId, throughSeq, readAt: now.toISOString() };
   notify(readerId, 'message:read', receipt);
-  // That a chat with nothing to read was opened is no business of the other person's.
-  if (match[`unread${side}`]) {
-    notify(side === 'A' ? match.userBId : match.userAId, 'message:read', receipt);
-  }
+  // The other person is not told that a chat with nothing to read was opened.
+  if (numUpdatedRows) notify(writerId, 'message:read', receipt);
 }

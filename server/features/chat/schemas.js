@@ -7,7 +7,15 @@ export const OutgoingMessage = Type.Object({
   body: Type.String(),
 });
 
-export const ReadMark = Type.Object({ matchId: Id });
+export const ReadMark = Type.Object({
+  matchId: Id,
+  throughSeq: Type.Optional(
+    Type.Integer({
+      minimum: 0,
+      description: 'The last message that was seen. By default, the latest',
+    }),
+  ),
+});
 
 export const Message = Type.Object({
   id: Id,

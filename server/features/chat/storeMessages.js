@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { PREPARED } from '../../platform/database/prepared.js';
+import { reminderDue } from './reminders.js';
 
 /** @import { OutgoingMessage } from '../../../src/common/rules/index.js' */
 /** @import { Scope } from '../../platform/context.js' */
@@ -11,15 +12,18 @@ import { PREPARED } from '../../platform/database/prepared.js';
  * @typedef {{ id: string, seq: number, sentAt: string, recipientId: string | null }} Stored
  */
 
+/** Another transaction holds the chat's row, so nothing was stored for it. */
+export const LOCKED = Symbol('locked');
+
 /**
  * Authorises, de-duplicates, numbers and stores many messages in one statement, and so one commit.
  * Locking each chat's row makes the order of numbers the order of commits, across all servers.
  * @param {Scope} scope
  * @param {Draft[]} drafts no two with the same sender and client id
- * @returns {Promise<(Stored | undefined)[]>} by draft; nothing where the sender has no such open chat
+ * @returns {Promise<(Stored | typeof LOCKED | undefined)[]>} by draft; nothing where the sender has no such open chat
  */
 export async function storeMessages({ db, now }, drafts) {
-  /** @type {import('kysely').RawBuilder<Omit<Stored, 'sentAt'> & { place: number, firstSentAt: Date | null }>} */
+  /** @type {import('kysely').RawBuilder<Omit<Stored, 'id' | 'sentAt'> & { place: number, id: string | null, firstSentAt: Date | null }>} */
   const statement = sql`
     with drafts as (
       select * from rows from (
@@ -35,8 +39,7 @@ export async function storeMessages({ db, now }, drafts) {
     ), chats as (
       select id, user_a_id, user_b_id, last_seq from matches
       where id = any(array(select match_id from drafts)) and status = 'active'
-      order by id
-      for no key update
+      for no key update skip locked
     ), fresh as (
       select drafts.*, gen_random_uuid() as id,
         last_seq + row_number() over (partition by match_id order by place) as seq,
@@ -47,6 +50,10 @@ export async function storeMessages({ db, now }, drafts) {
     ), inserted as (
       insert into messages (match_id, seq, id, sender_id, client_id, body, sent_at)
       select match_id, seq, id, sender_id, client_id, body, ${now} from fresh
+    ), awaiting_reply as (
+      insert into reply_reminders (match_id, user_id, due_at)
+      select match_id, recipient_id, ${reminderDue(now)} from fresh where seq = 1
+      on conflict do nothing
     ), counted as (
       update matches
       set last_seq = added.last_seq, active_at = ${now},
@@ -63,13 +70,18 @@ export async function storeMessages({ db, now }, drafts) {
     select place, id, seq, null as first_sent_at, recipient_id from fresh
     union all
     select place, id, seq, sent_at, null from repeats
+    union all
+    select place, null, null, null, null from drafts
+    where match_id not in (select id from chats) and place not in (select place from repeats)
+      and (select status = 'active' and sender_id in (user_a_id, user_b_id) from matches where id = match_id)
     ${PREPARED}`;
   const { rows } = await statement.execute(db);
   const sentNow = now.toISOString();
-  /** @type {(Stored | undefined)[]} */
+  /** @type {(Stored | typeof LOCKED | undefined)[]} */
   const stored = drafts.map(() => undefined);
   for (const { place, id, seq, firstSentAt, recipientId } of rows) {
-    stored[place - 1] = { id, seq, sentAt: firstSentAt?.toISOString() ?? sentNow, recipientId };
+    const sentAt = firstSentAt?.toISOString() ?? sentNow;
+    stored[place - 1] = id ? { id, seq, sentAt, recipientId } : LOCKED;
   }
   return stored;
 }

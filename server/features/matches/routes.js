@@ -1,9 +1,9 @@
 import { Type } from 'typebox';
-import { Refusal } from '../../platform/errors.js';
+import { FAREWELL_IDS } from '../../../src/common/rules/index.js';
 import { memberOf } from '../../platform/http/access.js';
 import { PageOf, pageFields } from '../../platform/http/paging.js';
-import { IdParams, NoContent } from '../../platform/http/schemas.js';
-import { closeMatches } from './lifecycle.js';
+import { IdParams, NoContent, OneOf } from '../../platform/http/schemas.js';
+import { unmatch } from './lifecycle.js';
 import { MATCH_CURSOR, listMatches, requireMatch } from './list.js';
 import { Match } from './schemas.js';
 
@@ -24,10 +24,15 @@ export function matchRoutes(api, { scope, transact }) {
   });
 
   api.delete('/matches/:id', {
-    schema: { summary: 'Unmatch, for good', params: IdParams, response: { 204: NoContent } },
+    schema: {
+      summary: 'Unmatch, for good, with a fixed sentence for the other person if one is chosen',
+      params: IdParams,
+      querystring: Type.Object({ farewell: Type.Optional(OneOf(FAREWELL_IDS)) }),
+      response: { 204: NoContent },
+    },
     async handler(request, reply) {
-      const closed = await transact((tx) => closeMatches(tx, memberOf(request).id, request.params));
-      if (!closed) throw new Refusal('match_closed');
+      const { params, query } = request;
+      await transact((tx) => unmatch(tx, memberOf(request).id, params.id, query.farewell));
       return reply.code(204).send(null);
     },
   });

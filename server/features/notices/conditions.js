@@ -1,21 +1,24 @@
 // Conditions on a row of `notices`. They are checked each time that it is read or sent.
 import { sql } from 'kysely';
-import { isGone } from '../profiles/visibility.js';
+import { hasLeftOrBlocked, isGone } from '../profiles/visibility.js';
 import { KINDS } from './kinds.js';
 
 /** @import { RawBuilder } from 'kysely' */
 
 const kinds = Object.entries(KINDS);
-const outlivingKinds = kinds.filter(([, rules]) => rules.outlivesPerson).map(([kind]) => kind);
+/** @param {'outlivesMatch' | 'outlivesPerson'} option */
+const kindsWith = (option) => kinds.filter(([, rules]) => rules[option]).map(([kind]) => kind);
+const [member, person] = [sql.ref('notices.userId'), sql.ref('notices.aboutId')];
 
 /** @type {RawBuilder<boolean>} */
-export const isPersonGone = sql`(
-  notices.about_id is not null
-  and ${isGone(sql.ref('notices.userId'), sql.ref('notices.aboutId'))}
-)`;
+export const isPersonGone = sql`case
+  when notices.about_id is null then false
+  when notices.kind = any(${kindsWith('outlivesMatch')}) then ${hasLeftOrBlocked(member, person)}
+  else ${isGone(member, person)}
+end`;
 
 /** @type {RawBuilder<boolean>} */
-export const isShown = sql`(notices.kind = any(${outlivingKinds}) or not ${isPersonGone})`;
+export const isShown = sql`(notices.kind = any(${kindsWith('outlivesPerson')}) or not ${isPersonGone})`;
 
 /**
  * @param {Date} now

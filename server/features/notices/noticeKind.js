@@ -17,6 +17,7 @@
  *   Once false, it stays in the list but is not announced, pushed or mailed.
  * @property {boolean} [outlivesPerson] When the member that it is about has left, blocked or
  *   unmatched, it stays without their name. Otherwise it disappears with them.
+ * @property {boolean} [outlivesMatch] It stays, with their name, after an unmatch alone.
  */
 
 /**

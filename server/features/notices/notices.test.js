@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { FAREWELLS } from '../../../src/common/rules/index.js';
 import { DAY, HOUR, MINUTE } from '../../platform/clock.js';
 import { createLog } from '../../platform/log.js';
 import { ok, refused, startServer } from '../../testing/server.js';
@@ -37,6 +38,7 @@ test('a match made while the app is closed is stored, mailed once, and new until
     isCurrent: true,
     person: { userId: bo.id, displayName: 'Bolanle' },
     matchId,
+    origin: 'mutual_like',
   });
   assert.deepEqual(await noticesOf(bo), []);
 
@@ -81,6 +83,50 @@ test('a notice goes with someone who blocks, unmatches or leaves', async () => {
     await ok(leave(pair));
     assert.deepEqual([await noticesOf(pair.ada), await mailAfter(HOUR, pair.ada)], [[], []]);
   }
+});
+
+test('a farewell reaches the other person by name, until its sender blocks or leaves', async () => {
+  const { ada, bo, matchId } = await matchedPair();
+  await refused(bo.delete(`/matches/${matchId}?farewell=Get+lost`), 422, 'invalid');
+  await ok(bo.delete(`/matches/${matchId}?farewell=met_someone`));
+  await refused(bo.delete(`/matches/${matchId}?farewell=not_a_match`), 404, 'match_closed');
+  assert.deepEqual(
+    (await noticesOf(ada)).map(({ kind, sentence, person }) => [
+      kind,
+      sentence,
+      person.displayName,
+    ]),
+    [['farewell', FAREWELLS.met_someone, 'Bolanle']],
+  );
+  await ok(bo.delete('/me'));
+  assert.deepEqual(await noticesOf(ada), []);
+});
+
+test('whoever accepted a gift or owes a first reply is reminded once, after two days', async () => {
+  const say = async (member, matchId) =>
+    (await member.connect()).emitWithAck('message:send', { matchId, clientId: 'a', body: 'Hi' });
+  const [giver, accepter] = [await server.member({ credits: 10 }), await server.member()];
+  const gift = await ok(server.gift(giver, accepter));
+  const { match } = await ok(accepter.post(`/gifts/${gift.id}/accept`));
+  const [silent, unanswered, answered] = await Promise.all([1, 2, 3].map(matchedPair));
+  await say(unanswered.bo, unanswered.matchId);
+  await say(answered.bo, answered.matchId);
+  await say(answered.ada, answered.matchId);
+
+  const others = [giver, silent.ada, silent.bo, unanswered.bo, answered.ada, answered.bo];
+  const remindersOf = async (member) =>
+    (await noticesOf(member)).filter(({ kind }) => kind === 'reply_reminder');
+  async function countsAfter(wait) {
+    await mailAfter(wait, giver);
+    const lists = await Promise.all([accepter, unanswered.ada, ...others].map(remindersOf));
+    return lists.map(({ length }) => length).join('');
+  }
+  assert.equal(await countsAfter(2 * DAY - MINUTE), '00000000');
+  assert.equal(await countsAfter(MINUTE), '11000000');
+  await say(giver, match.id);
+  assert.equal(await countsAfter(3 * DAY), '11000000');
+  await say(accepter, match.id);
+  assert.equal((await remindersOf(accepter))[0].isCurrent, false);
 });
 
 test('a member gets at most one mail an hour, with all that waits and no message text', async () => {

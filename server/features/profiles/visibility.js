@@ -13,12 +13,23 @@ import { Refusal } from '../../platform/errors.js';
  * @returns {RawBuilder<boolean>}
  */
 export function isGone(viewerId, otherId) {
+  return sql`(${hasLeftOrBlocked(viewerId, otherId)} or coalesce(
+    (select status = 'unmatched' from matches where ${isPair(viewerId, otherId)}), false
+  ))`;
+}
+
+/**
+ * As `isGone`, but an unmatch does not count.
+ * @param {string | Expression<unknown>} viewerId
+ * @param {Expression<unknown>} otherId
+ * @returns {RawBuilder<boolean>}
+ */
+export function hasLeftOrBlocked(viewerId, otherId) {
   // Unlike `or exists`, this never tempts the planner to load a whole history to fill one page.
   return sql`coalesce(
     (select true from users where id = ${otherId} and status <> 'active'),
     (select true from blocks where blocker_id = ${viewerId} and blocked_id = ${otherId}),
     (select true from blocks where blocker_id = ${otherId} and blocked_id = ${viewerId}),
-    (select status = 'unmatched' from matches where ${isPair(viewerId, otherId)}),
     false
   )`;
 }

@@ -137,7 +137,7 @@ test('a waiting push is dropped after a block, and once its messages are read', 
   await pushWhatIsDue();
 
   for (const { id } of [suitor, pest]) await ok(ada.post('/blocks', { targetId: id }));
-  await context.transact((tx) => markRead(tx, bo.id, chats[1].id));
+  await context.transact((tx) => markRead(tx, bo.id, { matchId: chats[1].id }));
   fcm.refusals.clear();
   clock.advanceReal(MINUTE);
   assert.deepEqual(await pushesTo(ada), []);

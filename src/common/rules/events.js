@@ -1,4 +1,4 @@
-/** @import { ErrorBody, Gift, Match, Message, Notice, OutgoingMessage } from './apiTypes.js' */
+/** @import { ErrorBody, Gift, Match, Message, Notice, OutgoingMessage, ReadMark } from './apiTypes.js' */
 
 /**
  * What the server sends to each of a member's devices, by event name.
@@ -9,6 +9,7 @@
  *   'gift:updated': Gift,
  *   'match:new': Match,
  *   'match:closed': { matchId: string },
+ *   'match:restored': { matchId: string },
  *   'notice:new': Notice,
  *   'notice:seen': { id: string, seenAt: string },
  *   'me:changed': {},
@@ -23,7 +24,7 @@
  * What the app sends, by event name. A refusal is acknowledged with `{error}`.
  * @typedef {{
  *   'message:send': (message: OutgoingMessage, ack: (answer: MessageReceipt | { error: ErrorBody }) => void) => void,
- *   'message:read': (chat: { matchId: string }, ack?: (answer: { error?: ErrorBody }) => void) => void,
+ *   'message:read': (mark: ReadMark, ack?: (answer: { error?: ErrorBody }) => void) => void,
  * }} ClientEvents
  */
 

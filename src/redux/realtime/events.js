@@ -18,6 +18,7 @@ export const serverEvent = {
   'gift:updated': createAction('server/gift:updated'),
   'match:new': createAction('server/match:new'),
   'match:closed': createAction('server/match:closed'),
+  'match:restored': createAction('server/match:restored'),
   'notice:new': createAction('server/notice:new'),
   'notice:seen': createAction('server/notice:seen'),
   'me:changed': createAction('server/me:changed'),
