@@ -12,7 +12,7 @@ const review = await reviewing(server);
 const charity = await server.charity();
 
 const PRIVATE_FIELDS = [
-  ...['lat', 'lng', 'anchorLat', 'anchorLng', 'birthDate', 'email', 'authSubject', 'lastActiveAt'],
+  ...['lat', 'lng', 'encryptedPosition', 'birthDate', 'email', 'authSubject', 'lastActiveAt'],
   ...['seekingGenders', 'ageMin', 'ageMax', 'maxDistanceKm', 'verifiedOnly', 'balance', 'swipes'],
 ];
 const OWNER = { birthDate: '1987-09-23', lat: 48.8713, lng: 2.3319, credits: 7_654_321 };

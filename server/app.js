@@ -4,6 +4,7 @@ import { chatEvents } from './features/chat/events.js';
 import { JOBS, ROUTES } from './features/index.js';
 import { unsubscribeRoutes } from './features/mail/unsubscribe.js';
 import { noticeJobs } from './features/notices/jobs.js';
+import { encryptOldPositions } from './features/places/encryptOldPositions.js';
 import { importCities } from './features/places/importCities.js';
 import { recordRequestOutcomes } from './features/requests/hooks.js';
 import { SQL_FILES } from './features/sqlFiles.js';
@@ -41,6 +42,7 @@ export async function prepareDatabase(db, purpose) {
 export async function buildApp(parts) {
   const context = createContext(parts);
   await hashMissingMailboxes(context);
+  await encryptOldPositions(context);
   const identify = (/** @type {unknown} */ token) => authenticate(context.scope(), token);
   const http = await createHttpServer(context);
   const realtime = createRealtime(http.server, context, identify);

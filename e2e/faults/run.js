@@ -28,6 +28,8 @@ const UNLIMITED = Object.fromEntries(
     'ADDRESS_REQUESTS_PER_MINUTE',
     'ADDRESS_CODES_PER_HOUR',
     'UPLOADS_PER_HOUR',
+    'DISCOVER_CARDS_PER_DAY',
+    'LIKES_PER_DAY',
   ].map((name) => [name, '1000000']),
 );
 

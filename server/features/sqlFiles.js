@@ -16,4 +16,6 @@ export const SQL_FILES = [
   'discovery/sql/hidden.sql',
   'discovery/sql/rings.sql',
   'discovery/sql/search.sql',
+  'discovery/sql/allowances.sql',
+  'discovery/sql/swipe.sql',
 ].map((path) => new URL(path, import.meta.url));

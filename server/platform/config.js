@@ -31,6 +31,8 @@ export const SETTINGS = {
   REFRESHES_PER_HOUR: countSetting(120),
   MESSAGES_PER_MINUTE: countSetting(300),
   UPLOADS_PER_HOUR: countSetting(60),
+  DISCOVER_CARDS_PER_DAY: countSetting(3000),
+  LIKES_PER_DAY: countSetting(300),
   REPORTS_PER_DAY: countSetting(30),
   POSES_PER_DAY: countSetting(10),
   SANDBOX_CREDITS_PER_ACCOUNT: countSetting(1000, { minimum: 0 }),

@@ -17,6 +17,7 @@ export function deriveKeys(secret) {
     mediaUrls: keyFor('media urls'),
     requests: keyFor('requests'),
     refreshTokens: keyFor('refresh tokens'),
+    positions: keyFor('positions'),
     signInCodes: keyFor('sign-in codes'),
     subjects: keyFor('subjects'),
     unsubscribe: keyFor('unsubscribe'),

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY } from '../../platform/clock.js';
+import { DAY, HOUR } from '../../platform/clock.js';
 import { ok, refused, startServer } from '../../testing/server.js';
 
-const server = await startServer();
+const server = await startServer({ env: { DISCOVER_CARDS_PER_DAY: '12', LIKES_PER_DAY: '2' } });
 const namesIn = (page) => page.items.map((card) => card.displayName);
 
 test('shows cards by shared causes and then distance, on whole kilometres', async () => {
@@ -12,7 +12,7 @@ test('shows cards by shared causes and then distance, on whole kilometres', asyn
   await server.member({ ...at(0), displayName: 'None', causeIds: ['water'] });
   await server.member({ ...at(3), displayName: 'One, further', causeIds: ['arts'] });
   await server.member({ ...at(1), displayName: 'One', causeIds: ['animals'] });
-  await server.member({ ...at(5.3), displayName: 'Two', causeIds: ['arts', 'animals'] });
+  await server.member({ ...at(5), displayName: 'Two', causeIds: ['arts', 'animals'] });
   await server.member({ ...at(6), displayName: 'Too far', causeIds: ['arts', 'animals'] });
 
   const page = await ok(viewer.get('/discover'));
@@ -44,7 +44,7 @@ test('a cursor holds its place through swipes, and a pass lapses after 30 days',
   assert.deepEqual(namesIn(await ok(viewer.get('/discover'))), ['A', 'B', 'C', 'D']);
 });
 
-test('clearing lapsed swipes keeps recent ones and blocks, and a lapsed like still counts', async () => {
+test('lapsed passes are deleted, recent ones and blocks stay, and a lapsed like still counts', async () => {
   const place = { lat: 25, lng: 25 };
   const viewer = await server.member(place);
   const others = [];
@@ -68,6 +68,10 @@ test('clearing lapsed swipes keeps recent ones and blocks, and a lapsed like sti
     { reason: 'blocked' },
   ]);
   assert.deepEqual(namesIn(await ok(viewer.get('/discover'))), ['Liked']);
+  server.clock.advance(1);
+  await server.runJobs();
+  const swipes = server.db.selectFrom('swipes').select('action').where('swiperId', '=', viewer.id);
+  assert.deepEqual(await swipes.execute(), [{ action: 'like' }]);
   const { match } = await ok(liked.post('/swipes', { targetId: viewer.id, action: 'like' }));
   assert.equal(match.origin, 'mutual_like');
 });
@@ -81,4 +85,47 @@ test('refuses a cursor that it did not make, and a viewer without a profile', as
   assert.deepEqual(await ok(viewer.get('/discover')), { items: [], nextCursor: null });
   const newcomer = await server.signIn();
   assert.equal((await newcomer.get('/discover')).body.code, 'profile_required');
+});
+
+const gather = (count, place) =>
+  Promise.all(Array.from({ length: count }, () => server.member(place)));
+
+test('a day has its number of cards, also for requests made at once, and then says when', async () => {
+  const [viewer] = await gather(6, { lat: 35, lng: 35 });
+  const answers = await Promise.all([1, 2, 3, 4].map(() => viewer.get('/discover')));
+  const sizes = answers.map(({ body }) => body.items?.length ?? body.code);
+  assert.deepEqual(sizes.sort(), [2, 5, 5, 'card_limit']);
+
+  server.clock.advance(DAY - 5 * HOUR);
+  const refusal = await refused(viewer.get('/discover'), 429, 'card_limit');
+  assert.match(refusal.message, /12 profiles a day.*in 5 hours/);
+  assert.equal(refusal.retryAfterSeconds, 5 * 3600);
+  server.clock.advance(5 * HOUR);
+  assert.equal((await ok(viewer.get('/discover'))).items.length, 5);
+});
+
+test('a day has its number of likes; repeats and passes are free, and a refusal tells of no admirer', async () => {
+  const [me, ada, bea, admirer, other] = await gather(5, { lat: 40, lng: 40 });
+  const swipe = (from, to, action = 'like') => from.post('/swipes', { targetId: to.id, action });
+  await ok(swipe(admirer, me));
+  for (const them of [ada, ada, ada, bea, bea]) await ok(swipe(me, them));
+  for (const them of [admirer, other]) await refused(swipe(me, them), 429, 'like_limit');
+  await ok(swipe(me, other, 'pass'));
+
+  server.clock.advance(DAY);
+  assert.ok((await ok(swipe(me, admirer))).match);
+});
+
+test('a pass can be undone and a like cannot, and a pass on a stale card keeps the like', async () => {
+  const [me, passed, liked] = await gather(3, { lat: 45, lng: 45 });
+  await ok(me.post('/swipes', { targetId: liked.id, action: 'like' }));
+  for (const { id } of [passed, liked]) {
+    await ok(me.post('/swipes', { targetId: id, action: 'pass', keepLike: true }));
+  }
+  const recheck = () => ok(me.get(`/discover/recheck?userIds=${passed.id},${liked.id}`));
+  assert.deepEqual((await recheck()).items, []);
+
+  for (const { id } of [passed, passed, liked]) await ok(me.delete(`/passes/${id}`));
+  assert.deepEqual((await recheck()).items, [{ userId: passed.id, distanceKm: 0 }]);
+  assert.ok((await ok(liked.post('/swipes', { targetId: me.id, action: 'like' }))).match);
 });

@@ -21,9 +21,10 @@ import {
   insertPeople,
 } from '../../testing/population/people.js';
 import { createRandom } from '../../testing/population/random.js';
-import { causeMask } from '../profiles/saveProfile.js';
+import { causeMask } from '../profiles/details.js';
 import { SQL_FILES } from '../sqlFiles.js';
 import { rank } from './ranking.js';
+import { recheck } from './recheck.js';
 
 const { db, close } = await createTestDatabase();
 after(close);
@@ -58,12 +59,24 @@ const viewerIds = crowds
 
 const idsOf = (ranks) => ranks.map(({ userId }) => userId);
 
+async function pointInCellOf(userId) {
+  const { rows } = await sql`select lat, lng from profiles where user_id = ${userId}`.execute(db);
+  const near = (degrees, most) =>
+    Math.max(-most, Math.min(most, degrees + random.between(-0.003, 0.003)));
+  return { lat: near(rows[0].lat, 90), lng: near(rows[0].lng, 180) };
+}
+
 async function assertExact(now) {
   const bruteForce = await loadBruteForce(db, now);
   for (const viewerId of viewerIds) {
     const count = random.pick([1, 2, 21, 21, 101]);
-    const ranks = await rank({ db, now }, viewerId, { count });
-    assert.deepEqual(idsOf(ranks), bruteForce(viewerId).slice(0, count), `viewer ${viewerId}`);
+    const from = await pointInCellOf(viewerId);
+    const ranks = await rank({ db, now }, viewerId, { count, from });
+    assert.deepEqual(
+      idsOf(ranks),
+      bruteForce(viewerId, from).slice(0, count),
+      `viewer ${viewerId}`,
+    );
   }
   return bruteForce;
 }
@@ -103,6 +116,15 @@ test('pages through everyone once, in order, while the viewer swipes', async () 
   }
 });
 
+async function assertRecheckAgrees() {
+  const bruteForce = await loadBruteForce(db, START);
+  const everyone = crowds.flat().map((person) => person.user_id);
+  for (const viewerId of viewerIds.filter((_, index) => index % 8 === 0)) {
+    const kept = await recheck({ db, now: START }, viewerId, everyone);
+    assert.deepEqual(idsOf(kept).sort(), bruteForce(viewerId).sort(), `viewer ${viewerId}`);
+  }
+}
+
 test('follows edits, moves, swipes, matches, blocks and lifted blocks', async () => {
   const bruteForce = await loadBruteForce(db, START);
   for (const viewerId of viewerIds) {
@@ -111,6 +133,7 @@ test('follows edits, moves, swipes, matches, blocks and lifted blocks', async ()
     }
   }
   await assertExact(START);
+  await assertRecheckAgrees();
   await sql`update users set status = 'active' where status = 'blocked'`.execute(db);
   await sql`update users set absence = 'none', restricted_at = null, suspended_until = null`.execute(
     db,

@@ -1,5 +1,5 @@
-/** About 330 m: the coarsest grid on which any two points 5 km apart still show as 5 km. */
-const CELL_DEGREES = 0.003;
+/** About 670 m. No point is 500 m from its cell's centre, so 5 km still rounds to 5 km. */
+const CELL_DEGREES = 0.006;
 
 /** @typedef {{ lat: number, lng: number }} Position */
 

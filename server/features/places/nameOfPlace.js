@@ -1,23 +1,24 @@
-import { iso1A2Code } from '@rapideditor/country-coder';
 import { sql } from 'kysely';
 import { countryName } from './areas.js';
+import { areaAt } from './borders.js';
 
 /** @import { Scope } from '../../platform/context.js' */
 /** @import { Position } from './grid.js' */
 
 const NEARBY_DEGREES = 0.5;
-/** Borders are approximate and some are disputed, so a town abroad only counts as further away. */
-const ABROAD_KM = 10;
+/** Borders are approximate and some are disputed, so a town across one only counts as further. */
+const ACROSS_A_BORDER_KM = 10;
 
 /**
- * What to call a position. The nearest town in its country decides the region, and within that
- * region a big city a little way off outweighs a hamlet next door.
+ * What to call a position. The nearest town on its side of any border decides the region, and
+ * within that region a big city a little way off outweighs a hamlet next door.
  * @param {Scope} scope
  * @param {Position} position
  * @returns {Promise<string>} the country far from any town, and empty on the open sea
  */
 export async function nameOfPlace({ db }, { lat, lng }) {
-  const country = iso1A2Code([lng, lat], { level: 'territory' });
+  const { country, region } = areaAt({ lat, lng });
+  const isInside = sql`country_code = ${country} and region is not distinct from coalesce(${region}, region)`;
   const city = await db
     .with('nearby', (query) =>
       query
@@ -31,7 +32,7 @@ export async function nameOfPlace({ db }, { lat, lng }) {
       query
         .selectFrom('nearby')
         .select(['countryCode', 'region'])
-        .orderBy(sql`km + case when country_code = ${country} then 0 else ${ABROAD_KM}::int end`)
+        .orderBy(sql`km + case when ${isInside} then 0 else ${ACROSS_A_BORDER_KM}::int end`)
         .limit(1),
     )
     .selectFrom(['nearby', 'nearest'])

@@ -3,6 +3,7 @@ import { utcDate } from '../../platform/clock.js';
 import { PREPARED } from '../../platform/database/prepared.js';
 import { anyOf } from '../../platform/database/sql.js';
 import { photoUrls, videoUrl } from '../media/urls.js';
+import { readPosition, wholeKmBetween } from '../places/position.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { Card } from '../../../src/common/rules/index.js' */
@@ -19,8 +20,6 @@ export async function loadCards(scope, viewerId, userIds) {
   const { db, now } = scope;
   /** @type {RawBuilder<number>} */
   const age = sql`age_on(them.birth_date, ${utcDate(now)})`;
-  /** @type {RawBuilder<number>} */
-  const distanceKm = sql`round(distance_km(me.lat, me.lng, them.lat, them.lng))`;
   /** @type {RawBuilder<boolean>} */
   const giftPending = sql`exists (
     select from gifts
@@ -47,24 +46,43 @@ export async function loadCards(scope, viewerId, userIds) {
       'them.shownPhotoPaths as photoPaths',
       'them.approvedVideoPath',
       'them.verification',
+      'them.lat',
+      'them.lng',
       age.as('age'),
-      distanceKm.as('distanceKm'),
       giftPending.as('giftPending'),
     ])
+    .select(['me.lat as myLat', 'me.lng as myLng', 'me.encryptedPosition'])
     .where('me.userId', '=', viewerId)
     .where('them.userId', '=', anyOf(userIds))
     .modifyEnd(PREPARED)
     .execute();
 
+  if (!rows.length) return new Map();
+  const [{ myLat, myLng, encryptedPosition }] = rows;
+  const from = readPosition(scope, { lat: myLat, lng: myLng, encryptedPosition });
+
   return new Map(
-    rows.map(({ photoPaths, approvedVideoPath, verification, ...card }) => [
-      card.userId,
-      {
-        ...card,
-        verified: verification === 'verified',
-        photos: photoPaths.map((path) => photoUrls(scope, path)),
-        videoUrl: approvedVideoPath && videoUrl(scope, approvedVideoPath),
-      },
-    ]),
+    rows.map(
+      ({
+        photoPaths,
+        approvedVideoPath,
+        verification,
+        lat,
+        lng,
+        myLat: _myLat,
+        myLng: _myLng,
+        encryptedPosition: _encrypted,
+        ...card
+      }) => [
+        card.userId,
+        {
+          ...card,
+          distanceKm: wholeKmBetween(from, { lat, lng }),
+          verified: verification === 'verified',
+          photos: photoPaths.map((path) => photoUrls(scope, path)),
+          videoUrl: approvedVideoPath && videoUrl(scope, approvedVideoPath),
+        },
+      ],
+    ),
   );
 }

@@ -1,5 +1,6 @@
 import { Refusal } from '../../platform/errors.js';
 import { ownPhotos } from '../media/profilePhotos.js';
+import { readPosition } from '../places/position.js';
 
 /** @import { OwnProfile } from '../../../src/common/rules/index.js' */
 /** @import { Scope } from '../../platform/context.js' */
@@ -31,5 +32,6 @@ export async function requireProfile(scope, userId) {
  * @returns {OwnProfile}
  */
 export function toOwnProfile(scope, row) {
-  return { ...row, photos: ownPhotos(scope, row) };
+  const { encryptedPosition: _encrypted, ...columns } = row;
+  return { ...columns, ...readPosition(scope, row), photos: ownPhotos(scope, row) };
 }

@@ -4,7 +4,7 @@ import { assertValid } from '../../platform/errors.js';
 import { memberOf } from '../../platform/http/access.js';
 import { NoContent } from '../../platform/http/schemas.js';
 import { changeProfile, putProfile } from './saveProfile.js';
-import { ProfileChanges, ProfileDetails, SavedProfile, WholeProfile } from './schemas.js';
+import { OwnProfile, ProfileChanges, ProfileDetails, WholeProfile } from './schemas.js';
 import { flagIfUnderage } from './underage.js';
 
 /** @type {import('../index.js').Routes} */
@@ -17,7 +17,7 @@ export function profileRoutes(api, context) {
       description:
         'The place is `lat` and `lng`, a `cityId` from the city search, or a `city` name.',
       body: WholeProfile,
-      response: { 200: SavedProfile },
+      response: { 200: OwnProfile },
     },
     async handler(request) {
       const { id } = memberOf(request);
@@ -30,7 +30,7 @@ export function profileRoutes(api, context) {
     schema: {
       summary: 'Change some of my profile',
       body: ProfileChanges,
-      response: { 200: SavedProfile },
+      response: { 200: OwnProfile },
     },
     async handler(request) {
       const { id } = memberOf(request);

@@ -7,7 +7,7 @@ import { flagTexts } from './flagTexts.js';
 import { findProfile, requireProfile, toOwnProfile } from './ownProfile.js';
 import { relocate } from './relocate.js';
 
-/** @import { ProfileChanges, SavedProfile, WholeProfile } from '../../../src/common/rules/index.js' */
+/** @import { OwnProfile, ProfileChanges, WholeProfile } from '../../../src/common/rules/index.js' */
 /** @import { Tx } from '../../platform/context.js' */
 /** @import { ProfileRow } from './ownProfile.js' */
 
@@ -49,7 +49,7 @@ export async function changeProfile(tx, userId, changes) {
  * @param {string} userId
  * @param {ProfileRow | undefined} current
  * @param {ProfileChanges} changes every required field, if there is no profile yet
- * @returns {Promise<SavedProfile>}
+ * @returns {Promise<OwnProfile>}
  */
 async function save(tx, userId, current, changes) {
   const details = cleanDetails(changes, current);
@@ -68,6 +68,6 @@ async function save(tx, userId, current, changes) {
   const saved = await write.executeTakeFirstOrThrow();
   await flagTexts(tx, saved, current);
   tx.notify(userId, 'me:changed', {});
-  if (place?.lat !== undefined) tx.announce('placed', { userId, lat: saved.lat, lng: saved.lng });
-  return { ...toOwnProfile(tx, saved), moveRefused: place === null };
+  if (place) tx.announce('placed', { userId, lat: saved.lat, lng: saved.lng });
+  return toOwnProfile(tx, saved);
 }

@@ -118,10 +118,3 @@ export const WholeProfile = Type.Object({
 });
 
 export const OwnProfile = Type.Object({ userId: Id, ...editable, photos: Type.Array(OwnPhoto) });
-
-export const SavedProfile = Type.Object({
-  ...OwnProfile.properties,
-  moveRefused: Type.Boolean({
-    description: 'They moved too often today, so the old position stays',
-  }),
-});

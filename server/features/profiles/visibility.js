@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { utcDate } from '../../platform/clock.js';
+import { PREPARED } from '../../platform/database/prepared.js';
 import { Refusal } from '../../platform/errors.js';
 
 /** @import { Expression, RawBuilder } from 'kysely' */
@@ -55,47 +56,66 @@ export function isPair(viewerId, otherId) {
 }
 
 /**
+ * Whether the profiles `me` and `them` are each within the other's gender and age filters.
+ * @param {Date} now
+ */
+export function withinFilters(now) {
+  const today = utcDate(now);
+  return sql`them.gender = any(me.seeking_genders) and me.gender = any(them.seeking_genders)
+    and age_on(them.birth_date, ${today}) between me.age_min and me.age_max
+    and age_on(me.birth_date, ${today}) between them.age_min and them.age_max`;
+}
+
+/** @typedef {{ isVisible: boolean | null, isListed: boolean, matchId: string | null }} Visibility */
+
+/**
  * The one gate for reading, liking and gifting: people see each other if each is within the other's
  * gender and age filters and the target is listed, or if there is a gift or a match between them.
+ * The viewer's own status is read again because a block may have landed since their sign-in check.
+ * @param {Pick<Scope, 'now'>} scope
+ * @param {string} viewerId
+ * @param {string} targetId
+ * @returns {RawBuilder<Visibility>} no row if the viewer has no profile
+ */
+export function visibilityOf({ now }, viewerId, targetId) {
+  const them = sql.ref('them.userId');
+  return sql`
+    select is_listed, match_id,
+      mine.status = 'active' and them.user_id <> me.user_id and not ${isGone(viewerId, them)} and (
+        is_listed and ${withinFilters(now)} or match_id is not null or exists (
+          select from gifts
+          where (sender_id = me.user_id and recipient_id = them.user_id)
+            or (sender_id = them.user_id and recipient_id = me.user_id)
+        )
+      ) as is_visible
+    from profiles me join users mine on mine.id = me.user_id
+      left join profiles them on them.user_id = ${targetId}
+      left join users theirs on theirs.id = them.user_id,
+      lateral (
+        select is_listed(theirs, them), ${matchBetween(viewerId, them)} as match_id offset 0
+      ) pair
+    where me.user_id = ${viewerId}`;
+}
+
+/**
+ * @template {Visibility} Row
+ * @param {Row | undefined} row of `visibilityOf`
+ */
+export function assertVisible(row) {
+  if (!row) throw new Refusal('profile_required');
+  if (!row.isVisible) {
+    throw new Refusal('not_found', { message: 'This profile is no longer available.' });
+  }
+  return row;
+}
+
+/**
  * @param {Scope} scope
  * @param {string} viewerId
  * @param {string} targetId
- * @returns {Promise<{ isListed: boolean, matchId: string | null }>}
  */
-export async function requireVisible({ db, now }, viewerId, targetId) {
-  const today = utcDate(now);
-  const them = sql.ref('them.userId');
-  const matchId = matchBetween(viewerId, them);
-  const withinFilters = sql`
-    them.gender = any(me.seeking_genders) and me.gender = any(them.seeking_genders)
-    and age_on(them.birth_date, ${today}) between me.age_min and me.age_max
-    and age_on(me.birth_date, ${today}) between them.age_min and them.age_max`;
-  const shareAGift = sql`exists (
-    select from gifts
-    where (sender_id = me.user_id and recipient_id = them.user_id)
-      or (sender_id = them.user_id and recipient_id = me.user_id)
-  )`;
-  const isListed = sql`is_listed(their_account, them)`;
-  const isVisible = sql`not ${isGone(viewerId, them)}
-    and ((${isListed} and ${withinFilters}) or ${shareAGift} or ${matchId} is not null)`;
-
-  const found = await db
-    .selectFrom('profiles as me')
-    .innerJoin('users', 'users.id', 'me.userId')
-    .leftJoin('profiles as them', (join) => join.on('them.userId', '=', targetId))
-    .leftJoin('users as theirAccount', 'theirAccount.id', 'them.userId')
-    .select([
-      isListed.as('isListed'),
-      matchId.as('matchId'),
-      isVisible.as('isVisible'),
-      'users.status',
-    ])
-    .where('me.userId', '=', viewerId)
-    .executeTakeFirst();
-  if (!found) throw new Refusal('profile_required');
-  // The viewer's own status is read again because a block may have landed since their sign-in check.
-  if (!found.isVisible || found.status !== 'active' || viewerId === targetId) {
-    throw new Refusal('not_found', { message: 'This profile is no longer available.' });
-  }
-  return { isListed: Boolean(found.isListed), matchId: found.matchId };
+export async function requireVisible(scope, viewerId, targetId) {
+  /** @type {RawBuilder<Visibility>} */
+  const query = sql`${visibilityOf(scope, viewerId, targetId)} ${PREPARED}`;
+  return assertVisible((await query.execute(scope.db)).rows[0]);
 }

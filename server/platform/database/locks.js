@@ -14,7 +14,7 @@ export async function takeLock(trx, name) {
 }
 
 /**
- * Whatever changes a member's credits, gifts, swipes, matches or blocks locks the members
+ * Whatever changes a member's credits, gifts, matches or blocks locks the members
  * concerned first. That makes check-then-write safe, and the fixed order avoids deadlocks.
  * @param {Tx} tx
  * @param {string[]} userIds

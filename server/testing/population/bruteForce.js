@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+/** @import { Position } from '../../features/places/grid.js' */
 /** @import { Database } from '../../platform/database/tables.js' */
 
 // Discover's rules written out again from the product's description, to check the real search
@@ -20,13 +21,18 @@ export async function loadBruteForce(db, now) {
   const byId = new Map(people.map((person) => [person.userId, person]));
   const hidden = await readHidden(db, now);
 
-  return (/** @type {string} */ viewerId) => {
+  /**
+   * @param {string} viewerId
+   * @param {Position} [from] by default the viewer's cell
+   */
+  return function shownTo(viewerId, from) {
     const me = /** @type {Person} */ (byId.get(viewerId));
+    const origin = from ? pointAt(from) : me.point;
     const ranked = [];
     for (const them of people) {
       if (!them.isShown || them === me || !wants(me, them) || !wants(them, me)) continue;
       if (me.verifiedOnly && them.verification !== 'verified') continue;
-      const km = Math.round(greatCircleKm(me.point, them.point));
+      const km = Math.round(greatCircleKm(origin, them.point));
       if (km > me.maxDistanceKm || hidden.get(viewerId)?.has(them.userId)) continue;
       const shared = them.causeIds.filter((cause) => me.causeIds.includes(cause)).length;
       ranked.push({ id: them.userId, score: shared * 100 - km, activeAt: them.activeAt });
@@ -40,6 +46,12 @@ export async function loadBruteForce(db, now) {
 /** @type {(one: Person, other: Person) => boolean} */
 const wants = (one, other) =>
   other.age >= one.ageMin && other.age <= one.ageMax && one.seekingGenders.includes(other.gender);
+
+/** @param {Position} position */
+function pointAt(position) {
+  const [lat, lng] = [position.lat, position.lng].map((degrees) => (degrees * Math.PI) / 180);
+  return [Math.cos(lat) * Math.cos(lng), Math.cos(lat) * Math.sin(lng), Math.sin(lat)];
+}
 
 /**
  * From the straight line between two points on the unit sphere.
@@ -65,7 +77,6 @@ async function readPeople(db, now) {
     .select(sql`(extract(epoch from last_active_at) * 1000000)::bigint`.as('activeMicroseconds'))
     .execute();
   return rows.map((row) => {
-    const [lat, lng] = [row.lat, row.lng].map((degrees) => (degrees * Math.PI) / 180);
     const hadBirthday = today.slice(5) >= row.birthDate.slice(5);
     return {
       userId: row.userId,
@@ -74,7 +85,7 @@ async function readPeople(db, now) {
         row.hasVisiblePhoto &&
         !(row.paused || row.absence === 'away' || row.restrictedAt || row.suspendedUntil),
       age: parseInt(today) - parseInt(row.birthDate) - (hadBirthday ? 0 : 1),
-      point: [Math.cos(lat) * Math.cos(lng), Math.cos(lat) * Math.sin(lng), Math.sin(lat)],
+      point: pointAt(row),
       activeAt: Number(row.activeMicroseconds),
       gender: row.gender,
       seekingGenders: row.seekingGenders,

@@ -92,8 +92,8 @@ export async function insertPeople(db, people) {
   const drawn = sql.raw(`user_id, birth_date, gender, seeking_genders, cause_ids, cause_mask,
     lat, lng, max_distance_km, age_min, age_max, verified_only, paused, verification`);
   await sql`
-    insert into profiles (${drawn}, anchor_lat, anchor_lng, display_name, city, bio, photo_paths)
-    select ${drawn}, lat, lng, 'Sam', 'Sampleton', ${BIO.repeat(2)},
+    insert into profiles (${drawn}, display_name, city, bio, photo_paths)
+    select ${drawn}, 'Sam', 'Sampleton', ${BIO.repeat(2)},
       array(select 'photos/' || md5(user_id::text || photo) from generate_series(1, 4) photo)
     from json_populate_recordset(null::profiles, ${json})
   `.execute(db);

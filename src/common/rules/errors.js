@@ -35,6 +35,8 @@ export const ERRORS = /** @type {const} */ ({
   invalid_receipt: [422, 'The store did not confirm this purchase.'],
   rate_limited: [429, 'Too many requests. Try again shortly.'],
   gift_limit: [429, `You can send ${MAX_GIFTS_PER_DAY} gifts in 24 hours. Try again later.`],
+  card_limit: [429, 'You have seen all the profiles that Discover shows in a day.'],
+  like_limit: [429, 'You have sent all of today’s likes.'],
   sandbox_limit: [429, 'This account has reached the limit for test purchases.'],
   internal: [500, 'Something went wrong on our side. Try again.'],
   unavailable: [503, 'The service is briefly unavailable. Try again in a moment.'],

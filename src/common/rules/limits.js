@@ -36,5 +36,5 @@ export const UNUSED_UPLOAD_HOURS = 24;
 
 /** A swiped profile stays out of Discover for this long. */
 export const SWIPE_HIDES_DAYS = 30;
-/** Moves of more than a kilometre in 24 hours; more would let someone map others by distance. */
-export const MAX_MOVES_PER_DAY = 12;
+/** How many cards one request can have checked again. */
+export const MAX_RECHECKED_CARDS = 50;

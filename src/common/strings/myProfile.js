@@ -30,8 +30,6 @@ export const editProfileStrings = {
   done: 'Done',
   save: 'Save changes',
   saved: 'Profile saved.',
-  moveRefused:
-    'Your location has changed too often today, so it stays as it was. Everything else is saved. You can still choose a city.',
   discard: {
     title: 'Discard your changes?',
     message: 'What you changed here has not been saved.',

@@ -56,7 +56,7 @@ export const profileStrings = {
     locate: 'Use my location',
     located: 'Your current location',
     privacy:
-      'Others see your city and a distance, never a map. Distances can still reveal where you are to within a square about 330 m wide. If you’d rather not share that, choose just your city.',
+      'Others see your city and a distance, never a map. Distances can still reveal where you are to within a square about 670 m wide. If you’d rather not share that, choose just your city.',
     denied: 'Location is off, and that’s fine. Search for your city instead.',
     unavailable: 'We couldn’t find your location. Try again, or search for your city.',
     missing: 'Share your location or choose a city.',

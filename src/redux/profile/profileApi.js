@@ -2,7 +2,7 @@ import { api } from '../api';
 import { meChanged } from '../me/slice';
 
 /** @import { UnknownAction } from '@reduxjs/toolkit' */
-/** @import { City, OwnPhoto, Page, ProfileChanges, SavedProfile } from '../../common/rules' */
+/** @import { City, OwnPhoto, OwnProfile, Page, ProfileChanges } from '../../common/rules' */
 /** @import { Mutation, Query } from '../api' */
 /** @import { Thunk } from '../types' */
 
@@ -10,26 +10,24 @@ import { meChanged } from '../me/slice';
 const saveWith = (method) => ({
   query: (/** @type {ProfileChanges} */ body) => ({ url: '/me/profile', method, body }),
   // 'Me' too, because a new birth date or new photos can cost the badge.
-  invalidatesTags: (/** @type {SavedProfile | undefined} */ saved) =>
+  invalidatesTags: (/** @type {OwnProfile | undefined} */ saved) =>
     saved ? /** @type {const} */ (['Me', 'Discover', 'Profile']) : [],
   /**
    * @param {ProfileChanges} _changes
-   * @param {{ dispatch: (action: UnknownAction) => void, queryFulfilled: Promise<{ data: SavedProfile }> }} request
+   * @param {{ dispatch: (action: UnknownAction) => void, queryFulfilled: Promise<{ data: OwnProfile }> }} request
    */
   async onQueryStarted(_changes, { dispatch, queryFulfilled }) {
     const saved = await queryFulfilled.catch(() => null);
-    if (!saved) return;
-    const { moveRefused: _moveRefused, ...profile } = saved.data;
-    dispatch(meChanged({ profile }));
+    if (saved) dispatch(meChanged({ profile: saved.data }));
   },
 });
 
 export const profileApi = api.injectEndpoints({
   endpoints: (build) => ({
-    /** @type {Mutation<SavedProfile, ProfileChanges>} */
+    /** @type {Mutation<OwnProfile, ProfileChanges>} */
     createProfile: build.mutation(saveWith('PUT')),
 
-    /** @type {Mutation<SavedProfile, ProfileChanges>} */
+    /** @type {Mutation<OwnProfile, ProfileChanges>} */
     updateProfile: build.mutation(saveWith('PATCH')),
 
     /** @type {Query<Page<City>, string>} */

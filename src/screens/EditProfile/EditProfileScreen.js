@@ -28,14 +28,14 @@ export function EditProfileScreen() {
 function Editor({ me, profile }) {
   const navigation = useNavigation();
   const editing = useEditProfile(me, profile);
-  const { form, queue, outcome, badge } = editing;
+  const { form, queue, isDone, badge } = editing;
   const { control, formState } = form;
   const [firstError] = Object.values(formState.errors);
 
   // After the render that lifts the guard, which would otherwise ask about saved changes.
   useEffect(() => {
-    if (outcome === 'saved') navigation.goBack();
-  }, [outcome, navigation]);
+    if (isDone) navigation.goBack();
+  }, [isDone, navigation]);
 
   return (
     <Screen
@@ -44,7 +44,6 @@ function Editor({ me, profile }) {
         <>
           {/* The field itself may be scrolled out of view. */}
           <Banner tone="error" message={editing.holdUp ?? firstError?.message} />
-          {outcome === 'moveRefused' && <Banner message={strings.moveRefused} />}
           <Button label={strings.save} busy={editing.saving} onPress={editing.submit} />
         </>
       }

@@ -30,7 +30,7 @@ function badgeWarning({ verification: { status }, comparedPhotoPaths }, { birthD
 export function useEditProfile(me, profile) {
   const dispatch = useAppDispatch();
   const [saved, setSaved] = useState(() => toValues(profile));
-  const [outcome, setOutcome] = useState(/** @type {'saved' | 'moveRefused' | null} */ (null));
+  const [isDone, setDone] = useState(false);
   const [warning, setWarning] = useState(/** @type {string | undefined} */ (undefined));
   const [heldUp, setHeldUp] = useState(false);
   const [update, { isLoading: saving }] = useUpdateProfileMutation();
@@ -45,12 +45,11 @@ export function useEditProfile(me, profile) {
     const values = toValues(data);
     setSaved(values);
     form.reset(values);
-    setOutcome(data.moveRefused ? 'moveRefused' : 'saved');
-    if (!data.moveRefused) dispatch(toastShown(strings.saved, 'success'));
+    setDone(true);
+    dispatch(toastShown(strings.saved, 'success'));
   }
 
   const submit = form.handleSubmit(async () => {
-    setOutcome(null);
     setHeldUp(Boolean(queue.holdUp));
     if (queue.holdUp) return;
     const loss = badgeWarning(me, changes());
@@ -61,7 +60,7 @@ export function useEditProfile(me, profile) {
   return {
     form,
     queue,
-    outcome,
+    isDone,
     saving,
     hasUnsaved: () => Object.keys(changes()).length > 0 || queue.uploads.length > 0,
     holdUp: heldUp ? queue.holdUp : undefined,

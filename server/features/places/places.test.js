@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql } from 'kysely';
+import { createRandom } from '../../testing/population/random.js';
 import { ok, refused, startServer } from '../../testing/server.js';
+import { loadCards } from '../profiles/cards.js';
+import { encryptOldPositions } from './encryptOldPositions.js';
+import { snap } from './grid.js';
 import { importCities } from './importCities.js';
 
 const server = await startServer();
@@ -111,6 +115,8 @@ test('a position is named on its own side of a border, and by its country far fr
     Detroit: [42.331, -83.046],
     'Jersey City': [40.7178, -74.0431],
     'New York City': [40.7128, -74.006],
+    Camden: [39.94, -75.115],
+    Washington: [38.9, -77.03],
     Tijuana: [32.53, -117.03],
     Kehl: [48.573, 7.815],
     London: [51.52, -0.1],
@@ -131,4 +137,82 @@ test('a database that holds the cities of 1.0.0 gets the present ones', async ()
   const { rows } = await sql`
     select avg((region is null)::int)::float8 as share from cities`.execute(server.db);
   assert.ok(rows[0].share < 0.005, `${rows[0].share} of places have no region`);
+});
+
+const KM_PER_DEGREE = 111.195;
+/** A point so many kilometres from another, by flat geometry, which is close enough here. */
+const offset = ({ lat, lng }, north, east) => ({
+  lat: lat + north / KM_PER_DEGREE,
+  lng: lng + east / KM_PER_DEGREE / Math.cos((lat * Math.PI) / 180),
+});
+
+test('all that others can read leaves a member anywhere in at least 0.4 km²', async () => {
+  const home = { lat: 51.4613, lng: -0.1156 };
+  // Their distances are staggered by 50 m, so that any move of that size changes one of them.
+  const watchers = await Promise.all(
+    Array.from({ length: 20 }, (_, step) => 3 + step / 20).flatMap((km) => [
+      server.member(offset(home, km, 0)),
+      server.member(offset(home, 0, km)),
+    ]),
+  );
+  async function readingsAt(north, east) {
+    await ok(ada.patch('/me/profile', offset(home, north, east)));
+    const cards = await Promise.all(
+      watchers.map(({ id }) => loadCards(server.context.scope(), id, [ada.id])),
+    );
+    return cards.map((card) => `${card.get(ada.id).distanceKm} ${card.get(ada.id).city}`).join();
+  }
+  const atHome = await readingsAt(0, 0);
+  async function reach(north, east) {
+    let [same, different] = [0, 1];
+    while (different - same > 0.01) {
+      const km = (same + different) / 2;
+      if ((await readingsAt(north * km, east * km)) === atHome) same = km;
+      else different = km;
+    }
+    return same;
+  }
+
+  const [north, south] = [await reach(1, 0), await reach(-1, 0)];
+  const [east, west] = [await reach(0, 1), await reach(0, -1)];
+  for (const up of [north, -south]) {
+    for (const across of [east, -west]) assert.equal(await readingsAt(up, across), atHome);
+  }
+  const area = (north + south) * (east + west);
+  assert.ok(area >= 0.4 && area < 0.5, `${area} km²`);
+});
+
+test('any two points 5 km apart show 5 km both ways, in Discover too, however often they move', async () => {
+  const random = createRandom(14);
+  const ben = await server.member({ maxDistanceKm: 5 });
+  for (let round = 0; round < 30; round++) {
+    const here = { lat: random.between(-60, 60), lng: random.between(-179, 179) };
+    const bearing = random.between(0, 2 * Math.PI);
+    await ok(ada.patch('/me/profile', here));
+    await ok(ben.patch('/me/profile', offset(here, 5 * Math.cos(bearing), 5 * Math.sin(bearing))));
+    const [card] = (await ok(ben.get('/discover'))).items;
+    assert.deepEqual(
+      [card.distanceKm, (await ok(ada.get(`/profiles/${ben.id}`))).distanceKm],
+      [5, 5],
+    );
+  }
+});
+
+test('a position that 1.0.0 stored moves to its cell, and its owner keeps it', async () => {
+  const old = { lat: 48.849, lng: 2.3512 };
+  const profile = server.db.updateTable('profiles').where('userId', '=', ada.id);
+  await profile.set({ ...old, encryptedPosition: null }).execute();
+  await server.db
+    .insertInto('oldPositions')
+    .values({ ...old, userId: ada.id })
+    .execute();
+  await encryptOldPositions(server.context);
+
+  const stored = server.db
+    .selectFrom('profiles')
+    .select(['lat', 'lng'])
+    .where('userId', '=', ada.id);
+  assert.deepEqual(await stored.execute(), [snap(old)]);
+  const { lat, lng } = (await ok(ada.get('/me'))).profile;
+  assert.deepEqual({ lat, lng }, old);
 });
