@@ -64,9 +64,9 @@ export function setUpRestartableServer() {
   let minutesAhead = 0;
 
   /** With `minutesLater`, that much real time has passed for it, which is what tokens go by. */
-  async function start({ minutesLater = 0 } = {}) {
+  async function start({ minutesLater = 0, settings } = {}) {
     minutesAhead += minutesLater;
-    const env = { NODE_OPTIONS: LATER_CLOCK, MINUTES_AHEAD: minutesAhead };
+    const env = { NODE_OPTIONS: LATER_CLOCK, MINUTES_AHEAD: minutesAhead, ...settings };
     demo = await runDemo(COMMAND, ['--empty', '--data', data, '--port', port], env);
     server.url = demo.url;
     ({ port } = new URL(demo.url));

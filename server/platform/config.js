@@ -1,7 +1,8 @@
 import { Type } from 'typebox';
+import { isVersion } from '../../src/common/rules/index.js';
 import { SIGN_IN_AND_PUSH_SETTINGS } from '../adapters/signInAndPush.js';
 import { SetupError } from './errors.js';
-import { countSetting } from './settingTypes.js';
+import { countSetting, mustBe, urlSetting } from './settingTypes.js';
 import { findProblems } from './validation.js';
 
 /** @import { Static, TObject, TProperties } from 'typebox' */
@@ -24,6 +25,13 @@ export const SETTINGS = {
   COMMUNITY_RULES_URL: Type.String(),
   CHILD_SAFETY_URL: Type.String(),
   SUPPORT_URL: Type.String(),
+
+  MINIMUM_APP_VERSION: Type.String({
+    default: '1.0.0',
+    checks: [mustBe(isVersion, 'a version such as 1.1.0')],
+  }),
+  APP_STORE_URL: Type.Optional(urlSetting(['https:'])),
+  PLAY_STORE_URL: Type.Optional(urlSetting(['https:'])),
 
   MEMBER_REQUESTS_PER_MINUTE: countSetting(600),
   ADDRESS_REQUESTS_PER_MINUTE: countSetting(300),

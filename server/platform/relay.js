@@ -1,6 +1,7 @@
 import { EVENTS_MISSED } from '../../src/common/rules/index.js';
 import { SECOND } from './clock.js';
 import { Refusal } from './errors.js';
+import { requireCurrentApp } from './appVersion.js';
 
 /** @import { Server, Socket } from 'socket.io' */
 /** @import { Context } from './context.js' */
@@ -18,7 +19,7 @@ const MAX_SOCKETS = 50;
  * @param {Context} context
  * @param {Authenticate} authenticate
  */
-export function createRelay(io, { events, redis, watch }, authenticate) {
+export function createRelay(io, { config, events, redis, watch }, authenticate) {
   const isConnectedHere = (/** @type {string} */ userId) =>
     io.sockets.adapter.rooms.has(userRoom(userId));
 
@@ -87,6 +88,7 @@ export function createRelay(io, { events, redis, watch }, authenticate) {
      * @param {Socket} socket
      */
     async admit(socket) {
+      requireCurrentApp(config, socket.handshake.auth.appVersion);
       for (;;) {
         const endingsBefore = endings;
         const member = await authenticate(socket.handshake.auth.token);

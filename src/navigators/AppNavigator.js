@@ -9,11 +9,14 @@ import { commonStrings } from '../common/strings/common';
 import { useTheme } from '../common/theme';
 import { OnlineContext } from '../components/feedback/OfflineBanner';
 import { Toast } from '../components/feedback/Toast';
+import { useGetConfigQuery } from '../redux/config/configApi';
+import { selectIsOutdated } from '../redux/config/slice';
 import { selectIsOnline } from '../redux/connection/slice';
 import { useAppDispatch, useAppSelector } from '../redux/hooks';
 import { selectIsModerator, selectMe } from '../redux/me/slice';
 import { selectIsSignedIn } from '../redux/session/slice';
 import { selectToast, toastDismissed } from '../redux/toasts/slice';
+import { UpdateScreen } from '../screens/Update/UpdateScreen';
 import { AccountLoading } from './AccountLoading';
 import { linkingFrom } from './linking';
 import { RootStack } from './RootStack';
@@ -69,6 +72,14 @@ function Routes({ home }) {
   );
 }
 
+function Content() {
+  // The config names the oldest version that the server still serves.
+  useGetConfigQuery();
+  const home = useAppSelector(selectHome);
+  if (useAppSelector(selectIsOutdated)) return <UpdateScreen />;
+  return home ? <Routes home={home} /> : <AccountLoading />;
+}
+
 function Toasts() {
   const dispatch = useAppDispatch();
   const dismiss = useCallback(() => dispatch(toastDismissed()), [dispatch]);
@@ -77,12 +88,11 @@ function Toasts() {
 
 export function AppNavigator() {
   const { dark } = useTheme();
-  const home = useAppSelector(selectHome);
   const online = useAppSelector(selectIsOnline);
   return (
     <OnlineContext value={online}>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-      {home ? <Routes home={home} /> : <AccountLoading />}
+      <Content />
       <Toasts />
     </OnlineContext>
   );

@@ -3,6 +3,7 @@ import { api } from './api';
 import { draftsSlice } from './chat/drafts';
 import { outboxSlice } from './chat/outbox';
 import { chatsSlice } from './chat/slice';
+import { outdatedSlice } from './config/slice';
 import { connectionSlice } from './connection/slice';
 import { purchasesSlice } from './credits/slice';
 import { matchesSlice } from './matches/slice';
@@ -21,6 +22,7 @@ import { toastsSlice } from './toasts/slice';
 const combined = combineSlices(
   api,
   connectionSlice,
+  outdatedSlice,
   meSlice,
   sessionSlice,
   toastsSlice,
@@ -66,7 +68,7 @@ const KEPT_AFTER_EXPIRY = ['swipes', 'drafts', 'outbox', 'profileDraft'];
  * What is not an account's data. The API cache is emptied by its own action.
  * @type {(keyof State)[]}
  */
-const ALWAYS_KEPT = ['api', 'connection', 'push', 'session'];
+const ALWAYS_KEPT = ['api', 'connection', 'outdated', 'push', 'session'];
 
 /**
  * @param {State} state

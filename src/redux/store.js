@@ -8,6 +8,7 @@ import { reportError } from '../utils/device/crashReports';
 import { tokenStore as deviceTokenStore } from '../utils/device/tokenStore';
 import { createNetwork } from '../utils/network/createNetwork';
 import { api } from './api';
+import { updateRequired } from './config/slice';
 import { cameOnline, networkChanged, wentOffline } from './connection/slice';
 import { requestUnconfirmed } from './connection/unconfirmed';
 import { appBackgrounded, appForegrounded, appLaunched } from './lifecycle';
@@ -40,6 +41,7 @@ export function createStore({
       // A newer server may send events that this version has never heard of.
       if (name in serverEvent) store.dispatch({ type: serverEvent[name].type, payload });
     },
+    onOutdated: () => void store.dispatch(updateRequired()),
     isOnline: () => store.getState().connection.online,
     onUnconfirmed: (key) => void store.dispatch(requestUnconfirmed(key)),
     onReachable(reachable) {

@@ -32,7 +32,7 @@ export function recordRequestOutcomes(api, { scope }) {
       body: isJson && payload ? JSON.parse(String(payload)) : null,
       cookies: /** @type {string | string[] | undefined} */ (reply.getHeader('set-cookie')),
     };
-    return void recordOutcome(scope(), key, reply.statusCode < 400 ? sent : null)
+    return void recordOutcome(scope(), key, reply.statusCode, sent)
       // The work is done, and its reply will most likely arrive.
       .catch((err) => request.log.error({ err }, "A request's outcome could not be recorded"))
       .then(() => done());

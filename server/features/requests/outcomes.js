@@ -1,11 +1,14 @@
 import { EncryptJWT, jwtDecrypt } from 'jose';
 import { REQUEST_OUTCOME_HOURS } from '../../../src/common/rules/index.js';
-import { HOUR, before } from '../../platform/clock.js';
+import { HOUR, MINUTE, before } from '../../platform/clock.js';
 import { keyedHash } from '../../platform/keys.js';
 
 /** @import { Scope } from '../../platform/context.js' */
 
 /** @typedef {{ body: unknown, cookies?: string | string[] }} Reply */
+
+/** A request that is still marked as running by then was most likely on a process that died. */
+const ABANDONED_AFTER = 2 * MINUTE;
 
 /** @type {(scope: Scope, key: string) => string} */
 const hashOf = ({ keys }, key) => keyedHash(keys.requests, `row ${key}`);
@@ -33,17 +36,22 @@ export async function claimKey(scope, key, status) {
 /**
  * @param {Scope} scope
  * @param {string} key
- * @param {Reply | null} reply null if the request was refused or failed
+ * @param {number} httpStatus
+ * @param {Reply} reply
  */
-export async function recordOutcome(scope, key, reply) {
+export async function recordOutcome(scope, key, httpStatus, reply) {
+  // A fault on our side may have come after the commit.
+  const failure = httpStatus < 500 ? 'not_done' : 'unknown';
+  const status = httpStatus < 400 ? 'done' : failure;
   const sealedReply =
-    reply &&
-    (await new EncryptJWT(reply)
-      .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
-      .encrypt(secretOf(scope, key)));
+    status !== 'done'
+      ? null
+      : await new EncryptJWT(reply)
+          .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
+          .encrypt(secretOf(scope, key));
   await scope.db
     .updateTable('requestOutcomes')
-    .set({ status: reply ? 'done' : 'not_done', sealedReply })
+    .set({ status, sealedReply })
     .where('keyHash', '=', hashOf(scope, key))
     .execute();
 }
@@ -55,13 +63,17 @@ export async function recordOutcome(scope, key, reply) {
  */
 export async function outcomeOf(scope, key) {
   await claimKey(scope, key, 'not_done');
-  const { status, sealedReply } = await scope.db
+  const { status, sealedReply, createdAt } = await scope.db
     .selectFrom('requestOutcomes')
-    .select(['status', 'sealedReply'])
+    .select(['status', 'sealedReply', 'createdAt'])
     .where('keyHash', '=', hashOf(scope, key))
     .executeTakeFirstOrThrow();
   const opened = sealedReply ? await jwtDecrypt(sealedReply, secretOf(scope, key)) : undefined;
-  return { status, reply: /** @type {Reply | undefined} */ (opened?.payload) };
+  const isAbandoned = status === 'running' && createdAt < before(scope.realNow, ABANDONED_AFTER);
+  return {
+    status: isAbandoned ? /** @type {const} */ ('unknown') : status,
+    reply: /** @type {Reply | undefined} */ (opened?.payload),
+  };
 }
 
 /** @type {import('../../platform/jobs.js').Job} */

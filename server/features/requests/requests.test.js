@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { REFRESH_COOKIE_HEADER, REQUEST_KEY_HEADER } from '../../../src/common/rules/index.js';
+import { MINUTE, before } from '../../platform/clock.js';
 import { ok, refused, startServer } from '../../testing/server.js';
+import { claimKey } from './outcomes.js';
 
 const server = await startServer();
 const ada = await server.member();
@@ -54,4 +56,19 @@ test("a browser's lost cookie comes with the outcome, and a deletion's outcome n
 
   await ok(ben.request('DELETE', '/me', undefined, { [REQUEST_KEY_HEADER]: deletion }));
   assert.deepEqual(await ok(ask(deletion)), { status: 'done', reply: null });
+});
+
+test('after a fault on our side, or a process that died, the outcome is not guessed', async () => {
+  const [failed, abandoned] = [randomUUID(), randomUUID()];
+  const unsetUp = { [REQUEST_KEY_HEADER]: failed };
+  await refused(
+    server.stranger.post('/auth/google', { idToken: 'x' }, unsetUp),
+    503,
+    'not_configured',
+  );
+  assert.deepEqual(await ok(ask(failed)), { status: 'unknown' });
+
+  const scope = server.app.context.scope();
+  await claimKey({ ...scope, realNow: before(scope.realNow, 3 * MINUTE) }, abandoned, 'running');
+  assert.deepEqual(await ok(ask(abandoned)), { status: 'unknown' });
 });

@@ -2,6 +2,6 @@ import { Type } from 'typebox';
 import { OneOf } from '../../platform/http/schemas.js';
 
 export const RequestOutcome = Type.Object({
-  status: OneOf(['running', 'done', 'not_done']),
+  status: OneOf(['running', 'done', 'not_done', 'unknown']),
   reply: Type.Optional(Type.Unknown({ description: 'With `done`: the body that was sent' })),
 });

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { Type } from 'typebox';
 import { SECOND } from '../../platform/clock.js';
 import { Refusal } from '../../platform/errors.js';
-import { ANYONE, UNMETERED } from '../../platform/http/access.js';
+import { ANYONE, ANY_APP_VERSION, UNMETERED } from '../../platform/http/access.js';
 import { PublicConfig } from './schemas.js';
 
 const READY_WITHIN_MS = 3 * SECOND;
@@ -51,6 +51,7 @@ export function serviceRoutes(api, { adapters, config, appFlags, db, redis }) {
   });
 
   api.get('/config', {
+    config: ANY_APP_VERSION,
     schema: {
       summary: 'What the app needs before sign-in',
       security: ANYONE,
@@ -61,6 +62,11 @@ export function serviceRoutes(api, { adapters, config, appFlags, db, redis }) {
       providers: {
         apple: Boolean(adapters.appleSignIn),
         google: adapters.googleSignIn?.clientIds ?? null,
+      },
+      minimumAppVersion: config.MINIMUM_APP_VERSION,
+      storeLinks: {
+        appStore: config.APP_STORE_URL ?? null,
+        playStore: config.PLAY_STORE_URL ?? null,
       },
       links: {
         terms: config.TERMS_URL,

@@ -11,6 +11,8 @@ export const PublicConfig = Type.Object({
       Type.Object({ webClientId: Type.String(), iosClientId: Nullable(Type.String()) }),
     ),
   }),
+  minimumAppVersion: Type.String({ description: 'An older app is refused with `update_required`' }),
+  storeLinks: Type.Object({ appStore: Nullable(Link), playStore: Nullable(Link) }),
   links: Type.Object({
     terms: Link,
     privacy: Link,

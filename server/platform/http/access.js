@@ -1,4 +1,6 @@
 import ipaddr from 'ipaddr.js';
+import { APP_VERSION_HEADER } from '../../../src/common/rules/index.js';
+import { requireCurrentApp } from '../appVersion.js';
 import { Refusal } from '../errors.js';
 
 /** @import { FastifyRequest } from 'fastify' */
@@ -17,6 +19,9 @@ export const MODERATORS = [{ bearer: ['moderator'] }];
 /** A route `config` for what a signed-out app fetches in bulk, or must always reach. */
 export const UNMETERED = { unmetered: true };
 
+/** A route `config` for what an app needs in order to offer its update. */
+export const ANY_APP_VERSION = { anyAppVersion: true };
+
 /** @type {WeakMap<object, Member>} */
 const members = new WeakMap();
 
@@ -31,14 +36,16 @@ export function memberOf(request) {
 }
 
 /**
- * Checks sign-in, role and request rate before a body is read.
+ * Checks the app's version, sign-in, role and request rate before a body is read.
  * @param {Api} api
  * @param {Context} context
  * @param {Authenticate} authenticate
  */
-export function guardRoutes(api, { limits }, authenticate) {
+export function guardRoutes(api, { config: settings, limits }, authenticate) {
   api.addHook('onRequest', async (request) => {
     const { schema, config } = request.routeOptions;
+    if (!('anyAppVersion' in config))
+      requireCurrentApp(settings, request.headers[APP_VERSION_HEADER]);
     if (schema?.security === ANYONE) {
       if (!('unmetered' in config)) await limits.addressRequests(networkOf(request.ip));
       return;

@@ -22,7 +22,11 @@ export const CAUSES = /** @type {const} */ ([
 
 export const CAUSE_IDS = CAUSES.map((cause) => cause.id);
 
-/** @param {CauseId} id */
+/**
+ * A cause that is newer than the app is named after its id.
+ * @param {CauseId} id
+ */
 export function causeName(id) {
-  return CAUSES[CAUSE_IDS.indexOf(id)].name;
+  const known = CAUSES.find((cause) => cause.id === id);
+  return known?.name ?? id.charAt(0).toUpperCase() + id.slice(1).replace(/_/g, ' ');
 }

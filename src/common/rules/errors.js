@@ -33,6 +33,7 @@ export const ERRORS = /** @type {const} */ ({
   invalid_video: [422, 'That file is not a playable video. Use an MP4, MOV or WebM.'],
   video_too_long: [422, 'That video is too long.'],
   invalid_receipt: [422, 'The store did not confirm this purchase.'],
+  update_required: [426, 'Update the app to continue.'],
   rate_limited: [429, 'Too many requests. Try again shortly.'],
   gift_limit: [429, `You can send ${MAX_GIFTS_PER_DAY} gifts in 24 hours. Try again later.`],
   card_limit: [429, 'You have seen all the profiles that Discover shows in a day.'],

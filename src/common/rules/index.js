@@ -14,4 +14,5 @@ export * from './requests.js';
 export * from './safety.js';
 export * from './signIn.js';
 export * from './text.js';
+export * from './version.js';
 export * from './words/index.js';

@@ -13,9 +13,12 @@ export const commonStrings = {
   offline: 'You’re offline. We’ll reconnect on our own.',
   unreachable: 'We can’t reach the server. Check your connection and try again.',
   unconfirmed:
-    'The connection dropped, so we don’t know yet whether that went through. We’ll tell you when it’s back, and trying again won’t do it twice.',
-  doneAfterAll: 'You’re back online. That did go through.',
-  notDone: 'You’re back online. That didn’t go through, so try it again.',
+    'The connection dropped, so we don’t know yet whether that went through. We’ll check and tell you.',
+  outcomes: {
+    done: 'You’re back online. That did go through.',
+    not_done: 'You’re back online. That didn’t go through, so try it again.',
+    unknown: 'We couldn’t confirm whether that went through. Have a look before trying again.',
+  },
   unexpected: 'Something went wrong. Try again.',
   loadFailedTitle: 'That didn’t load',
   offlineTitle: 'No connection',

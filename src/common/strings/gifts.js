@@ -1,19 +1,23 @@
 import { GIFT_LIFETIME_DAYS } from '../rules';
 import { commonStrings } from './common';
 import { inSentence } from './inSentence';
+import { withFallback } from './withFallback';
 
 /** @import { Gift, GiftTypeId } from '../rules' */
 
 const { credits } = commonStrings;
 
 /** @type {Record<GiftTypeId, { title: string, one: string, many: string }>} */
-export const giftNames = {
-  kitten: { title: 'Kitten', one: 'kitten', many: 'kittens' },
-  puppy: { title: 'Puppy', one: 'puppy', many: 'puppies' },
-  rose: { title: 'Rose', one: 'rose', many: 'roses' },
-  cocktail: { title: 'Cocktail', one: 'cocktail', many: 'cocktails' },
-  diamond: { title: 'Diamond', one: 'diamond', many: 'diamonds' },
-};
+export const giftNames = withFallback(
+  {
+    kitten: { title: 'Kitten', one: 'kitten', many: 'kittens' },
+    puppy: { title: 'Puppy', one: 'puppy', many: 'puppies' },
+    rose: { title: 'Rose', one: 'rose', many: 'roses' },
+    cocktail: { title: 'Cocktail', one: 'cocktail', many: 'cocktails' },
+    diamond: { title: 'Diamond', one: 'diamond', many: 'diamonds' },
+  },
+  { title: 'Gift', one: 'gift', many: 'gifts' },
+);
 
 export const sendGiftStrings = {
   recipient: (/** @type {string} */ name) => `For ${name}`,

@@ -1,4 +1,5 @@
 import { REPORTABLE_DAYS } from '../rules';
+import { withFallback } from './withFallback';
 
 /** @import { ReportReason } from '../rules' */
 
@@ -18,13 +19,16 @@ export const safetyStrings = {
   reasonQuestion: 'What’s wrong?',
   reasonMissing: 'Choose what’s wrong.',
   /** @type {Record<ReportReason, { title: string, hint: string }>} */
-  reasons: {
-    abuse: { title: 'Abuse or harassment', hint: 'Threats, hate or unwanted sexual content' },
-    fake: { title: 'Fake profile', hint: 'Someone else’s photos, or not who they say' },
-    spam: { title: 'Spam or scam', hint: 'Selling something, or asking for money' },
-    underage: { title: 'Under 18', hint: 'They look or say they are underage' },
-    other: { title: 'Something else', hint: 'Here or in person' },
-  },
+  reasons: withFallback(
+    {
+      abuse: { title: 'Abuse or harassment', hint: 'Threats, hate or unwanted sexual content' },
+      fake: { title: 'Fake profile', hint: 'Someone else’s photos, or not who they say' },
+      spam: { title: 'Spam or scam', hint: 'Selling something, or asking for money' },
+      underage: { title: 'Under 18', hint: 'They look or say they are underage' },
+      other: { title: 'Something else', hint: 'Here or in person' },
+    },
+    { title: 'Another reason', hint: '' },
+  ),
   details: 'What happened? (optional)',
   detailsHint: 'Your recent messages and any gift note go with the report.',
   emergency: 'If you are in danger right now, call your local emergency number.',

@@ -1,5 +1,6 @@
 import { commonStrings } from './common';
 import { giftNames } from './gifts';
+import { withFallback } from './withFallback';
 
 /** @import { GiftTypeId, LedgerEntry } from '../rules' */
 
@@ -40,14 +41,17 @@ export const storeStrings = {
   history: 'History',
   noHistory: 'Your purchases and gifts will be listed here.',
   /** @type {Record<LedgerEntry['kind'], string>} */
-  entries: {
-    pack: 'Credits bought',
-    grant: 'Credits granted',
-    gift: 'Gift sent',
-    gift_refund: 'Gift refunded',
-    store_refund: 'Purchase refunded by the store',
-    refund_reversal: 'Store refund reversed',
-  },
+  entries: withFallback(
+    {
+      pack: 'Credits bought',
+      grant: 'Credits granted',
+      gift: 'Gift sent',
+      gift_refund: 'Gift refunded',
+      store_refund: 'Purchase refunded by the store',
+      refund_reversal: 'Store refund reversed',
+    },
+    'Balance changed',
+  ),
   change: (/** @type {number} */ delta) =>
     `${delta < 0 ? '−' : '+'}${Math.abs(delta).toLocaleString('en')}`,
 };

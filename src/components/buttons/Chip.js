@@ -61,6 +61,8 @@ export function Chip({
     </>
   );
 
+  // A status that is newer than the app has no label.
+  if (!label) return null;
   if (!onPress) {
     const spoken = spokenLabel && { accessible: true, 'aria-label': spokenLabel };
     return (

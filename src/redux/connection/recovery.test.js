@@ -1,5 +1,6 @@
 // Nobody presses anything to bring the app back in these tests.
 import { screen, waitFor } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
 import { launchApp, reaches, startStore } from '../../../jest/app';
 import { say, storedMessages } from '../../../jest/chat';
 import { asyncStorage, messaging, network, system } from '../../../jest/fakes';
@@ -107,4 +108,30 @@ test('a token that expired in the background is renewed once, for requests and s
   );
   expect(count('POST /api/auth/refresh')).toBe(1);
   expect(app.store.getState().session.status).toBe('signedIn');
+});
+
+test('an app that the server no longer serves offers its update, and keeps its outbox', async () => {
+  const { me, match, app } = await openChat();
+  const storeLinks = { ios: 'https://apps.example/ios', android: 'https://apps.example/android' };
+  await serverProcess.stop();
+  await send('Still there?');
+  await serverProcess.start({
+    settings: {
+      MINIMUM_APP_VERSION: '99.0.0',
+      APP_STORE_URL: storeLinks.ios,
+      PLAY_STORE_URL: storeLinks.android,
+    },
+  });
+
+  await sees('Time to update');
+  await press(/^Update/);
+  expect(Linking.openURL).toHaveBeenCalledWith(storeLinks[Platform.OS]);
+  await app.close();
+  expect(await bodies(me, match)).toEqual([]);
+
+  // The updated app meets the minimum, as this one does again without the setting.
+  await serverProcess.stop();
+  await serverProcess.start();
+  await launchApp();
+  await waitFor(async () => expect(await bodies(me, match)).toEqual(['Still there?']));
 });

@@ -10,7 +10,8 @@ import { cameOnline, selectIsOnline } from './slice';
 /** @import { PayloadActionCreator } from '@reduxjs/toolkit' */
 /** @import { RequestOutcome } from '../../common/rules' */
 
-const ASK_EVERY_MS = 15_000;
+const TONES = /** @type {const} */ ({ done: 'success', not_done: 'error', unknown: 'info' });
+const ASK_EVERY_MS = 5000;
 /** Well within the time for which the server remembers. */
 const ASK_FOR_MS = (REQUEST_OUTCOME_HOURS / 2) * 3_600_000;
 
@@ -36,10 +37,9 @@ export function listenToUnconfirmed(listen) {
         if (!selectIsOnline(getState())) continue;
         const answer = await network.request(outcomeRequest(key)).catch(() => undefined);
         const status = /** @type {RequestOutcome | undefined} */ (answer)?.status;
-        if (status === 'not_done') return void dispatch(toastShown(commonStrings.notDone, 'error'));
-        if (status !== 'done') continue;
+        if (!status || status === 'running') continue;
         dispatch(api.util.invalidateTags([...TAGS]));
-        return void dispatch(toastShown(commonStrings.doneAfterAll, 'success'));
+        return void dispatch(toastShown(commonStrings.outcomes[status], TONES[status]));
       }
     },
   });

@@ -37,7 +37,7 @@ test('with no way to ask, the outcome is told on reconnecting, and a retry is no
 
   network.goOnline();
   await reaches(app, {
-    toast: { message: commonStrings.doneAfterAll },
+    toast: { message: commonStrings.outcomes.done },
     me: { profile: { bio: 'New' } },
   });
   expect((await save()).data.bio).toBe('New');

@@ -17,7 +17,7 @@ import { createSocket } from './socket';
  * @param {AuthEvents & LostReplyEvents & SocketEvents} events
  */
 export function createNetwork(serverUrl, tokenStore, events) {
-  const send = recoverLostReplies(createHttp(serverUrl, events.onReachable), events);
+  const send = recoverLostReplies(createHttp(serverUrl, events), events);
   const auth = createAuth(send, tokenStore, events);
   return { ...auth, socket: createSocket(serverUrl, auth, events) };
 }

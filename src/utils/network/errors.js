@@ -47,18 +47,21 @@ export function toFailure(error) {
   return isFailure(error) ? error : { code: 'unexpected', message: commonStrings.unexpected };
 }
 
+/** @type {Failure['code'][]} */
+const TEMPORARY = [
+  'offline',
+  'unconfirmed',
+  'unauthorized',
+  'update_required',
+  'rate_limited',
+  'internal',
+  'unavailable',
+];
+
 /**
  * Whether the same call may succeed later, so that a queue should keep it.
  * @param {unknown} error
  */
 export function isTemporary(error) {
-  const temporary = [
-    'offline',
-    'unconfirmed',
-    'unauthorized',
-    'rate_limited',
-    'internal',
-    'unavailable',
-  ];
-  return temporary.includes(toFailure(error).code);
+  return TEMPORARY.includes(toFailure(error).code);
 }

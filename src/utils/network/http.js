@@ -1,6 +1,6 @@
 import axios from 'axios';
 import { DEMO_KEY } from '../../common/config';
-import { ERRORS } from '../../common/rules';
+import { APP_VERSION, APP_VERSION_HEADER, ERRORS } from '../../common/rules';
 import { toFormData } from '../device/localFile';
 import { ApiError, isFailure, offlineError } from './errors';
 
@@ -35,13 +35,23 @@ export const HEALTH_CHECK = { url: '/health', anonymous: true };
 /** @typedef {(request: Request) => Promise<unknown>} Send resolves to the answer's body */
 
 /**
+ * @typedef {object} HttpEvents
+ * @property {(reachable: boolean) => void} onReachable told after every call
+ * @property {() => void} onOutdated the server no longer serves this version of the app
+ */
+
+/**
  * Plain HTTP: every call has a timeout, and every refusal is an ApiError.
  * @param {string} serverUrl
- * @param {(reachable: boolean) => void} onReachable told after every call
+ * @param {HttpEvents} events
  * @returns {Send}
  */
-export function createHttp(serverUrl, onReachable) {
-  const client = axios.create({ baseURL: serverUrl, validateStatus: null });
+export function createHttp(serverUrl, { onReachable, onOutdated }) {
+  const client = axios.create({
+    baseURL: serverUrl,
+    validateStatus: null,
+    headers: { [APP_VERSION_HEADER]: APP_VERSION },
+  });
 
   return async (request) => {
     const { url, method, params, body, file, onProgress, demo, headers, signal } = request;
@@ -74,6 +84,7 @@ export function createHttp(serverUrl, onReachable) {
     const reachable = succeeded || isFailure(data);
     onReachable(reachable);
     if (!reachable) throw offlineError();
+    if (!succeeded && data.code === 'update_required') onOutdated();
     if (!succeeded) throw new ApiError(data);
     return data === '' ? null : data;
   };

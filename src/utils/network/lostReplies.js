@@ -17,7 +17,7 @@ import { HEALTH_CHECK } from './http';
 const ASK_EVERY_MS = 1000;
 const ASK_TIMEOUT_MS = 5000;
 /** How long a caller is kept waiting, while the server is out of reach and while it is still busy. */
-const PATIENCE_MS = { unreachable: 2500, running: 60_000 };
+const PATIENCE_MS = { unreachable: 2500, running: 20_000 };
 
 /**
  * @param {string} key
@@ -38,7 +38,7 @@ const fingerprintOf = ({ method, url, body, file }) =>
 
 /**
  * Wraps `send` so that it fails as `offline` only if nothing was changed, and as `unconfirmed` if
- * the server cannot be asked.
+ * the server cannot say, or cannot be asked.
  * @param {Send} send
  * @param {LostReplyEvents} events
  * @returns {Send}
@@ -56,7 +56,7 @@ export function recoverLostReplies(send, { isOnline, onUnconfirmed }) {
     for (;;) {
       const answer = await send(outcomeRequest(key)).catch(() => undefined);
       const outcome = /** @type {RequestOutcome | undefined} */ (answer);
-      if (outcome?.status === 'done' || outcome?.status === 'not_done') return outcome;
+      if (outcome && outcome.status !== 'running') return outcome;
       if (Date.now() - since >= PATIENCE_MS[outcome ? 'running' : 'unreachable']) return undefined;
       await new Promise((resolve) => setTimeout(() => resolve(null), ASK_EVERY_MS));
     }
@@ -75,7 +75,7 @@ export function recoverLostReplies(send, { isOnline, onUnconfirmed }) {
     }
     const outcome = await findOut(key);
     if (outcome?.status === 'done') return outcome.reply;
-    if (outcome) throw offlineError();
+    if (outcome?.status === 'not_done') throw offlineError();
     unconfirmed = { key, fingerprint: fingerprintOf(request) };
     if (request.headers?.authorization) onUnconfirmed(key);
     throw unconfirmedError();

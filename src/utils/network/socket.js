@@ -1,5 +1,5 @@
 import { io } from 'socket.io-client';
-import { EVENTS_MISSED } from '../../common/rules';
+import { APP_VERSION, EVENTS_MISSED } from '../../common/rules';
 import { ApiError, offlineError } from './errors';
 import { HEALTH_CHECK } from './http';
 
@@ -16,6 +16,7 @@ const AFTER_REFUSAL_MS = 2_000;
  * @property {() => void} onDisconnect
  * @property {(name: keyof ServerEvents, payload: unknown) => void} onEvent
  * @property {(reachable: boolean) => void} onReachable
+ * @property {() => void} onOutdated
  */
 
 /**
@@ -29,7 +30,8 @@ const AFTER_REFUSAL_MS = 2_000;
  * @param {Auth} auth
  * @param {SocketEvents} events
  */
-export function createSocket(serverUrl, auth, { onConnect, onDisconnect, onEvent, onReachable }) {
+export function createSocket(serverUrl, auth, events) {
+  const { onConnect, onDisconnect, onEvent, onOutdated, onReachable } = events;
   /** @type {string | undefined} */
   let token;
   /** @type {string | undefined} */
@@ -47,7 +49,7 @@ export function createSocket(serverUrl, auth, { onConnect, onDisconnect, onEvent
       // With no token the server refuses the handshake, which leads to another try.
       token = await auth.accessToken(refusedToken).catch(() => undefined);
       // The connection may have been replaced meanwhile, and a second handshake would break it.
-      if (engine === socket.io.engine) answer({ token });
+      if (engine === socket.io.engine) answer({ token, appVersion: APP_VERSION });
     },
   });
 
@@ -76,6 +78,7 @@ export function createSocket(serverUrl, auth, { onConnect, onDisconnect, onEvent
   socket.on('connect_error', (/** @type {Error & { data?: ErrorBody }} */ { data }) => {
     // Some networks stop sockets alone, so a plain request says whether the app is offline.
     if (socket.active) return void auth.request(HEALTH_CHECK).catch(() => {});
+    if (data?.code === 'update_required') return onOutdated();
     if (data?.code === 'unauthorized' || data?.code === 'blocked') refusedToken = token;
     // A first refusal is routine: the token expired while the app was in the background.
     connectAfter(wasRefused ? AFTER_REFUSAL_MS : AFTER_DISMISSAL_MS);

@@ -2,7 +2,7 @@
 -- request's key, which only that app holds.
 create table request_outcomes (
   key_hash text primary key,
-  status text not null check (status in ('running', 'done', 'not_done')),
+  status text not null check (status in ('running', 'done', 'not_done', 'unknown')),
   sealed_reply text,
   created_at timestamptz not null
 );
