@@ -138,14 +138,18 @@ test('a receipt that is submitted twice adds its credits once', async ({ member,
 
 test('outside the demo, a browser points to the phone app', async ({ member, open }) => {
   const page = await open(await member());
+  const storeLinks = { appStore: '/api/health?app-store', playStore: null };
   await page.route('**/api/config', async (route) => {
     const config = await (await route.fetch()).json();
-    await route.fulfill({ json: { ...config, demo: false } });
+    await route.fulfill({ json: { ...config, demo: false, storeLinks } });
   });
   await page.goto('/store');
 
   await expect(page.getByText('Credits are bought in the phone app')).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Buy/ })).toHaveCount(0);
+  await expect(page.getByRole('button', { name: /^Buy|Google Play/ })).toHaveCount(0);
+  const opened = page.context().waitForEvent('page');
+  await button(page, 'Get it on the App Store').click();
+  await expect(await opened).toHaveURL(/app-store/);
 });
 
 test('a gift can be chosen, written and sent by keyboard alone', async ({ member, open }) => {

@@ -141,6 +141,7 @@ export const ROUTE_RULES = {
     }),
   ],
   'GET /gifts': [members(200), () => ({ query: 'box=sent' })],
+  'GET /gifts/{id}': [members(404, { owner: 200 }), theGift],
   'POST /gifts/{id}/accept': [members(404, { owner: 200 }), theGift],
   'POST /gifts/{id}/decline': [members(404, { owner: 200 }), theGift],
   'GET /matches': [members(200)],

@@ -7,7 +7,7 @@
 /**
  * @typedef {{
  *   Discover: undefined,
- *   Gifts: undefined,
+ *   Gifts: { box?: 'received' | 'sent' } | undefined,
  *   Matches: undefined,
  *   MyProfile: undefined,
  * }} TabParams
@@ -19,7 +19,7 @@
  *   Onboarding: undefined,
  *   Tabs: NavigatorScreenParams<TabParams> | undefined,
  *   ProfileDetail: { userId: string },
- *   SendGift: { userId: string },
+ *   SendGift: { userId: string, quote?: import('./rules').CauseId },
  *   Store: { forGift?: import('./rules').GiftTypeId } | undefined,
  *   Causes: { charityId?: string } | undefined,
  *   Chat: { matchId: string },

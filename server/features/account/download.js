@@ -75,7 +75,10 @@ function listsOf(scope, userId) {
         where ${sql.ref(owner)} = ${userId} and ${last ? sql`${sql.ref(key)} > ${last.pageKey}` : sql`true`}
         order by page_key`,
     );
-  const gift = 'id, gift_type_id, charity_id, credits_spent, status, created_at, responded_at';
+  const gift = 'id, gift_type_id, charity_id, credits_spent, created_at';
+  // As in the API, a withdrawn gift has expired for its recipient, or it would reveal a block.
+  const asRecipientSees = `case when withdrawn_for is null then status else 'expired' end as status,
+    case when withdrawn_for is null then responded_at end as responded_at`;
 
   const messages = readPages(
     scope,
@@ -93,8 +96,18 @@ function listsOf(scope, userId) {
 
   return {
     swipes: own('swipes', 'swiper_id', 'target_id', 'target_id, action, created_at'),
-    giftsSent: own('gifts', 'sender_id', 'seq', `${gift}, recipient_id, note`),
-    giftsReceived: own('gifts', 'recipient_id', 'seq', `${gift}, sender_id`),
+    giftsSent: own(
+      'gifts',
+      'sender_id',
+      'seq',
+      `${gift}, status, responded_at, recipient_id, note, withdrawn_for`,
+    ),
+    giftsReceived: own(
+      'gifts',
+      'recipient_id',
+      'seq',
+      `${gift}, ${asRecipientSees}, sender_id, quote, decline_reason`,
+    ),
     matches: own('match_sides', 'user_id', 'id', 'id, other_id, origin, status, created_at'),
     messages,
     credits: own('credit_ledger', 'user_id', 'id', 'delta, kind, gift_id, created_at'),

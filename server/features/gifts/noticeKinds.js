@@ -15,7 +15,7 @@ export const GIFT_NOTICES = {
     title: 'You have a gift',
     body: 'See who sent it.',
     details: { giftId: Id },
-    path: () => '/gifts',
+    path: () => '/gifts?box=received',
     isCurrent: isStillWaiting,
   }),
 
@@ -24,7 +24,7 @@ export const GIFT_NOTICES = {
     title: 'A gift expires within a day',
     body: 'Accept or decline it while you can.',
     details: { giftId: Id },
-    path: () => '/gifts',
+    path: () => '/gifts?box=received',
     isCurrent: isStillWaiting,
   }),
 

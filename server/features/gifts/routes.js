@@ -2,12 +2,12 @@ import { Type } from 'typebox';
 import { DECLINE_REASON_IDS, GIFT_COSTS } from '../../../src/common/rules/index.js';
 import { memberOf } from '../../platform/http/access.js';
 import { PageOf, pageFields, pageOfList } from '../../platform/http/paging.js';
-import { IdParams, OneOf, UserParams } from '../../platform/http/schemas.js';
+import { ClientId, IdParams, OneOf, UserParams } from '../../platform/http/schemas.js';
 import { Gift } from '../giftRecords/schemas.js';
 import { Match } from '../matches/schemas.js';
 import { acceptGift, declineGift } from './answer.js';
 import { checkGift } from './eligibility.js';
-import { listGifts } from './list.js';
+import { findGift, listGifts } from './list.js';
 import { createRecipientQueue } from './recipientQueue.js';
 import { sendGift } from './send.js';
 import { GiftCheck, GiftOrder, ListedGift } from './schemas.js';
@@ -60,15 +60,26 @@ export function giftRoutes(api, { scope, transact }) {
 
   api.get('/gifts', {
     schema: {
-      summary: 'Gifts that I received or sent, newest first',
+      summary: 'Gifts that I received or sent, by default newest first',
       querystring: Type.Object({
         box: OneOf(['received', 'sent']),
         status: Type.Optional(OneOf(['sent'])),
+        clientId: Type.Optional(ClientId),
+        order: Type.Optional(OneOf(['newest', 'oldest'])),
         ...pageFields(),
       }),
       response: { 200: PageOf(ListedGift) },
     },
     handler: (request) => listGifts(scope(), memberOf(request).id, request.query),
+  });
+
+  api.get('/gifts/:id', {
+    schema: {
+      summary: 'One gift that I sent or received',
+      params: IdParams,
+      response: { 200: ListedGift },
+    },
+    handler: (request) => findGift(scope(), memberOf(request).id, request.params.id),
   });
 
   api.post('/gifts/:id/accept', {

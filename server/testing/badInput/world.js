@@ -125,6 +125,7 @@ export async function startWorld() {
     'POST /api/swipes': newTarget,
     'POST /api/blocks': newTarget,
     'POST /api/gifts': async () => ({ caller: await member({ credits: 50 }) }),
+    'GET /api/gifts/{id}': newGift,
     'POST /api/gifts/{id}/accept': newGift,
     'POST /api/gifts/{id}/decline': newGift,
     'DELETE /api/matches/{id}': async () => ({ id: (await server.match(ada, await member())).id }),

@@ -22,6 +22,7 @@ export const storeStrings = {
   sandbox: 'This demo buys from a sandbox store. No money is taken.',
   sandboxPrice: 'Free',
   phoneOnly: 'Credits are bought in the phone app. Your balance works here too.',
+  phoneApps: { appStore: 'Get it on the App Store', playStore: 'Get it on Google Play' },
   offline: 'Buying credits needs a connection.',
   noPacks: 'The store isn’t selling credits right now. Try again later.',
   unreachable: 'We can’t reach the store. Check your connection and try again.',
@@ -52,6 +53,8 @@ export const storeStrings = {
     },
     'Balance changed',
   ),
+  withdrawal: 'Gift withdrawn to cover a store refund',
+  alreadySpent: 'Its credits were already spent.',
   change: (/** @type {number} */ delta) =>
-    `${delta < 0 ? '−' : '+'}${Math.abs(delta).toLocaleString('en')}`,
+    delta ? `${delta < 0 ? '−' : '+'}${Math.abs(delta).toLocaleString('en')}` : '0',
 };

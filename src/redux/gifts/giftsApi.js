@@ -1,27 +1,48 @@
 import { api } from '../api';
 import { paged } from '../paging';
 
-/** @import { Gift, GiftTypeId, ListedGift, Match } from '../../common/rules' */
-/** @import { Mutation, PagedQuery } from '../api' */
+/** @import { DeclineReason, Gift, GiftCheck, GiftOrder, ListedGift, Match, Page } from '../../common/rules' */
+/** @import { Mutation, PagedQuery, Query } from '../api' */
 
 /** @typedef {'received' | 'sent'} GiftBox */
-/**
- * @typedef {object} GiftOrder
- * @property {string} recipientId
- * @property {GiftTypeId} giftTypeId
- * @property {string} charityId
- * @property {string} note
- * @property {string} clientId the same on every try, so that a lost reply cannot cost twice
- */
 
-/** Received lists only what still needs an answer; an accepted gift lives on in its chat. */
-const BOX_PARAMS = { received: { box: 'received', status: 'sent' }, sent: { box: 'sent' } };
+/**
+ * Received lists only what still needs an answer; an accepted gift lives on in its chat. The oldest
+ * comes first, since it expires first, and so a new gift never moves the one being read.
+ */
+const BOX_PARAMS = {
+  received: { box: 'received', status: 'sent', order: 'oldest' },
+  sent: { box: 'sent' },
+};
 
 export const giftsApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** @type {PagedQuery<ListedGift, GiftBox>} */
     getGifts: build.infiniteQuery({
       ...paged((/** @type {GiftBox} */ box) => ({ url: '/gifts', params: BOX_PARAMS[box] })),
+      providesTags: ['Gifts'],
+    }),
+
+    /** @type {Query<ListedGift, string>} */
+    getGift: build.query({
+      query: (id) => `/gifts/${encodeURIComponent(id)}`,
+      providesTags: ['Gifts'],
+    }),
+
+    /** @type {Query<GiftCheck, string>} */
+    checkGift: build.query({
+      query: (userId) => `/gift-checks/${encodeURIComponent(userId)}`,
+      providesTags: (_check, _error, id) => ['Gifts', { type: 'Profile', id }],
+      keepUnusedDataFor: 0,
+    }),
+
+    /**
+     * The gift that a try made, if it made one. `attemptId` keeps an earlier try's answer from
+     * being used for a later one.
+     * @type {Query<Page<ListedGift>, { clientId: string, attemptId?: string }>}
+     */
+    findSentGift: build.query({
+      query: ({ clientId }) => ({ url: '/gifts', params: { box: 'sent', clientId } }),
       providesTags: ['Gifts'],
     }),
 
@@ -38,9 +59,9 @@ export const giftsApi = api.injectEndpoints({
       invalidatesTags: ['Badges', 'Gifts', 'Matches', 'Profile'],
     }),
 
-    /** @type {Mutation<Gift, string>} */
+    /** @type {Mutation<Gift, { giftId: string, reason?: DeclineReason }>} */
     declineGift: build.mutation({
-      query: (giftId) => ({ url: `/gifts/${giftId}/decline`, method: 'POST' }),
+      query: ({ giftId, ...body }) => ({ url: `/gifts/${giftId}/decline`, method: 'POST', body }),
       invalidatesTags: ['Badges', 'Gifts', 'Profile'],
     }),
   }),
@@ -48,6 +69,9 @@ export const giftsApi = api.injectEndpoints({
 
 export const {
   useGetGiftsInfiniteQuery,
+  useGetGiftQuery,
+  useCheckGiftQuery,
+  useFindSentGiftQuery,
   useSendGiftMutation,
   useAcceptGiftMutation,
   useDeclineGiftMutation,

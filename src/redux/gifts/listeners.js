@@ -14,6 +14,5 @@ export function listenToGifts(listen) {
     ],
   );
   // The ledger and the tallies move whenever the balance does.
-  refetchOn(listen, ['Charities', 'Credits'], [serverEvent['credits:changed']]);
-  refetchOn(listen, ['Credits'], [socketConnected]);
+  refetchOn(listen, ['Charities', 'Credits'], [serverEvent['credits:changed'], socketConnected]);
 }

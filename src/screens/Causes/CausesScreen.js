@@ -15,22 +15,22 @@ import {
   useGetCharityQuery,
   useGetMyCharitiesQuery,
 } from '../../redux/charities/charitiesApi';
+import { useLiveFigures } from '../shared/useLiveFigures';
 import { CharityCard } from './CharityCard';
 import { MyShare } from './MyShare';
-
-/** Other members move the tallies, and no event says so. */
-const FRESH = { refetchOnMountOrArgChange: true };
 
 /** @param {import('../../common/routes').ScreenProps<'Causes'>} props */
 export function CausesScreen({ route }) {
   const charityId = route.params?.charityId;
   const edge = useScrollEdge();
-  const charities = useGetCharitiesQuery(undefined, FRESH);
-  const shares = useGetMyCharitiesQuery(undefined, FRESH);
+  const fresh = useLiveFigures();
+  const charities = useGetCharitiesQuery(undefined, fresh);
+  const shares = useGetMyCharitiesQuery(undefined, fresh);
   const listed = charities.data?.find(({ id }) => id === charityId);
   // An old gift can name a charity that is no longer on the list.
   const retired = useGetCharityQuery(
     charityId && charities.data && !listed ? charityId : skipToken,
+    fresh,
   );
   const opened = listed ?? retired.currentData;
   const shareOf = (/** @type {string} */ id) =>

@@ -4,6 +4,7 @@ import { makeStyles } from '../../common/theme';
 import { Avatar } from '../../components/people/Avatar';
 import { CauseChips } from '../../components/people/CauseChips';
 import { GiftMedallion } from '../../components/gifts/GiftMedallion';
+import { GiftQuote } from '../../components/gifts/GiftQuote';
 import { Quote } from '../../components/basics/Quote';
 import { Text } from '../../components/basics/Text';
 import { useAppSelector } from '../../redux/hooks';
@@ -39,6 +40,7 @@ export function Beginning({ match: { gift, profile } }) {
         <Text variant="label" color="accent" align="center">
           {title}
         </Text>
+        <GiftQuote quote={gift.quote} />
         {gift.note && (
           <Quote align="center" style={styles.note}>
             {gift.note}

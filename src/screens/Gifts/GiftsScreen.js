@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { giftsStrings } from '../../common/strings/gifts';
 import { navigationStrings } from '../../common/strings/navigation';
@@ -17,8 +16,8 @@ import { SentGifts } from './SentGifts';
 /** @import { GiftBox } from '../../redux/gifts/giftsApi' */
 
 /** @param {import('../../common/routes').TabProps<'Gifts'>} props */
-export function GiftsScreen({ navigation }) {
-  const [box, setBox] = useState(/** @type {GiftBox} */ ('received'));
+export function GiftsScreen({ navigation, route }) {
+  const box = route.params?.box === 'sent' ? 'sent' : 'received';
   const balance = useAppSelector(selectBalance);
   const { data: badges } = useGetBadgesQuery();
 
@@ -43,7 +42,11 @@ export function GiftsScreen({ navigation }) {
       padded={false}
     >
       <View style={styles.tabs}>
-        <SegmentedTabs tabs={tabs} value={box} onChange={setBox} />
+        <SegmentedTabs
+          tabs={tabs}
+          value={box}
+          onChange={(value) => navigation.setParams({ box: value })}
+        />
       </View>
       {box === 'received' ? <ReceivedGifts empty={empty} /> : <SentGifts empty={empty} />}
     </Screen>

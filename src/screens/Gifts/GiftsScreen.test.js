@@ -32,13 +32,59 @@ test('declining asks first, and a failure can be tried again', async () => {
   await sendGift(them, me);
   await press('Decline Noor’s gift');
   await sees('Decline Noor’s gift?');
+  await press(/taking a break/, 'radio');
   network.failNext(/decline/);
   confirm('Decline');
   await sees(/can’t reach the server/);
   confirm('Decline');
 
   await sees('No gifts waiting');
-  expect((await them.call('GET', '/gifts?box=sent')).items).toMatchObject([{ status: 'declined' }]);
+  expect((await them.call('GET', '/gifts?box=sent')).items).toMatchObject([
+    { status: 'declined', declineReason: 'taking_a_break' },
+  ]);
+});
+
+test('later gifts line up below the one being read, and several make a compact list', async () => {
+  const { me, them } = await openGifts();
+  await them.call('PATCH', '/me/profile', { bio: 'I restore old boats.' });
+  await sendGift(them, me);
+  await sees('I restore old boats.');
+  for (const displayName of ['Ivo', 'Jun']) {
+    await sendGift(await createMember({ displayName, credits: 10 }), me);
+    await sees(displayName);
+  }
+  const answerable = () =>
+    screen.queryAllByRole('button', { name: /^Accept/ }).map((one) => one.props.accessibilityLabel);
+  expect(answerable()).toEqual(['Accept Noor’s gift', 'Accept Ivo’s gift']);
+
+  await openTab('Matches');
+  await openTab('Gifts');
+  await press(/^Jun/);
+  expect(answerable()).toEqual(['Accept Jun’s gift']);
+});
+
+test('Sent tells a kind decline, a block and a store’s refund as what they were', async () => {
+  const me = await createMember();
+  const others = [await createMember(), await createMember(), await createMember()];
+  const body = { productId: 'credits_30' };
+  const claim = await server.call('POST', '/demo/receipts', { body, token: me.token });
+  await me.call('POST', '/purchases', claim);
+  const declined = await sendGift(me, others[0]);
+  await others[0].call('POST', `/gifts/${declined.id}/decline`, { reason: 'seeing_someone' });
+  await sendGift(me, others[1]);
+  await me.call('POST', '/blocks', { targetId: others[1].id });
+  await sendGift(me, others[2]);
+  await server.call('POST', '/demo/refunds', { body: { receipt: claim.receipt } });
+  await launchApp({ as: me });
+  await openTab('Gifts');
+  await press('Sent', 'tab');
+
+  await sees(/getting to know someone else/);
+  await sees(/You blocked them before they answered/);
+  await sees('The store refunded the credits that paid for it.');
+  expect(screen.getAllByText('Withdrawn')).toHaveLength(2);
+  await press('0 credits');
+  await sees('Gift withdrawn to cover a store refund');
 });
 
 test('blocking the sender takes the gift away', async () => {

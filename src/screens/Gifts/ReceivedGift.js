@@ -5,6 +5,7 @@ import { Button } from '../../components/buttons/Button';
 import { Card as Surface } from '../../components/layout/Card';
 import { CauseChips } from '../../components/people/CauseChips';
 import { GiftMedallion } from '../../components/gifts/GiftMedallion';
+import { GiftQuote } from '../../components/gifts/GiftQuote';
 import { IconButton } from '../../components/buttons/IconButton';
 import { NameLine } from '../../components/people/NameLine';
 import { Photo } from '../../components/media/Photo';
@@ -21,6 +22,8 @@ import { GiftCharity } from '../shared/GiftCharity';
 import { timeLeft } from './timeLeft';
 
 /** @import { Card, Gift } from '../../common/rules' */
+
+const BIO_LINES = 4;
 
 /**
  * @param {{ gift: Gift, sender: Card, accepting: boolean }
@@ -51,7 +54,18 @@ export function ReceivedGift({ gift, sender, accepting, onOpen, onMore, onAccept
             </Text>
           </View>
         </View>
+        <GiftQuote quote={gift.quote} />
         {gift.note && <Quote>{gift.note}</Quote>}
+        {Boolean(sender.bio) && (
+          <View>
+            <Text variant="caption" color="textMuted">
+              {giftsStrings.about(name)}
+            </Text>
+            <Text variant="small" numberOfLines={BIO_LINES}>
+              {sender.bio}
+            </Text>
+          </View>
+        )}
         <GiftCharity charity={gift.charity} />
         <View style={styles.row}>
           <Button

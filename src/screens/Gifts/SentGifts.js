@@ -1,28 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { DECLINE_REASONS } from '../../common/rules';
 import { giftsStrings } from '../../common/strings/gifts';
-import { makeStyles } from '../../common/theme';
-import { AvatarWithGift } from '../../components/people/AvatarWithGift';
-import { Chip } from '../../components/buttons/Chip';
-import { Icon } from '../../components/basics/Icon';
-import { PagedList } from '../../components/lists/PagedList';
+import { space } from '../../common/theme';
 import { Text } from '../../components/basics/Text';
-import { Touchable } from '../../components/buttons/Touchable';
+import { Chip } from '../../components/buttons/Chip';
+import { PagedList } from '../../components/lists/PagedList';
 import { useGetGiftsInfiniteQuery } from '../../redux/gifts/giftsApi';
 import { formatDay } from '../../utils/format';
+import { GiftRow } from './GiftRow';
 import { timeLeft } from './timeLeft';
 
 /** @import { ListedGift } from '../../common/rules' */
 
-const TONES = /** @type {const} */ ({
-  sent: 'accent',
-  accepted: 'success',
-  declined: 'neutral',
-  expired: 'neutral',
-});
+/** @type {Partial<Record<ListedGift['status'], 'accent' | 'success'>>} */
+const TONES = { sent: 'accent', accepted: 'success' };
 
 /** @param {ListedGift} gift */
 function remarkOn(gift) {
+  if (gift.withdrawnFor) return giftsStrings.withdrawnFor[gift.withdrawnFor];
   if (gift.status === 'sent') return timeLeft(gift);
   if (gift.status === 'expired') return giftsStrings.refunded(gift.creditsSpent);
   return formatDay(gift.respondedAt ?? gift.createdAt);
@@ -44,63 +40,39 @@ export function SentGifts({ empty }) {
 function SentGift({ gift }) {
   /** @type {import('../../common/routes').Navigation} */
   const navigation = useNavigation();
-  const styles = useStyles();
-  const { profile, matchId } = gift;
-
-  const content = (
-    <>
-      <AvatarWithGift photo={profile?.photos[0]} giftTypeId={gift.giftTypeId} />
-      <View style={styles.words}>
-        <Text
-          variant="heading"
-          color={profile ? 'text' : 'textMuted'}
-          align="left"
-          numberOfLines={1}
-        >
-          {profile?.displayName ?? giftsStrings.gonePerson}
-        </Text>
-        <Text variant="small" color="textMuted" align="left">
-          {giftsStrings.giftFor(gift.giftTypeId, gift.charity.name)}
-        </Text>
-        <View style={styles.status}>
-          <Chip tone={TONES[gift.status]} label={giftsStrings.statuses[gift.status]} />
-          <Text variant="small" color="textMuted">
-            {remarkOn(gift)}
-          </Text>
-        </View>
-      </View>
-    </>
-  );
-
-  if (!profile) return <View style={styles.row}>{content}</View>;
-  const open = () =>
+  const { profile, matchId, status, withdrawnFor, declineReason } = gift;
+  const sentence = declineReason && DECLINE_REASONS[declineReason];
+  const open = (/** @type {string} */ userId) =>
     matchId
       ? navigation.navigate('Chat', { matchId })
-      : navigation.navigate('ProfileDetail', { userId: profile.userId });
+      : navigation.navigate('ProfileDetail', { userId });
+
   return (
-    <Touchable onPress={open} style={styles.row}>
-      {content}
-      <Icon name={matchId ? 'chatbubble-outline' : 'chevron-forward'} size={20} color="textMuted" />
-    </Touchable>
+    <GiftRow
+      gift={gift}
+      icon={matchId ? 'chatbubble-outline' : 'chevron-forward'}
+      onPress={profile ? () => open(profile.userId) : undefined}
+    >
+      <View style={styles.status}>
+        <Chip
+          tone={TONES[status]}
+          label={withdrawnFor ? giftsStrings.withdrawn : giftsStrings.statuses[status]}
+        />
+        <Text variant="small" color="textMuted">
+          {remarkOn(gift)}
+        </Text>
+      </View>
+      {sentence && <Text variant="small">{giftsStrings.inQuotes(sentence)}</Text>}
+    </GiftRow>
   );
 }
 
-const useStyles = makeStyles(({ radius, space }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.lg,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderRadius: radius.lg,
-    outlineOffset: -space.xxs,
-  },
-  words: { flex: 1, gap: space.xxs },
+const styles = StyleSheet.create({
   status: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: space.sm,
-    marginTop: space.xs,
+    marginVertical: space.xs,
   },
-}));
+});

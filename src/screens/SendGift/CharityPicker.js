@@ -14,22 +14,23 @@ import { Touchable } from '../../components/buttons/Touchable';
 
 const SUGGESTIONS = 2;
 
-/** @param {{ ranked: RankedCharity[], value: string, onChange: (id: string) => void }} props */
-export function CharityPicker({ ranked, value, onChange }) {
+/** @param {{ ranked: RankedCharity[], value: string, disabled: boolean, onChange: (id: string) => void }} props */
+export function CharityPicker({ ranked, value, disabled, onChange }) {
   const styles = useStyles();
   const [browsing, setBrowsing] = useState(false);
   const shown = ranked.filter(({ charity }, index) => index < SUGGESTIONS || charity.id === value);
 
   /** @type {(detailed: boolean) => (option: RankedCharity) => import('react').ReactNode} */
   const toOption = (detailed) =>
-    function option({ charity, bond }) {
+    function option({ charity, reason }) {
       return (
         <CharityOption
           key={charity.id}
           charity={charity}
-          bond={bond}
+          reason={reason}
           detailed={detailed}
           chosen={charity.id === value}
+          disabled={disabled}
           onPress={() => {
             onChange(charity.id);
             setBrowsing(false);
@@ -44,7 +45,7 @@ export function CharityPicker({ ranked, value, onChange }) {
         <Text variant="label" style={styles.words}>
           {strings.charity}
         </Text>
-        <Touchable onPress={() => setBrowsing(true)} style={styles.all}>
+        <Touchable disabled={disabled} onPress={() => setBrowsing(true)} style={styles.all}>
           <Text variant="label" color="accent">
             {strings.allCharities}
           </Text>
@@ -67,18 +68,24 @@ export function CharityPicker({ ranked, value, onChange }) {
   );
 }
 
-/** @param {RankedCharity & { detailed: boolean, chosen: boolean, onPress: () => void }} props */
-function CharityOption({ charity, bond, detailed, chosen, onPress }) {
+/** @param {RankedCharity & { detailed: boolean, chosen: boolean, disabled: boolean, onPress: () => void }} props */
+function CharityOption({ charity, reason, detailed, chosen, disabled, onPress }) {
   const styles = useStyles();
   return (
-    <Touchable role="radio" aria-checked={chosen} onPress={onPress} style={styles.option}>
+    <Touchable
+      role="radio"
+      aria-checked={chosen}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.option}
+    >
       <CharityLogo charity={charity} />
       <View style={styles.words}>
         <Text variant="bodyStrong" align="left">
           {charity.name}
         </Text>
-        <Text variant="small" color={bond === 'none' ? 'textMuted' : 'accent'}>
-          {strings.bonds[bond](causeName(charity.cause))}
+        <Text variant="small" color={reason === 'none' ? 'textMuted' : 'accent'}>
+          {strings.charityReasons[reason](causeName(charity.cause))}
         </Text>
         {detailed && (
           <Text variant="small" color="textMuted">

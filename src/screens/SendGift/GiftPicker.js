@@ -10,8 +10,8 @@ import { Touchable } from '../../components/buttons/Touchable';
 
 /** @import { GiftTypeId } from '../../common/rules' */
 
-/** @param {{ value: GiftTypeId, balance: number, onChange: (id: GiftTypeId) => void }} props */
-export function GiftPicker({ value, balance, onChange }) {
+/** @param {{ value: GiftTypeId, balance: number, disabled: boolean, onChange: (id: GiftTypeId) => void }} props */
+export function GiftPicker({ value, balance, disabled, onChange }) {
   const styles = useStyles();
   const inView = useIsFocused();
   const rowWidth = Math.min(useWindowDimensions().width, size.column) - 2 * space.lg;
@@ -29,6 +29,7 @@ export function GiftPicker({ value, balance, onChange }) {
             aria-checked={id === value}
             aria-label={sendGiftStrings.option(id, cost)}
             accessibilityHint={affordable ? undefined : sendGiftStrings.needsCredits}
+            disabled={disabled}
             onPress={() => onChange(id)}
             style={[styles.gift, id === value && styles.chosen]}
           >

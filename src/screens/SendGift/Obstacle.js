@@ -7,27 +7,29 @@ import { EmptyState } from '../../components/feedback/StateViews';
 import { toFailure } from '../../utils/network/errors';
 import { useAcceptGift } from '../shared/useAcceptGift';
 
-/** @import { Charity, FullCard } from '../../common/rules' */
+/** @import { Charity, ErrorBody, FullCard } from '../../common/rules' */
 
 /**
  * @typedef {{ kind: 'gone' | 'noCharities' }
- *   | { kind: 'waiting', person: FullCard }
+ *   | { kind: 'refused', person: FullCard, refusal: ErrorBody }
  *   | { kind: 'fromThem', person: FullCard, giftId: string }
  *   | { kind: 'matched', person: FullCard, matchId: string }} Reason
  */
 
 /**
  * Why no gift can go to this person, so that the member hears it before writing a note.
- * @param {FullCard | undefined} person
- * @param {unknown} error from loading them
- * @param {Charity[] | undefined} charities
+ * @param {object} known
+ * @param {FullCard} [known.person]
+ * @param {unknown} known.error from loading them
+ * @param {ErrorBody | null} [known.refusal] what the server says that sending would answer
+ * @param {Charity[]} [known.charities]
  * @returns {Reason | null}
  */
-export function findObstacle(person, error, charities) {
+export function findObstacle({ person, error, refusal, charities }) {
   if (toFailure(error).code === 'not_found') return { kind: 'gone' };
   if (person?.matchId) return { kind: 'matched', person, matchId: person.matchId };
   if (person?.giftFromThemId) return { kind: 'fromThem', person, giftId: person.giftFromThemId };
-  if (person?.giftPending) return { kind: 'waiting', person };
+  if (person && refusal) return { kind: 'refused', person, refusal };
   return charities?.length === 0 ? { kind: 'noCharities' } : null;
 }
 
@@ -58,15 +60,20 @@ export function Obstacle({ obstacle }) {
           action={goBack}
         />
       );
-    case 'waiting':
+    case 'refused': {
+      const needsBadge = obstacle.refusal.code === 'gift_verified_only';
+      const verify = {
+        label: strings.getVerified,
+        onPress: () => navigation.navigate('Verification'),
+      };
       return (
         <EmptyState
           art={art}
-          title={ERRORS.gift_pending[1]}
-          message={strings.waitingMessage(obstacle.person.displayName)}
-          action={goBack}
+          {...strings.refusal(obstacle.refusal, obstacle.person.displayName)}
+          action={needsBadge ? verify : goBack}
         />
       );
+    }
     case 'matched':
       return (
         <EmptyState
@@ -91,7 +98,9 @@ export function Obstacle({ obstacle }) {
           <Button
             variant="quiet"
             label={strings.seeTheirs}
-            onPress={() => navigation.popTo('Tabs', { screen: 'Gifts' })}
+            onPress={() =>
+              navigation.popTo('Tabs', { screen: 'Gifts', params: { box: 'received' } })
+            }
           />
         </EmptyState>
       );

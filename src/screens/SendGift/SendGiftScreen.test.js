@@ -1,8 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { launchApp } from '../../../jest/app';
 import { network } from '../../../jest/fakes';
 import { createMember, sendGift } from '../../../jest/members';
-import { setUpServer } from '../../../jest/server';
+import { server, setUpServer } from '../../../jest/server';
 import { press, sees, type } from '../../../jest/user';
 
 setUpServer();
@@ -10,12 +10,13 @@ setUpServer();
 const NOTE = 'Add a note (optional)';
 const SEND_ROSE = 'Send rose · 10 credits';
 
-async function openGift({ credits = 30 } = {}) {
+async function openGift({ credits = 30, ...theirProfile } = {}) {
   const me = await createMember({ credits, causeIds: ['animals', 'water'] });
   const them = await createMember({
     displayName: 'Noor',
     credits: 10,
     causeIds: ['oceans', 'water'],
+    ...theirProfile,
   });
   const app = await launchApp({ as: me });
   await press('Send a gift to Noor');
@@ -88,12 +89,77 @@ test('a gift whose reply is lost is told as sent, and costs once', async () => {
   expect((await me.call('GET', '/me')).balance).toBe(0);
 });
 
+test('while a gift is unconfirmed nothing can be edited, and then its real state is told', async () => {
+  const { them, sent } = await openGift();
+  await type(NOTE, 'Hello');
+  network.goOfflineAfter('POST /api/gifts');
+  await press(SEND_ROSE);
+  await sees('Checking on your rose');
+  expect(screen.queryByLabelText(NOTE)).toBeNull();
+
+  const [gift] = await sent();
+  await them.call('POST', `/gifts/${gift.id}/decline`);
+  act(network.goOnline);
+  await sees(/It was declined/);
+  await press('Back');
+  await screen.findByRole('button', { name: 'Send a gift to Noor' });
+  expect(screen.queryByText('Leave without sending?')).toBeNull();
+});
+
+test('an unconfirmed gift that never arrived comes back to be sent, as changed', async () => {
+  const { sent } = await openGift();
+  await type(NOTE, 'Hello');
+  network.failNext('POST /api/gifts');
+  for (let count = 0; count < 10; count += 1) network.failNext(/requests\/outcome/);
+  await press(SEND_ROSE);
+  await sees(/wasn’t sent, and no credits were spent/);
+  expect(screen.getByLabelText(NOTE)).toHaveDisplayValue('Hello');
+
+  await type(NOTE, 'Hello again');
+  await press(SEND_ROSE);
+  await sees('Your rose is on its way');
+  expect(await sent()).toMatchObject([{ note: 'Hello again' }]);
+});
+
+test('their favourite charity is preselected, and quoting a line suggests its cause', async () => {
+  const anyone = await createMember({ gender: 'man', seekingGenders: ['man'], paused: true });
+  const favourite = (await anyone.call('GET', '/charities')).items.at(-1);
+  const quote = { causeId: 'oceans', text: 'I grew up beside a reef.' };
+  const { sent } = await openGift({
+    favouriteCharityId: favourite.id,
+    causeNotes: { oceans: quote.text },
+  });
+  expect(screen.getByRole('radio', { name: /Their favourite charity/ })).toBeChecked();
+  await press(/beside a reef/, 'checkbox');
+  await press(SEND_ROSE);
+
+  await sees(/on its way/);
+  expect(await sent()).toMatchObject([{ quote, charity: { cause: 'oceans' } }]);
+});
+
+test('what would be refused is said on opening, before any credits are sold', async () => {
+  const me = await createMember({ credits: 10 });
+  const them = await createMember({ displayName: 'Noor' });
+  await them.call('POST', `/gifts/${(await sendGift(me, them)).id}/decline`);
+  await server.advanceClock(18 * 86400);
+  await launchApp({ as: me });
+  await press('Send a gift to Noor');
+  await sees(/another in 12 days/);
+  expect(screen.queryByText(/Get credits/)).toBeNull();
+
+  await press('Go back');
+  await server.advanceClock(12 * 86400);
+  await them.call('PATCH', '/me/profile', { giftsFromVerifiedOnly: true });
+  await press('Send a gift to Noor');
+  await sees(/takes gifts from verified members only/);
+});
+
 test('a note that is refused stays, with the reason, and leaving asks first', async () => {
   const { sent } = await openGift();
   await type(NOTE, 'x'.repeat(141));
   await press(SEND_ROSE);
   await sees('Use at most 140 characters.');
-  await type(NOTE, 'fuck you');
+  await type(NOTE, 'go kill yourself');
   await press(SEND_ROSE);
   await sees(/rephrase/);
 

@@ -1,23 +1,25 @@
-/** @import { CauseId, Charity } from '../../common/rules' */
+/** @import { Card, CauseId, Charity } from '../../common/rules' */
 
-/** @typedef {{ charity: Charity, bond: 'shared' | 'theirs' | 'none' }} RankedCharity */
+/** Why a charity is suggested, best first. */
+const REASONS = /** @type {const} */ (['favourite', 'shared', 'theirs', 'none']);
 
-const BONDS = ['shared', 'theirs', 'none'];
+/** @typedef {{ charity: Charity, reason: (typeof REASONS)[number] }} RankedCharity */
 
 /**
- * The recipient's causes first, and among those the ones that both people care about.
+ * The recipient's favourite first, then their causes, led by those that both people care about.
  * @param {Charity[]} charities
- * @param {CauseId[]} theirs
- * @param {CauseId[]} mine
+ * @param {Card} recipient
+ * @param {CauseId[]} myCauseIds
  * @returns {RankedCharity[]}
  */
-export function rankCharities(charities, theirs, mine) {
-  /** @type {(cause: CauseId) => RankedCharity['bond']} */
-  function bondOf(cause) {
-    if (!theirs.includes(cause)) return 'none';
-    return mine.includes(cause) ? 'shared' : 'theirs';
+export function rankCharities(charities, recipient, myCauseIds) {
+  /** @type {(charity: Charity) => RankedCharity['reason']} */
+  function reasonFor({ id, cause }) {
+    if (id === recipient.favouriteCharityId) return 'favourite';
+    if (!recipient.causeIds.includes(cause)) return 'none';
+    return myCauseIds.includes(cause) ? 'shared' : 'theirs';
   }
   return charities
-    .map((charity) => ({ charity, bond: bondOf(charity.cause) }))
-    .sort((one, other) => BONDS.indexOf(one.bond) - BONDS.indexOf(other.bond));
+    .map((charity) => ({ charity, reason: reasonFor(charity) }))
+    .sort((one, other) => REASONS.indexOf(one.reason) - REASONS.indexOf(other.reason));
 }

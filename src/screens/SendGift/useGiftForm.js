@@ -2,41 +2,38 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { v4 as newId } from 'uuid';
 import { giftSchema } from '../../common/forms/gift';
 import { showFieldErrors } from '../../common/forms/showFieldErrors';
 import { GIFT_COSTS } from '../../common/rules';
-import { sendGiftStrings } from '../../common/strings/gifts';
-import { useSendGiftMutation } from '../../redux/gifts/giftsApi';
 import { useAppSelector } from '../../redux/hooks';
 import { selectBalance } from '../../redux/me/slice';
 import { toFailure } from '../../utils/network/errors';
 
-/** @import { Gift, GiftTypeId } from '../../common/rules' */
+/** @import { CauseId, FullCard, GiftTypeId } from '../../common/rules' */
+/** @import { RankedCharity } from './rankCharities' */
 
 /**
- * @typedef {object} GiftEvents
- * @property {(unanswered: boolean) => void} onUnanswered whether a try may have reached the server
- * @property {(gift: Gift) => void} onSent
+ * @param {FullCard} person
+ * @param {RankedCharity[]} ranked
+ * @param {import('./useSending').Sending} sending
+ * @param {CauseId} [firstQuotedId] the cause line that the member came from
  */
-
-/**
- * @param {string} recipientId
- * @param {string} firstCharityId
- * @param {GiftEvents} events
- */
-export function useGiftForm(recipientId, firstCharityId, { onUnanswered, onSent }) {
+export function useGiftForm(person, ranked, sending, firstQuotedId) {
   /** @type {import('../../common/routes').Navigation} */
   const navigation = useNavigation();
   const balance = useAppSelector(selectBalance);
-  const [sendGift, { isLoading, error }] = useSendGiftMutation();
-  // A refused gift leaves no trace, so one id serves every try until a gift exists.
-  const [clientId] = useState(() => newId());
+  const [quotedId, setQuotedId] = useState(firstQuotedId);
+  const [hasChosenCharity, setHasChosenCharity] = useState(false);
+
+  /** @param {CauseId | undefined} causeId */
+  const suggestedCharityId = (causeId) =>
+    (ranked.find(({ charity }) => charity.cause === causeId) ?? ranked[0]).charity.id;
+
   const form = useForm({
     resolver: yupResolver(giftSchema),
     defaultValues: {
       giftTypeId: /** @type {GiftTypeId} */ ('rose'),
-      charityId: firstCharityId,
+      charityId: suggestedCharityId(firstQuotedId),
       note: '',
     },
   });
@@ -53,27 +50,39 @@ export function useGiftForm(recipientId, firstCharityId, { onUnanswered, onSent 
     if (GIFT_COSTS[id] > balance) openStore(id);
   }
 
+  /** @param {string} id */
+  function chooseCharity(id) {
+    setHasChosenCharity(true);
+    form.setValue('charityId', id, { shouldValidate: true });
+  }
+
+  /** @param {CauseId | undefined} causeId */
+  function chooseQuote(causeId) {
+    setQuotedId(causeId);
+    if (!hasChosenCharity) form.setValue('charityId', suggestedCharityId(causeId));
+  }
+
   const submit = form.handleSubmit(async (values) => {
-    onUnanswered(true);
-    const answer = await sendGift({ ...values, recipientId, clientId });
-    if (answer.data) return onSent(answer.data);
-    const failure = toFailure(answer.error);
-    if (failure.code === 'unconfirmed')
-      return form.setError('root', { message: sendGiftStrings.unconfirmed });
-    onUnanswered(false);
-    return failure.code === 'insufficient_credits' ? openStore() : showFieldErrors(form, failure);
+    const text = quotedId && person.causeNotes?.[quotedId];
+    const quote = quotedId && text ? { causeId: quotedId, text } : null;
+    const { error } = await sending.send({ ...values, quote, recipientId: person.userId });
+    if (!error) return;
+    const failure = toFailure(error);
+    if (failure.code === 'insufficient_credits') openStore();
+    else showFieldErrors(form, failure);
   });
 
-  // If the reply was lost, the credits may be spent already, and trying again costs no more.
-  const mayBePaid = isLoading || toFailure(error).code === 'unconfirmed';
   return {
     form,
     giftTypeId,
     charityId,
+    quotedId,
     balance,
-    affordable: mayBePaid || GIFT_COSTS[giftTypeId] <= balance,
-    sending: isLoading,
+    // While it is being sent, the balance may already be lower by this very gift.
+    affordable: sending.isSending || GIFT_COSTS[giftTypeId] <= balance,
     chooseGift,
+    chooseCharity,
+    chooseQuote,
     openStore,
     submit,
   };

@@ -10,7 +10,8 @@ import { formatDay, formatTime } from '../../utils/format';
 const PICTURE = 40;
 
 /** @param {{ entry: import('../../common/rules').LedgerEntry }} props */
-export function LedgerRow({ entry: { kind, delta, giftTypeId, createdAt } }) {
+export function LedgerRow({ entry }) {
+  const { kind, delta, giftTypeId, createdAt } = entry;
   const styles = useStyles();
   const picture = giftTypeId ? (
     <GiftMedallion giftTypeId={giftTypeId} size={PICTURE} />
@@ -19,11 +20,14 @@ export function LedgerRow({ entry: { kind, delta, giftTypeId, createdAt } }) {
       <Icon name={kind === 'store_refund' ? 'arrow-undo' : 'sparkles'} size={18} color="credit" />
     </View>
   );
+  const time = `${formatDay(createdAt)}, ${formatTime(createdAt)}`;
+  const isWithdrawal = kind === 'gift_refund' && entry.withdrawnFor === 'store_refund';
+  const isEmptyRefund = kind === 'store_refund' && delta === 0;
   return (
     <ListRow
       leading={picture}
-      title={storeStrings.entries[kind]}
-      subtitle={`${formatDay(createdAt)}, ${formatTime(createdAt)}`}
+      title={isWithdrawal ? storeStrings.withdrawal : storeStrings.entries[kind]}
+      subtitle={isEmptyRefund ? `${time}. ${storeStrings.alreadySpent}` : time}
       trailing={
         <Text variant="bodyStrong" color={delta > 0 ? 'credit' : 'textMuted'}>
           {storeStrings.change(delta)}

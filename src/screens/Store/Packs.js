@@ -20,6 +20,7 @@ import {
   shopAsked,
 } from '../../redux/credits/slice';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { PhoneApps } from './PhoneApps';
 
 /** @import { CreditPackId, GiftTypeId } from '../../common/rules' */
 
@@ -34,8 +35,7 @@ export function Packs() {
   const isOnline = useAppSelector(selectIsOnline);
 
   if (shop.kind === 'connecting') return <SkeletonRows count={CREDIT_PACK_IDS.length} />;
-  if (shop.kind === 'none')
-    return <Banner icon="phone-portrait-outline" message={storeStrings.phoneOnly} />;
+  if (shop.kind === 'none') return <PhoneApps />;
   if (!('prices' in shop)) {
     return (
       <Banner

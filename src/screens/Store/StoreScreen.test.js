@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { launchApp, startStore } from '../../../jest/app';
 import { appStore, network } from '../../../jest/fakes';
-import { createMember } from '../../../jest/members';
+import { createMember, sendGift } from '../../../jest/members';
 import { server, setUpServer } from '../../../jest/server';
 import { openTab, press, sees } from '../../../jest/user';
 import { packChosen } from '../../redux/credits/slice';
@@ -164,6 +164,22 @@ test('a purchase that was refunded before its grant is finished, so its pack sel
   await press(BUY);
   await sees('30 credits added.');
   expect(await grants(member)).toEqual([30]);
+});
+
+test('a refund of credits that were all spent is still in the history', async () => {
+  const member = await createBuyer();
+  const receipt = await appStore.issueReceipt({ productId: 'credits_30' });
+  await member.call('POST', '/purchases', { platform: Platform.OS, receipt });
+  for (const giftTypeId of ['rose', 'cocktail']) {
+    const recipient = await createMember();
+    const { id } = await sendGift(member, recipient, { giftTypeId });
+    await recipient.call('POST', `/gifts/${id}/decline`);
+  }
+  await server.call('POST', '/demo/refunds', { body: { receipt } });
+  await openStore(member);
+
+  await sees('Purchase refunded by the store');
+  await sees(/Its credits were already spent/);
 });
 
 test('a store that cannot be reached can be tried again', async () => {

@@ -1,0 +1,26 @@
+import { Linking } from 'react-native';
+import { storeStrings } from '../../common/strings/store';
+import { Button } from '../../components/buttons/Button';
+import { Banner } from '../../components/feedback/Banner';
+import { useGetConfigQuery } from '../../redux/config/configApi';
+
+const STORES = /** @type {const} */ ([
+  { id: 'appStore', icon: 'logo-apple' },
+  { id: 'playStore', icon: 'logo-google-playstore' },
+]);
+
+/** A browser cannot sell credits, so it leads to the apps that can. */
+export function PhoneApps() {
+  const links = useGetConfigQuery().data?.storeLinks;
+  return (
+    <Banner icon="phone-portrait-outline" message={storeStrings.phoneOnly}>
+      {STORES.map(({ id, icon }) => {
+        const url = links?.[id];
+        if (!url) return null;
+        const label = storeStrings.phoneApps[id];
+        const open = () => Linking.openURL(url);
+        return <Button key={id} variant="secondary" icon={icon} label={label} onPress={open} />;
+      })}
+    </Banner>
+  );
+}
