@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
+import axe from 'axe-core';
 import sharp from 'sharp';
 import { SAMPLE_MEMBERS } from '../server/demo/samples/members.js';
 import { drawPhotos } from '../server/demo/samples/photos.js';
@@ -10,6 +10,8 @@ import { PLAIN_PROFILE, townAt } from './people.js';
 import { spaceOutInput } from './steps/taps.js';
 
 export { expect, ok };
+
+const COLOR_RULES = ['color-contrast', 'link-in-text-block'];
 
 let townsFounded = 0;
 
@@ -21,11 +23,22 @@ export const portrait = (number = 0) =>
 
 /** Fails on any serious or critical finding of axe, in light or in dark. */
 export async function expectAccessible(page) {
-  for (const colorScheme of ['dark', 'light']) {
+  // Parsing axe takes longer than running it, so each document gets it once.
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  // The two schemes differ only in their colours.
+  const schemes = { dark: { runOnly: COLOR_RULES }, light: {} };
+  for (const [colorScheme, rules] of Object.entries(schemes)) {
     await page.emulateMedia({ colorScheme });
+    // The app hears of the change in one frame, and has drawn it by the next.
+    await page.evaluate(() =>
+      new Promise(requestAnimationFrame).then(() => new Promise(requestAnimationFrame)),
+    );
     // Text that is still fading in has too little contrast, so wait for the screen to settle.
     await expect(async () => {
-      const { violations } = await new AxeBuilder({ page }).analyze();
+      const violations = await page.evaluate(
+        async (options) => (await window.axe.run(options)).violations,
+        { ...rules, resultTypes: ['violations'] },
+      );
       const findings = violations
         .filter(({ impact }) => impact === 'serious' || impact === 'critical')
         .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${colorScheme} ${id}: ${html}`));

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from '../scripts/setup/programs.mjs';
 
@@ -5,6 +6,7 @@ export default defineConfig({
   testMatch: '*.spec.js',
   outputDir: '../test-results',
   reporter: 'list',
+  workers: Math.min(availableParallelism(), 4),
   // A test that passes only on its second try is listed as flaky.
   retries: process.env.CI ? 1 : 0,
   forbidOnly: Boolean(process.env.CI),
@@ -17,7 +19,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--use-fake-device-for-media-stream'],
+      // Without a graphics card, Chromium's plain software drawing is much the cheaper.
+      args: ['--use-fake-device-for-media-stream', '--disable-gpu'],
     },
   },
 });

@@ -1,7 +1,16 @@
+import React from 'react';
 import { setUpTests } from 'react-native-reanimated';
 import * as fakes from './fakes';
 
 setUpTests();
+
+// In development React saves a stack trace for each element, until it has made too many of late.
+// That is an eighth of a screen test's time, and only adds detail to warnings.
+Object.defineProperty(
+  React.__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE,
+  'recentlyCreatedOwnerStacks',
+  { get: () => Infinity, set() {} },
+);
 
 // Each test starts on a new phone. Within a test, what a phone keeps survives remounting the app.
 beforeEach(() => Object.values(fakes).forEach((fake) => fake.reset()));

@@ -1,4 +1,4 @@
-// The real server, in a process of its own, for the app's tests.
+// The real server, in another process, for the app's tests.
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -45,15 +45,21 @@ export const server = {
  * It has the sample charities and no members. `env` adds settings.
  */
 export function setUpServer({ env } = {}) {
+  const settings = { LOG_LEVEL: 'error', ADDRESS_REQUESTS_PER_MINUTE: '100000', ...env };
   let demo;
   beforeAll(async () => {
-    demo = await runDemo(COMMAND, ['--empty', '--data', ':memory:'], {
-      LOG_LEVEL: 'error',
-      ...env,
-    });
+    // Only a new process can load the stand-ins that NODE_OPTIONS names.
+    demo = env?.NODE_OPTIONS
+      ? await runDemo(COMMAND, ['--empty', '--data', ':memory:'], settings)
+      : await startOnHost(settings);
     server.url = demo.url;
   }, START_TIMEOUT_MS);
   afterAll(() => demo.stop());
+}
+
+async function startOnHost(settings) {
+  const { askDemoHost } = globalThis;
+  return { url: await askDemoHost('start', settings), stop: () => askDemoHost('stop') };
 }
 
 /** As `setUpServer`, for a server that can be stopped, and started again with its data. */

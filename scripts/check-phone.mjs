@@ -1,9 +1,11 @@
 // Everything about the phone builds that can be checked without Apple's or Google's SDK.
-import { execFileSync } from 'node:child_process';
-import { existsSync, mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs';
+import { execFile } from 'node:child_process';
+import { existsSync, mkdtempSync, readFileSync, readdirSync, rmSync, statSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
-import { dirname, join } from 'node:path';
+import { dirname, join, relative, resolve } from 'node:path';
+import { promisify } from 'node:util';
+import { findMissingGlobals } from './phone/hermesGlobals.mjs';
 
 const PLATFORMS = /** @type {const} */ (['ios', 'android']);
 const MAX_BYTECODE_MB = 7;
@@ -24,13 +26,8 @@ const scratch = mkdtempSync(join(tmpdir(), 'check-phone-'));
  * @param {string} command
  * @param {string[]} args
  */
-const run = (command, args) =>
-  execFileSync(command, args, {
-    cwd: project,
-    encoding: 'utf8',
-    stdio: 'pipe',
-    maxBuffer: 2 ** 26,
-  });
+const run = async (command, args) =>
+  (await promisify(execFile)(command, args, { cwd: project, maxBuffer: 2 ** 26 })).stdout;
 
 /** @param {string[]} args */
 const reactNative = (...args) => run(process.execPath, [installed('react-native/cli.js'), ...args]);
@@ -50,8 +47,8 @@ function hasNativeCode(name, platform) {
 }
 
 /** @param {'ios' | 'android'} platform */
-function checkAutolinking(platform) {
-  const linked = JSON.parse(reactNative('config', '--platform', platform)).dependencies;
+async function checkAutolinking(platform) {
+  const linked = JSON.parse(await reactNative('config', '--platform', platform)).dependencies;
   /** @type {Record<string, { platforms: Record<string, unknown> } | undefined>} */
   const overrides = require('../react-native.config.js').dependencies;
   const { dependencies, devDependencies } = require('../package.json');
@@ -66,9 +63,9 @@ function checkAutolinking(platform) {
   return `${native.length} libraries`;
 }
 
-function checkCodegen() {
+async function checkCodegen() {
   const output = join(scratch, 'codegen');
-  reactNative('codegen', '--platform', 'all', '--outputPath', output);
+  await reactNative('codegen', '--platform', 'all', '--outputPath', output);
   const headers = readdirSync(output, { recursive: true, encoding: 'utf8' }).filter((file) =>
     file.endsWith('.h'),
   );
@@ -76,41 +73,72 @@ function checkCodegen() {
   return `${headers.length} headers`;
 }
 
-/** @param {'ios' | 'android'} platform */
-function checkBundle(platform) {
-  const bundle = join(scratch, `${platform}.js`);
-  const bytecode = join(scratch, `${platform}.hbc`);
-  // The same steps as a release build, where Hermes does the minifying.
-  reactNative(
+/**
+ * Bundles the app and compiles it with Hermes, by the steps of a real build.
+ * @param {'ios' | 'android'} platform
+ * @param {'debug' | 'release'} mode
+ */
+async function build(platform, mode) {
+  const bundle = join(scratch, `${platform}-${mode}.js`);
+  const bytecode = join(scratch, `${platform}-${mode}.hbc`);
+  const isDebug = mode === 'debug';
+  await reactNative(
     ...['bundle', '--platform', platform, '--entry-file', 'index.js'],
-    ...['--dev', 'false', '--minify', 'false'],
+    ...['--dev', String(isDebug), '--minify', 'false'],
     ...['--bundle-output', bundle, '--assets-dest', join(scratch, platform)],
+    ...(isDebug ? ['--sourcemap-output', `${bundle}.map`] : []),
   );
   const hermes = dirname(require.resolve('hermes-compiler/package.json'));
-  run(join(hermes, 'hermesc', HERMESC[process.platform]), [
-    ...['-emit-binary', '-O', '-w', '-output-source-map', '-out', bytecode, bundle],
+  await run(join(hermes, 'hermesc', HERMESC[process.platform]), [
+    ...['-emit-binary', '-w', '-out', bytecode, bundle],
+    ...(isDebug ? ['-Og'] : ['-O', '-output-source-map']),
   ]);
+  return { bytecode, sourceMap: `${bundle}.map` };
+}
 
-  const megabytes = statSync(bytecode).size / 1e6;
+/** @param {'ios' | 'android'} platform */
+async function checkRelease(platform) {
+  const megabytes = statSync((await build(platform, 'release')).bytecode).size / 1e6;
   const size = `${megabytes.toFixed(2)} MB of bytecode`;
   if (megabytes > MAX_BYTECODE_MB) throw new Error(`${size}; the limit is ${MAX_BYTECODE_MB} MB.`);
   return size;
 }
 
-/** @type {[string, () => string][]} */
-const checks = [['codegen', checkCodegen]];
-for (const platform of PLATFORMS) {
-  checks.push([`${platform} autolinking`, () => checkAutolinking(platform)]);
-  checks.push([`${platform} release bundle`, () => checkBundle(platform)]);
+/** @param {'ios' | 'android'} platform */
+async function checkDebug(platform) {
+  /** @type {{ sources: string[] }} */
+  const { sources } = JSON.parse(readFileSync((await build(platform, 'debug')).sourceMap, 'utf8'));
+  const own = sources.filter((file) => file.endsWith('.js') && !file.includes('node_modules'));
+  if (own.length === 0) throw new Error('The source map names none of the app’s files.');
+  const missing = await findMissingGlobals(
+    Object.fromEntries(
+      own.map((file) => [relative(project, file), readFileSync(resolve(project, file), 'utf8')]),
+    ),
+  );
+  if (missing.length > 0) throw new Error(['Hermes lacks these:', ...missing].join('\n'));
+  return `${own.length} of the app’s files use only what Hermes has`;
 }
 
-for (const [name, check] of checks) {
+/**
+ * @param {string} name
+ * @param {Promise<string>} check
+ */
+async function report(name, check) {
   try {
-    console.log(`ok    ${name}: ${check()}`);
+    console.log(`ok    ${name}: ${await check}`);
   } catch (error) {
     const { message, stdout = '' } = /** @type {Error & { stdout?: string }} */ (error);
     console.error(`FAIL  ${name}: ${message}\n${stdout}`);
     process.exitCode = 1;
   }
 }
+
+await Promise.all([
+  report('codegen', checkCodegen()),
+  ...PLATFORMS.map(async (platform) => {
+    await report(`${platform} autolinking`, checkAutolinking(platform));
+    await report(`${platform} debug bundle`, checkDebug(platform));
+    await report(`${platform} release bundle`, checkRelease(platform));
+  }),
+]);
 rmSync(scratch, { recursive: true });

@@ -1,6 +1,7 @@
 // What members do during the run. Each keeps what the servers acknowledged in `acknowledged`.
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { randomInt } from './random.js';
 import { SMALL_PHOTO } from '../../server/testing/server.js';
 import { MAX_GIFTS_PER_DAY } from '../../src/common/rules/index.js';
 
@@ -9,7 +10,7 @@ export async function chat({ acknowledged, isOver }, device, matchId) {
     const clientId = randomUUID();
     const sent = await device.send({ matchId, clientId, body: `Message ${clientId}` });
     acknowledged.messages.push(sent);
-    await sleep(randomInt(100));
+    await sleep(randomInt('pause between messages', 100));
   }
 }
 
@@ -38,7 +39,7 @@ export async function trade(run, device, recipients) {
       if (sent % 3 === 2) gift = await answer('decline');
       acknowledged.gifts.push({ id: gift.id, senderId: device.id, status: gift.status });
     }
-    await sleep(randomInt(4000));
+    await sleep(randomInt('pause between purchases', 4000));
   }
 }
 

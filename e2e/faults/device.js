@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
-import { randomInt } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { io } from 'socket.io-client';
 import { createClient } from '../../server/testing/client.js';
 import { EVENTS_MISSED } from '../../src/common/rules/index.js';
+import { randomInt } from './random.js';
 
 const RETRY_MS = 200;
 const ACK_TIMEOUT_MS = 10_000;
@@ -14,7 +14,7 @@ const ACK_TIMEOUT_MS = 10_000;
  * A refusal other than "unavailable" ends the run.
  */
 export function createDevice(member, urls, count) {
-  const anyUrl = () => urls[randomInt(urls.length)];
+  const anyUrl = () => urls[randomInt('server to call', urls.length)];
   let { accessToken, refreshToken } = member;
   let refreshing;
   let socket;

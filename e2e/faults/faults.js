@@ -1,7 +1,7 @@
-import { randomInt } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { randomInt } from './random.js';
 
-const awhile = () => sleep(randomInt(1000, 3000));
+const awhile = () => sleep(1000 + randomInt('pause between faults', 2000));
 
 /** Kills a server in each round, and takes one of the services away in turn. */
 export async function causeFaults({ chats, deployment, servers, count }, kills) {
@@ -27,7 +27,7 @@ export async function causeFaults({ chats, deployment, servers, count }, kills) 
 
   for (let round = 0; round < kills; round++) {
     await awhile();
-    const server = servers[randomInt(servers.length)];
+    const server = servers[randomInt('server to kill', servers.length)];
     await server.stop('SIGKILL');
     await server.start();
     count('kills');

@@ -7,6 +7,7 @@ import { startDeployment } from '../serve/deployment.js';
 import { chat, trade, visit } from './activity.js';
 import { createDevice } from './device.js';
 import { causeFaults } from './faults.js';
+import { seedRandom } from './random.js';
 import { checkOutcome } from './verdict.js';
 
 function readCount(text) {
@@ -18,8 +19,10 @@ const options = new Command()
   .option('--messages <count>', 'go on until this many are acknowledged', readCount, 3000)
   .option('--chats <count>', 'pairs of members', readCount, 10)
   .option('--minutes <count>', 'fail if it takes longer', readCount, 10)
+  .option('--seed <number>', 'picks the servers to kill, and every pause', readCount, 1)
   .parse()
   .opts();
+seedRandom(options.seed);
 
 const UNLIMITED = Object.fromEntries(
   [
@@ -87,7 +90,11 @@ const failure = await Promise.race([
 ]);
 for (const [name, items] of Object.entries(acknowledged))
   counts[`${name} acknowledged`] = items.length;
-console.table({ ...counts, seconds: Math.round((Date.now() - startedAt) / 1000) });
+console.table({
+  seed: options.seed,
+  ...counts,
+  seconds: Math.round((Date.now() - startedAt) / 1000),
+});
 console.log(failure ?? 'Nothing was lost or doubled, every history agrees, and the audit passes.');
 await deployment.remove();
 process.exit(failure ? 1 : 0);

@@ -119,6 +119,20 @@ test('a release is signed from the environment, never with the debug key', () =>
   expect(signing + buildType).not.toContain('debug');
 });
 
+test('a release keeps the source map, from where React Native’s plugin writes it', () => {
+  const plugin = read(
+    '../node_modules/@react-native/gradle-plugin/react-native-gradle-plugin/src/main/kotlin/com/facebook/react/TaskConfiguration.kt',
+  );
+  expect(plugin).toContain('"generated/sourcemaps/react/$targetPath"');
+  expect(plugin).toContain('"createBundle${targetName}JsAndAssets"');
+  expect(gradle).toContain('"generated/sourcemaps/react/release/index.android.bundle.map"');
+  expect(gradle).toMatch(
+    /"createBundleReleaseJsAndAssets" }.configureEach {\s+finalizedBy keepSourceMap/,
+  );
+  // Its default flags ask Hermes for the map.
+  expect(gradle).not.toContain('hermesFlags');
+});
+
 test('Firebase’s plugins are the versions that the library names, and optional', () => {
   const versions = require('@react-native-firebase/app/package.json').sdkVersions.android;
   expect(read('build.gradle')).toContain(`google-services:${versions.gmsGoogleServicesGradle}"`);

@@ -1,5 +1,14 @@
 import { spawnSync } from 'node:child_process';
-import { existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  cpSync,
+  readdirSync,
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import plist from 'plist';
@@ -76,6 +85,7 @@ test('every file and script that the build uses exists', () => {
   );
   expect(scripts).toEqual([
     'scripts/copy-firebase-settings.sh',
+    'scripts/keep-source-map.sh',
     'scripts/allow-local-networking.sh',
   ]);
   const files = [...filesIn('PBXSourcesBuildPhase'), ...filesIn('PBXResourcesBuildPhase')];
@@ -126,6 +136,37 @@ test('Firebase and Google sign-in both come from CocoaPods, linked statically', 
 
 test('React Native is built from source unless the environment says otherwise', () => {
   expect(read('Podfile')).toMatch(/^ENV\['RCT_USE_PREBUILT_RNCORE'\] \|\|= '0'$[^]*^target /m);
+});
+
+test('every pod target, resource bundles too, is raised to the app’s iOS version', () => {
+  expect(read('Podfile')).toMatch(
+    /react_native_post_install[^]*generated_projects\.flat_map\(&:targets\)[^]*\['IPHONEOS_DEPLOYMENT_TARGET'\] = minimum if/,
+  );
+  for (const settings of targetSettings) {
+    expect(Number(settings.IPHONEOS_DEPLOYMENT_TARGET)).toBeGreaterThanOrEqual(15);
+  }
+});
+
+test('a release keeps a source map under its version, and a debug build does not', () => {
+  const { shellScript } = all('PBXShellScriptBuildPhase').find((phase) =>
+    phase.shellScript.includes('react-native-xcode.sh'),
+  );
+  const project = mkdtempSync(join(tmpdir(), 'gift-dating-ios-'));
+  cpSync(join(ios, 'scripts'), join(project, 'ios/scripts'), { recursive: true });
+  mkdirSync(join(project, 'scripts/xcode'), { recursive: true });
+  const bundler = '[ -z "$SOURCEMAP_FILE" ] || touch "$SOURCEMAP_FILE"';
+  writeFileSync(join(project, 'scripts/xcode/with-environment.sh'), bundler, { mode: 0o755 });
+  for (const [CONFIGURATION, CURRENT_PROJECT_VERSION] of Object.entries({ Debug: 6, Release: 7 })) {
+    const paths = {
+      PATH: process.env.PATH,
+      SRCROOT: join(project, 'ios'),
+      REACT_NATIVE_PATH: project,
+    };
+    const env = { ...paths, CONFIGURATION, CURRENT_PROJECT_VERSION, MARKETING_VERSION: '2.0' };
+    expect(spawnSync('sh', ['-c', JSON.parse(shellScript)], { env }).status).toBe(0);
+  }
+  expect(readdirSync(join(project, 'sourcemaps'))).toEqual(['ios-2.0-7.map']);
+  rmSync(project, { recursive: true });
 });
 
 test('the icon is 1024 pixels square with no alpha channel', () => {

@@ -20,17 +20,17 @@ export function createJobRunner(context, jobs) {
   let timer;
 
   /**
-   * Of all the processes that ask, one wins each turn.
+   * Only one of the processes gets each run.
    * @param {Job} job
    */
-  function claimTurn({ name, everySeconds }) {
+  function claimRun({ name, everySeconds }) {
     const now = context.clock.realNow();
     const dueAt = after(now, everySeconds * SECOND);
     return context.db
       .insertInto('jobRuns')
       .values({ name, dueAt })
-      .onConflict((turn) =>
-        turn.column('name').doUpdateSet({ dueAt }).where('jobRuns.dueAt', '<=', now),
+      .onConflict((conflict) =>
+        conflict.column('name').doUpdateSet({ dueAt }).where('jobRuns.dueAt', '<=', now),
       )
       .returning('name')
       .executeTakeFirst();
@@ -38,11 +38,11 @@ export function createJobRunner(context, jobs) {
 
   function tick() {
     for (const job of jobs.filter((candidate) => !running.has(candidate))) {
-      const turn = claimTurn(job)
-        .then((won) => won && job.run(context))
+      const run = claimRun(job)
+        .then((isClaimed) => isClaimed && job.run(context))
         .catch((err) => context.log.error({ err, job: job.name }, 'A job failed'))
         .finally(() => running.delete(job));
-      running.set(job, turn);
+      running.set(job, run);
     }
   }
 
@@ -51,7 +51,7 @@ export function createJobRunner(context, jobs) {
     start() {
       timer = setInterval(tick, TICK_MS);
     },
-    /** Runs every job now, whether or not its turn has come. */
+    /** Runs every job now, whether or not it is due. */
     async runAll() {
       for (const job of jobs) await job.run(context);
     },

@@ -8,7 +8,7 @@ const SECONDS_IN = { 'a minute': 60, 'an hour': 3600, 'a day': 86400 };
 
 /**
  * Each limit is a function that counts one use by a member or address, or refuses it. With Redis
- * the processes count together, and while it is away each counts alone.
+ * the processes count together, and while it is unavailable each counts alone.
  * @param {Config} config
  * @param {import('./redis.js').SharedRedis} [redis]
  */

@@ -14,8 +14,8 @@ import { parserFor } from './validation.js';
 /** @typedef {ReturnType<typeof createRealtime>} Realtime */
 /** @typedef {{ member: Member, socketId: string }} Caller */
 
-/** A phone that has lost its network never answers a goodbye. */
-const GOODBYE_MS = SECOND;
+/** A phone that has lost its network never answers the close frame. */
+const CLOSE_TIMEOUT_MS = SECOND;
 
 /**
  * Socket.IO for signed-in members: it relays events to their devices and takes their events.
@@ -33,7 +33,7 @@ export function createRealtime(httpServer, context, authenticate) {
     adapter: redis?.adapter,
     allowRequest: ({ headers }, decide) => decide(null, !isClosing && isOwnOrigin(config, headers)),
   });
-  const { admit, isConnectedHere, whoIsConnected } = createRelay(io, context, authenticate);
+  const { admit } = createRelay(io, context, authenticate);
   /** @type {Map<string, (caller: Caller, payload: unknown) => Promise<object>>} */
   const handlers = new Map();
   /** @type {Set<Promise<void>>} */
@@ -87,8 +87,6 @@ export function createRealtime(httpServer, context, authenticate) {
   }
 
   return {
-    isConnectedHere,
-    whoIsConnected,
     /**
      * Answers a client event. A refusal is acknowledged as `{error}`.
      * @template {TSchema} Schema
@@ -105,7 +103,10 @@ export function createRealtime(httpServer, context, authenticate) {
       isClosing = true;
       await Promise.all(answering);
       for (const { conn } of io.sockets.sockets.values()) conn.close();
-      setTimeout(() => upgraded.forEach((connection) => connection.destroy()), GOODBYE_MS).unref();
+      setTimeout(
+        () => upgraded.forEach((connection) => connection.destroy()),
+        CLOSE_TIMEOUT_MS,
+      ).unref();
     },
   };
 }

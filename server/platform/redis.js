@@ -15,7 +15,7 @@ const CONNECTION = {
 const ignore = () => {};
 
 /**
- * Carries events and request counts between server processes. While Redis is away its commands
+ * Carries events and request counts between server processes. While Redis is unavailable its commands
  * fail at once and are never queued, and each process serves its own members alone.
  * @param {string} url
  * @param {Logger} log
@@ -44,7 +44,7 @@ export async function connectRedis(url, log) {
   // A subscriber sends nothing, so only a ping shows that its connection has gone silent.
   const heartbeat = setInterval(() => {
     if (isReady()) subscriber.ping().catch(ignore);
-    else log.warn({ err: lastError }, 'Redis is away');
+    else log.warn({ err: lastError }, 'Redis is unavailable');
   }, 5 * SECOND).unref();
 
   /** The adapter does not handle a failed publish, which would end the process. */

@@ -1,5 +1,4 @@
 import { EVENTS_MISSED } from '../../src/common/rules/index.js';
-import { SECOND } from './clock.js';
 import { Refusal } from './errors.js';
 import { requireCurrentApp } from './appVersion.js';
 
@@ -9,7 +8,6 @@ import { requireCurrentApp } from './appVersion.js';
 
 const userRoom = (/** @type {string} */ id) => `user:${id}`;
 const sessionRoom = (/** @type {string} */ id) => `session:${id}`;
-const WHO_IS_CONNECTED = 'who is connected';
 /** In one process. Far more than anyone's devices and tabs, but each takes memory. */
 const MAX_SOCKETS = 50;
 
@@ -20,9 +18,6 @@ const MAX_SOCKETS = 50;
  * @param {Authenticate} authenticate
  */
 export function createRelay(io, { config, events, redis, watch }, authenticate) {
-  const isConnectedHere = (/** @type {string} */ userId) =>
-    io.sockets.adapter.rooms.has(userRoom(userId));
-
   let endings = 0;
   /** @param {string} room */
   function end(room) {
@@ -42,7 +37,7 @@ export function createRelay(io, { config, events, redis, watch }, authenticate) 
       : io.to(userRoom(userId));
     audience.emit(name, payload);
   });
-  // Other processes hear of it from the database, so this holds while Redis is away too.
+  // Other processes hear of it from the database, so this holds while Redis is unavailable too.
   events.on('signedOut', ({ userId, sessionId }) =>
     end(sessionId ? sessionRoom(sessionId) : userRoom(userId)),
   );
@@ -56,32 +51,8 @@ export function createRelay(io, { config, events, redis, watch }, authenticate) 
     });
   // A process that has just started may replace one that died between a commit and its event.
   redis?.onJoined(() => io.emit(EVENTS_MISSED));
-  io.on(WHO_IS_CONNECTED, (userIds, answer) => answer(userIds.filter(isConnectedHere)));
-
-  /**
-   * @param {string[]} userIds
-   * @returns {Promise<string[][]>} from each process that answers in time
-   */
-  const askOthers = (userIds) =>
-    new Promise((resolve) => {
-      // The adapter never calls back if Redis goes away just now.
-      setTimeout(resolve, 2 * SECOND, []).unref();
-      io.serverSideEmit(
-        WHO_IS_CONNECTED,
-        userIds,
-        /** @type {(late: unknown, answers: string[][]) => void} */ (
-          (_late, answers) => resolve(answers)
-        ),
-      );
-    });
 
   return {
-    isConnectedHere,
-    /** @param {string[]} userIds */
-    async whoIsConnected(userIds) {
-      const elsewhere = redis?.isReady() ? await askOthers(userIds) : [];
-      return new Set([...userIds.filter(isConnectedHere), ...elsewhere.flat()]);
-    },
     /**
      * Checks a handshake, and again if a session ended meanwhile: the socket was in no room yet,
      * so the ending would have passed it by.

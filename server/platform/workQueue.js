@@ -7,11 +7,11 @@ import { Refusal } from './errors.js';
  * @returns {<Result>(work: () => Promise<Result>) => Promise<Result>}
  */
 export function workQueue({ atOnce, maxWaiting, whenFull }) {
-  const inTurn = pLimit(atOnce);
+  const limit = pLimit(atOnce);
   let unfinished = 0;
   return async (work) => {
     if (unfinished >= atOnce + maxWaiting) throw new Refusal('unavailable', { message: whenFull });
     unfinished += 1;
-    return inTurn(work).finally(() => (unfinished -= 1));
+    return limit(work).finally(() => (unfinished -= 1));
   };
 }

@@ -12,17 +12,44 @@ export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
 const log = createLog('error');
 
+/** A database that holds only the cities. `close` removes it. */
+export const createEmptyDatabase = POSTGRES_URL ? createOnPostgres : createEmbedded;
+
 /** A new database, loaded from any `dump`, migrated and holding the cities. `close` removes it. */
 export async function createTestDatabase(dump) {
-  const database = POSTGRES_URL ? await createOnPostgres() : await createEmbedded();
+  const database = await createEmptyDatabase();
   if (dump) await database.db.executeQuery(CompiledQuery.raw(`${dump}; reset all`));
   await prepareDatabase(database.db, 'test');
   return database;
 }
 
+const KEEP_ONLY_CITIES = CompiledQuery.raw(`
+  reset all;
+  alter schema public rename to used;
+  create schema public;
+  alter table used.cities set schema public;
+  alter table used.city_names set schema public;
+  drop schema used cascade`);
+
+let idleEmbedded;
+
+/**
+ * An embedded database takes over a second to start. From now on a closed one is emptied and used
+ * again. They keep the process alive until the returned function is called.
+ */
+export function reuseDatabases() {
+  idleEmbedded = [];
+  return () => Promise.all(idleEmbedded.splice(0).map((db) => db.destroy()));
+}
+
 async function createEmbedded() {
-  const db = await openEmbeddedDatabase();
-  return { db, close: () => db.destroy() };
+  const db = idleEmbedded?.pop() ?? (await openEmbeddedDatabase());
+  async function close() {
+    if (!idleEmbedded) return db.destroy();
+    await db.executeQuery(KEEP_ONLY_CITIES);
+    idleEmbedded.push(db);
+  }
+  return { db, close };
 }
 
 /** Loading the cities takes seconds, so each database is a copy of one that has them. */

@@ -3,10 +3,16 @@ import { stat } from 'node:fs/promises';
 import http from 'node:http';
 import https from 'node:https';
 import { Readable, pipeline } from 'node:stream';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { AwsV4Signer } from 'aws4fetch';
 
 /** For silence, not for a whole transfer. */
 const TIMEOUT_MS = 15_000;
+/** S3 answers a small share of good requests with these, and expects them to be sent again. */
+const RETRIED_STATUSES = [500, 503];
+const RETRY_DELAYS_MS = [100, 300, 900];
+
+/** @typedef {{ headers?: http.OutgoingHttpHeaders, body?: () => Readable, mayBeMissing?: boolean }} CallOptions */
 
 /**
  * Any S3-compatible store, addressed by path. It uses Node's own client, because `fetch` can
@@ -20,9 +26,10 @@ export function s3Storage({ endpoint, bucket, timeoutMs = TIMEOUT_MS, ...credent
   /**
    * @param {string} method
    * @param {string} key
-   * @param {{ headers?: http.OutgoingHttpHeaders, body?: () => Readable, mayBeMissing?: boolean }} [options]
+   * @param {CallOptions} options
+   * @returns {Promise<http.IncomingMessage>}
    */
-  async function call(method, key, { headers, body, mayBeMissing } = {}) {
+  async function send(method, key, { headers, body }) {
     const signer = new AwsV4Signer({
       ...credentials,
       service: 's3',
@@ -30,8 +37,7 @@ export function s3Storage({ endpoint, bucket, timeoutMs = TIMEOUT_MS, ...credent
       url: `${base}/${key}`,
     });
     const signed = await signer.sign();
-    /** @type {http.IncomingMessage} */
-    const response = await new Promise((resolve, reject) => {
+    return new Promise((resolve, reject) => {
       const request = (signed.url.protocol === 'https:' ? https : http).request(signed.url, {
         method,
         headers: { ...Object.fromEntries(signed.headers), ...headers },
@@ -46,8 +52,19 @@ export function s3Storage({ endpoint, bucket, timeoutMs = TIMEOUT_MS, ...credent
       if (body) pipeline(body(), request, (error) => error && reject(error));
       else request.end();
     });
+  }
+
+  /** @type {typeof send} */
+  async function call(method, key, options) {
+    let response = await send(method, key, options);
+    for (const delay of RETRY_DELAYS_MS) {
+      if (!RETRIED_STATUSES.includes(Number(response.statusCode))) break;
+      response.destroy();
+      await sleep(delay * Math.random());
+      response = await send(method, key, options);
+    }
     const { statusCode = 0 } = response;
-    const succeeded = statusCode < 300 || (mayBeMissing && statusCode === 404);
+    const succeeded = statusCode < 300 || (options.mayBeMissing && statusCode === 404);
     if (!succeeded || method !== 'GET') response.resume();
     if (!succeeded) throw new Error(`S3 answered ${method} with ${statusCode}`);
     return response;

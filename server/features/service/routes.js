@@ -27,7 +27,7 @@ export function serviceRoutes(api, { adapters, config, appFlags, db, redis }) {
     config: UNMETERED,
     logLevel: 'warn',
     schema: {
-      summary: 'Whether the process can serve: "ok", or "degraded" while Redis is away',
+      summary: 'Whether the process can serve: "ok", or "degraded" while Redis is unavailable',
       security: ANYONE,
       response: { 200: Status },
     },

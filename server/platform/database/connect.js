@@ -49,7 +49,7 @@ export function connectPostgres(url, log) {
     keepAliveInitialDelayMillis: 10_000,
     types,
   });
-  // Unheard, a dropped connection's error would end the process. The pool opens another.
+  // Without a listener, a dropped connection's error would end the process. The pool opens another.
   pool.on('error', (err) => log.warn({ err }, 'An idle database connection was lost'));
   pool.on('connect', (client) => client.on('error', () => {}));
   return databaseOver(pool);

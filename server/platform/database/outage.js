@@ -8,7 +8,7 @@ const NETWORK_CODES =
 const DRIVER_MESSAGES = /^Connection terminated|is not queryable$|when trying to connect$/;
 
 /**
- * Whether an error means that the database is away, and not that the code is wrong.
+ * Whether an error means that the database is unavailable, and not that the code is wrong.
  * @param {unknown} error
  */
 export function isOutage(error) {

@@ -72,10 +72,11 @@ export async function watchDatabase(url, { isShared, log }) {
     try {
       client = await connect();
       if (isClosed) return client.end();
-      log.info('The database is back');
+      log.info('The database is available again');
       signals.emit('reconnected');
     } catch (err) {
-      if (sqlState(err) !== LOCK_NOT_AVAILABLE) return log.warn({ err }, 'The database is away');
+      if (sqlState(err) !== LOCK_NOT_AVAILABLE)
+        return log.warn({ err }, 'The database is unavailable');
       log.fatal(NEEDS_REDIS);
       process.exit(1);
     }
