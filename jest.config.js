@@ -12,6 +12,7 @@ const UNCOMPILED = [
   'immer',
   'react-redux',
   'standard-navigation',
+  'thumbhash',
   'uuid',
 ];
 

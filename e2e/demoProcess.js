@@ -7,7 +7,12 @@ export async function runDemo(command, options, env) {
   const [program, ...args] = [...command, 'demo', '--port', '0', ...options];
   const child = spawn(program, args, {
     stdio: ['ignore', 'pipe', 'inherit'],
-    env: { ...process.env, ADDRESS_REQUESTS_PER_MINUTE: '100000', ...env },
+    env: {
+      ...process.env,
+      ADDRESS_REQUESTS_PER_MINUTE: '100000',
+      CLASSIFY_PHOTOS: 'false',
+      ...env,
+    },
   });
   const exited = once(child, 'exit');
   const url = await new Promise((resolve, reject) => {

@@ -68,7 +68,7 @@ test('a short drag springs back, taps turn photos, and arrow keys decide', async
 }) => {
   const me = await member();
   const ada = await member({ displayName: 'Ada' });
-  const { path } = await ok(ada.upload('/me/photos', await portrait(9)));
+  const { path } = await ok(ada.upload('/me/photos', await portrait()));
   await ok(ada.patch('/me/profile', { photoPaths: [...ada.profile.photoPaths, path] }));
   const bea = await member({ displayName: 'Bea', ...away(town, 5) });
   const page = await open(me);

@@ -15,11 +15,17 @@ const COLOR_RULES = ['color-contrast', 'link-in-text-block'];
 
 let townsFounded = 0;
 
-/** A JPEG portrait. Each number gives another face. */
-export const portrait = (number = 0) =>
-  sharp(Buffer.from(drawPhotos(SAMPLE_MEMBERS[number % SAMPLE_MEMBERS.length])[0]))
+const DRAWINGS = [0, 1].flatMap((place) => SAMPLE_MEMBERS.map((one) => drawPhotos(one)[place]));
+let drawn = 0;
+
+/** A JPEG portrait unlike those before it, since a photo that is seen twice is flagged or held. */
+export function portrait() {
+  const number = drawn++;
+  return sharp(Buffer.from(DRAWINGS[number % DRAWINGS.length]))
+    .rotate(90 * Math.floor(number / DRAWINGS.length))
     .jpeg()
     .toBuffer();
+}
 
 /** Fails on any serious or critical finding of axe, in light or in dark. */
 export async function expectAccessible(page) {
@@ -84,7 +90,7 @@ export const test = base.extend({
       if (credits) await ok(client.post('/demo/credits', { amount: credits }));
       if (profile === null) return client;
 
-      const { path } = await ok(client.upload('/me/photos', await portrait(members.length)));
+      const { path } = await ok(client.upload('/me/photos', await portrait()));
       const details = { ...PLAIN_PROFILE, photoPaths: [path] };
       client.profile = await ok(client.put('/me/profile', { ...details, ...town, ...fields }));
       return client;

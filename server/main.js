@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { openClassifier } from './adapters/classifier/index.js';
 import { ffmpegTranscoder } from './adapters/ffmpeg.js';
 import { smtpMail } from './adapters/mail.js';
 import { signInAndPushAdapters } from './adapters/signInAndPush.js';
@@ -27,6 +28,7 @@ export async function serve(env, replacements) {
     mail,
     storage: openStorage(config),
     stores: await storeAdapters(config),
+    classifier: openClassifier(config),
     transcoder: ffmpegTranscoder(config.FFMPEG_PATH),
     ...(await signInAndPushAdapters(config)),
     ...replacements,

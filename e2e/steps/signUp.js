@@ -6,7 +6,7 @@ export const button = (page, name) => page.getByRole('button', { name, exact: tr
 export const jpeg = async (number) => ({
   name: `portrait-${number}.jpg`,
   mimeType: 'image/jpeg',
-  buffer: await portrait(number),
+  buffer: await portrait(),
 });
 
 export async function choosePhotos(page, files) {

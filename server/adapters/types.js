@@ -66,10 +66,16 @@
  */
 
 /**
+ * `score` takes a square of `side` pixels in RGB, and gives the chance that it is explicit.
+ * @typedef {{ side: number, score: (pixels: Uint8Array) => Promise<number> }} Classifier
+ */
+
+/**
  * @typedef {object} Adapters
  * @property {Mail} mail
  * @property {Storage} storage
  * @property {Transcoder} transcoder
+ * @property {Classifier} [classifier]
  * @property {AppleSignIn} [appleSignIn]
  * @property {GoogleSignIn} [googleSignIn]
  * @property {Push} [push]

@@ -14,6 +14,7 @@ import { expireGifts, warnOfExpiringGifts } from './gifts/jobs.js';
 import { giftRoutes } from './gifts/routes.js';
 import { matchRoutes } from './matches/routes.js';
 import { mediaRoutes } from './media/routes.js';
+import { processStoredPhotos } from './media/storedPhotos.js';
 import { sweepMedia, sweepScratchFolders } from './media/sweep.js';
 import { moderationRoutes } from './moderation/routes.js';
 import { noticeRoutes } from './notices/routes.js';
@@ -78,6 +79,7 @@ export const JOBS = [
   eraseClosedChats,
   ...catchUpJobs,
   sweepMedia,
+  processStoredPhotos,
   sweepScratchFolders,
   forgetOldEvidence,
   eraseDeletedAccounts,

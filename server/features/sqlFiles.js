@@ -12,6 +12,7 @@ export const SQL_FILES = [
   'verification/badge.sql',
   'discovery/sql/listed.sql',
   'media/shownPhotos.sql',
+  'screening/looks.sql',
   'discovery/sql/index.sql',
   'discovery/sql/hidden.sql',
   'discovery/sql/rings.sql',

@@ -2,7 +2,7 @@ import { Type } from 'typebox';
 import { isVersion } from '../../src/common/rules/index.js';
 import { SIGN_IN_AND_PUSH_SETTINGS } from '../adapters/signInAndPush.js';
 import { SetupError } from './errors.js';
-import { countSetting, mustBe, urlSetting } from './settingTypes.js';
+import { countSetting, flagSetting, mustBe, urlSetting } from './settingTypes.js';
 import { findProblems } from './validation.js';
 
 /** @import { Static, TObject, TProperties } from 'typebox' */
@@ -18,6 +18,7 @@ export const SETTINGS = {
   TRUST_PROXY: Type.Optional(Type.String()),
   LOG_LEVEL: Type.Enum(['debug', 'info', 'warn', 'error', 'silent'], { default: 'info' }),
   APP_SECRET: Type.String({ minLength: 32 }),
+  CLASSIFY_PHOTOS: flagSetting(true),
   FFMPEG_PATH: Type.String({ default: 'ffmpeg' }),
 
   TERMS_URL: Type.String(),

@@ -1,16 +1,21 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { PHOTO_WIDTHS } from '../../../src/common/rules/index.js';
 import { anyOf } from '../../platform/database/sql.js';
 
 /** @import { Context, Scope } from '../../platform/context.js' */
 /** @import { Media } from '../../platform/database/tables.js' */
 
-/** The files that each kind of upload is stored as. */
-export const FILES = /** @type {const} */ ({
-  photo: ['card.jpg', 'thumbnail.jpg'],
+/**
+ * The files that each kind of upload is stored as, the main one first.
+ * @type {Record<Media['kind'], string[]>}
+ */
+export const FILES = {
+  photo: ['card.jpg', 'thumbnail.jpg', ...PHOTO_WIDTHS.map((width) => `${width}.webp`)],
   logo: ['logo.png'],
   video: ['video.mp4'],
   selfie: ['video.mp4'],
-});
+};
 
 /**
  * @param {string} path
@@ -40,12 +45,21 @@ export async function registerMedia({ db, now }, kind, ownerId) {
  * @param {Record<string, Buffer>} files
  * @returns {Promise<string>} the upload's path
  */
-export async function storeImage({ scope, adapters }, kind, ownerId, files) {
-  const path = await registerMedia(scope(), kind, ownerId);
-  await Promise.all(
-    FILES[kind].map((file) => adapters.storage.put(storageKey(path, file), files[file])),
-  );
+export async function storeImage(context, kind, ownerId, files) {
+  const path = await registerMedia(context.scope(), kind, ownerId);
+  await putFiles(context, path, files);
   return path;
+}
+
+/**
+ * @param {Context} context
+ * @param {string} path
+ * @param {Record<string, Buffer>} files by name
+ */
+export async function putFiles({ adapters: { storage } }, path, files) {
+  await Promise.all(
+    Object.entries(files).map(([file, contents]) => storage.put(storageKey(path, file), contents)),
+  );
 }
 
 /**
@@ -57,7 +71,7 @@ export async function storeImage({ scope, adapters }, kind, ownerId, files) {
 export function setMediaState({ db, now }, paths, state) {
   return db
     .updateTable('media')
-    .set({ state, stateSince: now })
+    .set({ state, stateSince: sql`case state when ${state} then state_since else ${now} end` })
     .where('path', '=', anyOf(paths))
     .where('state', '<>', 'removed')
     .returning(['path', 'kind', 'ownerId'])

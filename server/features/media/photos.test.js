@@ -2,9 +2,11 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import sharp from 'sharp';
+import { thumbHashToRGBA } from 'thumbhash';
 import { DAY, HOUR } from '../../platform/clock.js';
 import { SMALL_PHOTO, ok, refused, startServer } from '../../testing/server.js';
 import { ffmpeg } from '../../testing/videos.js';
+import { photoUrls } from './urls.js';
 
 const server = await startServer({ env: { UPLOADS_PER_HOUR: '12' } });
 const download = async (url) => Buffer.from(await (await fetch(server.url + url)).arrayBuffer());
@@ -193,4 +195,41 @@ test('a new photo can be shown for as long as it is kept', async () => {
   assert.equal((await fetch(server.url + url)).status, 200);
   server.clock.advanceReal(HOUR + 1000);
   assert.equal((await fetch(server.url + url)).status, 404);
+});
+
+test('a photo is served as a WebP of the width asked for, and a card has its placeholder', async () => {
+  const [ada, ben] = [await server.member(), await server.member()];
+  const { path } = await ok(ada.upload('/me/photos', await sidewaysPhoto()));
+  await ok(ada.patch('/me/profile', { photoPaths: [path] }));
+  const [{ url, placeholder }] = (await ok(ben.get(`/profiles/${ada.id}`))).photos;
+  for (const [asked, served] of [
+    [100, 360],
+    [361, 720],
+    [1080, 1080],
+    [4000, 1080],
+  ]) {
+    const { format, width } = await sharp(await download(`${url}&width=${asked}`)).metadata();
+    assert.deepEqual([format, width], ['webp', served]);
+  }
+  const { w, h, rgba } = thumbHashToRGBA(Buffer.from(placeholder, 'base64'));
+  assert.ok(rgba[0] > 200 && rgba[4 * w * h - 2] > 200, 'red above and blue below');
+});
+
+test('a picture is read from storage once, and still stops at once when its owner leaves', async (t) => {
+  const ada = await server.member();
+  const { storage } = server.context.adapters;
+  const calls = [t.mock.method(storage, 'read'), t.mock.method(storage, 'size')];
+  const status = async () =>
+    (await fetch(`${server.url}${ada.profile.photos[0].url}&width=720`)).status;
+  assert.deepEqual([await status(), await status()], [200, 200]);
+  assert.deepEqual(
+    calls.map(({ mock }) => mock.callCount()),
+    [1, 0],
+  );
+  await ok(ada.delete('/me'));
+  assert.equal(await status(), 404);
+
+  const forReporter = photoUrls(server.context.scope(), ada.profile.photoPaths[0], 'reporter');
+  assert.equal((await fetch(server.url + forReporter.thumbnailUrl)).status, 200);
+  assert.equal((await fetch(server.url + forReporter.url)).status, 404);
 });

@@ -41,3 +41,20 @@ export async function pinMedia({ db }, holderId, paths) {
 export async function unpinMedia({ db }, holderIds) {
   await db.deleteFrom('mediaPins').where('holderId', '=', anyOf(holderIds)).execute();
 }
+
+/**
+ * Puts removed media back to use, if a pin has kept its files.
+ * @param {Tx} tx
+ * @param {string[]} paths
+ * @returns {Promise<string[]>} the paths of what is back, in the same order
+ */
+export async function restoreMedia({ db, now }, paths) {
+  const restored = await db
+    .updateTable('media')
+    .set({ state: 'in_use', stateSince: now })
+    .where('path', '=', anyOf(paths))
+    .where(IS_PINNED)
+    .returning('path')
+    .execute();
+  return paths.filter((path) => restored.some((media) => media.path === path));
+}

@@ -1,5 +1,5 @@
-import { anyOf } from '../../platform/database/sql.js';
 import { invalid } from '../../platform/errors.js';
+import { queuePhotos, screenPhotos } from '../screening/screen.js';
 import { setMediaState } from './library.js';
 import { removeMedia } from './sweep.js';
 import { photoWithPath } from './urls.js';
@@ -20,7 +20,7 @@ export const ownPhotos = (scope, { photoPaths, shownPhotoPaths }) =>
   }));
 
 /**
- * Puts a member's uploads to use, and erases the photos that leave their profile.
+ * Screens the photos that join a member's profile, and erases those that leave it.
  * @param {Tx} tx with the member locked
  * @param {string} userId
  * @param {string[]} before
@@ -36,30 +36,7 @@ export async function swapPhotos(tx, userId, before, after) {
     tx,
     before.filter((path) => !after.includes(path)),
   );
-}
-
-/**
- * A moderator's removal. Paths that are not this member's photos are skipped.
- * @param {Tx} tx with the member locked
- * @param {string} userId
- * @param {string[]} paths
- * @returns {Promise<string[]>} the paths of those that were theirs
- */
-export async function removePhotos(tx, userId, paths) {
-  const photos = await tx.db
-    .selectFrom('media')
-    .select('path')
-    .where((eb) => eb.and({ ownerId: userId, kind: 'photo' }))
-    .where('path', '=', anyOf(paths))
-    .execute();
-  const theirs = photos.map(({ path }) => path);
-  await removeMedia(tx, theirs);
-  for (const path of theirs) {
-    await tx.db
-      .updateTable('profiles')
-      .set((eb) => ({ photoPaths: eb.fn('array_remove', ['photoPaths', eb.val(path)]) }))
-      .where('userId', '=', userId)
-      .execute();
-  }
-  return theirs;
+  const added = after.filter((path) => !before.includes(path));
+  const held = added.length ? await screenPhotos(tx, userId, added) : [];
+  await queuePhotos(tx, userId, added, held);
 }

@@ -1,8 +1,9 @@
 import { MAX_PHOTO_BYTES } from '../../../src/common/rules/index.js';
 import { memberOf } from '../../platform/http/access.js';
 import { workQueue } from '../../platform/workQueue.js';
-import { renderPhoto } from './images/render.js';
+import { decodePhoto, renderJpegs } from './images/render.js';
 import { storeImage } from './library.js';
+import { processPhoto, recordProcessing } from './processPhoto.js';
 import { receiveUpload } from './receiveUpload.js';
 
 /** @import { Context } from '../../platform/context.js' */
@@ -24,8 +25,18 @@ const enqueue = workQueue({
  * @returns {Promise<string>} its path
  */
 export async function receivePhoto(context, request) {
-  const files = await receiveUpload(context, request, LIMIT, (filePath) =>
-    enqueue(() => renderPhoto(filePath)),
+  const { jpegs, processed } = await receiveUpload(context, request, LIMIT, (filePath) =>
+    enqueue(async () => {
+      const pixels = await decodePhoto(filePath);
+      const [jpegs, processed] = await Promise.all([
+        renderJpegs(pixels),
+        processPhoto(context, pixels),
+      ]);
+      return { jpegs, processed };
+    }),
   );
-  return storeImage(context, 'photo', memberOf(request).id, files);
+  const files = { ...jpegs, ...processed.webps };
+  const path = await storeImage(context, 'photo', memberOf(request).id, files);
+  await context.transact((tx) => recordProcessing(tx, path, processed));
+  return path;
 }

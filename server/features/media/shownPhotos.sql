@@ -2,12 +2,13 @@
 -- moderator has compared it with the verified ones.
 create function set_shown_photos() returns trigger language plpgsql as $$
 begin
-  new.shown_photo_paths := array(
-    select photo.path from unnest(new.photo_paths) with ordinality photo (path, place)
-    where (select hold from media where media.path = photo.path) is null
-      and (new.verification not in ('pending', 'verified') or photo.path = any(new.compared_photo_paths))
-    order by place
-  );
+  select coalesce(array_agg(photo.path order by place), '{}'),
+    coalesce(array_agg(coalesce(placeholder, '') order by place), '{}')
+  into new.shown_photo_paths, new.shown_placeholders
+  from unnest(new.photo_paths) with ordinality photo (path, place)
+  left join lateral (select hold, placeholder from media where media.path = photo.path limit 1) stored on true
+  where hold is null
+    and (new.verification not in ('pending', 'verified') or photo.path = any(new.compared_photo_paths));
   new.has_visible_photo := new.shown_photo_paths <> '{}';
   return new;
 end $$;
@@ -24,5 +25,7 @@ begin
   return null;
 end $$;
 
-create trigger refresh_shown_photos after update of hold on media
-  for each row when (old.hold is distinct from new.hold) execute function refresh_shown_photos();
+create trigger refresh_shown_photos after update of hold, placeholder on media
+  for each row when (
+    new.state = 'in_use' and (old.hold, old.placeholder) is distinct from (new.hold, new.placeholder)
+  ) execute function refresh_shown_photos();

@@ -10,7 +10,10 @@ import { keyedHash } from '../../platform/keys.js';
 const WINDOW = 12 * HOUR;
 const SIGNATURE_LENGTH = 22;
 
-/** @typedef {'member' | 'moderator'} Audience */
+/**
+ * A `reporter` gets thumbnails only, also of a deleted account, to recognise whom they report.
+ * @typedef {'member' | 'reporter' | 'moderator'} Audience
+ */
 /** @typedef {{ expires: number, audience: Audience, signature: string }} Signature */
 
 /**

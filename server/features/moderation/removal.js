@@ -1,4 +1,4 @@
-import { removePhotos } from '../media/profilePhotos.js';
+import { removePhotos } from '../screening/verdicts.js';
 import { findProfile } from '../profiles/ownProfile.js';
 import { decideVideo } from '../videos/videos.js';
 

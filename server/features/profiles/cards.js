@@ -44,6 +44,7 @@ export async function loadCards(scope, viewerId, userIds) {
       'them.causeNotes',
       'them.favouriteCharityId',
       'them.shownPhotoPaths as photoPaths',
+      'them.shownPlaceholders',
       'them.approvedVideoPath',
       'them.verification',
       'them.lat',
@@ -65,6 +66,7 @@ export async function loadCards(scope, viewerId, userIds) {
     rows.map(
       ({
         photoPaths,
+        shownPlaceholders,
         approvedVideoPath,
         verification,
         lat,
@@ -79,7 +81,10 @@ export async function loadCards(scope, viewerId, userIds) {
           ...card,
           distanceKm: wholeKmBetween(from, { lat, lng }),
           verified: verification === 'verified',
-          photos: photoPaths.map((path) => photoUrls(scope, path)),
+          photos: photoPaths.map((path, at) => ({
+            ...photoUrls(scope, path),
+            placeholder: shownPlaceholders[at] || undefined,
+          })),
           videoUrl: approvedVideoPath && videoUrl(scope, approvedVideoPath),
         },
       ],

@@ -2,6 +2,7 @@ import { DEFAULT_FILTERS, PROFILE_CHECKS } from '../../../src/common/rules/index
 import { Refusal, assertValid } from '../../platform/errors.js';
 import { lockActiveUser } from '../auth/accounts.js';
 import { swapPhotos } from '../media/profilePhotos.js';
+import { requestComparisons } from '../screening/screen.js';
 import { checkDetails, cleanDetails } from './details.js';
 import { flagTexts } from './flagTexts.js';
 import { findProfile, requireProfile, toOwnProfile } from './ownProfile.js';
@@ -66,6 +67,7 @@ async function save(tx, userId, current, changes) {
         .values(/** @type {ProfileRow} */ ({ ...NEW_PROFILE, ...columns }))
         .returningAll();
   const saved = await write.executeTakeFirstOrThrow();
+  if (current?.verification === 'verified') await requestComparisons(tx, saved);
   await flagTexts(tx, saved, current);
   tx.notify(userId, 'me:changed', {});
   if (place) tx.announce('placed', { userId, lat: saved.lat, lng: saved.lng });

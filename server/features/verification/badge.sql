@@ -1,7 +1,9 @@
 -- The badge's rules live here so that they hold whatever changes a profile.
 create function guard_badge() returns trigger language plpgsql as $$
 begin
-  if tg_op = 'INSERT' or old.verification not in ('pending', 'verified') then
+  -- A reversed rejection covers the photos that its moderator saw, and no later ones.
+  if tg_op = 'INSERT' or old.verification = 'none'
+    or (old.verification = 'rejected' and new.verification = 'pending') then
     new.compared_photo_paths := new.photo_paths;
     return new;
   end if;

@@ -3,6 +3,7 @@ import { Refusal } from '../../platform/errors.js';
 import { setMediaState } from '../media/library.js';
 import { removeMedia } from '../media/sweep.js';
 import { requireProfile } from '../profiles/ownProfile.js';
+import { requestComparisons } from '../screening/screen.js';
 import { addNotice } from '../notices/add.js';
 
 /** @import { VerificationStatus } from '../../../src/common/rules/index.js' */
@@ -29,7 +30,7 @@ export async function assertVerifiable(scope, userId) {
 export function findRequest({ db }, userId) {
   return db
     .selectFrom('verificationRequests')
-    .select(['posePrompt', 'status', 'reason', 'createdAt'])
+    .select(['id', 'posePrompt', 'status', 'reason', 'createdAt'])
     .where('userId', '=', userId)
     .executeTakeFirst();
 }
@@ -75,7 +76,7 @@ export async function withdrawRequest(tx, userId) {
 export async function decideRequest(tx, userId, { approved, reason, moderatorId }) {
   const { selfieVideoPath } = await tx.db
     .updateTable('verificationRequests')
-    .set(approved ? { status: 'approved' } : { status: 'rejected', reason })
+    .set(approved ? { status: 'approved', reason: null } : { status: 'rejected', reason })
     .set({ reviewedBy: moderatorId })
     .where('userId', '=', userId)
     .returning('selfieVideoPath')
@@ -92,6 +93,30 @@ export async function decideRequest(tx, userId, { approved, reason, moderatorId 
  * @param {string} userId
  * @param {VerificationStatus} verification
  */
-function setStatus({ db }, userId, verification) {
-  return db.updateTable('profiles').set({ verification }).where('userId', '=', userId).execute();
+async function setStatus(tx, userId, verification) {
+  const profile = await tx.db
+    .updateTable('profiles')
+    .set({ verification })
+    .where('userId', '=', userId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await requestComparisons(tx, profile);
+  tx.notify(userId, 'me:changed', {});
+}
+
+/**
+ * Reverses a verdict. A badge that is given this way covers the photos that the moderator was shown.
+ * @param {Tx} tx with the member locked
+ * @param {string} userId
+ * @param {string} requestId
+ * @param {Parameters<typeof decideRequest>[2]} verdict the new one
+ * @returns {Promise<boolean>} false if they have asked again, or none of those photos is left
+ */
+export async function reverseVerification(tx, userId, requestId, verdict) {
+  const request = await findRequest(tx, userId);
+  if (request?.id !== requestId || request.status === 'pending') return false;
+  const { photoPaths, comparedPhotoPaths } = await requireProfile(tx, userId);
+  if (!photoPaths.some((path) => comparedPhotoPaths.includes(path))) return false;
+  await decideRequest(tx, userId, verdict);
+  return true;
 }

@@ -1,4 +1,5 @@
 import { setMediaState } from '../media/library.js';
+import { restoreMedia } from '../media/pins.js';
 import { removeMedia } from '../media/sweep.js';
 import { videoUrl } from '../media/urls.js';
 import { addNotice } from '../notices/add.js';
@@ -61,7 +62,11 @@ export async function deleteVideo(tx, userId) {
 export async function decideVideo(tx, userId, { approved, reason }) {
   const { storagePath } = await tx.db
     .updateTable('profileVideos')
-    .set(approved ? { status: 'approved' } : { status: 'rejected', rejectReason: reason })
+    .set(
+      approved
+        ? { status: 'approved', rejectReason: null }
+        : { status: 'rejected', rejectReason: reason },
+    )
     .where('userId', '=', userId)
     .returning('storagePath')
     .executeTakeFirstOrThrow();
@@ -69,6 +74,20 @@ export async function decideVideo(tx, userId, { approved, reason }) {
   if (!approved) await removeMedia(tx, [storagePath]);
   tx.notify(userId, 'review:decided', { kind: 'video', approved });
   await addNotice(tx, userId, 'review', { review: 'video', approved });
+}
+
+/**
+ * Reverses a rejection or removal.
+ * @param {Tx} tx with the member locked
+ * @param {string} userId
+ * @param {string} path
+ * @returns {Promise<boolean>} false if they have replaced or deleted it, or no pin kept its file
+ */
+export async function restoreVideo(tx, userId, path) {
+  const video = await findOwnVideo(tx, userId);
+  if (video?.storagePath !== path || !(await restoreMedia(tx, [path])).length) return false;
+  await decideVideo(tx, userId, { approved: true, reason: null });
+  return true;
 }
 
 /**

@@ -33,6 +33,8 @@ export const MAX_SELFIE_SECONDS = 15;
 
 /** An upload that no profile takes up is erased after this long. */
 export const UNUSED_UPLOAD_HOURS = 24;
+/** In pixels: the sizes in which a photo is served as WebP. */
+export const PHOTO_WIDTHS = Object.freeze([360, 720, 1080]);
 
 /** A swiped profile stays out of Discover for this long. */
 export const SWIPE_HIDES_DAYS = 30;

@@ -18,6 +18,14 @@ export const profileStrings = {
   photos: {
     add: 'Add photos',
     main: 'Main',
+    inReview: 'In review',
+    someInReview: (/** @type {number} */ count) =>
+      count === 1
+        ? 'One photo is in review. Only you see it until a moderator approves it.'
+        : `${count} photos are in review. Only you see them until a moderator approves them.`,
+    notListed: 'Until then, or until you add another, you aren’t shown in Discover.',
+    comparedFirst:
+      'Your badge covers every photo that others see, so a moderator compares new ones first.',
     emptyHint: `Add at least one, and up to ${PHOTO_COUNT.max}.`,
     hint: 'Tap a photo to move or remove it, or hold and drag.',
     place: (/** @type {number} */ place, /** @type {number} */ count) =>

@@ -22,7 +22,7 @@ export const verificationStrings = {
     erased: { title: 'Your selfie is erased', text: 'Nobody can see it any more.' },
     keeping: {
       title: 'Keeping your badge',
-      text: 'It goes if you change your birth date, or remove every photo that we checked.',
+      text: 'New photos are compared before others see them. The badge goes if you change your birth date, or remove every photo that we checked.',
     },
   },
   unknownStatus: 'Update the app to see how your verification stands.',

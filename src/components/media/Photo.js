@@ -1,32 +1,58 @@
-import { use, useCallback, useEffect, useState } from 'react';
+import { use, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { makeStyles } from '../../common/theme';
-import { resolveUrl } from '../../utils/network/resolveUrl';
 import { Icon } from '../basics/Icon';
 import { OnlineContext } from '../feedback/OfflineBanner';
+import { photoUri, placeholderUri } from './photoUri';
 
 /** @import { StyleProp, ViewStyle } from 'react-native' */
 
 /**
- * A picture from the server or the device, with a quiet stand-in when there is none to show.
+ * A picture from the server or the device, or an icon when there is none to show.
  * @param {object} props
  * @param {string | null | undefined} props.url
+ * @param {string} [props.placeholder] the photo's own, shown until it has loaded
+ * @param {number} [props.width] in points, if it is narrower than the screen
+ * @param {boolean} [props.deferred] shows the placeholder alone, and loads nothing yet
+ * @param {() => void} [props.onSettled] once it has loaded or failed
+ * @param {number} [props.blurRadius]
  * @param {string} [props.label] without one, screen readers skip it
  * @param {'cover' | 'contain'} [props.fit]
  * @param {import('../basics/Icon').IconName} [props.fallbackIcon]
  * @param {StyleProp<ViewStyle>} props.style its size and shape
  */
-export function Photo({ url, label, fit = 'cover', fallbackIcon = 'image-outline', style }) {
+export function Photo({
+  url,
+  placeholder,
+  width,
+  deferred = false,
+  onSettled,
+  blurRadius,
+  label,
+  fit = 'cover',
+  fallbackIcon = 'image-outline',
+  style,
+}) {
   const styles = useStyles();
   // The URL is kept, not a flag, because a list reuses this component for other pictures.
   const [failedUrl, setFailedUrl] = useState(/** @type {string | null} */ (null));
   // In a browser, a new handler makes the picture load again.
   const markFailed = useCallback(() => setFailedUrl(url ?? null), [url]);
+  const latestOnSettled = useRef(onSettled);
+  useEffect(() => void (latestOnSettled.current = onSettled));
+  const settle = useCallback(() => latestOnSettled.current?.(), []);
+  const blur = useMemo(() => placeholder && placeholderUri(placeholder), [placeholder]);
   const online = use(OnlineContext);
   useEffect(() => {
     if (online) setFailedUrl(null);
   }, [online]);
 
+  const isMissing = !url || url === failedUrl;
+  const layer = {
+    resizeMode: fit,
+    accessibilityIgnoresInvertColors: true,
+    style: StyleSheet.absoluteFill,
+  };
   return (
     <View
       {...(label
@@ -34,17 +60,17 @@ export function Photo({ url, label, fit = 'cover', fallbackIcon = 'image-outline
         : { 'aria-hidden': true })}
       style={[styles.frame, style]}
     >
-      {url && url !== failedUrl ? (
+      {blur && !isMissing ? <Image source={{ uri: blur }} {...layer} /> : null}
+      {!isMissing && !deferred && (
         <Image
-          source={{ uri: resolveUrl(url) }}
-          resizeMode={fit}
+          source={{ uri: photoUri(url, width) }}
+          blurRadius={blurRadius}
           onError={markFailed}
-          accessibilityIgnoresInvertColors
-          style={StyleSheet.absoluteFill}
+          onLoadEnd={settle}
+          {...layer}
         />
-      ) : (
-        <Icon name={fallbackIcon} size={20} color="textMuted" />
       )}
+      {isMissing && <Icon name={fallbackIcon} size={20} color="textMuted" />}
     </View>
   );
 }

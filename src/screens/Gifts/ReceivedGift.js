@@ -101,7 +101,12 @@ function Sender({ sender, onPress }) {
       onPress={onPress}
       style={styles.sender}
     >
-      <Photo url={sender.photos[0]?.url} fallbackIcon="person" style={StyleSheet.absoluteFill} />
+      <Photo
+        url={sender.photos[0]?.url}
+        placeholder={sender.photos[0]?.placeholder}
+        fallbackIcon="person"
+        style={StyleSheet.absoluteFill}
+      />
       <View style={styles.caption}>
         <PhotoShade />
         <NameLine card={sender} onPhoto />

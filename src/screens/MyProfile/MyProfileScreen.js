@@ -14,6 +14,7 @@ import { Screen } from '../../components/layout/Screen';
 import { Text } from '../../components/basics/Text';
 import { useAppSelector } from '../../redux/hooks';
 import { selectMe } from '../../redux/me/slice';
+import { PhotoReviewNote } from '../shared/profile/PhotoReviewNote';
 import { Section } from '../shared/profile/Section';
 import { Portrait } from './Portrait';
 import { StatusTile } from './StatusTile';
@@ -46,6 +47,7 @@ export function MyProfileScreen({ navigation }) {
     >
       {profile.paused && <Banner icon="pause-circle-outline" message={strings.paused} />}
       {profile.photos.length === 0 && <Banner tone="error" message={strings.noPhotos} />}
+      <PhotoReviewNote />
       {user.role === 'moderator' && (
         <Card padded={false}>
           <ListRow icon="file-tray-full-outline" {...wayTo('ModeratorQueue')} />

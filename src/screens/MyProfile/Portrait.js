@@ -14,7 +14,7 @@ export function Portrait({ profile, verified }) {
   return (
     <View style={styles.portrait}>
       <Photo
-        url={photos[0]?.url}
+        url={photos.find(({ inReview }) => !inReview)?.url}
         label={strings.mainPhoto}
         fallbackIcon="person"
         style={StyleSheet.absoluteFill}

@@ -38,10 +38,11 @@ function Section({ title, children }) {
 export function ProfileStory({ card }) {
   const viewerCauseIds = useAppSelector(selectProfile)?.causeIds ?? [];
   const sharedCount = card.causeIds.filter((id) => viewerCauseIds.includes(id)).length;
-  const [first, second, ...others] = card.photos.map(({ url }, index) => (
+  const [first, second, ...others] = card.photos.map(({ url, placeholder }, index) => (
     <Photo
       key={index}
       url={url}
+      placeholder={placeholder}
       label={discoverStrings.card.photo(index + 1, card.photos.length)}
       style={styles.picture}
     />

@@ -32,6 +32,7 @@ export function PortraitHero({ icon, title, message, status, reason }) {
       <View style={styles.halo}>
         <Photo
           url={photo?.url}
+          width={side}
           fallbackIcon="person"
           style={[styles.portrait, { width: side, height: side }]}
         />

@@ -9,21 +9,24 @@ import { Photo } from '../../../components/media/Photo';
 import { Text } from '../../../components/basics/Text';
 import { Touchable } from '../../../components/buttons/Touchable';
 
+const strings = profileStrings.photos;
+const PHOTO_ASPECT = 3 / 4;
 const HOLD_MS = 220;
 const SETTLE = { duration: 180 };
 const LIFTED_SCALE = 1.06;
 
 /**
- * A photo that glides to its cell, and can be held and dragged to another.
+ * A photo that moves to its cell, and can be held and dragged to another.
  * @param {object} props
  * @param {string} props.url
  * @param {string} props.label
  * @param {boolean} props.main
+ * @param {boolean} props.inReview
  * @param {import('./photoGrid').Cell} props.cell
  * @param {() => void} props.onPress
  * @param {(left: number, top: number) => void} props.onDrop
  */
-export function PhotoTile({ url, label, main, cell, onPress, onDrop }) {
+export function PhotoTile({ url, label, main, inReview, cell, onPress, onDrop }) {
   const styles = useStyles();
   const { left, top, width, height } = cell;
   const x = useSharedValue(left);
@@ -69,16 +72,20 @@ export function PhotoTile({ url, label, main, cell, onPress, onDrop }) {
     <GestureDetector gesture={drag} touchAction="pan-y">
       <Animated.View style={[styles.tile, { width, height }, motion]}>
         <Touchable
-          aria-label={label}
+          aria-label={inReview ? `${label}, ${strings.inReview}` : label}
           onPressIn={() => (dragged.current = false)}
           onPress={() => !dragged.current && onPress()}
           style={styles.face}
         >
-          <Photo url={url} style={[StyleSheet.absoluteFill, styles.photo]} />
-          {main && (
-            <View aria-hidden style={styles.tag}>
-              <Text variant="caption" color="onAccent">
-                {profileStrings.photos.main}
+          <Photo
+            url={url}
+            width={Math.max(width, height * PHOTO_ASPECT)}
+            style={[StyleSheet.absoluteFill, styles.photo]}
+          />
+          {(main || inReview) && (
+            <View aria-hidden style={[styles.tag, inReview && styles.reviewTag]}>
+              <Text variant="caption" color={inReview ? 'text' : 'onAccent'}>
+                {inReview ? strings.inReview : strings.main}
               </Text>
             </View>
           )}
@@ -99,4 +106,5 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.accent,
   },
+  reviewTag: { backgroundColor: colors.surface },
 }));

@@ -8,10 +8,13 @@ import { Icon } from '../../../components/basics/Icon';
 import { Banner } from '../../../components/feedback/Banner';
 import { Text } from '../../../components/basics/Text';
 import { Touchable } from '../../../components/buttons/Touchable';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectMe } from '../../../redux/me/slice';
 import { announce } from '../../../utils/device/announce';
 import { openSystemSettings } from '../../../utils/device/systemSettings';
 import { photoGrid } from './photoGrid';
 import { PhotoMenu } from './PhotoMenu';
+import { PhotoReviewNote } from './PhotoReviewNote';
 import { PhotoTile } from './PhotoTile';
 import { UploadTile } from './UploadTile';
 
@@ -29,6 +32,13 @@ export function PhotosField({ control, queue }) {
   const [width, setWidth] = useState(0);
   const [menuIndex, setMenuIndex] = useState(/** @type {number | null} */ (null));
   const grid = photoGrid(width);
+  const me = useAppSelector(selectMe);
+  const saved = me?.profile?.photos ?? [];
+  const isInReview = (/** @type {string} */ path) =>
+    saved.some((photo) => photo.path === path && photo.inReview);
+  const awaitsComparison =
+    (me?.verification.status === 'verified' || me?.verification.status === 'pending') &&
+    photos.some(({ path }) => !saved.some((photo) => photo.path === path));
   const firstFree = photos.length + queue.uploads.length;
 
   /**
@@ -52,11 +62,12 @@ export function PhotosField({ control, queue }) {
       >
         {photos.map((photo, index) => (
           <PhotoTile
-            // A tile glides between cells, but starts afresh when the grid is measured.
+            // A tile animates between cells, but not when the grid is measured.
             key={`${photo.path} ${width}`}
             url={photo.url}
             label={strings.place(index + 1, photos.length)}
             main={index === 0}
+            inReview={isInReview(photo.path)}
             cell={grid.cell(index)}
             onPress={() => setMenuIndex(index)}
             onDrop={(left, top) =>
@@ -92,6 +103,7 @@ export function PhotosField({ control, queue }) {
         ))}
       </View>
       <Banner tone="error" message={queue.problems.join('\n')} />
+      {awaitsComparison ? <Banner message={strings.comparedFirst} /> : <PhotoReviewNote />}
       {queue.denied && (
         <Banner
           message={strings.denied}

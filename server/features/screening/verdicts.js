@@ -1,0 +1,111 @@
+// What a moderator can do with photos. Each takes a transaction with the member locked, and skips
+// paths that are not that member's photos.
+import { sql } from 'kysely';
+import { PHOTO_COUNT } from '../../../src/common/rules/index.js';
+import { anyOf } from '../../platform/database/sql.js';
+import { restoreMedia } from '../media/pins.js';
+import { removeMedia } from '../media/sweep.js';
+import { requestComparisons } from './screen.js';
+
+/** @import { Tx } from '../../platform/context.js' */
+
+/**
+ * Shows held photos, and brings uncompared ones under the member's badge.
+ * @param {Tx} tx
+ * @param {string} userId
+ * @param {string[]} paths
+ */
+export async function approvePhotos(tx, userId, paths) {
+  const { db } = tx;
+  const theirs = await ownedBy(tx, userId, paths);
+  if (!theirs.length) return;
+  await db.deleteFrom('photoReviews').where('path', '=', anyOf(theirs)).execute();
+  await db.updateTable('media').set({ hold: null }).where('path', '=', anyOf(theirs)).execute();
+  await db
+    .updateTable('profiles')
+    .set({
+      comparedPhotoPaths: sql`array(
+        select path from unnest(photo_paths) path
+        where path = any(compared_photo_paths) or path = ${anyOf(theirs)}
+      )`,
+    })
+    .where((eb) => eb.and({ userId, verification: 'verified' }))
+    .execute();
+  tx.notify(userId, 'me:changed', {});
+}
+
+/**
+ * Takes photos off the profile and erases them, unless they are pinned. Look-alikes are held from
+ * then on.
+ * @param {Tx} tx
+ * @param {string} userId
+ * @param {string[]} paths
+ * @returns {Promise<string[]>} the paths of those that were theirs
+ */
+export async function removePhotos(tx, userId, paths) {
+  const theirs = await ownedBy(tx, userId, paths);
+  if (!theirs.length) return [];
+  await sql`
+    insert into photo_bans
+    select path, look_id, 'removed_before' from media
+    where path = ${anyOf(theirs)} and look_id is not null
+    on conflict do nothing`.execute(tx.db);
+  await removeMedia(tx, theirs);
+  const profile = await tx.db
+    .updateTable('profiles')
+    .set({
+      photoPaths: sql`array(select path from unnest(photo_paths) path where path <> all(${theirs}))`,
+    })
+    .where('userId', '=', userId)
+    .returningAll()
+    .executeTakeFirst();
+  // It may have been the last verified photo.
+  if (profile) await requestComparisons(tx, profile);
+  tx.notify(userId, 'me:changed', {});
+  return theirs;
+}
+
+/**
+ * Reverses a removal. Look-alikes are no longer held, and the photos that are still pinned go back
+ * on the profile, as far as there is room.
+ * @param {Tx} tx
+ * @param {string} userId
+ * @param {string[]} paths
+ * @returns {Promise<string[]>} the paths of those that are back
+ */
+export async function restorePhotos(tx, userId, paths) {
+  await tx.db.deleteFrom('photoBans').where('path', '=', anyOf(paths)).execute();
+  const profile = await tx.db
+    .selectFrom('profiles')
+    .select('photoPaths')
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  if (!profile) return [];
+  const room = PHOTO_COUNT.max - profile.photoPaths.length;
+  const missing = (await ownedBy(tx, userId, paths)).filter(
+    (path) => !profile.photoPaths.includes(path),
+  );
+  const restored = await restoreMedia(tx, missing.slice(0, room));
+  await tx.db
+    .updateTable('profiles')
+    .set({ photoPaths: [...profile.photoPaths, ...restored] })
+    .where('userId', '=', userId)
+    .execute();
+  await approvePhotos(tx, userId, restored);
+  return restored;
+}
+
+/**
+ * @param {Tx} tx
+ * @param {string} userId
+ * @param {string[]} paths
+ */
+async function ownedBy({ db }, userId, paths) {
+  const photos = await db
+    .selectFrom('media')
+    .select('path')
+    .where((eb) => eb.and({ ownerId: userId, kind: 'photo' }))
+    .where('path', '=', anyOf(paths))
+    .execute();
+  return paths.filter((path) => photos.some((photo) => photo.path === path));
+}
