@@ -116,7 +116,12 @@ export default [
     settings: { react: { version: 'detect' } },
     languageOptions: {
       parserOptions: { ecmaFeatures: { jsx: true } },
-      globals: { ...globals['shared-node-browser'], __DEV__: 'readonly', require: 'readonly' },
+      globals: {
+        ...globals['shared-node-browser'],
+        __DEV__: 'readonly',
+        FileReader: 'readonly',
+        require: 'readonly',
+      },
     },
     rules: {
       ...react.configs.flat.recommended.rules,

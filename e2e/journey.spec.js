@@ -93,6 +93,7 @@ async function signUpByKeyboard(page, displayName) {
   await next('Choose a city');
   await typeInto(page.getByLabel('City name'), 'Reykjavik');
   await pressKey(page.getByRole('button', { name: /^Reykjav.k, .*Iceland$/ }).first());
+  await tick(/^I agree/);
   await next('Start meeting people');
   await expect(page).toHaveURL(/\/discover$/);
 }

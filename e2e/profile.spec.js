@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { format, subYears } from 'date-fns';
+import { strFromU8, unzipSync } from 'fflate';
 import { expect, expectAccessible, ok, test } from './fixtures.js';
 import { button, chooseCity, choosePhotos, fillBasics, jpeg, signUp } from './steps/signUp.js';
 
@@ -114,6 +115,22 @@ test('every field can be edited, and leaving asks first', async ({ open, member 
   });
 });
 
+test('a profile leads with its details and lines, and goes when its owner does', async ({
+  open,
+  member,
+}) => {
+  const causeNotes = { animals: 'Three of them rescued me.' };
+  const ada = await member({ lookingFor: 'life_partner', work: 'Midwife', causeNotes });
+  const page = await open(await member(), { path: `/people/${ada.id}` });
+  await expect(page.getByRole('article')).toHaveText(/A life partner.*Midwife.*Three of them/);
+  await expectAccessible(page);
+
+  await ok(ada.delete('/me'));
+  await expect(page.getByText('This profile is no longer available')).toBeVisible({
+    timeout: 30_000,
+  });
+});
+
 test('photos are put in order by dragging, and by the keyboard', async ({ open, member }) => {
   const robin = await member();
   const page = await open(robin, { path: '/me/edit' });
@@ -147,8 +164,10 @@ test('a member downloads their data and deletes their account', async ({ open, m
 
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Download my data' }).click();
-  const data = JSON.parse(await readFile(await (await download).path(), 'utf8'));
-  expect(data.profile.bio).toBe('Night swims');
+  const files = unzipSync(await readFile(await (await download).path()));
+  const { profile } = JSON.parse(strFromU8(files['data.json']));
+  expect(profile.bio).toBe('Night swims');
+  expect(Object.keys(files)).toContain(profile.photos[0].file);
 
   await button(page, 'Delete account').click();
   await expect(page.getByText('You still have 12 credits')).toBeVisible();

@@ -75,6 +75,7 @@ for (const [what, pick] of [
       '/store',
       '/me',
       '/me/edit',
+      '/me/preview',
       '/me/video',
       '/me/verification',
       '/settings',

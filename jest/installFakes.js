@@ -3,6 +3,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import '@shopify/flash-list/jestSetup';
 import { NativeModules } from 'react-native';
+import { blobModules } from './fakes/blobs';
 import { netInfoModule, networkingModule, webSocketModule } from './fakes/network';
 import { geolocationModule } from './fakes/geolocation';
 import { imagePickerModule } from './fakes/gallery';
@@ -11,7 +12,7 @@ import { appleAuthModule, googleSignInModule, settingsModule } from './fakes/sig
 import { keychainModule } from './fakes/storage';
 import { systemModules } from './fakes/system';
 
-Object.assign(NativeModules, systemModules, {
+Object.assign(NativeModules, systemModules, blobModules, {
   Networking: networkingModule,
   PermissionsAndroid: permissionsModule,
   RNAppleAuthModule: appleAuthModule,
@@ -27,6 +28,8 @@ Object.assign(NativeModules, systemModules, {
 // The globals that React Native sets at launch. `fetch` stays Node's, for the tests' own use.
 Object.assign(globalThis, {
   AbortController: require('abort-controller/dist/abort-controller').AbortController,
+  Blob: require('react-native/Libraries/Blob/Blob').default,
+  FileReader: require('react-native/Libraries/Blob/FileReader').default,
   FormData: require('react-native/Libraries/Network/FormData').default,
   WebSocket: require('react-native/Libraries/WebSocket/WebSocket').default,
   XMLHttpRequest: require('react-native/Libraries/Network/XMLHttpRequest').default,

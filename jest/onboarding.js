@@ -15,8 +15,9 @@ export async function fillBasics({ name = '  Noor ', age = 30, seeking = 'Men' }
   await press('Continue');
 }
 
-export async function reachPhotos({ bio = 'Tide pools 🌊', ...basics } = {}) {
+export async function reachPhotos({ bio = 'Tide pools 🌊', goal, ...basics } = {}) {
   await fillBasics(basics);
+  if (goal) await press(goal, 'radio');
   await type('Bio', bio);
   await press('Continue');
   await sees('Show your best side');
@@ -41,5 +42,10 @@ export async function finishHere() {
   geolocation.position = here();
   await press('Use my location');
   await sees('Your current location');
+  await finish();
+}
+
+export async function finish() {
+  await press(/I agree/, 'checkbox');
   await press('Start meeting people');
 }

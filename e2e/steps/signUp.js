@@ -59,6 +59,7 @@ export async function signUp(page, details) {
   await leaveStep();
 
   await (place.city ? chooseCity(page, place.city) : shareLocation(page, place));
+  await page.getByRole('checkbox', { name: /^I agree/ }).click();
   await leaveStep('Start meeting people');
   await expect(page).toHaveURL(/\/discover$/);
   return { email };

@@ -3,6 +3,7 @@
 import { request as httpRequest } from 'node:http';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import NodeWebSocket from 'ws';
+import { storeBlob } from './blobs';
 import { encodeBody } from './requestBody';
 import { controls, emitterMethods } from './support';
 
@@ -28,7 +29,7 @@ function setOnline(online) {
   emit('netInfo.networkStatusDidChange', connectivity());
 }
 
-const untouched = () => ({ requests: [], faults: [], edits: [], allowsSockets: true });
+const untouched = () => ({ requests: [], faults: [], holds: [], edits: [], allowsSockets: true });
 
 export const network = controls(() => ({ online: true, ...untouched() }), {
   /** Airplane mode: NetInfo says so, open connections drop and new ones fail. */
@@ -47,6 +48,13 @@ export const network = controls(() => ({ online: true, ...untouched() }), {
   loseNextReply: (pattern) => void network.faults.push({ pattern, stage: 'reply' }),
   /** As `loseNextReply`, and the phone then stays offline, so it cannot ask what happened. */
   goOfflineAfter: (pattern) => void network.faults.push({ pattern, stage: 'network' }),
+  /** The reply to the next matching request waits until the returned function is called. */
+  holdNextReply(pattern) {
+    const hold = { pattern };
+    hold.released = new Promise((resolve) => (hold.release = resolve));
+    network.holds.push(hold);
+    return hold.release;
+  },
   /** Every matching reply has these fields laid over its JSON. */
   amendReplies: (pattern, fields) => void network.edits.push({ pattern, fields }),
   reset() {
@@ -103,11 +111,14 @@ async function exchange(id, { method, url, headers, data, responseType, incremen
     request.on('response', resolve).on('error', reject),
   );
   const body = amend(line, Buffer.concat(await response.toArray()));
+  const held = network.holds.findIndex(({ pattern }) => line.match(pattern));
+  if (held >= 0) await network.holds.splice(held, 1)[0].released;
   if (fault === 'network') setOnline(false);
   if (fault) throw new Error('The network connection was lost.');
 
   emit('didReceiveNetworkResponse', [id, response.statusCode, response.headers, url]);
   if (responseType === 'base64') emit('didReceiveNetworkData', [id, body.toString('base64')]);
+  else if (responseType === 'blob') emit('didReceiveNetworkData', [id, storeBlob(body)]);
   else if (!incremental) emit('didReceiveNetworkData', [id, body.toString()]);
   else emit('didReceiveNetworkIncrementalData', [id, body.toString(), body.length, body.length]);
 }

@@ -1,14 +1,15 @@
 import { controls } from './support';
 
-/** `files` holds the `{ filename, text }` of all that was offered in the share sheet. */
+/** `files` holds the `{ filename, type, bytes, text }` of all that was offered in the share sheet. */
 export const shareSheet = controls(() => ({ files: [] }));
 
 export const shareLibrary = {
   __esModule: true,
   default: {
     async open({ url, filename }) {
-      const text = Buffer.from(url.split(';base64,')[1], 'base64').toString();
-      shareSheet.files.push({ filename, text });
+      const [type, data] = url.replace('data:', '').split(';base64,');
+      const bytes = Buffer.from(data, 'base64');
+      shareSheet.files.push({ filename, type, bytes, text: bytes.toString() });
       return { success: true, message: '' };
     },
   },

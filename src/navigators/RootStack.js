@@ -59,6 +59,7 @@ export function RootStack({ home, isModerator }) {
           />
           <Stack.Screen name="Store" component={screens.StoreScreen} />
           <Stack.Screen name="Causes" component={screens.CausesScreen} />
+          <Stack.Screen name="ProfilePreview" component={screens.ProfilePreviewScreen} />
           <Stack.Screen name="EditProfile" component={screens.EditProfileScreen} />
           <Stack.Screen name="Video" component={screens.VideoScreen} />
           <Stack.Screen name="Verification" component={screens.VerificationScreen} />
@@ -68,6 +69,7 @@ export function RootStack({ home, isModerator }) {
       )}
       {/* These outlast a change of home, so the key closes them when it changes. */}
       <Stack.Group navigationKey={home}>
+        {isSignedIn && <Stack.Screen name="ChangeEmail" component={screens.ChangeEmailScreen} />}
         {isSignedIn && <Stack.Screen name="Settings" component={screens.SettingsScreen} />}
         {isModerator && (
           <Stack.Screen name="ModeratorQueue" component={screens.ModeratorQueueScreen} />

@@ -60,6 +60,10 @@ export const ReportScreen = onDemand(
   'ReportScreen',
   () => import('../screens/Report/ReportScreen'),
 );
+export const ProfilePreviewScreen = onDemand(
+  'ProfilePreviewScreen',
+  () => import('../screens/ProfilePreview/ProfilePreviewScreen'),
+);
 export const EditProfileScreen = onDemand(
   'EditProfileScreen',
   () => import('../screens/EditProfile/EditProfileScreen'),
@@ -68,6 +72,10 @@ export const VideoScreen = onDemand('VideoScreen', () => import('../screens/Vide
 export const VerificationScreen = onDemand(
   'VerificationScreen',
   () => import('../screens/Verification/VerificationScreen'),
+);
+export const ChangeEmailScreen = onDemand(
+  'ChangeEmailScreen',
+  () => import('../screens/ChangeEmail/ChangeEmailScreen'),
 );
 export const SettingsScreen = onDemand(
   'SettingsScreen',

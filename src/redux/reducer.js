@@ -14,6 +14,7 @@ import { meSlice } from './me/slice';
 import { moderationSlice } from './moderation/slice';
 import { profileDraftSlice } from './profile/draftSlice';
 import { pushSlice } from './push/slice';
+import { awaitedCodeSlice } from './session/awaitedCodeSlice';
 import { sessionSlice, signedIn, signedOut } from './session/slice';
 import { toastsSlice } from './toasts/slice';
 
@@ -25,6 +26,7 @@ const combined = combineSlices(
   outdatedSlice,
   meSlice,
   sessionSlice,
+  awaitedCodeSlice,
   toastsSlice,
   chatsSlice,
   draftsSlice,
@@ -48,6 +50,7 @@ const combined = combineSlices(
 export const SAVED = [
   'me',
   'session',
+  'awaitedCode',
   'chats',
   'drafts',
   'outbox',

@@ -2,10 +2,18 @@ import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
 import { test } from 'node:test';
 import sharp from 'sharp';
-import { AGE_RANGE, CAUSE_IDS, GENDERS, PROFILE_CHECKS } from '../../../src/common/rules/index.js';
+import {
+  AGE_RANGE,
+  CAUSE_IDS,
+  GENDERS,
+  PROFILE_CHECKS,
+  screenText,
+} from '../../../src/common/rules/index.js';
 import { SAMPLE_CHARITIES } from './charities.js';
 import { drawLogo } from './logos.js';
 import { SAMPLE_MEMBERS } from './members.js';
+import { CAUSE_NOTES } from './people/causeNotes.js';
+import { detailsOf } from './people/details.js';
 import { drawPhotos } from './photos.js';
 
 async function assertDistinctPictures(pictures, size) {
@@ -31,6 +39,17 @@ test('sample members obey the profile rules', () => {
       member.causeIds.every((id) => CAUSE_IDS.includes(id)),
       member.key,
     );
+  }
+});
+
+test('each has a line for a cause of theirs, and nothing that would be flagged', () => {
+  for (const { key, causeIds, bio } of SAMPLE_MEMBERS) {
+    const notes = Object.entries(CAUSE_NOTES[key]);
+    assert.ok(notes.length && notes.every(([id]) => causeIds.includes(id)), key);
+    for (const [, note] of notes) assert.equal(PROFILE_CHECKS.causeNote(note), undefined, note);
+    for (const text of [bio, detailsOf(key).work, ...notes.map(([, note]) => note)]) {
+      assert.equal(screenText(text).outcome, 'pass', text);
+    }
   }
 });
 

@@ -1,10 +1,10 @@
-import { array, mixed, object, string } from 'yup';
-import { GENDERS, PROFILE_CHECKS } from '../rules';
+import { array, boolean, mixed, object, string } from 'yup';
+import { CAUSE_IDS, PROFILE_CHECKS } from '../rules';
 import { profileStrings } from '../strings/profile';
 import { checked } from './checked';
 
-/** @import { MixedSchema, ObjectSchema } from 'yup' */
-/** @import { CauseId, Gender, OwnPhoto, OwnProfile, ProfileChanges } from '../rules' */
+/** @import { MixedSchema, ObjectSchema, StringSchema } from 'yup' */
+/** @import { CauseNotes, Gender, OptionalDetails, OwnPhoto, OwnProfile, ProfileChanges, ProfileDetails } from '../rules' */
 
 /**
  * `sent` is what the server is told, which is nothing for the place that it has already.
@@ -12,15 +12,13 @@ import { checked } from './checked';
  */
 
 /**
- * @typedef {object} ProfileValues
- * @property {string} displayName
- * @property {string} birthDate
- * @property {Gender | ''} gender
- * @property {Gender[]} seekingGenders
- * @property {string} bio
- * @property {(OwnPhoto & { uploadedAt?: number })[]} photos
- * @property {CauseId[]} causeIds
- * @property {Place | null} place
+ * `causeNotes` has every cause, so that a line survives unticking its cause and ticking it again.
+ * @typedef {Omit<ProfileDetails, 'gender' | 'photoPaths'> & OptionalDetails & {
+ *   gender: Gender | '',
+ *   photos: (OwnPhoto & { uploadedAt?: number })[],
+ *   place: Place | null,
+ *   consent: boolean,
+ * }} ProfileValues
  */
 
 /** @typedef {import('react-hook-form').UseFormReturn<ProfileValues>} ProfileForm */
@@ -35,40 +33,90 @@ export const EMPTY_PROFILE = {
   bio: '',
   photos: [],
   causeIds: [],
+  lookingFor: null,
+  children: null,
+  smoking: null,
+  drinking: null,
+  work: '',
+  heightCm: null,
+  causeNotes: Object.fromEntries(CAUSE_IDS.map((id) => [id, ''])),
+  favouriteCharityId: null,
   place: null,
+  consent: false,
 };
 
-const anyPlace = /** @type {MixedSchema<Place | undefined>} */ (mixed());
+/**
+ * A value that is picked from a list, and so cannot be wrong.
+ * @type {<Name extends keyof OptionalDetails>(name: Name) => MixedSchema<OptionalDetails[Name]>}
+ */
+const chosen = (name) => /** @type {never} */ (mixed().nullable().label(name));
+
+const causeNotes = /** @type {MixedSchema<CauseNotes>} */ (mixed().required()).test(
+  (notes, { parent, createError }) => {
+    for (const id of /** @type {ProfileValues} */ (parent).causeIds) {
+      const problem = PROFILE_CHECKS.causeNote(notes[id] ?? '');
+      if (problem) return createError({ path: `causeNotes.${id}`, message: () => problem });
+    }
+    return true;
+  },
+);
 
 /** @type {ObjectSchema<ProfileValues>} */
 export const profileSchema = object({
   displayName: checked(string().defined(), PROFILE_CHECKS.displayName),
   birthDate: checked(string().defined(), (date) => PROFILE_CHECKS.birthDate(date, new Date())),
-  gender: string().defined().oneOf(GENDERS, profileStrings.genderMissing),
+  gender: /** @type {StringSchema<Gender | ''>} */ (
+    string().required(profileStrings.genderMissing)
+  ),
   seekingGenders: checked(array().defined(), PROFILE_CHECKS.seekingGenders),
   bio: checked(string().defined(), PROFILE_CHECKS.bio),
   photos: checked(array().defined(), PROFILE_CHECKS.photoPaths),
   causeIds: checked(array().defined(), PROFILE_CHECKS.causeIds),
-  place: anyPlace.required(profileStrings.place.missing),
+  lookingFor: chosen('lookingFor'),
+  children: chosen('children'),
+  smoking: chosen('smoking'),
+  drinking: chosen('drinking'),
+  work: checked(string().defined(), PROFILE_CHECKS.work),
+  heightCm: chosen('heightCm'),
+  causeNotes,
+  favouriteCharityId: chosen('favouriteCharityId'),
+  place: /** @type {MixedSchema<Place | null>} */ (mixed().required(profileStrings.place.missing)),
+  consent: checked(boolean().defined(), PROFILE_CHECKS.consent),
 });
 
 /**
- * @param {OwnProfile} profile
+ * A copy, since the form changes its values in place. What an earlier release saved lacks the
+ * newer fields, which start empty.
+ * @param {Partial<ProfileValues>} given
  * @returns {ProfileValues}
  */
-export function toValues(profile) {
-  const { displayName, birthDate, gender, seekingGenders, bio, photos, causeIds, city } = profile;
-  const place = { label: city, sent: {} };
-  return { displayName, birthDate, gender, seekingGenders, bio, photos, causeIds, place };
+export function completeValues(given) {
+  const causeNotes = { ...EMPTY_PROFILE.causeNotes, ...given.causeNotes };
+  const all = { ...EMPTY_PROFILE, ...given, causeNotes };
+  const fields = Object.entries(all).filter(([name]) => name in EMPTY_PROFILE);
+  return JSON.parse(JSON.stringify(Object.fromEntries(fields)));
 }
 
 /**
- * @param {ProfileValues} values
- * @returns {ProfileChanges}
+ * Consent is asked for once, in Onboarding.
+ * @param {OwnProfile} profile
  */
-export function toRequest({ gender, photos, place, ...rest }) {
-  const photoPaths = photos.map((photo) => photo.path);
-  return { ...rest, gender: gender || undefined, photoPaths, ...place?.sent };
+export const toValues = (profile) =>
+  completeValues({ ...profile, place: { label: profile.city, sent: {} }, consent: true });
+
+/**
+ * @param {ProfileValues} values
+ * @returns {ProfileChanges & { consent: boolean }}
+ */
+export function toRequest({ gender, photos, place, causeNotes: notes, ...rest }) {
+  const lines = rest.causeIds.filter((id) => notes[id]).map((id) => [id, notes[id]]);
+  return {
+    ...rest,
+    gender: gender || undefined,
+    photoPaths: photos.map((photo) => photo.path),
+    causeNotes: Object.fromEntries(lines),
+    ...place?.sent,
+  };
 }
 
 /**

@@ -11,7 +11,8 @@ export function showFieldErrors(form, { message, fields = {} }) {
   const problems = Object.entries(fields);
   if (problems.length === 0) form.setError('root', { message });
   problems.forEach(([name, problem], index) => {
-    const place = name in form.getValues() ? /** @type {Path<Values>} */ (name) : 'root';
+    const path = /** @type {Path<Values>} */ (name);
+    const place = form.getValues(path) === undefined ? 'root' : path;
     form.setError(place, { message: problem }, { shouldFocus: index === 0 });
   });
 }

@@ -1,6 +1,11 @@
 export const myProfileStrings = {
   mainPhoto: 'Your main photo',
   edit: 'Edit profile',
+  preview: 'See what others see',
+  previewNote: 'This is your profile as others see it. They also see how far away you are.',
+  previewHidden: 'What is still in review is left out.',
+  addDetails:
+    'Say what you’re looking for, and why a cause matters to you. It helps the right people choose you.',
   about: 'About me',
   noBio: 'No bio yet. A few lines make it easier for someone to say hello.',
   noPhotos: 'A moderator removed your last photo. Edit your profile to add another.',
@@ -25,11 +30,13 @@ export const editProfileStrings = {
   photos: 'Photos',
   about: 'About you',
   causes: 'Causes',
+  details: 'Details',
   place: 'Location',
   changeCauses: 'Change causes',
   done: 'Done',
   save: 'Save changes',
   saved: 'Profile saved.',
+  editedSince: 'Saved, but not what you changed after that. Save again to keep it too.',
   discard: {
     title: 'Discard your changes?',
     message: 'What you changed here has not been saved.',

@@ -4,13 +4,12 @@ export const onboardingStrings = {
   progress: (/** @type {number} */ step, /** @type {number} */ count) => `Step ${step} of ${count}`,
   next: 'Continue',
   finish: 'Start meeting people',
-  unanswered: 'Answer each question to continue.',
   photosLapsed: 'It’s been a while, so please add your photos again.',
   steps: {
     basics: { title: 'Let’s start with you', lead: 'You can change any of this later.' },
     bio: {
       title: 'Say a little about yourself',
-      lead: 'A few honest lines give someone a reason to write. You can also leave it for later.',
+      lead: 'A few honest lines give someone a reason to write. You can also leave all this for later.',
     },
     photos: { title: 'Show your best side', lead: 'Lead with a clear, recent photo of just you.' },
     causes: {
@@ -18,6 +17,11 @@ export const onboardingStrings = {
       lead: `Pick up to ${CAUSE_COUNT.max}. People who share your causes come first in Discover.`,
     },
     place: { title: 'Where are you?', lead: 'So that we can introduce you to people nearby.' },
+  },
+  consent: {
+    label:
+      'I agree to the use of whom I’d like to meet, and of my causes, to introduce me to people.',
+    hint: 'They can reveal your sexual orientation and your beliefs. Other members see your causes. To withdraw, delete your account in Settings.',
   },
   ideasTitle: 'Stuck? Start with one of these',
   ideas: ['A perfect Sunday is', 'I give my time to', 'I’m hoping to meet', 'Ask me about'],

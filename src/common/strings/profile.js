@@ -77,6 +77,4 @@ export const profileStrings = {
   },
 
   openSettings: 'Open settings',
-  pause: 'Pause my profile',
-  pauseHint: 'Hides you from Discover and new gifts. Your chats stay open.',
 };

@@ -12,6 +12,16 @@ export const settingsStrings = {
     turnOn: 'Turn on notifications',
   },
   safety: 'Privacy and safety',
+  pause: {
+    title: 'Pause my profile',
+    subtitle: 'Hides you from Discover and new gifts. Your chats stay open.',
+  },
+  verifiedGifts: {
+    title: 'Gifts from verified members only',
+    subtitle: 'Anyone can still like you. Gifts that are already waiting stay.',
+  },
+  display: 'Display',
+  miles: 'Show distances in miles',
   pastConnectionsHint: 'Report someone you’re no longer in touch with.',
   help: 'Help and policies',
   links: {
@@ -24,7 +34,7 @@ export const settingsStrings = {
   linkFailed: (/** @type {string} */ address) => `No app on this phone can open ${address}.`,
   account: 'Account',
   download: 'Download my data',
-  downloadHint: 'A file of everything that we hold about you.',
+  downloadHint: 'A ZIP file of your profile, history, photos and video.',
   signOut: {
     title: 'Sign out?',
     message: 'Unsent messages and anything else not yet saved will be removed from this device.',
@@ -40,4 +50,14 @@ export const settingsStrings = {
     cancel: 'Keep my account',
     done: 'Your account has been deleted.',
   },
+};
+
+export const changeEmailStrings = {
+  current: (/** @type {string} */ email) => `Your account uses ${email}.`,
+  lead: 'We’ll send a code to the new address, and tell the old one once it has changed.',
+  email: 'New e-mail address',
+  sendCode: 'Send a code',
+  code: 'Code',
+  confirm: 'Change my address',
+  done: (/** @type {string} */ email) => `Your address is now ${email}.`,
 };

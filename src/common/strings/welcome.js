@@ -13,9 +13,11 @@ export const welcomeStrings = {
   codeTitle: 'Check your e-mail',
   codeSent: (/** @type {string} */ email) =>
     `We sent a code to ${email}. It works for ${CODE_MINUTES} minutes.`,
+  earlierCode: (/** @type {string} */ email) =>
+    `We sent no new code. One that went to ${email} in the last ${CODE_MINUTES} minutes still works.`,
   code: 'Sign-in code',
   codeMissing: 'Enter the whole code from the e-mail.',
-  signIn: 'Sign in',
+  confirm: 'Sign in',
   resend: 'Send a new code',
   resent: 'A new code is on its way.',
   changeEmail: 'Use another address',

@@ -1,6 +1,6 @@
 import { settingsStrings } from '../../common/strings/settings';
 import { reportError } from '../../utils/device/crashReports';
-import { saveJson } from '../../utils/device/saveFile';
+import { saveFile } from '../../utils/device/saveFile';
 import { revokeGoogleAccess } from '../../utils/device/socialSignIn';
 import { toCalendarDate } from '../../utils/format';
 import { api } from '../api';
@@ -11,15 +11,38 @@ import { toastShown } from '../toasts/slice';
 
 /** @import { Mutation } from '../api' */
 
+/** The download holds a video, and the link may be slow. */
+const DOWNLOAD_TIMEOUT_MS = 30 * 60_000;
+
 export const accountApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** @type {Mutation<null>} */
     downloadData: build.mutation(
       attempt(async (_arg, { network }) => {
-        const data = await network.request({ url: '/me/export' });
-        await saveJson(`gift-dating-${toCalendarDate(new Date())}`, JSON.stringify(data, null, 2));
+        const zip = await network.request({
+          url: '/me/export.zip',
+          asBlob: true,
+          timeoutMs: DOWNLOAD_TIMEOUT_MS,
+        });
+        const name = `gift-based-dating-${toCalendarDate(new Date())}`;
+        await saveFile(
+          { name, extension: 'zip', type: 'application/zip' },
+          /** @type {Blob} */ (zip),
+        );
       }),
     ),
+
+    /** @type {Mutation<unknown, { email: string }>} */
+    requestEmailChange: build.mutation({
+      query: (body) => ({ url: '/me/email', method: 'POST', body }),
+      invalidatesTags: ['DemoInbox'],
+    }),
+
+    /** @type {Mutation<unknown, { email: string, code: string }>} */
+    changeEmail: build.mutation({
+      query: (body) => ({ url: '/me/email/verify', method: 'POST', body }),
+      invalidatesTags: ['Me'],
+    }),
 
     /** @type {Mutation<null>} */
     deleteAccount: build.mutation(
@@ -35,4 +58,9 @@ export const accountApi = api.injectEndpoints({
   }),
 });
 
-export const { useDownloadDataMutation, useDeleteAccountMutation } = accountApi;
+export const {
+  useChangeEmailMutation,
+  useRequestEmailChangeMutation,
+  useDownloadDataMutation,
+  useDeleteAccountMutation,
+} = accountApi;

@@ -13,4 +13,4 @@ export const meApi = api.injectEndpoints({
   }),
 });
 
-export const { useGetBadgesQuery } = meApi;
+export const { useGetBadgesQuery, useLazyGetMeQuery } = meApi;

@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { EMPTY_PROFILE } from '../../common/forms/profile';
+import { meApi } from '../me/meApi';
 import { profileApi } from './profileApi';
 
 /** @import { PayloadAction } from '@reduxjs/toolkit' */
@@ -18,7 +19,11 @@ export const profileDraftSlice = createSlice({
     draftChanged: (draft, { payload }) => ({ ...draft, ...payload }),
   },
   extraReducers: (builder) =>
-    builder.addMatcher(profileApi.endpoints.createProfile.matchFulfilled, () => initialState),
+    builder
+      .addMatcher(profileApi.endpoints.createProfile.matchFulfilled, () => initialState)
+      .addMatcher(meApi.endpoints.getMe.matchFulfilled, (draft, { payload }) =>
+        payload.profile ? initialState : draft,
+      ),
   selectors: { selectDraft: (draft) => draft },
 });
 

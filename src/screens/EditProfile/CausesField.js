@@ -1,13 +1,15 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { CAUSE_IDS } from '../../common/rules';
 import { editProfileStrings as strings } from '../../common/strings/myProfile';
 import { Button } from '../../components/buttons/Button';
 import { CauseChips } from '../../components/people/CauseChips';
 import { Sheet } from '../../components/overlays/Sheet';
+import { CauseNoteField } from '../shared/profile/CauseNoteField';
 import { CauseCount, CausePicker } from '../shared/profile/CausePicker';
 
 /**
- * The chosen causes, with the long list to choose from kept in a sheet.
+ * The chosen causes and their lines, with the long list to choose from kept in a sheet.
  * @param {{ control: import('../../common/forms/profile').ProfileControl }} props
  */
 export function CausesField({ control }) {
@@ -23,6 +25,11 @@ export function CausesField({ control }) {
         label={strings.changeCauses}
         onPress={() => setOpen(true)}
       />
+      {causeIds
+        .filter((id) => CAUSE_IDS.includes(id))
+        .map((id) => (
+          <CauseNoteField key={id} control={control} causeId={id} />
+        ))}
       <Sheet
         visible={open}
         title={strings.causes}

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { editProfileStrings as strings } from '../../common/strings/myProfile';
 import { navigationStrings } from '../../common/strings/navigation';
+import { detailStrings } from '../../common/strings/profileDetails';
+import { Text } from '../../components/basics/Text';
 import { Button } from '../../components/buttons/Button';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { Banner } from '../../components/feedback/Banner';
@@ -14,7 +16,9 @@ import { PhotosField } from '../shared/profile/PhotosField';
 import { PlaceField } from '../shared/profile/PlaceField';
 import { Section } from '../shared/profile/Section';
 import { CausesField } from './CausesField';
+import { DetailsFields } from './DetailsFields';
 import { DiscardGuard } from './DiscardGuard';
+import { FavouriteField } from './FavouriteField';
 import { useEditProfile } from './useEditProfile';
 
 /** @import { Me, OwnProfile } from '../../common/rules' */
@@ -28,22 +32,24 @@ export function EditProfileScreen() {
 function Editor({ me, profile }) {
   const navigation = useNavigation();
   const editing = useEditProfile(me, profile);
-  const { form, queue, isDone, badge } = editing;
+  const { form, queue, outcome, badge } = editing;
   const { control, formState } = form;
-  const [firstError] = Object.values(formState.errors);
+  const { errors } = formState;
+  // These have no field of their own to show an error beside.
+  const problem = errors.photos ?? errors.causeIds ?? errors.place ?? errors.root;
 
   // After the render that lifts the guard, which would otherwise ask about saved changes.
   useEffect(() => {
-    if (isDone) navigation.goBack();
-  }, [isDone, navigation]);
+    if (outcome === 'saved') navigation.goBack();
+  }, [outcome, navigation]);
 
   return (
     <Screen
       title={navigationStrings.titles.EditProfile}
       footer={
         <>
-          {/* The field itself may be scrolled out of view. */}
-          <Banner tone="error" message={editing.holdUp ?? firstError?.message} />
+          <Banner tone="error" message={editing.holdUp ?? problem?.message} />
+          {outcome === 'editedSince' && <Banner message={strings.editedSince} />}
           <Button label={strings.save} busy={editing.saving} onPress={editing.submit} />
         </>
       }
@@ -57,6 +63,13 @@ function Editor({ me, profile }) {
       </Section>
       <Section title={strings.causes}>
         <CausesField control={control} />
+        <FavouriteField control={control} />
+      </Section>
+      <Section title={strings.details}>
+        <Text variant="small" color="textMuted">
+          {detailStrings.optional}
+        </Text>
+        <DetailsFields control={control} />
       </Section>
       <Section title={strings.place}>
         <PlaceField control={control} />

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchApp } from '../../../jest/app';
 import { datePicker, gallery, geolocation, network } from '../../../jest/fakes';
 import { photoOnPhone } from '../../../jest/files';
-import { createAccount, createMember } from '../../../jest/members';
+import { createAccount, createMember, samplePhoto } from '../../../jest/members';
 import { setUpServer } from '../../../jest/server';
 import { press, sees, type } from '../../../jest/user';
 
@@ -73,6 +73,62 @@ test('a new location is saved with the rest', async () => {
 
   await editorIsGone();
   expect(await profileOf(member)).toMatchObject({ bio: 'On the move', city: 'Paris' });
+});
+
+test('details and cause lines are saved, and the preview shows them as others see them', async () => {
+  const { member } = await edit({ smoking: 'yes' });
+  const [charity] = (await member.call('GET', '/charities')).items;
+  await press('A relationship', 'radio');
+  await press('Smokes', 'radio');
+  await type('Work', 'Midwife');
+  await type('Animal welfare: why it matters to me', 'Three of them rescued me.');
+  fireEvent(screen.getByLabelText('Height'), 'valueChange', '170');
+  fireEvent(await screen.findByLabelText('Favourite charity'), 'valueChange', charity.id);
+  await press('Save changes');
+  await editorIsGone();
+
+  await press('See what others see');
+  const shown = ['A relationship', 'Midwife', '170 cm (5′ 7″)', 'Three of them rescued me.'];
+  for (const text of [...shown, charity.name]) await sees(text);
+  expect(screen.queryByText('Smokes')).toBeNull();
+});
+
+test('what another device saves appears at once, around what is being typed', async () => {
+  const { member } = await edit();
+  await type('First name', 'Robyn');
+  await member.call('PATCH', '/me/profile', { bio: 'From the laptop', displayName: 'Rob' });
+
+  expect(await screen.findByDisplayValue('From the laptop')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Robyn')).toBeOnTheScreen();
+});
+
+test('saving keeps the photos that another device changed unheard', async () => {
+  const { member } = await edit();
+  network.stopSockets();
+  const { path } = await member.upload('/me/photos', await samplePhoto());
+  await member.call('PATCH', '/me/profile', { photoPaths: [path] });
+  await addPhoto();
+  await press('Save changes');
+  await editorIsGone();
+
+  const { photoPaths } = await profileOf(member);
+  expect(photoPaths).toEqual([expect.any(String), path]);
+  expect(photoPaths).not.toContain(member.profile.photoPaths[0]);
+});
+
+test('text typed during a slow save is kept, and can be saved too', async () => {
+  const { member } = await edit();
+  await type('Bio', 'Night swims');
+  const release = network.holdNextReply('PATCH /api/me/profile');
+  fireEvent.press(screen.getByRole('button', { name: 'Save changes' }));
+  await waitFor(() => expect(network.requests).toContain('PATCH /api/me/profile'));
+  await type('Bio', 'Night swims and toast');
+  release();
+
+  await sees(/Save again to keep it too/);
+  await press('Save changes');
+  await editorIsGone();
+  expect((await profileOf(member)).bio).toBe('Night swims and toast');
 });
 
 describe('a verified member', () => {

@@ -1,13 +1,14 @@
 import { useState } from 'react';
-import { changesBetween, inFormTerms, toValues } from '../../common/forms/profile';
+import { inFormTerms } from '../../common/forms/profile';
 import { showFieldErrors } from '../../common/forms/showFieldErrors';
 import { editProfileStrings as strings } from '../../common/strings/myProfile';
 import { useAppDispatch } from '../../redux/hooks';
+import { useLazyGetMeQuery } from '../../redux/me/meApi';
 import { useUpdateProfileMutation } from '../../redux/profile/profileApi';
 import { toastShown } from '../../redux/toasts/slice';
 import { toFailure } from '../../utils/network/errors';
 import { usePhotoUploads } from '../shared/profile/usePhotoUploads';
-import { useProfileForm } from '../shared/profile/useProfileForm';
+import { useMergedProfileForm } from './useMergedProfileForm';
 
 /** @import { Me, OwnProfile, ProfileChanges } from '../../common/rules' */
 
@@ -29,40 +30,46 @@ function badgeWarning({ verification: { status }, comparedPhotoPaths }, { birthD
  */
 export function useEditProfile(me, profile) {
   const dispatch = useAppDispatch();
-  const [saved, setSaved] = useState(() => toValues(profile));
-  const [isDone, setDone] = useState(false);
+  const [outcome, setOutcome] = useState(/** @type {'saved' | 'editedSince' | null} */ (null));
   const [warning, setWarning] = useState(/** @type {string | undefined} */ (undefined));
   const [heldUp, setHeldUp] = useState(false);
   const [update, { isLoading: saving }] = useUpdateProfileMutation();
-  const form = useProfileForm(saved);
+  const [fetchMe, { isFetching: checking }] = useLazyGetMeQuery();
+  const { form, changes, takeIn, save: saveWith } = useMergedProfileForm(profile);
   const queue = usePhotoUploads(form);
-  const changes = () => changesBetween(saved, form.getValues());
+  const isEdited = () => Object.keys(changes()).length > 0;
 
   async function save() {
     setWarning(undefined);
-    const { data, error } = await update(changes());
+    const { data, error } = await saveWith(update);
     if (!data) return showFieldErrors(form, inFormTerms(toFailure(error)));
-    const values = toValues(data);
-    setSaved(values);
-    form.reset(values);
-    setDone(true);
+    if (isEdited()) return setOutcome('editedSince');
+    setOutcome('saved');
     dispatch(toastShown(strings.saved, 'success'));
   }
 
-  const submit = form.handleSubmit(async () => {
+  async function submit() {
+    setOutcome(null);
     setHeldUp(Boolean(queue.holdUp));
     if (queue.holdUp) return;
-    const loss = badgeWarning(me, changes());
-    if (loss) setWarning(loss);
-    else await save();
-  });
+    // A list is sent whole, so it must hold what another device did to it while this one was offline.
+    const sendsList = Object.values(changes()).some((value) => value && typeof value === 'object');
+    const { data: latest = me, error } = sendsList ? await fetchMe() : {};
+    if (error) return showFieldErrors(form, toFailure(error));
+    if (sendsList && latest.profile) takeIn(latest.profile);
+    await form.handleSubmit(async () => {
+      const loss = badgeWarning(latest, changes());
+      if (loss) setWarning(loss);
+      else await save();
+    })();
+  }
 
   return {
     form,
     queue,
-    isDone,
-    saving,
-    hasUnsaved: () => Object.keys(changes()).length > 0 || queue.uploads.length > 0,
+    outcome,
+    saving: saving || checking,
+    hasUnsaved: () => isEdited() || queue.uploads.length > 0,
     holdUp: heldUp ? queue.holdUp : undefined,
     submit,
     badge: { warning, accept: save, decline: () => setWarning(undefined) },

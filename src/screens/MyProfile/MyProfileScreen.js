@@ -59,6 +59,15 @@ export function MyProfileScreen({ navigation }) {
         label={strings.edit}
         onPress={() => navigation.navigate('EditProfile')}
       />
+      <Button
+        variant="secondary"
+        icon="eye-outline"
+        label={strings.preview}
+        onPress={() => navigation.navigate('ProfilePreview')}
+      />
+      {!profile.lookingFor && Object.keys(profile.causeNotes ?? {}).length === 0 && (
+        <Banner tone="accent" icon="bulb-outline" message={strings.addDetails} />
+      )}
       <View style={styles.tiles}>
         <StatusTile
           icon="videocam-outline"

@@ -9,11 +9,14 @@ import { Banner } from '../../components/feedback/Banner';
 import { Screen } from '../../components/layout/Screen';
 import { BasicsFields } from '../shared/profile/BasicsFields';
 import { BioField } from '../shared/profile/BioField';
-import { CauseCount, CausePicker } from '../shared/profile/CausePicker';
+import { CauseCount } from '../shared/profile/CausePicker';
+import { ChoiceField } from '../shared/profile/ChoiceField';
 import { PhotosField } from '../shared/profile/PhotosField';
 import { PlaceField } from '../shared/profile/PlaceField';
 import { useHardwareBack } from '../shared/useHardwareBack';
 import { BioIdeas } from './BioIdeas';
+import { CausesStep } from './CausesStep';
+import { ConsentField } from './ConsentField';
 import { StepHeading } from './StepHeading';
 import { StepProgress } from './StepProgress';
 import { STEPS } from './steps';
@@ -27,12 +30,9 @@ export function OnboardingScreen({ navigation }) {
   const { errors } = formState;
   const { name } = STEPS[step];
 
-  // What may be scrolled out of sight is said in the footer, which never is.
-  const unanswered =
-    !errors.displayName && !errors.birthDate && (errors.gender || errors.seekingGenders);
+  // These have no field of their own to show an error beside.
   /** @type {Partial<Record<typeof name, string>>} */
   const stepProblems = {
-    basics: unanswered ? strings.unanswered : undefined,
     photos: holdUp ?? errors.photos?.message,
     causes: errors.causeIds?.message,
     place: errors.place?.message,
@@ -65,12 +65,14 @@ export function OnboardingScreen({ navigation }) {
       <Appear style={styles.step}>
         <StepHeading step={STEPS[step]} />
         {name === 'basics' && <BasicsFields control={control} />}
+        {name === 'bio' && <ChoiceField control={control} name="lookingFor" />}
         {name === 'bio' && <BioField control={control} />}
         {name === 'bio' && <BioIdeas form={form} />}
         {name === 'photos' && photosLapsed && <Banner message={strings.photosLapsed} />}
         {name === 'photos' && <PhotosField control={control} queue={queue} />}
-        {name === 'causes' && <CausePicker control={control} />}
+        {name === 'causes' && <CausesStep form={form} />}
         {name === 'place' && <PlaceField control={control} />}
+        {name === 'place' && <ConsentField control={control} />}
       </Appear>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { profileSchema } from '../../common/forms/profile';
+import { completeValues, profileSchema } from '../../common/forms/profile';
 import { UNUSED_UPLOAD_HOURS } from '../../common/rules';
 
 /** @import { ProfileValues } from '../../common/forms/profile' */
@@ -11,10 +11,10 @@ export const STEPS = /** @type {const} */ ([
     icon: 'person-outline',
     fields: ['displayName', 'birthDate', 'gender', 'seekingGenders'],
   },
-  { name: 'bio', icon: 'create-outline', fields: ['bio'] },
+  { name: 'bio', icon: 'create-outline', fields: ['bio', 'lookingFor'] },
   { name: 'photos', icon: 'images-outline', fields: ['photos'] },
-  { name: 'causes', icon: 'heart-outline', fields: ['causeIds'] },
-  { name: 'place', icon: 'location-outline', fields: ['place'] },
+  { name: 'causes', icon: 'heart-outline', fields: ['causeIds', 'causeNotes'] },
+  { name: 'place', icon: 'location-outline', fields: ['place', 'consent'] },
 ]);
 
 /** The server erases an unused upload. The last hour is left for finishing the profile. */
@@ -36,7 +36,7 @@ export function firstStepWith(hasProblem) {
  */
 export function resume({ step, values: saved }, now) {
   const photos = saved.photos.filter(({ uploadedAt = 0 }) => now - uploadedAt < UPLOAD_KEEPS_MS);
-  const values = { ...saved, photos };
+  const values = completeValues({ ...saved, photos });
   const unfinished = firstStepWith((field) => !profileSchema.pick([field]).isValidSync(values));
   const photosLapsed = photos.length < saved.photos.length;
   const lapsedStep = firstStepWith((field) => photosLapsed && field === 'photos');

@@ -13,13 +13,25 @@ const values = {
 };
 
 test('a recent draft resumes where it was left', () => {
-  expect(resume({ step: 4, values }, 22 * HOUR)).toEqual({ step: 4, values, photosLapsed: false });
+  expect(resume({ step: 4, values }, 22 * HOUR)).toMatchObject({
+    step: 4,
+    values,
+    photosLapsed: false,
+  });
 });
 
 test('a draft whose uploads may be gone resumes at the photos, and keeps the rest', () => {
-  expect(resume({ step: 4, values }, 23 * HOUR)).toEqual({
+  expect(resume({ step: 4, values }, 23 * HOUR)).toMatchObject({
     step: 2,
     values: { ...values, photos: [] },
     photosLapsed: true,
+  });
+});
+
+test('a draft from an earlier release gains the newer fields, unanswered', () => {
+  expect(resume({ step: 4, values }, 0).values).toMatchObject({
+    lookingFor: null,
+    causeNotes: { oceans: '' },
+    consent: false,
   });
 });

@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'react-redux';
-import { inFormTerms, toRequest } from '../../common/forms/profile';
+import { completeValues, inFormTerms, toRequest } from '../../common/forms/profile';
 import { showFieldErrors } from '../../common/forms/showFieldErrors';
 import { useAppDispatch } from '../../redux/hooks';
 import { draftChanged, selectDraft } from '../../redux/profile/draftSlice';
-import { useCreateProfileMutation } from '../../redux/profile/profileApi';
+import { useCheckAgeMutation, useCreateProfileMutation } from '../../redux/profile/profileApi';
+import { toastShown } from '../../redux/toasts/slice';
 import { toFailure } from '../../utils/network/errors';
 import { usePhotoUploads } from '../shared/profile/usePhotoUploads';
 import { useProfileForm } from '../shared/profile/useProfileForm';
@@ -22,13 +23,13 @@ export function useOnboarding() {
   const [step, setStep] = useState(start.step);
   const [heldUp, setHeldUp] = useState(false);
   const [createProfile, { isLoading: saving }] = useCreateProfileMutation();
+  const [checkAge] = useCheckAgeMutation();
   const form = useProfileForm(start.values);
   const queue = usePhotoUploads(form);
   const { watch, getValues } = form;
 
   useEffect(() => {
-    // A copy, because the store freezes what it is given and the form changes its values in place.
-    const save = () => dispatch(draftChanged({ values: JSON.parse(JSON.stringify(getValues())) }));
+    const save = () => dispatch(draftChanged({ values: completeValues(getValues()) }));
     return watch(save).unsubscribe;
   }, [dispatch, getValues, watch]);
 
@@ -42,10 +43,14 @@ export function useOnboarding() {
 
   const finish = form.handleSubmit(
     async (values) => {
-      const { error } = await createProfile(toRequest(values));
+      const { error } = await createProfile({ ...toRequest(values), createOnly: true });
       if (!error) return;
-      const refusal = inFormTerms(toFailure(error));
-      goTo(firstStepWith((field) => field in refusal.fields) ?? step);
+      const failure = toFailure(error);
+      // The finished profile is being fetched, and Discover will then replace this screen.
+      if (failure.code === 'profile_exists') return void dispatch(toastShown(failure.message));
+      const refusal = inFormTerms(failure);
+      const refused = Object.keys(refusal.fields).map((path) => path.split('.')[0]);
+      goTo(firstStepWith((field) => refused.includes(field)) ?? step);
       showFieldErrors(form, refusal);
     },
     (errors) => goTo(firstStepWith((field) => field in errors) ?? step),
@@ -53,9 +58,12 @@ export function useOnboarding() {
 
   async function next() {
     const { name, fields } = STEPS[step];
-    if (name === 'photos' && queue.holdUp) setHeldUp(true);
-    else if (step === STEPS.length - 1) await finish();
-    else if (await form.trigger(fields, { shouldFocus: true })) goTo(step + 1);
+    if (name === 'photos' && queue.holdUp) return setHeldUp(true);
+    if (step === STEPS.length - 1) return finish();
+    if (await form.trigger(fields, { shouldFocus: true })) return goTo(step + 1);
+    // The server flags an age under 18, which it would otherwise never hear of.
+    const birthDate = getValues('birthDate');
+    if (birthDate && form.getFieldState('birthDate').invalid) checkAge(birthDate);
   }
 
   return {

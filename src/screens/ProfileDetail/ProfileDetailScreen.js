@@ -10,10 +10,11 @@ import { EmptyState, ErrorState } from '../../components/feedback/StateViews';
 import { selectCard } from '../../redux/discover/deckSlice';
 import { useGetProfileQuery } from '../../redux/discover/fullCardApi';
 import { useAppSelector } from '../../redux/hooks';
+import { selectProfile } from '../../redux/me/slice';
 import { isTemporary } from '../../utils/network/errors';
+import { ProfileStory } from '../shared/profile/ProfileStory';
 import { SafetyMenu } from '../shared/SafetyMenu';
 import { NextStep } from './NextStep';
-import { ProfileStory } from './ProfileStory';
 
 /** @param {import('../../common/routes').ScreenProps<'ProfileDetail'>} props */
 export function ProfileDetailScreen({ navigation, route }) {
@@ -22,6 +23,7 @@ export function ProfileDetailScreen({ navigation, route }) {
   // Kept from the first render, because a like takes it from the deck before this screen has closed.
   const [deckCard] = useState(useAppSelector((state) => selectCard(state, userId)));
   const [menuOpen, setMenuOpen] = useState(false);
+  const viewerCauseIds = useAppSelector(selectProfile)?.causeIds;
   const card = data ?? deckCard;
 
   if (error && !isTemporary(error)) {
@@ -42,6 +44,7 @@ export function ProfileDetailScreen({ navigation, route }) {
       <Screen>{error ? <ErrorState error={error} onRetry={refetch} /> : <StorySkeleton />}</Screen>
     );
   }
+  const canSendGift = !card.giftPending && !data?.matchId && !data?.giftFromThemId;
   return (
     <Screen
       title={card.displayName}
@@ -50,7 +53,13 @@ export function ProfileDetailScreen({ navigation, route }) {
       }
       footer={<NextStep card={card} />}
     >
-      <ProfileStory card={card} />
+      <ProfileStory
+        card={card}
+        viewerCauseIds={viewerCauseIds}
+        onQuote={
+          canSendGift ? (quote) => navigation.navigate('SendGift', { userId, quote }) : undefined
+        }
+      />
       <SafetyMenu
         person={card}
         visible={menuOpen}

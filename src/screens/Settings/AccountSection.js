@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { commonStrings } from '../../common/strings/common';
+import { navigationStrings } from '../../common/strings/navigation';
 import { settingsStrings as strings } from '../../common/strings/settings';
 import { Card } from '../../components/layout/Card';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
@@ -17,11 +19,24 @@ export function AccountSection() {
   return (
     <Section title={strings.account}>
       <Card padded={false}>
+        <EmailRow />
         <DownloadRow />
         <SignOutRow />
         <DeleteRow />
       </Card>
     </Section>
+  );
+}
+
+function EmailRow() {
+  /** @type {import('../../common/routes').Navigation} */
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      icon="mail-outline"
+      title={navigationStrings.titles.ChangeEmail}
+      onPress={() => navigation.navigate('ChangeEmail')}
+    />
   );
 }
 

@@ -9,8 +9,8 @@ import { pushAvailable } from '../../utils/device/push';
 import { Section } from '../shared/profile/Section';
 import { AccountSection } from './AccountSection';
 import { NotificationsSection } from './NotificationsSection';
-import { PauseRow } from './PauseRow';
 import { PoliciesSection } from './PoliciesSection';
+import { ProfileSwitch } from './ProfileSwitch';
 
 const { titles } = navigationStrings;
 
@@ -23,7 +23,20 @@ export function SettingsScreen({ navigation }) {
       {hasProfile && (
         <Section title={strings.safety}>
           <Card padded={false}>
-            <PauseRow />
+            <ProfileSwitch
+              name="paused"
+              on
+              off={false}
+              icon="pause-circle-outline"
+              {...strings.pause}
+            />
+            <ProfileSwitch
+              name="giftsFromVerifiedOnly"
+              on
+              off={false}
+              icon="shield-checkmark-outline"
+              {...strings.verifiedGifts}
+            />
             <ListRow
               icon="ban-outline"
               title={titles.BlockedPeople}
@@ -34,6 +47,19 @@ export function SettingsScreen({ navigation }) {
               title={titles.PastConnections}
               subtitle={strings.pastConnectionsHint}
               onPress={() => navigation.navigate('PastConnections')}
+            />
+          </Card>
+        </Section>
+      )}
+      {hasProfile && (
+        <Section title={strings.display}>
+          <Card padded={false}>
+            <ProfileSwitch
+              name="distanceUnit"
+              on="mi"
+              off="km"
+              icon="navigate-outline"
+              title={strings.miles}
             />
           </Card>
         </Section>

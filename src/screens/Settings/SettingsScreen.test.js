@@ -1,10 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { strFromU8, unzipSync } from 'fflate';
 import { Linking } from 'react-native';
 import { launchApp } from '../../../jest/app';
 import { keychain, network, permissions, shareSheet } from '../../../jest/fakes';
-import { createAccount, createMember } from '../../../jest/members';
-import { setUpServer } from '../../../jest/server';
-import { press, sees } from '../../../jest/user';
+import { createAccount, createMember, newEmail } from '../../../jest/members';
+import { server, setUpServer } from '../../../jest/server';
+import { press, sees, type } from '../../../jest/user';
 
 setUpServer();
 
@@ -51,12 +52,47 @@ test('pausing hides the member from Discover, and My Profile says so', async () 
   expect(items.map(({ userId }) => userId)).not.toContain(member.id);
 });
 
-test('the data download is a file in the share sheet, in any script', async () => {
+test('the data download is a ZIP with the photos in the share sheet, in any script', async () => {
   await openSettings({ bio: 'مرحبا 🌊' });
   await press(/Download my data/);
 
   await waitFor(() => expect(shareSheet.files).toHaveLength(1));
-  expect(JSON.parse(shareSheet.files[0].text).profile.bio).toBe('مرحبا 🌊');
+  const [{ type: fileType, bytes }] = shareSheet.files;
+  const files = unzipSync(bytes);
+  const { profile } = JSON.parse(strFromU8(files['data.json']));
+  expect([fileType, profile.bio]).toEqual(['application/zip', 'مرحبا 🌊']);
+  expect(files[profile.photos[0].file].length).toBeGreaterThan(0);
+});
+
+test('miles, and gifts from verified members only, are saved', async () => {
+  const member = await openSettings();
+  await press(/miles/, 'switch');
+  await press(/verified members only/, 'switch');
+  await waitFor(async () =>
+    expect((await member.call('GET', '/me')).profile).toMatchObject({
+      distanceUnit: 'mi',
+      giftsFromVerifiedOnly: true,
+    }),
+  );
+});
+
+test('an address that is taken is explained and kept, and a free one replaces the old', async () => {
+  const [, other, email] = [await openSettings(), await createAccount(), newEmail()];
+  async function changeTo(address) {
+    await type('New e-mail address', address);
+    await press('Send a code');
+    await sees('Check your e-mail');
+    await type('Code', await server.codeFor(address));
+    await press('Change my address');
+  }
+  await press('Change e-mail address');
+  await changeTo(other.email);
+  await sees(/Another account uses that address/);
+  await press('Use another address');
+  expect(await screen.findByDisplayValue(other.email)).toBeOnTheScreen();
+
+  await changeTo(email);
+  await sees(`Signed in as ${email}`);
 });
 
 test('deletion warns about credits, survives a failure, and then signs out', async () => {

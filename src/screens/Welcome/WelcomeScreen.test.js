@@ -39,6 +39,34 @@ test('a returning member lands on the tabs, using the code that the demo shows',
   expect(await screen.findByLabelText('Discover')).toBeOnTheScreen();
 });
 
+test('reopening the app keeps the code step, and Persian digits sign in', async () => {
+  const email = newEmail();
+  const first = await launchApp();
+  await askForCode(email);
+  await first.close();
+
+  const { store } = await launchApp();
+  const code = await server.codeFor(email);
+  await type(
+    'Sign-in code',
+    code.replace(/\d/g, (digit) => '۰۱۲۳۴۵۶۷۸۹'[digit]),
+  );
+  await press('Sign in');
+  await welcomeIsGone();
+  expect(store.getState().awaitedCode.email).toBe('');
+});
+
+test('after five codes there is a box for one of them', async () => {
+  const email = newEmail();
+  for (let i = 0; i < 5; i++) await server.call('POST', '/api/auth/email', { body: { email } });
+  await launchApp();
+  await askForCode(email);
+  expect(screen.getByText(/We sent no new code/)).toBeOnTheScreen();
+  await type('Sign-in code', await server.codeFor(email));
+  await press('Sign in');
+  await welcomeIsGone();
+});
+
 test('a mistyped address is refused before anything is sent', async () => {
   await launchApp();
   await type('E-mail address', 'robin@example');

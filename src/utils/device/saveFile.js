@@ -1,27 +1,19 @@
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
+import { readBlob } from '../network/readBlob';
 
 /**
- * Hermes has both of these, though React Native's types do not say so.
- * @typedef {{ btoa(bytes: string): string, TextEncoder: new () => { encode(text: string): Uint8Array } }} Encoders
+ * Offers a file in the share sheet, from where it can be saved or sent.
+ * @param {{ name: string, extension: string, type: string }} file
+ * @param {Blob} contents
  */
-const { btoa, TextEncoder } = /** @type {Encoders} */ (/** @type {unknown} */ (globalThis));
-
-/** @param {string} text */
-const toBase64 = (text) =>
-  btoa(Array.from(new TextEncoder().encode(text), (byte) => String.fromCharCode(byte)).join(''));
-
-/**
- * Offers a JSON file in the share sheet, from where it can be saved or sent.
- * @param {string} name without an extension
- * @param {string} json
- */
-export async function saveJson(name, json) {
+export async function saveFile({ name, extension, type }, contents) {
+  const dataUrl = await readBlob(contents, 'readAsDataURL');
   await Share.open({
-    url: `data:application/json;base64,${toBase64(json)}`,
-    type: 'application/json',
-    // On Android the library adds the extension.
-    filename: Platform.OS === 'android' ? name : `${name}.json`,
+    // On Android a download has no type, and the library adds the extension of the one given here.
+    url: dataUrl.replace(/^[^,]*/, `data:${type};base64`),
+    type,
+    filename: Platform.OS === 'android' ? name : `${name}.${extension}`,
     useInternalStorage: true,
     failOnCancel: false,
   });

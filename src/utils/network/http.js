@@ -3,6 +3,7 @@ import { DEMO_KEY } from '../../common/config';
 import { APP_VERSION, APP_VERSION_HEADER, ERRORS } from '../../common/rules';
 import { toFormData } from '../device/localFile';
 import { ApiError, isFailure, offlineError } from './errors';
+import { readBlob } from './readBlob';
 
 const TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 30 * 60_000;
@@ -24,6 +25,7 @@ const uploadTimeout = ({ size = 0 }) => UPLOAD_TIMEOUT_MS + Math.ceil(size / SLO
  *   is not asked for
  * @property {boolean} [endsSignIn] its success ends the sign-in, which is then no expiry
  * @property {number} [timeoutMs]
+ * @property {boolean} [asBlob] the answer is a file
  * @property {boolean} [demo] the `url` is under /demo
  * @property {Record<string, string>} [headers]
  * @property {AbortSignal} [signal]
@@ -33,6 +35,14 @@ const uploadTimeout = ({ size = 0 }) => UPLOAD_TIMEOUT_MS + Math.ceil(size / SLO
 export const HEALTH_CHECK = { url: '/health', anonymous: true };
 
 /** @typedef {(request: Request) => Promise<unknown>} Send resolves to the answer's body */
+
+/** @param {{ status: number, data: Blob }} response */
+async function readRefusal({ status, data }) {
+  const body = await readBlob(data, 'readAsText')
+    .then(JSON.parse)
+    .catch(() => null);
+  return { status, data: body };
+}
 
 /**
  * @typedef {object} HttpEvents
@@ -63,6 +73,7 @@ export function createHttp(serverUrl, { onReachable, onOutdated }) {
         signal,
         data: file ? toFormData(file) : body,
         timeout: file ? uploadTimeout(file) : (request.timeoutMs ?? TIMEOUT_MS),
+        responseType: request.asBlob ? 'blob' : undefined,
         onUploadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)),
         headers: {
           // Left to itself, axios labels a phone's form, and an empty POST, as URL-encoded.
@@ -71,6 +82,9 @@ export function createHttp(serverUrl, { onReachable, onOutdated }) {
           ...headers,
         },
       })
+      .then((response) =>
+        request.asBlob && response.status >= 400 ? readRefusal(response) : response,
+      )
       .catch((error) => {
         if (axios.isCancel(error) || !axios.isAxiosError(error)) throw error;
         return { status: 0, data: null };

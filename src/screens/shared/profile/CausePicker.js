@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { CAUSES, CAUSE_COUNT } from '../../../common/rules';
@@ -14,13 +14,15 @@ import { Touchable } from '../../../components/buttons/Touchable';
 import { useGetCharitiesQuery } from '../../../redux/charities/charitiesApi';
 import { toggled } from './toggled';
 
+/** @import { CauseId } from '../../../common/rules' */
+
 /** @typedef {{ control: import('../../../common/forms/profile').ProfileControl }} Props */
 
 /**
  * Every cause with its charities. A cause can be chosen even when its charities did not load.
- * @param {Props} props
+ * @param {Props & { below?: (id: CauseId) => import('react').ReactNode }} props `below` follows a chosen cause
  */
-export function CausePicker({ control }) {
+export function CausePicker({ control, below }) {
   const styles = useStyles();
   const { field } = useController({ control, name: 'causeIds' });
   const { data: charities = [], isLoading, isError, refetch } = useGetCharitiesQuery();
@@ -40,36 +42,38 @@ export function CausePicker({ control }) {
       {causes.map(({ id, name }) => {
         const chosen = field.value.includes(id);
         return (
-          <Touchable
-            key={id}
-            role="checkbox"
-            aria-checked={chosen}
-            disabled={full && !chosen}
-            onPress={() => field.onChange(toggled(field.value, id))}
-            style={[styles.cause, chosen && styles.chosen]}
-          >
-            <View style={styles.words}>
-              <Text variant="heading" color={chosen ? 'accent' : 'text'}>
-                {name}
-              </Text>
-              {isLoading && <Skeleton width="60%" height={22} />}
-              {charities
-                .filter((charity) => charity.cause === id)
-                .map((charity) => (
-                  <View key={charity.id} style={styles.charity}>
-                    <CharityLogo charity={charity} size={22} />
-                    <Text variant="small" color="textMuted" style={styles.charityName}>
-                      {charity.name}
-                    </Text>
-                  </View>
-                ))}
-            </View>
-            <Icon
-              name={chosen ? 'heart' : 'heart-outline'}
-              size={26}
-              color={chosen ? 'accent' : 'borderStrong'}
-            />
-          </Touchable>
+          <Fragment key={id}>
+            <Touchable
+              role="checkbox"
+              aria-checked={chosen}
+              disabled={full && !chosen}
+              onPress={() => field.onChange(toggled(field.value, id))}
+              style={[styles.cause, chosen && styles.chosen]}
+            >
+              <View style={styles.words}>
+                <Text variant="heading" color={chosen ? 'accent' : 'text'}>
+                  {name}
+                </Text>
+                {isLoading && <Skeleton width="60%" height={22} />}
+                {charities
+                  .filter((charity) => charity.cause === id)
+                  .map((charity) => (
+                    <View key={charity.id} style={styles.charity}>
+                      <CharityLogo charity={charity} size={22} />
+                      <Text variant="small" color="textMuted" style={styles.charityName}>
+                        {charity.name}
+                      </Text>
+                    </View>
+                  ))}
+              </View>
+              <Icon
+                name={chosen ? 'heart' : 'heart-outline'}
+                size={26}
+                color={chosen ? 'accent' : 'borderStrong'}
+              />
+            </Touchable>
+            {chosen && below?.(id)}
+          </Fragment>
         );
       })}
     </View>
