@@ -175,3 +175,17 @@ test('a long chat opens at its end, keeps its place, and pages back to its begin
   await page.context().setOffline(false);
   await expect(bubble(page, 'No. 200')).toBeInViewport();
 });
+
+test('the list follows a burst of messages', async ({ member, open }) => {
+  const [ada, bo] = [await member(), await member()];
+  const chat = await matchUp(ada, bo);
+  const page = await open(ada, chat);
+  await chat.say(bo, ['Ready?']);
+  await expect(bubble(page, 'Ready?')).toBeVisible();
+
+  await Promise.all([chat.say(bo, numbered(1, 15)), chat.say(bo, numbered(16, 30))]);
+  const last = (await chat.stored()).at(-1);
+  await expect(bubble(page, last)).toBeInViewport();
+  await expect(button(page, 'Go to the latest message')).toBeHidden();
+  await expect.poll(async () => (await ok(ada.get(chat.path))).unreadCount).toBe(0);
+});

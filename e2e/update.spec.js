@@ -79,6 +79,7 @@ for (const [what, pick] of [
       '/me/video',
       '/me/verification',
       '/settings',
+      '/notices',
     ]) {
       await expectShown(page, path);
     }

@@ -4,7 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { navigationStrings } from '../common/strings/navigation';
 import { makeStyles, useTheme } from '../common/theme';
 import { Icon } from '../components/basics/Icon';
+import { useAppSelector } from '../redux/hooks';
 import { useGetBadgesQuery } from '../redux/me/meApi';
+import { selectBadges } from '../redux/notices/badgesSlice';
 import { screenLayout } from './ScreenFrame';
 import * as screens from './screens';
 
@@ -44,7 +46,8 @@ export function Tabs() {
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { data: badges } = useGetBadgesQuery();
+  useGetBadgesQuery();
+  const badges = useAppSelector(selectBadges);
 
   useEffect(() => {
     const timer = setTimeout(screens.preloadScreens, PRELOAD_AFTER_MS);
@@ -73,12 +76,12 @@ export function Tabs() {
       <Tab.Screen
         name="Gifts"
         component={screens.GiftsScreen}
-        options={tabOptions('Gifts', 'gift', badges?.giftsWaiting)}
+        options={tabOptions('Gifts', 'gift', badges.giftsWaiting)}
       />
       <Tab.Screen
         name="Matches"
         component={screens.MatchesScreen}
-        options={tabOptions('Matches', 'chatbubbles', badges?.unreadChats)}
+        options={tabOptions('Matches', 'chatbubbles', badges.unreadChats + badges.newMatches)}
       />
       <Tab.Screen
         name="MyProfile"

@@ -24,6 +24,7 @@ export const linkingFrom = (home) => ({
       Chat: 'matches/:matchId',
       MatchMoment: 'matches/:matchId/new',
       ProfilePreview: 'me/preview',
+      Notices: 'notices',
       EditProfile: 'me/edit',
       Video: 'me/video',
       Verification: 'me/verification',

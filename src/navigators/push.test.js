@@ -4,6 +4,7 @@ import { crashlytics, firebase, messaging, network, permissions } from '../../je
 import { createMember, matchMembers, sendGift } from '../../jest/members';
 import { setUpServer } from '../../jest/server';
 import { openTab, press, sees, type } from '../../jest/user';
+import { swiped } from '../redux/discover/swipesSlice';
 import { signOut } from '../redux/session/sessionApi';
 
 setUpServer();
@@ -28,12 +29,26 @@ test('permission is asked for after a first match and not at launch, and the tok
   expect(messaging.tokenListeners.size).toBe(0);
 });
 
+test('a first like also brings up the prompt', async () => {
+  const { store } = await startStore({ as: await createMember() });
+  const liked = await createMember();
+  store.dispatch(swiped(liked.id, 'like'));
+  await waitFor(() => expect(permissions.prompts).toEqual(['notifications']));
+});
+
+test('a tap that leads to a screen of a later version opens Notices', async () => {
+  await launchApp({ as: await createMember() });
+  await waitFor(() => expect(messaging.tapListeners.size).toBe(1));
+  act(() => messaging.tap({ path: '/something/new' }));
+  await sees('Nothing yet');
+});
+
 test('a tap on a gift’s notification opens Gifts', async () => {
   const [member, sender] = [await createMember(), await createMember({ credits: 10 })];
   await sendGift(sender, member, { note: 'For the otters' });
   await launchApp({ as: member });
   await waitFor(() => expect(messaging.tapListeners.size).toBe(1));
-  messaging.tap({ kind: 'gift' });
+  messaging.tap({ path: '/gifts' });
 
   expect(await screen.findByText(/For the otters/)).toBeOnTheScreen();
 });
@@ -44,7 +59,7 @@ test('an open sheet makes way for the screen that a tap opens, and is there on r
   await launchApp({ as: member });
   await press('Filters');
   await screen.findByRole('checkbox', { name: /Verified/ });
-  act(() => messaging.tap({ kind: 'message', matchId: match.id }));
+  act(() => messaging.tap({ path: `/matches/${match.id}` }));
 
   await screen.findByRole('button', { name: 'Send' });
   expect(screen.queryByText(/Verified/, { includeHiddenElements: true })).toBeNull();
@@ -59,9 +74,9 @@ test('a tap that would close unsaved edits asks first, from under another screen
   await openTab('My Profile');
   await press(/Edit profile/i);
   await type('Bio', 'Half a thought');
-  act(() => messaging.tap({ kind: 'message', matchId: match.id }));
+  act(() => messaging.tap({ path: `/matches/${match.id}` }));
   await screen.findByRole('button', { name: 'Send' });
-  act(() => messaging.tap({ kind: 'gift' }));
+  act(() => messaging.tap({ path: '/gifts' }));
 
   await sees('Discard your changes?');
   await press('Discard');
@@ -72,7 +87,7 @@ test('a tap that launches the app opens the chat', async () => {
   const [member, other] = [await createMember(), await createMember({ displayName: 'Sam' })];
   const match = await matchMembers(member, other);
   await (await startStore({ as: member })).close();
-  messaging.launchFrom({ kind: 'message', matchId: match.id });
+  messaging.launchFrom({ path: `/matches/${match.id}` });
   await launchApp();
 
   expect(await screen.findByRole('button', { name: 'Send' })).toBeOnTheScreen();

@@ -10,6 +10,7 @@ export { SendGiftScreen } from '../screens/SendGift/SendGiftScreen';
 export { StoreScreen } from '../screens/Store/StoreScreen';
 export { CausesScreen } from '../screens/Causes/CausesScreen';
 export { ChatScreen } from '../screens/Chat/ChatScreen';
+export { NoticesScreen } from '../screens/Notices/NoticesScreen';
 export { MatchMomentScreen } from '../screens/MatchMoment/MatchMomentScreen';
 export { ReportScreen } from '../screens/Report/ReportScreen';
 export { ProfilePreviewScreen } from '../screens/ProfilePreview/ProfilePreviewScreen';

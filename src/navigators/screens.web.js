@@ -52,6 +52,10 @@ export const CausesScreen = onDemand(
   () => import('../screens/Causes/CausesScreen'),
 );
 export const ChatScreen = onDemand('ChatScreen', () => import('../screens/Chat/ChatScreen'));
+export const NoticesScreen = onDemand(
+  'NoticesScreen',
+  () => import('../screens/Notices/NoticesScreen'),
+);
 export const MatchMomentScreen = onDemand(
   'MatchMomentScreen',
   () => import('../screens/MatchMoment/MatchMomentScreen'),

@@ -1,27 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
 import { reportError } from '../utils/device/crashReports';
 import { onPushTap, takeLaunchPush } from '../utils/device/push';
+import { openPath } from '../utils/openPath';
+import { linkingFrom } from './linking';
 
 /** @import { NavigationContainerRef } from '@react-navigation/native' */
 /** @import { StackParams } from '../common/routes' */
 /** @import { PushData } from '../utils/device/types' */
-
-/** Returns to the screen if it is open already, and does not stack a second. */
-const BACK_TO = { pop: true };
-
-/**
- * @param {NavigationContainerRef<StackParams>} navigation
- * @param {PushData} push
- */
-function open(navigation, { kind, matchId, review }) {
-  if (kind === 'review') {
-    navigation.navigate(review === 'video' ? 'Video' : 'Verification', undefined, BACK_TO);
-  } else if (kind !== 'gift' && matchId) {
-    navigation.navigate('Chat', { matchId }, BACK_TO);
-  } else {
-    navigation.navigate('Tabs', { screen: kind === 'gift' ? 'Gifts' : 'Matches' }, BACK_TO);
-  }
-}
 
 /**
  * Opens the screen that a tapped notification is about, also when the tap launched the app.
@@ -30,7 +15,9 @@ function open(navigation, { kind, matchId, review }) {
  */
 export function usePushTaps(navigation, { ready, hasProfile }) {
   const follow = useEffectEvent((/** @type {PushData | null} */ push) => {
-    if (push && hasProfile) open(navigation, push);
+    if (!push || !hasProfile) return;
+    if (!openPath(navigation, push.path, linkingFrom('Tabs').config))
+      navigation.navigate('Notices');
   });
 
   useEffect(() => {

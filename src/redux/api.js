@@ -51,6 +51,7 @@ export const TAGS = /** @type {const} */ ([
   'Me',
   'Messages',
   'Moderation',
+  'Notices',
   'Notifications',
   'Profile',
   'Reportable',

@@ -6,6 +6,7 @@ import { listenToMatches } from './matches/listeners';
 import { listenToDeck } from './discover/deckListeners';
 import { listenToSwipes } from './discover/swipeListeners';
 import { listenToMe } from './me/listeners';
+import { listenToNotices } from './notices/listeners';
 import { listenToPush } from './push/listeners';
 import { listenToRealtime } from './realtime/listeners';
 import { listenToSafety } from './safety/listeners';
@@ -25,6 +26,7 @@ export const LISTENERS = [
   listenToMatches,
   listenToChat,
   listenToPurchases,
+  listenToNotices,
   listenToPush,
   listenToDeck,
   listenToSwipes,

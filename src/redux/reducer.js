@@ -2,6 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { api } from './api';
 import { draftsSlice } from './chat/drafts';
 import { outboxSlice } from './chat/outbox';
+import { readsSlice } from './chat/reads';
 import { chatsSlice } from './chat/slice';
 import { outdatedSlice } from './config/slice';
 import { connectionSlice } from './connection/slice';
@@ -12,6 +13,9 @@ import { matchNewsSlice } from './discover/matchNewsSlice';
 import { swipesSlice } from './discover/swipesSlice';
 import { meSlice } from './me/slice';
 import { moderationSlice } from './moderation/slice';
+import { attentionSlice } from './notices/attentionSlice';
+import { badgesSlice } from './notices/badgesSlice';
+import { noticesSlice } from './notices/slice';
 import { profileDraftSlice } from './profile/draftSlice';
 import { pushSlice } from './push/slice';
 import { awaitedCodeSlice } from './session/awaitedCodeSlice';
@@ -31,6 +35,10 @@ const combined = combineSlices(
   chatsSlice,
   draftsSlice,
   outboxSlice,
+  readsSlice,
+  attentionSlice,
+  badgesSlice,
+  noticesSlice,
   matchesSlice,
   purchasesSlice,
   moderationSlice,
@@ -54,6 +62,9 @@ export const SAVED = [
   'chats',
   'drafts',
   'outbox',
+  'reads',
+  'badges',
+  'notices',
   'matches',
   'profileDraft',
   'push',

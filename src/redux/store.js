@@ -79,7 +79,7 @@ export function createStore({
     persistor.flush();
   }
   const appState = AppState.addEventListener('change', followAppState);
-  // Android starts a closed app unseen for each notification. A socket would stop the next ones.
+  // Android starts a closed app unseen for each notification. Nothing must count as seen then.
   if (AppState.currentState === 'background') store.dispatch(appBackgrounded());
 
   return {

@@ -15,6 +15,7 @@ export const navigationStrings = {
     Store: 'Store',
     Causes: 'Causes',
     Chat: 'Chat',
+    Notices: 'Notices',
     MatchMoment: 'It’s a match',
     Report: 'Report',
     ProfilePreview: 'Preview',

@@ -1,3 +1,5 @@
+import { inSentence } from './inSentence';
+
 /** @import { Notice } from '../rules' */
 
 /**
@@ -7,8 +9,20 @@
  *   text: (notice: Extract<Notice, { kind: Kind }>, name: string) => string,
  * } }}
  */
-export const noticeWords = {
-  match: { icon: 'heart-outline', text: (_, name) => `You matched with ${name}.` },
+const noticeWords = {
+  match: {
+    icon: 'heart-outline',
+    text: ({ origin }, name) =>
+      origin === 'gift' ? `${name} accepted your gift.` : `You matched with ${name}.`,
+  },
+  reply_reminder: {
+    icon: 'chatbubble-outline',
+    text: (_, name) => `${name} is waiting to hear from you.`,
+  },
+  farewell: {
+    icon: 'leaf-outline',
+    text: ({ sentence }, name) => `${name} ended your chat: “${sentence}”`,
+  },
 
   gift: { icon: 'gift-outline', text: (_, name) => `${name} sent you a gift.` },
 
@@ -16,4 +30,38 @@ export const noticeWords = {
     icon: 'shield-checkmark-outline',
     text: ({ review, approved }) => `Your ${review} was ${approved ? 'approved' : 'not approved'}.`,
   },
+};
+
+/**
+ * A kind that this version does not know is told in the server's own words.
+ * @param {Notice} notice
+ */
+export function describeNotice(notice) {
+  const words = noticeWords[notice.kind];
+  const name = notice.person ? inSentence(notice.person.displayName) : 'Someone';
+  return {
+    icon: words?.icon ?? 'notifications-outline',
+    text: words?.text(/** @type {never} */ (notice), name) ?? notice.title,
+  };
+}
+
+export const noticesStrings = {
+  many: (/** @type {number} */ count) => `You have ${count} new notices. Tap the bell in Matches.`,
+  newSince: (/** @type {string} */ when) => `New · ${when}`,
+  emptyTitle: 'Nothing yet',
+  empty: 'News of your matches, gifts and dates is kept here for 90 days.',
+  settings: 'Notification settings',
+  /** @type {Record<import('../rules').NotificationSwitch, string>} */
+  switches: {
+    gifts: 'Gifts',
+    matches: 'Matches',
+    messages: 'Messages',
+    reminders: 'Reminders',
+    dates: 'Dates',
+    payouts: 'Payments to charities',
+    nearby: 'Someone new nearby',
+    reviews: 'Review results',
+    mail: 'E-mail me what I miss',
+  },
+  mailHint: 'At most one an hour, with no names or messages.',
 };

@@ -2,12 +2,6 @@ export const settingsStrings = {
   signedInAs: (/** @type {string} */ email) => `Signed in as ${email}`,
   notifications: {
     title: 'Notifications',
-    kinds: {
-      gifts: 'New gifts',
-      matches: 'New matches',
-      messages: 'New messages',
-      reviews: 'Video and verification results',
-    },
     off: 'Notifications are off for this app, so you may miss a gift or a message.',
     turnOn: 'Turn on notifications',
   },

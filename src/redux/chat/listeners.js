@@ -5,6 +5,7 @@ import { socketConnected } from '../realtime/events';
 import { refetchOn } from '../realtime/refetchOn';
 import { chatApi } from './chatApi';
 import { hasHole } from './history';
+import { sendReads } from './markRead';
 import { isNewMessage } from './outbox';
 import { sendOutbox } from './sender';
 import { SAVED_CHATS, selectMessages } from './slice';
@@ -14,6 +15,7 @@ import { SAVED_CHATS, selectMessages } from './slice';
 /** @param {Listen} listen */
 export function listenToChat(listen) {
   sendOutbox(listen);
+  sendReads(listen);
 
   // An open chat fetches what it missed, read state included.
   refetchOn(listen, ['Messages'], [socketConnected]);

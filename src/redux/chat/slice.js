@@ -1,9 +1,9 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import { matchEnded } from '../matches/slice';
-import { serverEvent } from '../realtime/events';
 import { CHAT_PAGE_SIZE, chatApi } from './chatApi';
 import { withMessages, withPage, withReceipt } from './history';
 import { isNewMessage } from './outbox';
+import { isRead } from './reads';
 
 /** @import { PayloadAction } from '@reduxjs/toolkit' */
 /** @import { Message } from '../../common/rules' */
@@ -34,7 +34,7 @@ export const chatsSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(matchEnded, (chats, { payload: matchId }) => void delete chats[matchId])
-      .addCase(serverEvent['message:read'], (chats, { payload }) => {
+      .addMatcher(isRead, (chats, { payload }) => {
         if (payload.matchId in chats) {
           update(chats, payload.matchId, (held) => withReceipt(held, payload));
         }

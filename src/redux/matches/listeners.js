@@ -1,86 +1,72 @@
 import { toFailure } from '../../utils/network/errors';
-import { api } from '../api';
 import { isNewMessage } from '../chat/outbox';
+import { isRead } from '../chat/reads';
+import { listRows } from '../listRows';
 import { itemsOf } from '../paging';
 import { serverEvent, socketConnected } from '../realtime/events';
 import { refetchOn } from '../realtime/refetchOn';
 import { memberBlocked } from '../safety/actions';
-import { selectUserId, sessionStarted } from '../session/slice';
-import { MATCH_LIST, matchesApi } from './matchesApi';
-import { matchEnded, matchesListed, selectRecentMatches } from './slice';
+import { sessionStarted } from '../session/slice';
+import { matchesApi } from './matchesApi';
+import { applyMessage, applyRead } from './rows';
+import {
+  matchEnded,
+  matchRestored,
+  matchesListed,
+  selectHasEnded,
+  selectRecentMatches,
+} from './slice';
 
-/** @import { Match, Page } from '../../common/rules' */
-/** @import { Listen, RootState, Thunk } from '../types' */
+/** @import { Listen, RootState } from '../types' */
 
 const { getMatch, getMatches, unmatch } = matchesApi.endpoints;
 
+const rows = listRows(getMatches, { url: '/matches' });
+
 /**
- * Changes one row of the list in place, so that a lively chat costs no requests.
- * @param {string} matchId
- * @param {(match: Match, page: Page<Match>, firstPage: Page<Match>) => void} edit
- * @returns {Thunk}
+ * Events change the list in place, so that a lively chat costs no requests.
+ * @param {Listen} listen
  */
-const editRow = (matchId, edit) => (dispatch, getState) => {
-  let found = false;
-  dispatch(
-    matchesApi.util.updateQueryData('getMatches', undefined, ({ pages }) => {
-      for (const page of pages) {
-        const match = page.items.find(({ id }) => id === matchId);
-        if (!match) continue;
-        found = true;
-        return edit(match, page, pages[0]);
-      }
-    }),
-  );
-  // An answer that is already on its way may be older than this change.
-  const { isLoading } = getMatches.select()(getState());
-  if (!found || isLoading) dispatch(api.util.invalidateTags([MATCH_LIST]));
-};
-
-/** @type {(match: Match, page: Page<Match>) => void} */
-const removeRow = (match, page) => void page.items.splice(page.items.indexOf(match), 1);
-
-/** @param {Listen} listen */
 function keepListCurrent(listen) {
-  refetchOn(listen, ['Matches'], [socketConnected, serverEvent['match:new']]);
+  refetchOn(listen, ['Matches'], [socketConnected, serverEvent['match:restored']]);
 
   listen({
+    actionCreator: serverEvent['match:new'],
+    effect: ({ payload }, { dispatch }) => dispatch(rows.add(payload)),
+  });
+
+  /** @type {Map<string, Promise<void>>} by the id of a chat that is on a page not loaded yet */
+  const fetching = new Map();
+  listen({
     matcher: isNewMessage,
-    effect({ payload: message }, { dispatch, getState }) {
-      const isMine = message.senderId === selectUserId(getState());
-      dispatch(
-        editRow(message.matchId, (match, page, firstPage) => {
-          if (message.seq <= (match.lastMessage?.seq ?? 0)) return;
-          match.lastMessage = message;
-          if (!isMine) match.unreadCount += 1;
-          removeRow(match, page);
-          firstPage.items.unshift(match);
-        }),
-      );
+    async effect({ payload: message }, { dispatch, getState }) {
+      const { matchId } = message;
+      if (!rows.select(getState(), matchId) && !fetching.has(matchId)) {
+        const refreshed = dispatch(rows.refreshFirstPage());
+        fetching.set(
+          matchId,
+          refreshed.finally(() => fetching.delete(matchId)),
+        );
+      }
+      if (fetching.has(matchId)) await fetching.get(matchId);
+      await dispatch(rows.update(matchId, (match) => applyMessage(match, message)));
     },
   });
 
   listen({
-    actionCreator: serverEvent['message:read'],
-    effect({ payload: { matchId, readerId, throughSeq } }, { dispatch, getState }) {
-      if (readerId !== selectUserId(getState())) return;
-      dispatch(
-        editRow(matchId, (match) => {
-          const newer = (match.lastMessage?.seq ?? 0) - throughSeq;
-          match.unreadCount = Math.max(0, Math.min(match.unreadCount, newer));
-        }),
-      );
-    },
+    matcher: isRead,
+    effect: ({ payload }, { dispatch }) =>
+      dispatch(rows.update(payload.matchId, (match) => applyRead(match, payload))),
   });
 
   listen({
     actionCreator: matchEnded,
-    effect: ({ payload }, { dispatch }) => dispatch(editRow(payload, removeRow)),
+    effect: ({ payload }, { dispatch }) => dispatch(rows.remove(({ id }) => id === payload)),
   });
 }
 
 /** @param {Listen} listen */
-function noticeEndings(listen) {
+function followEndings(listen) {
   listen({
     actionCreator: serverEvent['match:closed'],
     effect: ({ payload }, { dispatch }) => void dispatch(matchEnded(payload.matchId)),
@@ -88,7 +74,7 @@ function noticeEndings(listen) {
 
   listen({
     matcher: unmatch.matchFulfilled,
-    effect: ({ meta }, { dispatch }) => void dispatch(matchEnded(meta.arg.originalArgs)),
+    effect: ({ meta }, { dispatch }) => void dispatch(matchEnded(meta.arg.originalArgs.matchId)),
   });
 
   // A match that ended while the app was away is found out by asking about it.
@@ -96,7 +82,9 @@ function noticeEndings(listen) {
     listen({
       matcher: matchRejected,
       effect({ meta, payload }, { dispatch }) {
-        if (toFailure(payload).code === 'match_closed') dispatch(matchEnded(meta.arg.originalArgs));
+        const asked = /** @type {string | { matchId: string }} */ (meta.arg.originalArgs);
+        const matchId = typeof asked === 'string' ? asked : asked.matchId;
+        if (toFailure(payload).code === 'match_closed') dispatch(matchEnded(matchId));
       },
     });
   }
@@ -106,6 +94,26 @@ function noticeEndings(listen) {
     effect({ payload: { userId } }, { dispatch, getState }) {
       const match = selectRecentMatches(getState()).find((m) => m.profile.userId === userId);
       if (match) dispatch(matchEnded(match.id));
+    },
+  });
+}
+
+/** @param {Listen} listen */
+function followRestorations(listen) {
+  listen({
+    actionCreator: serverEvent['match:restored'],
+    effect: ({ payload }, { dispatch }) => void dispatch(matchRestored(payload.matchId)),
+  });
+
+  // The event is missed while the app is closed. A list that was asked for after the ending shows it.
+  listen({
+    matcher: getMatches.matchPending,
+    async effect(_action, { cancelActiveListeners, dispatch, getState, take }) {
+      cancelActiveListeners();
+      const before = getState();
+      const [{ payload }] = await take(getMatches.matchFulfilled);
+      const restored = itemsOf(payload).filter(({ id }) => selectHasEnded(before, id));
+      for (const { id } of restored) dispatch(matchRestored(id));
     },
   });
 }
@@ -127,11 +135,13 @@ function saveList(listen) {
       const list = selectList(getState());
       if (!list) return;
       const listed = itemsOf(list);
+      const { chats, drafts } = getState();
       const missing = selectRecentMatches(getState()).filter(
-        (saved) => !listed.some(({ id }) => id === saved.id),
+        (saved) =>
+          (chats[saved.id] || drafts[saved.id]) && !listed.some(({ id }) => id === saved.id),
       );
       dispatch(matchesListed(listed));
-      // It ended while the app was away, or it only slipped to a later page. The server knows which.
+      // Its messages must go if it ended while the app was away, but it may only be on a later page.
       for (const { id } of missing)
         dispatch(matchesApi.util.prefetch('getMatch', id, { force: true }));
     },
@@ -141,6 +151,7 @@ function saveList(listen) {
 /** @param {Listen} listen */
 export function listenToMatches(listen) {
   keepListCurrent(listen);
-  noticeEndings(listen);
+  followEndings(listen);
+  followRestorations(listen);
   saveList(listen);
 }

@@ -1,20 +1,18 @@
 import { api } from '../api';
 import { paged } from '../paging';
 
-/** @import { Match } from '../../common/rules' */
+/** @import { Farewell, Match } from '../../common/rules' */
 /** @import { Mutation, PagedQuery, Query } from '../api' */
 
 /** @param {string} matchId */
 export const matchUrl = (matchId) => `/matches/${encodeURIComponent(matchId)}`;
-
-export const MATCH_LIST = /** @type {const} */ ({ type: 'Matches', id: 'list' });
 
 export const matchesApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** @type {PagedQuery<Match>} */
     getMatches: build.infiniteQuery({
       ...paged(() => ({ url: '/matches' })),
-      providesTags: [MATCH_LIST],
+      providesTags: ['Matches'],
     }),
 
     /** @type {Query<Match, string>} */
@@ -23,9 +21,13 @@ export const matchesApi = api.injectEndpoints({
       providesTags: (_match, _error, id) => [{ type: 'Matches', id }],
     }),
 
-    /** @type {Mutation<null, string>} */
+    /** @type {Mutation<null, { matchId: string, farewell?: Farewell }>} */
     unmatch: build.mutation({
-      query: (matchId) => ({ url: matchUrl(matchId), method: 'DELETE' }),
+      query: ({ matchId, farewell }) => ({
+        url: matchUrl(matchId),
+        method: 'DELETE',
+        params: { farewell },
+      }),
       invalidatesTags: ['Badges', 'Reportable'],
     }),
   }),

@@ -1,4 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { chatRead } from '../chat/reads';
+import { applyRead } from './rows';
 
 /** @import { PayloadAction } from '@reduxjs/toolkit' */
 /** @import { Match } from '../../common/rules' */
@@ -22,7 +24,18 @@ export const matchesSlice = createSlice({
       matches.recent = matches.recent.filter(({ id }) => id !== matchId);
       matches.endedIds = [...new Set([matchId, ...matches.endedIds])].slice(0, REMEMBERED_ENDINGS);
     },
+
+    /** The account block that closed it was lifted. */
+    matchRestored(matches, /** @type {PayloadAction<string>} */ { payload: matchId }) {
+      matches.endedIds = matches.endedIds.filter((id) => id !== matchId);
+    },
   },
+  // After a cold start offline, this copy is the only list that there is.
+  extraReducers: (builder) =>
+    builder.addCase(chatRead, (matches, { payload }) => {
+      const match = matches.recent.find(({ id }) => id === payload.matchId);
+      if (match) applyRead(match, payload);
+    }),
   selectors: {
     selectRecentMatches: (matches) => matches.recent,
     selectRecentMatch: (matches, /** @type {string} */ matchId) =>
@@ -31,5 +44,5 @@ export const matchesSlice = createSlice({
   },
 });
 
-export const { matchesListed, matchEnded } = matchesSlice.actions;
+export const { matchesListed, matchEnded, matchRestored } = matchesSlice.actions;
 export const { selectRecentMatches, selectRecentMatch, selectHasEnded } = matchesSlice.selectors;

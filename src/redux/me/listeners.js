@@ -25,6 +25,7 @@ export function listenToMe(listen) {
       serverEvent['gift:updated'],
       serverEvent['match:new'],
       serverEvent['match:closed'],
+      serverEvent['match:restored'],
       serverEvent['message:new'],
       serverEvent['message:read'],
     ],

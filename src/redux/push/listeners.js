@@ -8,6 +8,7 @@ import {
   startPush,
 } from '../../utils/device/push';
 import { selectIsForeground } from '../connection/slice';
+import { swiped } from '../discover/swipesSlice';
 import { giftsApi } from '../gifts/giftsApi';
 import { serverEvent, socketConnected } from '../realtime/events';
 import { selectIsSignedIn, sessionStarted, signedOut } from '../session/slice';
@@ -17,14 +18,18 @@ import { pushAllowed, pushTokenChanged, selectPushAsked } from './slice';
 /** Long enough for the gift's animation, or the match's, to play first. */
 const ASK_AFTER_MS = 3000;
 
+/** @type {(action: unknown) => action is ReturnType<typeof swiped>} */
+const isLike = (action) => swiped.match(action) && action.payload.action === 'like';
+
 /** @param {import('../types').Listen} listen */
 export function listenToPush(listen) {
   if (!pushAvailable()) return;
   startPush();
 
-  // The moment that there is an answer to wait for is when a notification makes sense.
+  // Permission is asked for when there is first an answer to wait for.
   listen({
     matcher: isAnyOf(
+      isLike,
       giftsApi.endpoints.sendGift.matchFulfilled,
       serverEvent['gift:received'],
       serverEvent['match:new'],

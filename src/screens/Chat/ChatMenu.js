@@ -1,9 +1,10 @@
 import { useState } from 'react';
+import { FAREWELLS } from '../../common/rules';
 import { chatStrings } from '../../common/strings/chat';
 import { IconButton } from '../../components/buttons/IconButton';
 import { ListRow } from '../../components/lists/ListRow';
 import { useUnmatchMutation } from '../../redux/matches/matchesApi';
-import { RequestDialog } from '../shared/RequestDialog';
+import { KindWordSheet } from '../shared/KindWordSheet';
 import { SafetyMenu } from '../shared/SafetyMenu';
 
 /** @param {{ match: import('../../common/rules').Match, onLeft: () => void }} props */
@@ -20,7 +21,7 @@ export function ChatMenu({ match, onLeft }) {
       />
       <SafetyMenu
         person={match.profile}
-        visible={shown !== null}
+        visible={shown === 'menu'}
         onClose={() => setShown(null)}
         onBlocked={onLeft}
       >
@@ -32,19 +33,18 @@ export function ChatMenu({ match, onLeft }) {
           trailing={null}
           onPress={() => setShown('unmatch')}
         />
-        {shown === 'unmatch' && (
-          <RequestDialog
-            destructive
-            title={chatStrings.unmatchTitle(match.profile.displayName)}
-            message={chatStrings.unmatchMessage}
-            confirmLabel={chatStrings.unmatch}
-            request={() => unmatch(match.id)}
-            doneMessage={chatStrings.unmatched}
-            onDone={onLeft}
-            onCancel={() => setShown('menu')}
-          />
-        )}
       </SafetyMenu>
+      {shown === 'unmatch' && (
+        <KindWordSheet
+          title={chatStrings.unmatchTitle(match.profile.displayName)}
+          message={chatStrings.unmatchMessage}
+          sentences={FAREWELLS}
+          labels={chatStrings.unmatchLabels}
+          request={(farewell) => unmatch({ matchId: match.id, farewell })}
+          onDone={onLeft}
+          onCancel={() => setShown('menu')}
+        />
+      )}
     </>
   );
 }

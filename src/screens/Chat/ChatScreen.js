@@ -1,10 +1,12 @@
 import { chatStrings } from '../../common/strings/chat';
 import { navigationStrings } from '../../common/strings/navigation';
+import { describeNotice } from '../../common/strings/notices';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState, ErrorState } from '../../components/feedback/StateViews';
 import { useAppSelector } from '../../redux/hooks';
 import { useGetMatchQuery } from '../../redux/matches/matchesApi';
 import { selectHasEnded, selectRecentMatch } from '../../redux/matches/slice';
+import { selectFarewell } from '../../redux/notices/slice';
 import { ChatSkeleton } from './ChatSkeleton';
 import { Conversation } from './Conversation';
 
@@ -14,6 +16,7 @@ export function ChatScreen({ navigation, route }) {
   const { data, error, isFetching, refetch } = useGetMatchQuery(matchId);
   const saved = useAppSelector((state) => selectRecentMatch(state, matchId));
   const hasEnded = useAppSelector((state) => selectHasEnded(state, matchId));
+  const farewell = useAppSelector((state) => selectFarewell(state, matchId));
   const match = saved ?? data;
   const toMatches = () => navigation.popTo('Tabs', { screen: 'Matches' });
 
@@ -27,7 +30,7 @@ export function ChatScreen({ navigation, route }) {
         <EmptyState
           icon="leaf-outline"
           title={chatStrings.endedTitle}
-          message={chatStrings.endedMessage}
+          message={farewell ? describeNotice(farewell).text : chatStrings.endedMessage}
           action={{ label: chatStrings.backToMatches, onPress: toMatches }}
         />
       ) : (

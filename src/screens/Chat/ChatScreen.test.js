@@ -1,12 +1,12 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { launchApp } from '../../../jest/app';
+import { launchApp, reaches } from '../../../jest/app';
 import { read, say, storedMessages } from '../../../jest/chat';
 import { network, system } from '../../../jest/fakes';
 import { createMember, matchMembers, sendGift } from '../../../jest/members';
 import { setUpServer } from '../../../jest/server';
 import { openTab, press, sees, type } from '../../../jest/user';
+import { matchEnded } from '../../redux/matches/slice';
 import * as list from './MessageList';
 
 setUpServer();
@@ -78,21 +78,133 @@ test('offline a message shows "sending", and what was missed arrives with the co
 });
 
 test('a chat is marked read only while it is in view', async () => {
-  const { them, gift, match } = await openChat();
-  const isRead = async () => (await storedMessages(them, match)).every(({ readAt }) => readAt);
+  const { them, gift, match, app } = await openChat();
+  const anywhere = { includeHiddenElements: true };
+  // A draft is saved after a longer wait than a chat is marked read.
+  async function staysUnreadThrough(draft) {
+    fireEvent.changeText(screen.getByLabelText('Message', anywhere), draft);
+    await reaches(app, { drafts: { [match.id]: draft } });
+    expect(app.store.getState().chats[match.id]).toMatchObject([{ readAt: null }]);
+  }
   await press(gift.charity.name);
   await say(them, match, 'Behind another screen');
-  await screen.findAllByText('Behind another screen', { includeHiddenElements: true });
-  await sleep(1000);
-  expect(await isRead()).toBe(false);
+  await screen.findAllByLabelText('Noor: Behind another screen', anywhere);
+  await staysUnreadThrough('Covered');
 
   system.setAppState('background');
   await press('Back');
-  await sleep(1000);
-  expect(await isRead()).toBe(false);
+  await staysUnreadThrough('In the background');
 
   system.setAppState('active');
-  await waitFor(async () => expect(await isRead()).toBe(true));
+  await waitFor(async () => expect((await storedMessages(them, match))[0].readAt).not.toBeNull());
+});
+
+test('what is read offline is read at once, and for both people on reconnecting', async () => {
+  const { them, match, app } = await openMatches();
+  await say(them, match, 'Before the tunnel');
+  await reaches(app, { badges: { unreadChats: 1 }, chats: { [match.id]: [{ seq: 1 }] } });
+  await app.close();
+
+  network.goOffline();
+  const offline = await launchApp();
+  await screen.findByLabelText('Matches, 1 new');
+  await openTab('Matches');
+  await press(/^Noor, 1 unread/);
+  await reaches(offline, { reads: { [match.id]: 1 } });
+  await press('Back');
+  await screen.findByLabelText(/^Noor, Before the tunnel/);
+  expect(screen.queryByLabelText('Matches, 1 new')).toBeNull();
+  await offline.close();
+
+  await say(them, match, 'Not seen yet');
+  network.goOnline();
+  await launchApp();
+  await waitFor(async () => {
+    const stored = await storedMessages(them, match);
+    expect(stored.map(({ readAt }) => Boolean(readAt))).toEqual([true, false]);
+  });
+});
+
+test('Matches groups chats by whose turn it is, and its times move on', async () => {
+  const { me, match } = await openMatches();
+  await sees('Your turn (1)');
+  await say(me, match, 'Thank you');
+  await sees('Their turn (1)');
+  expect(screen.queryByText(/Your turn/)).toBeNull();
+  await sees('Now');
+
+  jest.useFakeTimers({ now: Date.now() + 15 * 86_400_000, advanceTimers: true });
+  try {
+    act(() => system.setAppState('inactive'));
+    expect(screen.getByText('Gone quiet')).toBeOnTheScreen();
+    expect(screen.queryByText('Now')).toBeNull();
+  } finally {
+    jest.useRealTimers();
+  }
+});
+
+test('earlier messages that fail to load say so, and load on a retry', async () => {
+  const { them, match, app } = await openMatches();
+  await app.close();
+  await say(them, match, ...Array.from({ length: 51 }, (_, index) => `No. ${index + 1}`));
+  await reaches(await launchApp(), { chats: { [match.id]: { length: 50 } } });
+  network.goOffline();
+  await openTab('Matches');
+  await press(/^Noor,/);
+  const failure = /^Earlier messages didn’t load/;
+  await screen.findByLabelText('Message');
+  if (!screen.queryByText(failure)) await press('Load earlier messages');
+  await sees(failure);
+
+  network.goOnline();
+  await press('Try again');
+  await waitFor(() => expect(screen.queryByText(failure)).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Load earlier messages')).toBeNull());
+});
+
+test('openers quote what the other person wrote on their profile', async () => {
+  const me = await createMember();
+  const [charity] = (await me.call('GET', '/charities')).items;
+  const causeNotes = { animals: 'I grew up beside a shelter.' };
+  const details = { displayName: 'Noor', causeNotes, favouriteCharityId: charity.id, work: 'Vet' };
+  await matchMembers(await createMember(details), me);
+  await launchApp({ as: me });
+  await openTab('Matches');
+  await press(/^Noor,/);
+  await sees(/I grew up beside a shelter/);
+  await sees(`How did ${charity.name} become your favourite?`);
+  await sees(/“Vet”/);
+});
+
+test('hurtful words get "Are you sure?", and are sent if the writer insists', async () => {
+  const { them, match } = await openChat();
+  await send('Go kill yourself');
+  await sees('Are you sure?');
+  await press('Edit message');
+  expect(screen.getByDisplayValue('Go kill yourself')).toBeOnTheScreen();
+  await press('Send');
+  await press('Send anyway');
+  await sees(/· Sent$/);
+  expect(await storedMessages(them, match)).toMatchObject([{ body: 'Go kill yourself' }]);
+});
+
+test('abuse arrives folded, also in Matches, and a request for money with a warning', async () => {
+  const { them, match } = await openMatches();
+  await say(them, match, 'Can you send me money by gift card?', 'Go kill yourself');
+  await press(/^Noor, 2 unread, This message may be hurtful/);
+  await sees(/^Never send money/);
+  await sees('Can you send me money by gift card?');
+  expect(screen.queryByText(/kill/, { includeHiddenElements: true })).toBeNull();
+  await press('Show');
+  await sees('Go kill yourself');
+});
+
+test('a tap on a message leads to Report', async () => {
+  const { them, match } = await openChat();
+  await say(them, match, 'Something odd');
+  fireEvent.press(await screen.findByLabelText('Noor: Something odd'));
+  await press('Report this message');
+  await screen.findByRole('button', { name: 'Send report' });
 });
 
 test('matches, messages and a draft are there after a cold start with no connection', async () => {
@@ -113,7 +225,15 @@ test('matches, messages and a draft are there after a cold start with no connect
 test('typing does not render the list', async () => {
   const renders = jest.spyOn(list, 'MessageList');
   const { app, match } = await openChat();
-  await sleep(500);
+  await waitFor(() => {
+    const { api, reads, matches } = app.store.getState();
+    const statuses = Object.values(api.queries).map(({ status }) => status);
+    expect([matches.recent[0].isNew, reads, statuses.includes('pending')]).toEqual([
+      false,
+      {},
+      false,
+    ]);
+  });
   expect(renders).toHaveBeenCalled();
   renders.mockClear();
 
@@ -148,15 +268,36 @@ test('a screen reader says what arrives, and neither what was there nor what I w
   );
 });
 
-test('Unmatch asks first and returns to Matches', async () => {
+test('Unmatch asks first, can leave a kind word, and returns to Matches', async () => {
   const { them } = await openChat();
   await press('Chat options');
   await press('Unmatch');
   await sees('Unmatch Noor?');
+  await press(/taking a break/, 'radio');
   fireEvent.press(screen.getAllByRole('button', { name: 'Unmatch' }).at(-1));
 
   await sees('No matches yet');
   expect((await them.call('GET', '/matches')).items).toEqual([]);
+  const [notice] = (await them.call('GET', '/notices')).items;
+  expect(notice.sentence).toMatch(/taking a break/);
+});
+
+test('the other person’s last word is shown where their chat was', async () => {
+  const { them, match } = await openChat();
+  await them.call('DELETE', `/matches/${match.id}?farewell=met_someone`);
+  await sees('This chat has ended');
+  await screen.findAllByText(/^Noor ended your chat: “I’ve met someone/);
+});
+
+test('a chat that was restored while the app was closed opens again', async () => {
+  const { match, app } = await openMatches();
+  await screen.findByLabelText(/^Noor,/);
+  act(() => void app.store.dispatch(matchEnded(match.id)));
+  await app.close();
+  await launchApp();
+  await openTab('Matches');
+  await press(/^Noor,/);
+  await sees('Noor sent you a rose');
 });
 
 test('when the other person leaves, the chat closes and its messages go', async () => {

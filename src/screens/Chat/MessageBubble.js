@@ -1,4 +1,4 @@
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { chatStrings } from '../../common/strings/chat';
 import { commonStrings } from '../../common/strings/common';
 import { makeStyles } from '../../common/theme';
@@ -7,38 +7,29 @@ import { Text } from '../../components/basics/Text';
 import { messageDiscarded, messageRetried } from '../../redux/chat/outbox';
 import { useAppDispatch } from '../../redux/hooks';
 import { formatDay, formatTime } from '../../utils/format';
+import { Balloon } from './Balloon';
+import { ReceivedMessage } from './ReceivedMessage';
 
-/** @import { Bubble } from './rows' */
-
-/** @param {{ bubble: Bubble, theirName: string }} props */
-export function MessageBubble({ bubble, theirName }) {
+/** @param {{ bubble: import('./rows').Bubble, them: import('../../common/rules').Card, now: Date }} props */
+export function MessageBubble({ bubble, them, now }) {
   const styles = useStyles();
-  const { body, time, mine, startsDay, endsRun, status, failure } = bubble;
-  const isStored = status !== 'sending';
-  const look = mine ? (isStored ? styles.mine : styles.unsent) : styles.theirs;
-  const remarks = [endsRun && isStored && formatTime(time), status && chatStrings.status[status]];
+  const { time, mine, startsDay, endsRun, status, failure } = bubble;
+  const showsTime = endsRun && status !== 'sending';
+  const remarks = [showsTime && formatTime(time), status && chatStrings.status[status]];
   const remark = remarks.filter(Boolean).join(' · ');
 
   return (
     <View style={[styles.row, mine && styles.myRow, endsRun && styles.lastOfRun]}>
       {startsDay && (
         <Text variant="caption" color="textMuted" align="center" heading={2} style={styles.day}>
-          {formatDay(time)}
+          {formatDay(time, now)}
         </Text>
       )}
-      <View
-        role="article"
-        aria-label={mine ? chatStrings.me : theirName}
-        style={[styles.bubble, look, endsRun && (mine ? styles.myTail : styles.theirTail)]}
-      >
-        <Text
-          selectable
-          color={mine && isStored ? 'onAccent' : 'text'}
-          {...spokenOnPhones(mine ? chatStrings.me : theirName, body)}
-        >
-          {body}
-        </Text>
-      </View>
+      {mine ? (
+        <Balloon bubble={bubble} author={chatStrings.me} />
+      ) : (
+        <ReceivedMessage bubble={bubble} them={them} />
+      )}
       {failure ? (
         <Failed clientId={bubble.clientId} reason={failure} />
       ) : (
@@ -51,13 +42,6 @@ export function MessageBubble({ bubble, theirName }) {
     </View>
   );
 }
-
-/**
- * A phone's screen reader skips the bubble's label, so the text says who wrote it.
- * @type {(name: string, body: string) => { accessibilityLabel?: string }}
- */
-const spokenOnPhones = (name, body) =>
-  Platform.OS === 'web' ? {} : { accessibilityLabel: chatStrings.said(name, body) };
 
 /** @param {{ clientId: string, reason: string }} props */
 function Failed({ clientId, reason }) {
@@ -86,23 +70,11 @@ function Failed({ clientId, reason }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, space }) => ({
+const useStyles = makeStyles(({ space }) => ({
   row: { alignItems: 'flex-start', paddingHorizontal: space.lg, paddingBottom: space.xs },
   myRow: { alignItems: 'flex-end' },
   lastOfRun: { paddingBottom: space.md },
   day: { alignSelf: 'stretch', paddingVertical: space.md },
-  bubble: {
-    maxWidth: '82%',
-    paddingHorizontal: space.md + space.xxs,
-    paddingVertical: space.sm,
-    borderWidth: 1,
-    borderRadius: radius.lg,
-  },
-  mine: { backgroundColor: colors.accent, borderColor: colors.accent },
-  unsent: { backgroundColor: colors.accentSoft, borderColor: colors.accentSoft },
-  theirs: { backgroundColor: colors.surface, borderColor: colors.border },
-  myTail: { borderBottomRightRadius: space.xs },
-  theirTail: { borderBottomLeftRadius: space.xs },
   remark: { paddingTop: space.xs, paddingHorizontal: space.xs },
   actions: { flexDirection: 'row' },
 }));

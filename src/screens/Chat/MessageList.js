@@ -1,67 +1,55 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { View } from 'react-native';
 import { chatStrings } from '../../common/strings/chat';
 import { commonStrings } from '../../common/strings/common';
 import { makeStyles } from '../../common/theme';
-import { Button } from '../../components/buttons/Button';
 import { IconButton } from '../../components/buttons/IconButton';
 import { ListCell } from '../../components/lists/ListCell';
 import { Banner } from '../../components/feedback/Banner';
 import { selectUnsent } from '../../redux/chat/outbox';
 import { useAppSelector } from '../../redux/hooks';
 import { toFailure } from '../../utils/network/errors';
+import { useNow } from '../../utils/useNow';
 import { Beginning } from './Beginning';
 import { ChatSkeleton } from './ChatSkeleton';
+import { EarlierMessages } from './EarlierMessages';
 import { MessageBubble } from './MessageBubble';
 import { Openers } from './Openers';
 import { toRows } from './rows';
+import { useFollowEnd } from './useFollowEnd';
 import { useHistory } from './useHistory';
 import { useMarkRead } from './useMarkRead';
 import { useSpokenArrivals } from './useSpokenArrivals';
 
-/** @import { FlashListRef } from '@shopify/flash-list' */
-/** @import { NativeScrollEvent } from 'react-native' */
-/** @import { Row } from './rows' */
-
-/** Within this share of a screen from the end, the list follows new messages. */
-const NEAR_END = 0.3;
-
-const STAY_AT_END = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: NEAR_END,
-  animateAutoScrollToBottom: false,
-};
-
-/** @param {NativeScrollEvent} scroll */
-const isNearEnd = ({ contentOffset, contentSize, layoutMeasurement: { height } }) =>
-  contentSize.height - contentOffset.y - height <= height * NEAR_END;
+const START_AT_END = { startRenderingFromBottom: true };
 
 /** @param {{ match: import('../../common/rules').Match, onOpener: (text: string) => void }} props */
 export function MessageList({ match, onOpener }) {
   const styles = useStyles();
-  const list = useRef(/** @type {FlashListRef<Row> | null} */ (null));
-  const [atEnd, setAtEnd] = useState(true);
+  const now = useNow();
+  const { isFollowing, goToEnd, listProps } = useFollowEnd();
   const history = useHistory(match);
   const unsent = useAppSelector((state) => selectUnsent(state, match.id));
-  const { userId, displayName } = match.profile;
+  const { profile } = match;
   const rows = useMemo(
-    () => toRows(history.messages, unsent, userId),
-    [history.messages, unsent, userId],
+    () => toRows(history.messages, unsent, profile.userId),
+    [history.messages, unsent, profile.userId],
   );
-  const hasUnread = useMarkRead(match, history.messages, atEnd && !history.isLoading);
+  const hasUnread = useMarkRead(match, history.messages, isFollowing && !history.isLoading);
   useSpokenArrivals(match, history.messages);
 
   const justWritten = unsent.at(-1)?.clientId;
+  const showOwnMessage = useEffectEvent(goToEnd);
   useEffect(() => {
-    if (justWritten) list.current?.scrollToEnd({ animated: false });
+    if (justWritten) showOwnMessage();
   }, [justWritten]);
 
   if (history.isLoading) return <ChatSkeleton />;
 
-  /** @param {{ item: Row }} row */
+  /** @param {{ item: import('./rows').Row }} row */
   function renderRow({ item }) {
-    if (item.type === 'bubble') return <MessageBubble bubble={item} theirName={displayName} />;
+    if (item.type === 'bubble') return <MessageBubble bubble={item} them={profile} now={now} />;
     return item.type === 'beginning' ? (
       <Beginning match={match} />
     ) : (
@@ -82,7 +70,7 @@ export function MessageList({ match, onOpener }) {
         </View>
       )}
       <FlashList
-        ref={list}
+        {...listProps}
         role="region"
         aria-label={chatStrings.messages}
         tabIndex={0}
@@ -91,30 +79,19 @@ export function MessageList({ match, onOpener }) {
         getItemType={(row) => row.type}
         renderItem={renderRow}
         CellRendererComponent={ListCell}
-        maintainVisibleContentPosition={STAY_AT_END}
+        maintainVisibleContentPosition={START_AT_END}
         keyboardShouldPersistTaps="handled"
-        onScroll={({ nativeEvent }) => setAtEnd(isNearEnd(nativeEvent))}
         onStartReachedThreshold={1}
-        onStartReached={history.loadEarlier}
-        ListHeaderComponent={
-          history.hasEarlier ? (
-            <Button
-              variant="quiet"
-              compact
-              label={chatStrings.earlier}
-              busy={history.isFetching}
-              onPress={history.loadEarlier}
-            />
-          ) : null
-        }
+        onStartReached={() => !history.earlierError && history.loadEarlier()}
+        ListHeaderComponent={history.hasEarlier ? <EarlierMessages history={history} /> : null}
       />
-      {!atEnd && (
+      {!isFollowing && (
         <View style={styles.toLatest}>
           <IconButton
             variant={hasUnread ? 'primary' : 'raised'}
             icon="chevron-down"
             label={chatStrings.toLatest}
-            onPress={() => list.current?.scrollToEnd({ animated: false })}
+            onPress={goToEnd}
           />
         </View>
       )}

@@ -1,8 +1,10 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { View } from 'react-native';
 import { chatStrings } from '../../common/strings/chat';
 import { makeStyles } from '../../common/theme';
 import { Text } from '../../components/basics/Text';
 import { Touchable } from '../../components/buttons/Touchable';
+import { useGetCharityQuery } from '../../redux/charities/charitiesApi';
 import { useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/me/slice';
 import { suggestOpeners } from './suggestOpeners';
@@ -11,12 +13,15 @@ import { suggestOpeners } from './suggestOpeners';
 export function Openers({ match, onChoose }) {
   const styles = useStyles();
   const myCauseIds = useAppSelector((state) => selectProfile(state)?.causeIds);
+  const { currentData: favourite } = useGetCharityQuery(
+    match.profile.favouriteCharityId ?? skipToken,
+  );
   return (
     <View role="group" aria-label={chatStrings.openersTitle} style={styles.openers}>
       <Text variant="caption" color="textMuted">
         {chatStrings.openersTitle}
       </Text>
-      {suggestOpeners(match, myCauseIds ?? []).map((opener) => (
+      {suggestOpeners(match, myCauseIds ?? [], favourite?.name).map((opener) => (
         <Touchable key={opener} onPress={() => onChoose(opener)} style={styles.opener}>
           <Text variant="small" color="accent">
             {opener}

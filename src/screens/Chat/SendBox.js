@@ -1,10 +1,11 @@
-import { useImperativeHandle, useRef } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
-import { checkMessage, cleanText } from '../../common/rules';
+import { checkMessage, cleanText, concernAbout } from '../../common/rules';
 import { chatStrings } from '../../common/strings/chat';
 import { makeStyles, useTheme } from '../../common/theme';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Banner } from '../../components/feedback/Banner';
+import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { submitOnEnter } from '../../components/forms/submitOnEnter';
 import { webProps } from '../../components/browser/webProps';
 import { messageQueued } from '../../redux/chat/outbox';
@@ -22,6 +23,7 @@ export function SendBox({ matchId, ref }) {
   const dispatch = useAppDispatch();
   const input = useRef(/** @type {TextInput | null} */ (null));
   const [text, setText] = useDraft(matchId);
+  const [concern, setConcern] = useState(/** @type {ReturnType<typeof concernAbout>} */ (null));
   const problem = checkMessage(text);
 
   useImperativeHandle(ref, () => ({
@@ -31,8 +33,15 @@ export function SendBox({ matchId, ref }) {
     },
   }));
 
-  function send() {
+  function submit() {
     if (problem) return;
+    const found = concernAbout(text);
+    if (found) setConcern(found);
+    else send();
+  }
+
+  function send() {
+    setConcern(null);
     dispatch(messageQueued(matchId, text));
     setText('');
     input.current?.focus();
@@ -52,7 +61,7 @@ export function SendBox({ matchId, ref }) {
           maxFontSizeMultiplier={2}
           value={text}
           onChangeText={setText}
-          {...submitOnEnter(send)}
+          {...submitOnEnter(submit)}
           {...webProps({ rows: 1, dataSet: { grows: true } })}
           style={styles.input}
         />
@@ -61,9 +70,20 @@ export function SendBox({ matchId, ref }) {
           icon="arrow-up"
           label={chatStrings.send}
           disabled={Boolean(problem)}
-          onPress={send}
+          onPress={submit}
         />
       </View>
+      {concern && (
+        <ConfirmDialog
+          visible
+          title={chatStrings.areYouSure}
+          message={chatStrings.concerns[concern]}
+          cancelLabel={chatStrings.editMessage}
+          confirmLabel={chatStrings.sendAnyway}
+          onCancel={() => setConcern(null)}
+          onConfirm={send}
+        />
+      )}
     </>
   );
 }

@@ -7,6 +7,7 @@ import { differenceInMinutes, isSameDay } from 'date-fns';
  * @typedef {object} Bubble
  * @property {'bubble'} type
  * @property {string} key the same before and after delivery
+ * @property {string} [id] once it is stored
  * @property {string} clientId
  * @property {string} body
  * @property {string} time
@@ -37,6 +38,7 @@ export function toRows(messages, unsent, theirId) {
   /** @type {Omit<Bubble, 'type' | 'key' | 'startsDay' | 'endsRun'>[]} */
   const said = [
     ...messages.map((message) => ({
+      id: message.id,
       clientId: message.clientId,
       body: message.body,
       time: message.sentAt,

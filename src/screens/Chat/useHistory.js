@@ -30,6 +30,7 @@ export function useHistory({ id: matchId, lastMessage }) {
     // Less than a page would be shown only to be pushed aside a moment later.
     isLoading: newest.isLoading && hasEarlier && messages.length < CHAT_PAGE_SIZE,
     error: isFetching ? undefined : newest.error,
+    earlierError: older.isFetching ? undefined : older.error,
     retry: newest.refetch,
     loadEarlier() {
       if (hasEarlier && !older.isFetching) fetchPage({ matchId, beforeSeq: messages[0].seq });

@@ -1,35 +1,36 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { markRead } from '../../redux/chat/markRead';
-import { selectIsForeground, selectIsSocketConnected } from '../../redux/connection/slice';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectIsPresent } from '../../redux/notices/attentionSlice';
 
 /** @import { Match, Message } from '../../common/rules' */
 
 /** A burst of messages is read once. */
-const GLANCE_MS = 250;
+const READ_AFTER_MS = 250;
 
 /**
- * Marks a chat as read while its latest messages are in front of the member.
+ * Marks a chat as opened and read while its latest messages are in front of the member.
  * @param {Match} match
  * @param {Message[]} messages
  * @param {boolean} showsLatest
+ * @returns {boolean} whether a message is unread
  */
-export function useMarkRead({ id, profile }, messages, showsLatest) {
+export function useMarkRead(match, messages, showsLatest) {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
-  const isPresent = useAppSelector(
-    (state) => selectIsForeground(state) && selectIsSocketConnected(state),
-  );
-  const theirLast = messages.filter(({ senderId }) => senderId === profile.userId).at(-1);
-  const unreadSeq = theirLast && !theirLast.readAt ? theirLast.seq : null;
-  const inView = isFocused && isPresent && showsLatest;
+  const inView = useAppSelector(selectIsPresent) && isFocused && showsLatest;
+  const theirLast = messages.filter(({ senderId }) => senderId === match.profile.userId).at(-1);
+  const hasUnread = Boolean(theirLast && !theirLast.readAt);
+  const isDue = inView && (hasUnread || match.isNew || match.unreadCount > 0);
+  const lastSeq = messages.at(-1)?.seq ?? 0;
+  const mark = useEffectEvent(() => dispatch(markRead(match, lastSeq)));
 
   useEffect(() => {
-    if (!unreadSeq || !inView) return undefined;
-    const timer = setTimeout(() => dispatch(markRead(id)), GLANCE_MS);
+    if (!isDue) return undefined;
+    const timer = setTimeout(() => mark(), READ_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [dispatch, id, inView, unreadSeq]);
+  }, [isDue, lastSeq]);
 
-  return unreadSeq !== null;
+  return hasUnread;
 }

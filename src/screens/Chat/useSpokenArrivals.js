@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { chatStrings } from '../../common/strings/chat';
+import { chatStrings, unlessAbusive } from '../../common/strings/chat';
 import { announce } from '../../utils/device/announce';
 
 /** @import { Match, Message } from '../../common/rules' */
@@ -15,7 +15,7 @@ export function useSpokenArrivals({ profile, lastMessage }, messages) {
   const knownSeq = useRef(lastMessage?.seq ?? 0);
   const speak = useEffectEvent((/** @type {Message} */ { senderId, body }) => {
     if (isFocused && senderId === profile.userId)
-      announce(chatStrings.said(profile.displayName, body));
+      announce(chatStrings.said(profile.displayName, unlessAbusive(body)));
   });
 
   useEffect(() => {

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { matchesStrings as strings } from '../../common/strings/chat';
+import { lastActivity } from '../../common/rules';
+import { matchesStrings as strings, unlessAbusive } from '../../common/strings/chat';
 import { makeStyles } from '../../common/theme';
 import { AvatarWithGift } from '../../components/people/AvatarWithGift';
 import { Text } from '../../components/basics/Text';
@@ -9,35 +10,43 @@ import { selectDraft } from '../../redux/chat/drafts';
 import { selectLastUnsent } from '../../redux/chat/outbox';
 import { useAppSelector } from '../../redux/hooks';
 import { formatWhen } from '../../utils/format';
+import { Count } from './Count';
 
 /** @import { Match } from '../../common/rules' */
 /** @import { RootState } from '../../redux/types' */
 
-const LARGEST_COUNT = 99;
-
-/** @type {(state: RootState, match: Match) => string} */
-function selectPreview(state, { id, lastMessage, unreadCount, gift, profile }) {
-  if (lastMessage && unreadCount > 0 && lastMessage.senderId === profile.userId)
-    return lastMessage.body;
-  const unsent = selectLastUnsent(state, id);
+/** @type {(state: RootState, matchId: string) => string} */
+function selectUnsentPreview(state, matchId) {
+  const unsent = selectLastUnsent(state, matchId);
   if (unsent) return unsent.failure ? strings.failed(unsent.body) : strings.sending(unsent.body);
-  const draft = selectDraft(state, id).trim();
-  if (draft) return strings.draft(draft);
-  if (!lastMessage) return gift ? strings.newByGift(gift.giftTypeId) : strings.newByLike;
-  return lastMessage.senderId === profile.userId
-    ? lastMessage.body
-    : strings.mine(lastMessage.body);
+  const draft = selectDraft(state, matchId).trim();
+  return draft && strings.draft(draft);
 }
 
-/** @param {{ match: Match, onPress: () => void }} props */
-export function MatchRow({ match, onPress }) {
+/** @type {(match: Match, unsent: string) => string} */
+function previewOf({ lastMessage, unreadCount, gift, profile }, unsent) {
+  const isTheirs = lastMessage?.senderId === profile.userId;
+  if (unsent && !(isTheirs && unreadCount > 0)) return unsent;
+  if (!lastMessage) return gift ? strings.newByGift(gift.giftTypeId) : strings.newByLike;
+  return isTheirs ? unlessAbusive(lastMessage.body) : strings.mine(lastMessage.body);
+}
+
+/** @param {{ match: Match, now: Date, onPress: () => void }} props */
+export function MatchRow({ match, now, onPress }) {
   const styles = useStyles();
-  const preview = useAppSelector((state) => selectPreview(state, match));
+  const unsent = useAppSelector((state) => selectUnsentPreview(state, match.id));
+  const preview = previewOf(match, unsent);
   const { profile, lastMessage, unreadCount } = match;
-  const when = formatWhen(lastMessage?.sentAt ?? match.createdAt);
+  const when = formatWhen(lastActivity(match), now);
   const isUnread = unreadCount > 0;
   const quietInk = lastMessage ? 'textMuted' : 'accent';
-  const spoken = [profile.displayName, isUnread && strings.unread(unreadCount), preview, when];
+  const spoken = [
+    profile.displayName,
+    isUnread && strings.unread(unreadCount),
+    match.isNew && strings.new,
+    preview,
+    when,
+  ];
 
   return (
     <Touchable aria-label={spoken.filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
@@ -62,13 +71,7 @@ export function MatchRow({ match, onPress }) {
           >
             {preview.replace(/\s+/g, ' ')}
           </Text>
-          {isUnread && (
-            <View style={styles.count}>
-              <Text variant="caption" color="onAccent" align="center">
-                {unreadCount > LARGEST_COUNT ? `${LARGEST_COUNT}+` : unreadCount}
-              </Text>
-            </View>
-          )}
+          {(isUnread || match.isNew) && <Count value={unreadCount || strings.new} />}
         </View>
       </View>
     </Touchable>
@@ -95,11 +98,4 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
   name: { flexShrink: 1 },
   when: { marginStart: 'auto', flexShrink: 0 },
   preview: { flex: 1 },
-  count: {
-    minWidth: 20,
-    paddingHorizontal: space.xs + space.xxs,
-    paddingVertical: space.xxs,
-    borderRadius: radius.pill,
-    backgroundColor: colors.accent,
-  },
 }));

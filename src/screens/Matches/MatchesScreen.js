@@ -1,6 +1,12 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { whoseTurn } from '../../common/rules';
 import { matchesStrings } from '../../common/strings/chat';
 import { giftsStrings } from '../../common/strings/gifts';
 import { navigationStrings } from '../../common/strings/navigation';
+import { space } from '../../common/theme';
+import { Text } from '../../components/basics/Text';
 import { GiftMedallion } from '../../components/gifts/GiftMedallion';
 import { PagedList } from '../../components/lists/PagedList';
 import { Screen } from '../../components/layout/Screen';
@@ -8,23 +14,66 @@ import { EmptyState } from '../../components/feedback/StateViews';
 import { useAppSelector } from '../../redux/hooks';
 import { useGetMatchesInfiniteQuery } from '../../redux/matches/matchesApi';
 import { selectRecentMatches } from '../../redux/matches/slice';
+import { itemsOf } from '../../redux/paging';
+import { useNow } from '../../utils/useNow';
+import { byTurn } from './byTurn';
 import { MatchRow } from './MatchRow';
+import { NoticesButton } from './NoticesButton';
+
+/** Pages that are fetched without scrolling, so that "Your turn" is complete. */
+const EAGER_PAGES = 5;
+
+function useChatsByTurn() {
+  const query = useGetMatchesInfiniteQuery();
+  const { currentData, error, isFetching, hasNextPage, fetchNextPage } = query;
+  const saved = useAppSelector(selectRecentMatches);
+  const now = useNow();
+  const rows = useMemo(
+    () => byTurn(currentData ? itemsOf(currentData) : saved, now),
+    [currentData, saved, now],
+  );
+
+  // Pages go by activity, so once a chat has gone quiet, later pages only add to the list's end.
+  const pages = currentData?.pages ?? [];
+  const oldest = pages.at(-1)?.items.at(-1);
+  const isIncomplete =
+    hasNextPage && pages.length < EAGER_PAGES && !(oldest && whoseTurn(oldest, now) === 'quiet');
+  const shouldFetch = useIsFocused() && isIncomplete && !isFetching && !error;
+  useEffect(() => {
+    if (shouldFetch) fetchNextPage();
+  }, [fetchNextPage, shouldFetch, pages.length]);
+
+  const source = { ...query, currentData: currentData && { pages: [{ items: rows }] } };
+  return { source, rows, now };
+}
 
 /** @param {import('../../common/routes').TabProps<'Matches'>} props */
 export function MatchesScreen({ navigation }) {
-  const matches = useGetMatchesInfiniteQuery();
-  const saved = useAppSelector(selectRecentMatches);
+  const { source, rows, now } = useChatsByTurn();
   return (
-    <Screen title={navigationStrings.titles.Matches} scroll={false} padded={false}>
+    <Screen
+      title={navigationStrings.titles.Matches}
+      actions={<NoticesButton onPress={() => navigation.navigate('Notices')} />}
+      scroll={false}
+      padded={false}
+    >
       <PagedList
-        query={matches}
-        saved={saved}
-        keyExtractor={(match) => match.id}
-        renderItem={({ item }) => (
-          <MatchRow
-            match={item}
-            onPress={() => navigation.navigate('Chat', { matchId: item.id })}
-          />
+        query={source}
+        saved={rows}
+        keyExtractor={({ match }) => match.id}
+        renderItem={({ item: { match, heading } }) => (
+          <>
+            {heading && (
+              <Text variant="label" color="textMuted" heading={2} style={styles.heading}>
+                {matchesStrings.turns[heading.turn](heading.count)}
+              </Text>
+            )}
+            <MatchRow
+              match={match}
+              now={now}
+              onPress={() => navigation.navigate('Chat', { matchId: match.id })}
+            />
+          </>
         )}
         empty={
           <EmptyState
@@ -41,3 +90,7 @@ export function MatchesScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: space.lg, paddingTop: space.lg },
+});

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { noticesStrings } from '../../common/strings/notices';
 import { profileStrings } from '../../common/strings/profile';
 import { settingsStrings } from '../../common/strings/settings';
 import { Banner } from '../../components/feedback/Banner';
@@ -11,7 +12,7 @@ import {
   useSetNotificationsMutation,
 } from '../../redux/push/pushApi';
 import { reportError } from '../../utils/device/crashReports';
-import { hasPushPermission } from '../../utils/device/push';
+import { hasPushPermission, pushAvailable } from '../../utils/device/push';
 import { openSystemSettings } from '../../utils/device/systemSettings';
 import { Section } from '../shared/profile/Section';
 import { RowsCard } from './RowsCard';
@@ -22,7 +23,12 @@ const KINDS = /** @type {const} */ ([
   { kind: 'gifts', icon: 'gift-outline' },
   { kind: 'matches', icon: 'heart-outline' },
   { kind: 'messages', icon: 'chatbubble-outline' },
+  { kind: 'reminders', icon: 'alarm-outline' },
+  { kind: 'dates', icon: 'calendar-outline' },
+  { kind: 'payouts', icon: 'receipt-outline' },
+  { kind: 'nearby', icon: 'compass-outline' },
   { kind: 'reviews', icon: 'shield-checkmark-outline' },
+  { kind: 'mail', icon: 'mail-outline' },
 ]);
 
 export function NotificationsSection() {
@@ -30,14 +36,15 @@ export function NotificationsSection() {
   const [change] = useSetNotificationsMutation();
   return (
     <Section title={strings.title}>
-      <PermissionBanner />
+      {pushAvailable() && <PermissionBanner />}
       <RowsCard query={query}>
         {(settings) =>
           KINDS.map(({ kind, icon }) => (
             <SwitchRow
               key={kind}
               icon={icon}
-              title={strings.kinds[kind]}
+              title={noticesStrings.switches[kind]}
+              subtitle={kind === 'mail' ? noticesStrings.mailHint : undefined}
               value={settings[kind]}
               onChange={(on) => change({ [kind]: on })}
             />
@@ -48,7 +55,7 @@ export function NotificationsSection() {
   );
 }
 
-/** The switches mean nothing while the system holds notifications back. */
+/** No push arrives while the system's permission is off, whatever the switches say. */
 function PermissionBanner() {
   const dispatch = useAppDispatch();
   const foreground = useAppSelector(selectIsForeground);

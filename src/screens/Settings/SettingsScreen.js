@@ -5,7 +5,6 @@ import { ListRow } from '../../components/lists/ListRow';
 import { Screen } from '../../components/layout/Screen';
 import { useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/me/slice';
-import { pushAvailable } from '../../utils/device/push';
 import { Section } from '../shared/profile/Section';
 import { AccountSection } from './AccountSection';
 import { NotificationsSection } from './NotificationsSection';
@@ -19,7 +18,7 @@ export function SettingsScreen({ navigation }) {
   const hasProfile = useAppSelector((state) => selectProfile(state) !== null);
   return (
     <Screen title={titles.Settings}>
-      {hasProfile && pushAvailable() && <NotificationsSection />}
+      {hasProfile && <NotificationsSection />}
       {hasProfile && (
         <Section title={strings.safety}>
           <Card padded={false}>

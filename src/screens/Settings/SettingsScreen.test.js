@@ -19,7 +19,7 @@ async function openSettings(fields) {
 
 test('a notification switch is saved, and moves back when it cannot be', async () => {
   const member = await openSettings();
-  await press('New messages', 'switch');
+  await press('Messages', 'switch');
   await waitFor(async () =>
     expect(await member.call('GET', '/me/notifications')).toMatchObject({
       messages: false,
@@ -28,9 +28,9 @@ test('a notification switch is saved, and moves back when it cannot be', async (
   );
 
   network.failNext('PATCH /api/me/notifications');
-  await press('New gifts', 'switch');
+  await press('Gifts', 'switch');
   await sees(/can’t reach the server/);
-  expect(screen.getByRole('switch', { name: 'New gifts' })).toBeChecked();
+  expect(screen.getByRole('switch', { name: 'Gifts' })).toBeChecked();
 });
 
 test('refused notifications lead to the system’s settings', async () => {

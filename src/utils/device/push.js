@@ -17,7 +17,6 @@ import { phonePlatform } from './phonePlatform';
 /** @import { PushData, PushDevice } from './types' */
 
 const ANDROID_13 = 33;
-const KINDS = ['gift', 'match', 'message', 'review'];
 
 let isLaunchRead = false;
 
@@ -71,11 +70,11 @@ export async function deletePushToken() {
 }
 
 /**
- * Null for a notification of another kind, such as one sent from Firebase's console.
+ * Null for a notification that leads nowhere, such as one sent from Firebase's console.
  * @param {{ data?: Record<string, unknown> } | null} message
  */
 const readData = (message) =>
-  KINDS.includes(String(message?.data?.kind)) ? /** @type {PushData} */ (message?.data) : null;
+  typeof message?.data?.path === 'string' ? { path: message.data.path } : null;
 
 /**
  * The notification whose tap launched the app. It is read once after `startPush`, because Firebase

@@ -37,12 +37,7 @@
  */
 
 /** @typedef {{ token: string, platform: PhonePlatform }} PushDevice */
-/**
- * @typedef {object} PushData
- * @property {'gift' | 'match' | 'message' | 'review'} kind
- * @property {string} [matchId]
- * @property {'video' | 'verification'} [review]
- */
+/** @typedef {{ path: string }} PushData the address of the screen that it opens */
 
 /** @typedef {'apple' | 'google'} Provider */
 /** @typedef {PublicConfig['providers']} ProviderSettings */
