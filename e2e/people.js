@@ -3,7 +3,10 @@
 const TOWN_SPACING_DEGREES = 3;
 const TOWNS_IN_A_ROW = 100;
 
-/** Each number gives a place too far from any other for their members to meet. */
+/**
+ * Each number gives a place too far from any other for their members to meet.
+ * @param {number} number
+ */
 export const townAt = (number) => ({
   lat: 12 + Math.floor(number / TOWNS_IN_A_ROW) * TOWN_SPACING_DEGREES,
   lng: -150 + (number % TOWNS_IN_A_ROW) * TOWN_SPACING_DEGREES,
