@@ -1,4 +1,5 @@
 import { cleanEmail } from '../../src/common/rules/index.js';
+import { emailIdentity } from '../features/auth/accounts.js';
 import { SetupError } from '../platform/errors.js';
 import { UUID_PATTERN } from '../platform/http/schemas.js';
 
@@ -15,7 +16,8 @@ export async function findMember({ db }, text) {
   const found = await db
     .selectFrom('users')
     .select(['id', 'authSubject', 'role', 'status'])
-    .where(column, '=', name)
+    // A review account signs in with an address, but has none for mail.
+    .where((eb) => eb.or({ [column]: name, authSubject: emailIdentity(name).subject }))
     .execute();
   if (found.length === 1) return found[0];
   if (!found.length) throw new SetupError(`No account has the ${column} ${name}.`);

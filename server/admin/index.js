@@ -3,11 +3,19 @@ import { charityCommands } from './charities.js';
 import { decisionCommands } from './decisions.js';
 import { memberCommands } from './members.js';
 import { moderatorCommands } from './moderators.js';
+import { reviewAccountCommand } from './reviewAccount.js';
 
 /** @typedef {(admin: import('commander').Command) => void} CommandGroup */
 
 /** @type {CommandGroup[]} */
-const GROUPS = [charityCommands, bookCommands, moderatorCommands, memberCommands, decisionCommands];
+const GROUPS = [
+  charityCommands,
+  bookCommands,
+  moderatorCommands,
+  memberCommands,
+  reviewAccountCommand,
+  decisionCommands,
+];
 
 /** @type {CommandGroup} */
 export function defineAdmin(admin) {

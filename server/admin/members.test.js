@@ -2,10 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { parse } from 'csv-parse/sync';
-import { sql } from 'kysely';
 import { DAY } from '../platform/clock.js';
 import { NEEDS_POSTGRES, adminOf, runAdmin } from '../testing/admin.js';
-import { POSTGRES_URL } from '../testing/database.js';
+import { createClient } from '../testing/client.js';
 import { reviewing } from '../testing/reviews.js';
 import { ok, refused, startServer } from '../testing/server.js';
 
@@ -13,6 +12,9 @@ const APP_SECRET = randomUUID();
 const server = await startServer({ env: { APP_SECRET } });
 const { blockAccount, decide, moderator, report } = await reviewing(server);
 const admin = await adminOf(server);
+
+const adminWithSecret = (...args) =>
+  runAdmin({ DATABASE_URL: server.databaseUrl, APP_SECRET }, ...args);
 
 async function assertFails(outcome, message) {
   const { code, stderr } = await outcome;
@@ -68,16 +70,14 @@ test(
     );
     await assert.rejects(server.signIn(ben.email), /403/);
 
-    const [{ name }] = (await sql`select current_database() as name`.execute(server.db)).rows;
-    const env = { DATABASE_URL: new URL(`/${name}`, POSTGRES_URL).href, APP_SECRET };
-    await runAdmin(env, 'members', 'unblock', ben.email, '--deleted', '--reason', 'Appeal');
+    await adminWithSecret('members', 'unblock', ben.email, '--deleted', '--reason', 'Appeal');
     await server.signIn(ben.email);
   },
 );
 
 test('the log says who decided what and why, and a reason stays text', NEEDS_POSTGRES, async () => {
   const [ada, ben] = [await server.member(), await server.member()];
-  await ok(decide('reports', await report(ada, ben), 'reject', { reason: '=1+1\u001b[2J' }));
+  await ok(decide('reports', await report(ada, ben), 'reject', { reason: '=1+1\t\u001b[2J' }));
   await admin('moderators', 'grant', ben.email);
 
   const { stdout } = await admin('decisions', '--member', ben.email, '--csv');
@@ -90,4 +90,53 @@ test('the log says who decided what and why, and a reason stays text', NEEDS_POS
   );
   const table = await admin('decisions', '--moderator', moderator.id, '--limit', '1');
   assert.match(table.stdout, /^Time.*\n.*report dismissed.*=1\+1 \[2J\n$/);
+});
+
+test('an account is shown with its aliases, and blocked with them', NEEDS_POSTGRES, async () => {
+  const ada = await server.member({ displayName: 'Ada', credits: 12 });
+  const alias = await server.signIn(ada.email.replace('@', '+2@'));
+  await admin('members', 'block', ada.email, '--reason', 'Threats by mail');
+  await refused(alias.get('/me'), 403, 'blocked');
+
+  const { stdout } = await admin('members', 'show', ada.email);
+  for (const line of [
+    /Name +Ada/,
+    /Status +blocked/,
+    /Credits +12/,
+    /account blocked +Threats by mail/,
+  ]) {
+    assert.match(stdout, line);
+  }
+  assert.ok(stdout.includes(alias.id));
+  assert.match((await admin('decisions', '--member', ada.id)).stdout, /operator +looked up/);
+});
+
+test('someone who lost their mailbox is moved to a new one', NEEDS_POSTGRES, async () => {
+  const [ada, ben] = [await server.signIn(), await server.signIn()];
+  const move = (to) => adminWithSecret('members', 'email', ada.email, to, '--reason', 'Receipt');
+  await assertFails(move(ben.email), /Another account uses/);
+  await move(' Found@Example.com');
+  await refused(ada.get('/me'), 401, 'unauthorized');
+  assert.equal((await server.signIn('found@example.com')).id, ada.id);
+  await server.runJobs();
+  assert.match(server.inbox.mailTo(ada.email)[0].subject, /address .* was changed/);
+});
+
+test("a reviewer's code works without mail until it expires", NEEDS_POSTGRES, async () => {
+  await assertFails(adminWithSecret('review-account', 'ada@example.com'), /review\.invalid/);
+  const { stdout } = await adminWithSecret('review-account', '--days', '2');
+  const [, email, code] = /address: (\S+)\nCode: (\d{12})/.exec(stdout);
+  const verify = (typed) => server.stranger.post('/auth/email/verify', { email, code: typed });
+  await ok(server.stranger.post('/auth/email', { email }));
+  assert.equal(server.inbox.latestCode(email), undefined);
+  await refused(verify('0'.repeat(12)), 401, 'invalid_code');
+  const first = await ok(verify(code));
+  await ok(createClient(server.url, first.accessToken).delete('/me'));
+  const { refreshToken } = await ok(verify(code));
+
+  server.clock.advanceReal(2 * DAY);
+  await refused(verify(code), 401, 'invalid_code');
+  await server.runJobs();
+  await refused(server.stranger.post('/auth/refresh', { refreshToken }), 401, 'unauthorized');
+  await assertFails(admin('review-account', '--revoke'), /has no sign-in/);
 });

@@ -2,6 +2,7 @@ import { warnOldAddresses } from './account/changeEmail.js';
 import { eraseDeletedAccounts } from './account/erase.js';
 import { accountRoutes } from './account/routes.js';
 import { forgetOldSignIns } from './auth/jobs.js';
+import { endExpiredReviews } from './auth/reviewSignIns.js';
 import { authRoutes } from './auth/routes.js';
 import { charityRoutes } from './charities/routes.js';
 import { remindToReply } from './chat/reminders.js';
@@ -71,6 +72,7 @@ export const JOBS = [
   expireGifts,
   warnOfExpiringGifts,
   forgetOldSignIns,
+  endExpiredReviews,
   forgetOldNonces,
   forgetOldOutcomes,
   revokeAppleTokens,

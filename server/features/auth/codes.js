@@ -21,7 +21,10 @@ const CODES_PER_WINDOW = 5;
 const WINDOW_MINUTES = 15;
 /** Past this many wrong guesses in a day, a mailbox gets codes too long to guess. */
 const GUESSES_BEFORE_LONG_CODES = 20;
-const LONG_CODE_DIGITS = 12;
+export const LONG_CODE_DIGITS = 12;
+
+/** @param {number} digits */
+export const randomCode = (digits) => String(randomInt(10 ** digits)).padStart(digits, '0');
 
 /**
  * A code is for signing in at `email`, or with `userId` for moving that account to it.
@@ -89,8 +92,7 @@ async function createCode(tx, purpose) {
     .where('createdAt', '>', before(realNow, DAY))
     .executeTakeFirstOrThrow();
   const isLong = Number(guesses) >= GUESSES_BEFORE_LONG_CODES;
-  const digits = isLong ? LONG_CODE_DIGITS : CODE_DIGITS;
-  const code = String(randomInt(10 ** digits)).padStart(digits, '0');
+  const code = randomCode(isLong ? LONG_CODE_DIGITS : CODE_DIGITS);
   const { id } = await db
     .insertInto('signInCodes')
     .values({

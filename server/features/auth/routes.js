@@ -4,6 +4,7 @@ import { ANYONE, UNMETERED, networkOf } from '../../platform/http/access.js';
 import { NoContent } from '../../platform/http/schemas.js';
 import { emailIdentity } from './accounts.js';
 import { readEmail, redeemCode, sendCode } from './codes.js';
+import { REVIEW_DOMAIN, isReviewCode, reviewIdentity } from './reviewSignIns.js';
 import { refresh, signIn, signOut } from './sessions.js';
 import { Tokens } from './schemas.js';
 import { deliverTokens, forgetRefreshToken, refreshTokenOf } from './tokenReply.js';
@@ -22,7 +23,8 @@ export function authRoutes(api, context) {
       response: { 202: Type.Object({}) },
     },
     async handler({ body, ip }, reply) {
-      await sendCode(context, { email: readEmail(body.email) }, networkOf(ip));
+      const email = readEmail(body.email);
+      if (!email.endsWith(REVIEW_DOMAIN)) await sendCode(context, { email }, networkOf(ip));
       return reply.code(202).send({});
     },
   });
@@ -37,6 +39,11 @@ export function authRoutes(api, context) {
     async handler({ body }, reply) {
       const email = readEmail(body.email);
       const tokens = await transact(async (tx) => {
+        if (email.endsWith(REVIEW_DOMAIN)) {
+          return (await isReviewCode(tx, email, body.code))
+            ? signIn(tx, reviewIdentity(email))
+            : null;
+        }
         const isRight = await redeemCode(tx, { email }, body.code);
         return isRight ? signIn(tx, emailIdentity(email)) : null;
       });
