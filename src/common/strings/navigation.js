@@ -22,7 +22,7 @@ export const navigationStrings = {
     EditProfile: 'Edit profile',
     Video: 'Video',
     Verification: 'Verification',
-    ChangeEmail: 'Change e-mail address',
+    ChangeEmail: 'Change e-mail',
     Settings: 'Settings',
     BlockedPeople: 'Blocked people',
     PastConnections: 'Past connections',

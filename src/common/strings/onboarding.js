@@ -19,9 +19,8 @@ export const onboardingStrings = {
     place: { title: 'Where are you?', lead: 'So that we can introduce you to people nearby.' },
   },
   consent: {
-    label:
-      'I agree to the use of whom I’d like to meet, and of my causes, to introduce me to people.',
-    hint: 'They can reveal your sexual orientation and your beliefs. Other members see your causes. To withdraw, delete your account in Settings.',
+    why: 'We use whom you’d like to meet, and your causes, to introduce you to people. These can reveal your sexual orientation and beliefs, and other members see your causes. To withdraw, delete your account in Settings.',
+    agree: 'I agree to this use of my answers',
   },
   ideasTitle: 'Stuck? Start with one of these',
   ideas: ['A perfect Sunday is', 'I give my time to', 'I’m hoping to meet', 'Ask me about'],

@@ -19,7 +19,7 @@ export const detailStrings = {
     lookingFor: {
       life_partner: 'A life partner',
       relationship: 'A relationship',
-      open_to_see: 'Dates, and to see where they go',
+      open_to_see: 'Dates, then we’ll see',
       unsure: 'Still working it out',
     },
     children: {

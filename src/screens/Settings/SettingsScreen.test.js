@@ -85,7 +85,7 @@ test('an address that is taken is explained and kept, and a free one replaces th
     await type('Code', await server.codeFor(address));
     await press('Change my address');
   }
-  await press('Change e-mail address');
+  await press('Change e-mail');
   await changeTo(other.email);
   await sees(/Another account uses that address/);
   await press('Use another address');
