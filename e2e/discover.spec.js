@@ -1,4 +1,4 @@
-import { expect, expectAccessible, ok, portrait, test } from './fixtures.js';
+import { expect, expectAccessible, ok, portrait, signIn, test } from './fixtures.js';
 
 const EMPTY = 'No one new nearby — widen your filters.';
 const KM_PER_DEGREE = 111.195;
@@ -112,6 +112,39 @@ test('a short drag springs back, taps turn photos, and arrow keys decide', async
   expect((await likeMe(bea)).match).not.toBeNull();
 });
 
+test('photos load one at a time from the top card, and a later one only on a pause', async ({
+  member,
+  open,
+  town,
+}) => {
+  const me = await member();
+  const files = [];
+  for (const km of [0, 3, 6]) {
+    const them = await member(away(town, km));
+    const { path } = await ok(them.upload('/me/photos', await portrait()));
+    await ok(them.patch('/me/profile', { photoPaths: [...them.profile.photoPaths, path] }));
+    files.push([...them.profile.photoPaths, path]);
+  }
+  const page = await open();
+  const events = [];
+  await page.route('**/card.jpg?*', async (route) => {
+    const card = files.findIndex((paths) =>
+      paths.some((path) => route.request().url().includes(path)),
+    );
+    if (card < 0) return route.continue();
+    const name = `${card}.${files[card].findIndex((path) => route.request().url().includes(path))}`;
+    const isFirstTime = !events.includes(`ask ${name}`);
+    if (isFirstTime) events.push(`ask ${name}`);
+    const response = await route.fetch();
+    if (isFirstTime) events.push(`got ${name}`);
+    return route.fulfill({ response });
+  });
+  await signIn(page, me.email);
+
+  const order = ['0.0', '1.0', '2.0', '0.1'];
+  await expect.poll(() => events).toEqual(order.flatMap((name) => [`ask ${name}`, `got ${name}`]));
+});
+
 test('filters change who is in the deck, by keyboard alone', async ({ member, open, town }) => {
   const me = await member();
   await member({ displayName: 'Ada', birthDate: '2000-01-01' });
@@ -168,7 +201,7 @@ test('with the server out of reach, saved cards reopen and swipes wait their tur
     .poll(() => taken)
     .toEqual([
       { targetId: people[0].id, action: 'like' },
-      { targetId: people[1].id, action: 'pass' },
+      { targetId: people[1].id, action: 'pass', keepLike: true },
     ]);
   await expect(button(page, 'Send a gift to Cleo')).toBeEnabled();
 });
@@ -220,7 +253,7 @@ test('on a slow CPU a drag commits nothing, and the next cards need no network',
     await expect
       .poll(() =>
         topCard(page)
-          .locator('img')
+          .locator('img[src*="card.jpg"]')
           .evaluate((image) => image.naturalWidth),
       )
       .toBeGreaterThan(0);

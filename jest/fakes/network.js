@@ -29,7 +29,14 @@ function setOnline(online) {
   emit('netInfo.networkStatusDidChange', connectivity());
 }
 
-const untouched = () => ({ requests: [], faults: [], holds: [], edits: [], allowsSockets: true });
+const untouched = () => ({
+  requests: [],
+  faults: [],
+  holds: [],
+  edits: [],
+  broken: [],
+  allowsSockets: true,
+});
 
 export const network = controls(() => ({ online: true, ...untouched() }), {
   /** Airplane mode: NetInfo says so, open connections drop and new ones fail. */
@@ -55,6 +62,8 @@ export const network = controls(() => ({ online: true, ...untouched() }), {
     network.holds.push(hold);
     return hold.release;
   },
+  /** Every request whose body holds this text is answered with the server's own 500. */
+  breakRequests: (text) => void network.broken.push(text),
   /** Every matching reply has these fields laid over its JSON. */
   amendReplies: (pattern, fields) => void network.edits.push({ pattern, fields }),
   reset() {
@@ -104,6 +113,13 @@ async function exchange(id, { method, url, headers, data, responseType, incremen
   if (fault === 'request') throw new Error('Could not connect to the server.');
 
   const encoded = encodeBody(data, headers);
+  if (network.broken.some((text) => encoded.body.includes(text))) {
+    await Promise.resolve();
+    emit('didReceiveNetworkResponse', [id, 500, { 'content-type': 'application/json' }, url]);
+    const failure = JSON.stringify({ code: 'internal', message: 'Something went wrong.' });
+    emit('didReceiveNetworkData', [id, failure]);
+    return;
+  }
   const request = httpRequest(url, { method, headers: encoded.headers, agent: false, signal });
   requests.set(id, request);
   upload(id, request, encoded.body);

@@ -9,6 +9,8 @@ import { remindToReply } from './chat/reminders.js';
 import { eraseClosedChats } from './chat/retention.js';
 import { chatRoutes } from './chat/routes.js';
 import { creditRoutes } from './credits/routes.js';
+import { unlistAbsentMembers } from './discovery/absence.js';
+import { alertToNewPeople } from './discovery/alerts.js';
 import { clearLapsedSwipes } from './discovery/lapsedSwipes.js';
 import { discoveryRoutes } from './discovery/routes.js';
 import { expireGifts, warnOfExpiringGifts } from './gifts/jobs.js';
@@ -87,4 +89,6 @@ export const JOBS = [
   eraseDeletedAccounts,
   warnOldAddresses,
   clearLapsedSwipes,
+  unlistAbsentMembers,
+  alertToNewPeople,
 ];

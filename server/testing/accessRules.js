@@ -129,6 +129,8 @@ export const ROUTE_RULES = {
   ],
 
   'GET /discover': [members(200), () => ({ query: 'limit=100' })],
+  'GET /discover/alert': [members(200)],
+  'PUT /discover/alert': [members(200), json({ enabled: true })],
   'GET /discover/recheck': [members(200), ({ owner }) => ({ query: `userIds=${owner.id}` })],
   'DELETE /passes/{userId}': [members(204), ({ owner }) => ({ userId: owner.id })],
   'GET /profiles/{userId}': [whoeverSees(), ({ owner }) => ({ userId: owner.id })],

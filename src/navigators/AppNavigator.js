@@ -8,6 +8,7 @@ import { StatusBar } from 'react-native';
 import { commonStrings } from '../common/strings/common';
 import { useTheme } from '../common/theme';
 import { OnlineContext } from '../components/feedback/OfflineBanner';
+import { DistanceUnitContext } from '../components/people/useDistanceText';
 import { Toast } from '../components/feedback/Toast';
 import { useGetConfigQuery } from '../redux/config/configApi';
 import { selectIsOutdated } from '../redux/config/slice';
@@ -89,10 +90,13 @@ function Toasts() {
 export function AppNavigator() {
   const { dark } = useTheme();
   const online = useAppSelector(selectIsOnline);
+  const distanceUnit = useAppSelector((state) => selectMe(state)?.profile?.distanceUnit);
   return (
     <OnlineContext value={online}>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-      <Content />
+      <DistanceUnitContext value={distanceUnit}>
+        <Content />
+      </DistanceUnitContext>
       <Toasts />
     </OnlineContext>
   );

@@ -4,7 +4,6 @@ import { crashlytics, firebase, messaging, network, permissions } from '../../je
 import { createMember, matchMembers, sendGift } from '../../jest/members';
 import { setUpServer } from '../../jest/server';
 import { openTab, press, sees, type } from '../../jest/user';
-import { swiped } from '../redux/discover/swipesSlice';
 import { signOut } from '../redux/session/sessionApi';
 
 setUpServer();
@@ -29,18 +28,18 @@ test('permission is asked for after a first match and not at launch, and the tok
   expect(messaging.tokenListeners.size).toBe(0);
 });
 
-test('a first like also brings up the prompt', async () => {
-  const { store } = await startStore({ as: await createMember() });
-  const liked = await createMember();
-  store.dispatch(swiped(liked.id, 'like'));
-  await waitFor(() => expect(permissions.prompts).toEqual(['notifications']));
-});
-
 test('a tap that leads to a screen of a later version opens Notices', async () => {
   await launchApp({ as: await createMember() });
   await waitFor(() => expect(messaging.tapListeners.size).toBe(1));
   act(() => messaging.tap({ path: '/something/new' }));
   await sees('Nothing yet');
+});
+
+test('permission is asked for after a first like too', async () => {
+  const [member] = [await createMember(), await createMember({ displayName: 'Sam' })];
+  await launchApp({ as: member });
+  await press('Like Sam');
+  await waitFor(() => expect(permissions.prompts).toEqual(['notifications']));
 });
 
 test('a tap on a gift’s notification opens Gifts', async () => {

@@ -4,6 +4,7 @@ import { listenToPurchases } from './credits/listeners';
 import { listenToGifts } from './gifts/listeners';
 import { listenToMatches } from './matches/listeners';
 import { listenToDeck } from './discover/deckListeners';
+import { listenToRecheck } from './discover/recheck';
 import { listenToSwipes } from './discover/swipeListeners';
 import { listenToMe } from './me/listeners';
 import { listenToNotices } from './notices/listeners';
@@ -29,5 +30,6 @@ export const LISTENERS = [
   listenToNotices,
   listenToPush,
   listenToDeck,
+  listenToRecheck,
   listenToSwipes,
 ];

@@ -9,6 +9,7 @@ import { connectionSlice } from './connection/slice';
 import { purchasesSlice } from './credits/slice';
 import { matchesSlice } from './matches/slice';
 import { deckSlice } from './discover/deckSlice';
+import { likeLimitSlice } from './discover/likeLimitSlice';
 import { matchNewsSlice } from './discover/matchNewsSlice';
 import { swipesSlice } from './discover/swipesSlice';
 import { meSlice } from './me/slice';
@@ -46,6 +47,7 @@ const combined = combineSlices(
   pushSlice,
   deckSlice,
   swipesSlice,
+  likeLimitSlice,
   matchNewsSlice,
 );
 

@@ -7,11 +7,18 @@ import {
 } from 'date-fns';
 import { commonStrings } from '../common/strings/common';
 
+const KM_PER_MILE = 1.609344;
 const DAYS_NAMED = 7;
 const DAY_AND_MONTH = /** @type {const} */ ({ day: 'numeric', month: 'short' });
 
-/** @param {number} km whole kilometres */
-export function formatDistance(km) {
+/**
+ * @param {number} km whole kilometres
+ * @param {'km' | 'mi'} [unit]
+ */
+export function formatDistance(km, unit) {
+  if (unit === 'mi') {
+    return km < 1 ? commonStrings.underOneMile : commonStrings.miles(Math.round(km / KM_PER_MILE));
+  }
   return km < 1 ? commonStrings.underOneKm : `${km.toLocaleString('en')} km`;
 }
 

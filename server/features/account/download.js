@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { hasAlert } from '../discovery/alerts.js';
 import { loadNotificationSettings } from '../notices/settings.js';
 import { findRequest } from '../verification/requests.js';
 import { loadMe } from './me.js';
@@ -57,6 +58,7 @@ async function loadSummary(scope, userId) {
     verification: { ...(await findRequest(scope, userId)), ...me.verification },
     notifications: await loadNotificationSettings(scope, userId),
     devices,
+    discoverAlert: await hasAlert(scope, userId),
   };
 }
 

@@ -49,7 +49,11 @@ export async function authenticate({ db, keys, now, realNow }, token) {
   if (user.expiresAt <= realNow) throw new Refusal('unauthorized');
 
   if (user.lastActiveAt <= before(now, ACTIVITY_PRECISION)) {
-    await db.updateTable('users').set({ lastActiveAt: now }).where('id', '=', id).execute();
+    await db
+      .updateTable('users')
+      .set({ lastActiveAt: now, absence: 'none' })
+      .where('id', '=', id)
+      .execute();
   }
   return { id, role: user.role, sessionId: sid, expiresAt: new Date(exp * 1000) };
 }

@@ -129,3 +129,66 @@ test('a pass can be undone and a like cannot, and a pass on a stale card keeps t
   assert.deepEqual((await recheck()).items, [{ userId: passed.id, distanceKm: 0 }]);
   assert.ok((await ok(liked.post('/swipes', { targetId: me.id, action: 'like' }))).match);
 });
+
+const noticesOf = async (member, kind) =>
+  (await ok(member.get('/notices'))).items.filter((notice) => notice.kind === kind);
+async function wait(milliseconds) {
+  server.clock.advance(milliseconds);
+  await server.runJobs();
+}
+
+test('someone away is mailed once after 53 days, unlisted after 60, and back on opening', async () => {
+  const [viewer, absent, fictional] = await gather(3, { lat: 50, lng: 50, credits: 30 });
+  await server.db
+    .updateTable('users')
+    .set({ neverAway: true })
+    .where('id', '=', fictional.id)
+    .execute();
+  const warnings = () =>
+    server.inbox.mailTo(absent.email).filter(({ text }) => /60 days away/.test(text));
+  const shown = async () =>
+    (await ok(viewer.get('/discover'))).items.map((card) => card.userId).sort();
+  const both = [absent.id, fictional.id].sort();
+
+  await wait(53 * DAY - 1);
+  assert.equal(warnings().length, 0);
+  await wait(1);
+  assert.equal(warnings().length, 1);
+  await wait(7 * DAY - 1);
+  assert.deepEqual(await shown(), both);
+  await wait(1);
+  assert.deepEqual([await shown(), warnings().length], [[fictional.id], 1]);
+  await refused(server.gift(viewer, absent), 404, 'not_found');
+
+  await ok(absent.get('/me'));
+  await server.runJobs();
+  assert.deepEqual(await shown(), both);
+  await ok(server.gift(viewer, absent));
+});
+
+test('an alert tells when an empty deck has someone new, until it is turned off', async () => {
+  const place = { lat: 55, lng: 55 };
+  const me = await server.member({ ...place, seekingGenders: ['woman'] });
+  const toldAfter = async (milliseconds) => {
+    await wait(milliseconds);
+    return (await noticesOf(me, 'someone_new')).length;
+  };
+  const pass = ({ id }) => ok(me.post('/swipes', { targetId: id, action: 'pass' }));
+  await ok(me.put('/discover/alert', { enabled: true }));
+  await server.member({ ...place, gender: 'man' });
+  assert.equal(await toldAfter(HOUR), 0);
+
+  const first = await server.member(place);
+  assert.deepEqual([await toldAfter(HOUR), await toldAfter(DAY)], [1, 1]);
+  await pass(first);
+  assert.equal(await toldAfter(HOUR), 1);
+  const second = await server.member(place);
+  assert.equal(await toldAfter(HOUR), 2);
+
+  await pass(second);
+  assert.equal(await toldAfter(DAY), 2);
+  await ok(me.put('/discover/alert', { enabled: false }));
+  await server.member(place);
+  assert.equal(await toldAfter(DAY), 2);
+  assert.deepEqual(await ok(me.get('/discover/alert')), { enabled: false });
+});

@@ -5,11 +5,12 @@ import { PageOf, pageFields } from '../../platform/http/paging.js';
 import { NoContent, Nullable, UserParams } from '../../platform/http/schemas.js';
 import { Match } from '../matches/schemas.js';
 import { Card, FullCard } from '../profiles/schemas.js';
+import { hasAlert, setAlert } from './alerts.js';
 import { CURSOR_PATTERN } from './cursor.js';
 import { discover } from './discover.js';
 import { loadFullCard } from './fullCard.js';
 import { recheck } from './recheck.js';
-import { NewSwipe, RecheckedCards } from './schemas.js';
+import { DiscoverAlert, NewSwipe, RecheckedCards } from './schemas.js';
 import { swipe, undoPass } from './swipe.js';
 
 const UUID = '[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}';
@@ -43,6 +44,26 @@ export function discoveryRoutes(api, context) {
     handler: async (request) => ({
       items: await recheck(scope(), memberOf(request).id, request.query.userIds.split(',')),
     }),
+  });
+
+  api.get('/discover/alert', {
+    schema: {
+      summary: 'Whether I am told when someone new fits',
+      response: { 200: DiscoverAlert },
+    },
+    handler: async (request) => ({ enabled: await hasAlert(scope(), memberOf(request).id) }),
+  });
+
+  api.put('/discover/alert', {
+    schema: {
+      summary: 'Ask for a notice whenever my empty Discover has someone new',
+      body: DiscoverAlert,
+      response: { 200: DiscoverAlert },
+    },
+    async handler(request) {
+      await setAlert(scope(), memberOf(request).id, request.body.enabled);
+      return request.body;
+    },
   });
 
   api.get('/profiles/:userId', {

@@ -14,3 +14,5 @@ export const NewSwipe = Type.Object({
 export const RecheckedCards = Type.Object({
   items: Type.Array(Type.Object({ userId: Id, distanceKm: Type.Integer() })),
 });
+
+export const DiscoverAlert = Type.Object({ enabled: Type.Boolean() });

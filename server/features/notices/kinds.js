@@ -1,4 +1,5 @@
 import { CHAT_NOTICES } from '../chat/noticeKinds.js';
+import { DISCOVERY_NOTICES } from '../discovery/noticeKinds.js';
 import { GIFT_NOTICES } from '../gifts/noticeKinds.js';
 import { MATCH_NOTICES } from '../matches/noticeKinds.js';
 import { REVIEW_NOTICES } from '../videos/noticeKinds.js';
@@ -6,6 +7,7 @@ import { REVIEW_NOTICES } from '../videos/noticeKinds.js';
 /** Every kind of notice. Each is declared in its feature's noticeKinds.js. */
 export const KINDS = {
   ...CHAT_NOTICES,
+  ...DISCOVERY_NOTICES,
   ...GIFT_NOTICES,
   ...MATCH_NOTICES,
   ...REVIEW_NOTICES,

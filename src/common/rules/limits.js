@@ -38,5 +38,7 @@ export const PHOTO_WIDTHS = Object.freeze([360, 720, 1080]);
 
 /** A swiped profile stays out of Discover for this long. */
 export const SWIPE_HIDES_DAYS = 30;
+/** Days without opening the app, after which a member is warned, and then hidden. */
+export const AWAY_DAYS = Object.freeze({ warned: 53, hidden: 60 });
 /** How many cards one request can have checked again. */
 export const MAX_RECHECKED_CARDS = 50;

@@ -26,6 +26,9 @@ export const commonStrings = {
   crashMessage: 'The fault is ours, and your account is safe.',
   signOut: 'Sign out',
   underOneKm: 'Less than 1 km',
+  underOneMile: 'Less than 1 mile',
+  miles: (/** @type {number} */ count) =>
+    `${count.toLocaleString('en')} ${count === 1 ? 'mile' : 'miles'}`,
   justNow: 'Now',
   today: 'Today',
   yesterday: 'Yesterday',

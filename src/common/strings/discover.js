@@ -19,12 +19,35 @@ export const discoverStrings = {
     previousPhoto: 'Previous photo',
     giftWaiting: 'Your gift is waiting',
   },
+  undo: (/** @type {string} */ name) => `Undo your pass on ${name}`,
+  notSent: {
+    like: (name = 'someone') => `Your like for ${inSentence(name)} wasn’t sent.`,
+    pass: (name = 'someone') => `Your pass on ${inSentence(name)} wasn’t saved.`,
+    undo: (name = 'someone') => `Your pass on ${inSentence(name)} couldn’t be undone.`,
+  },
+  ourFault: 'Something went wrong on our side.',
+  likeLimit: (/** @type {string} */ time) => `No likes left today. More at ${time}.`,
+  cardLimit: { title: 'That’s everyone for today', action: 'Go to your matches' },
   empty: {
     title: 'No one new nearby — widen your filters.',
-    message: (/** @type {string} */ distance) =>
-      `You’re looking within ${distance}. A little further or a wider age range can bring new faces.`,
+    advice: {
+      distance: (/** @type {string} */ distance) => `looking further than ${distance}`,
+      ages: (/** @type {number} */ min, /** @type {number} */ max) =>
+        `a wider age range than ${min} to ${max}`,
+      verified: 'turning off “Verified only”',
+    },
+    message: (/** @type {string[]} */ advice) => `Try ${advice.join(', or ')}.`,
+    widest: {
+      title: 'No one new nearby',
+      message: 'Your filters are as wide as they go. New people appear here as they join.',
+    },
     widen: 'Change filters',
     lookAgain: 'Look again',
+    invite: 'Invite a friend',
+    invitation: (/** @type {string} */ link) =>
+      `Join me on Gift Based Dating, where you meet people who care about the same causes: ${link}`,
+    copied: 'Invitation copied. Paste it to a friend.',
+    alert: 'Tell me when someone fits',
   },
   offline: {
     title: 'That’s everyone we saved',

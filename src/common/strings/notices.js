@@ -1,4 +1,5 @@
 import { inSentence } from './inSentence';
+import { AWAY_DAYS } from '../rules';
 
 /** @import { Notice } from '../rules' */
 
@@ -23,6 +24,13 @@ const noticeWords = {
     icon: 'leaf-outline',
     text: ({ sentence }, name) => `${name} ended your chat: “${sentence}”`,
   },
+
+  away_soon: {
+    icon: 'moon-outline',
+    text: () =>
+      `Profiles are hidden after ${AWAY_DAYS.hidden} days away. Opening the app brings yours back.`,
+  },
+  someone_new: { icon: 'compass-outline', text: () => 'Someone new nearby fits your filters.' },
 
   gift: { icon: 'gift-outline', text: (_, name) => `${name} sent you a gift.` },
 

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../common/theme';
-import { formatDistance } from '../../utils/format';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
+import { useDistanceText } from './useDistanceText';
 
 /** @param {{ city: string, distanceKm?: number }} props where someone is, over their photo */
 export function PlaceLine({ city, distanceKm }) {
-  const parts = [distanceKm !== undefined && formatDistance(distanceKm), city];
+  const distanceText = useDistanceText();
+  const parts = [distanceKm !== undefined && distanceText(distanceKm), city];
   return (
     <View style={styles.line}>
       <Icon name="location" size={15} color="onPhoto" />

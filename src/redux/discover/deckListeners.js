@@ -4,8 +4,7 @@ import { selectProfile } from '../me/slice';
 import { serverEvent, socketConnected } from '../realtime/events';
 import { refetchOn } from '../realtime/refetchOn';
 import { deckApi } from './deckApi';
-import { CARDS_IN_VIEW, cardOf, searchChanged, selectCards, selectNextCursor } from './deckSlice';
-import { fullCardApi } from './fullCardApi';
+import { searchChanged, selectCards, selectNextCursor } from './deckSlice';
 
 /** @import { Listen, RootState } from '../types' */
 
@@ -72,14 +71,10 @@ export function listenToDeck(listen) {
     },
   });
 
-  // A card that kept its place without being on the new page may belong to someone who has gone.
   listen({
-    matcher: getDeck.matchFulfilled,
-    effect({ payload: page }, { dispatch, getState }) {
-      for (const { userId } of selectCards(getState()).slice(0, CARDS_IN_VIEW)) {
-        if (!cardOf(page.items, userId))
-          dispatch(fullCardApi.endpoints.getProfile.initiate(userId, ONCE));
-      }
+    actionCreator: serverEvent['notice:new'],
+    effect({ payload: notice }, { dispatch }) {
+      if (notice.kind === 'someone_new') dispatch(api.util.invalidateTags(['Discover']));
     },
   });
 }

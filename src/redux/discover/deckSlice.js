@@ -1,13 +1,15 @@
-import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 import { toFailure } from '../../utils/network/errors';
 import { giftsApi } from '../gifts/giftsApi';
 import { serverEvent } from '../realtime/events';
 import { memberBlocked } from '../safety/actions';
 import { deckApi } from './deckApi';
 import { fullCardApi } from './fullCardApi';
-import { swiped, swipeSettled } from './swipesSlice';
+import { swipeQueued, swipeSettled } from './swipesSlice';
 
-/** @import { Card, Gift, Page } from '../../common/rules' */
+/** @import { PayloadAction } from '@reduxjs/toolkit' */
+/** @import { Card, Gift, Page, RecheckedCards } from '../../common/rules' */
+/** @import { Swipe } from './swipesSlice' */
 
 /**
  * @typedef {object} Deck
@@ -15,6 +17,7 @@ import { swiped, swipeSettled } from './swipesSlice';
  * @property {string | null} nextCursor
  * @property {boolean} loaded whether the server has answered for the present search
  * @property {string[]} removedIds who left since the last refresh began, which its answer may not know
+ * @property {Card} [lastPassed] if the last decision was a pass
  */
 
 /** The top card, and the one that a drag uncovers. A refresh leaves these in their places. */
@@ -29,6 +32,12 @@ export const cardOf = (cards, userId) => cards.find((card) => card.userId === us
 /** @type {(deck: Deck, userId: string) => void} */
 function remove(deck, userId) {
   deck.cards = deck.cards.filter((card) => card.userId !== userId);
+  if (deck.lastPassed?.userId === userId) delete deck.lastPassed;
+  ignoreInRefresh(deck, userId);
+}
+
+/** @type {(deck: Deck, userId: string) => void} */
+function ignoreInRefresh(deck, userId) {
   if (!deck.removedIds.includes(userId)) deck.removedIds.push(userId);
 }
 
@@ -41,12 +50,20 @@ function append(deck, { items, nextCursor }) {
 
 /** @type {(deck: Deck, firstPage: Page<Card>) => void} */
 function refresh(deck, firstPage) {
-  // Someone missing from the page may only have slipped to a later one, if there is a later one.
+  // Someone missing from the page may only have slipped to a later one. The recheck finds out.
   deck.cards = deck.cards
     .slice(0, CARDS_IN_VIEW)
-    .flatMap((card) => cardOf(firstPage.items, card.userId) ?? (firstPage.nextCursor ? card : []));
+    .map((card) => cardOf(firstPage.items, card.userId) ?? card);
   deck.loaded = true;
   append(deck, firstPage);
+}
+
+/** @type {(deck: Deck, swipe: Swipe) => void} */
+function applySwipe(deck, { targetId, action }) {
+  const card = action === 'undo' ? deck.lastPassed : cardOf(deck.cards, targetId);
+  remove(deck, targetId);
+  deck.lastPassed = action === 'pass' ? card : undefined;
+  if (action === 'undo' && card) deck.cards.unshift(card);
 }
 
 /** @type {(deck: Deck, gift: Gift) => void} */
@@ -65,9 +82,20 @@ export const deckSlice = createSlice({
   reducers: {
     /** The member's filters, causes or place changed, so these cards no longer apply. */
     searchChanged: (deck) => ({ ...initialState, removedIds: deck.removedIds }),
+
+    /** @type {(deck: Deck, action: PayloadAction<{ askedIds: string[], kept: RecheckedCards['items'] }>) => void} */
+    cardsRechecked(deck, { payload: { askedIds, kept } }) {
+      for (const card of deck.cards.filter(({ userId }) => askedIds.includes(userId))) {
+        const latest = kept.find(({ userId }) => userId === card.userId);
+        if (latest) card.distanceKm = latest.distanceKm;
+        else remove(deck, card.userId);
+      }
+    },
   },
   extraReducers: (builder) =>
     builder
+      .addCase(swipeQueued, (deck, { payload }) => applySwipe(deck, payload))
+      .addCase(swipeSettled, (deck, { payload }) => ignoreInRefresh(deck, payload.targetId))
       .addCase(memberBlocked, (deck, { payload }) => remove(deck, payload.userId))
       .addCase(serverEvent['match:new'], (deck, { payload }) =>
         remove(deck, payload.profile.userId),
@@ -75,9 +103,6 @@ export const deckSlice = createSlice({
       .addCase(serverEvent['gift:updated'], (deck, { payload }) => markGift(deck, payload))
       .addMatcher(giftsApi.endpoints.sendGift.matchFulfilled, (deck, { payload }) =>
         markGift(deck, payload),
-      )
-      .addMatcher(isAnyOf(swiped, swipeSettled), (deck, { payload }) =>
-        remove(deck, payload.targetId),
       )
       .addMatcher(getDeck.matchPending, (deck) => ({ ...deck, removedIds: [] }))
       .addMatcher(getDeck.matchFulfilled, (deck, { payload }) => refresh(deck, payload))
@@ -100,11 +125,12 @@ export const deckSlice = createSlice({
   selectors: {
     selectCards: (deck) => deck.cards,
     selectCard: (deck, /** @type {string} */ userId) => cardOf(deck.cards, userId),
+    selectLastPassed: (deck) => deck.lastPassed,
     selectNextCursor: (deck) => deck.nextCursor,
     selectExpectsCards: (deck) => !deck.loaded || deck.nextCursor !== null,
   },
 });
 
-export const { searchChanged } = deckSlice.actions;
-export const { selectCards, selectCard, selectNextCursor, selectExpectsCards } =
+export const { cardsRechecked, searchChanged } = deckSlice.actions;
+export const { selectCards, selectCard, selectLastPassed, selectNextCursor, selectExpectsCards } =
   deckSlice.selectors;

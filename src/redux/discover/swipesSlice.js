@@ -3,16 +3,24 @@ import { createSlice, nanoid } from '@reduxjs/toolkit';
 /** @import { PayloadAction } from '@reduxjs/toolkit' */
 
 /** @typedef {'like' | 'pass'} SwipeAction */
-/** @typedef {{ id: string, targetId: string, action: SwipeAction }} Swipe */
 
-/** Likes and passes that the server has not answered yet, oldest first. They are saved. */
+/**
+ * @typedef {object} Swipe
+ * @property {string} id
+ * @property {string} targetId
+ * @property {SwipeAction | 'undo'} action
+ * @property {string} [name] the target's, for saying that it failed
+ * @property {boolean} [keepLike]
+ */
+
+/** Likes, passes and undone passes that the server has not answered, oldest first. They are saved. */
 export const swipesSlice = createSlice({
   name: 'swipes',
   initialState: /** @type {Swipe[]} */ ([]),
   reducers: {
-    swiped: {
-      prepare: (/** @type {string} */ targetId, /** @type {SwipeAction} */ action) => ({
-        payload: { id: nanoid(), targetId, action },
+    swipeQueued: {
+      prepare: (/** @type {Omit<Swipe, 'id'>} */ swipe) => ({
+        payload: { id: nanoid(), ...swipe },
       }),
       reducer(queue, /** @type {PayloadAction<Swipe>} */ { payload }) {
         queue.push(payload);
@@ -20,7 +28,7 @@ export const swipesSlice = createSlice({
     },
 
     /**
-     * The server took the swipe, or refused it for good.
+     * The server took the swipe, or it was given up.
      * @type {(queue: Swipe[], action: PayloadAction<Swipe>) => Swipe[]}
      */
     swipeSettled: (queue, { payload }) => queue.filter((swipe) => swipe.id !== payload.id),
@@ -28,5 +36,5 @@ export const swipesSlice = createSlice({
   selectors: { selectQueuedSwipes: (queue) => queue },
 });
 
-export const { swiped, swipeSettled } = swipesSlice.actions;
+export const { swipeQueued, swipeSettled } = swipesSlice.actions;
 export const { selectQueuedSwipes } = swipesSlice.selectors;

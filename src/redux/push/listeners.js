@@ -8,7 +8,8 @@ import {
   startPush,
 } from '../../utils/device/push';
 import { selectIsForeground } from '../connection/slice';
-import { swiped } from '../discover/swipesSlice';
+import { setAlert } from '../discover/alertApi';
+import { swipeQueued } from '../discover/swipesSlice';
 import { giftsApi } from '../gifts/giftsApi';
 import { serverEvent, socketConnected } from '../realtime/events';
 import { selectIsSignedIn, sessionStarted, signedOut } from '../session/slice';
@@ -18,8 +19,8 @@ import { pushAllowed, pushTokenChanged, selectPushAsked } from './slice';
 /** Long enough for the gift's animation, or the match's, to play first. */
 const ASK_AFTER_MS = 3000;
 
-/** @type {(action: unknown) => action is ReturnType<typeof swiped>} */
-const isLike = (action) => swiped.match(action) && action.payload.action === 'like';
+/** @type {(action: unknown) => action is ReturnType<typeof swipeQueued>} */
+const isLike = (action) => swipeQueued.match(action) && action.payload.action === 'like';
 
 /** @param {import('../types').Listen} listen */
 export function listenToPush(listen) {
@@ -30,6 +31,7 @@ export function listenToPush(listen) {
   listen({
     matcher: isAnyOf(
       isLike,
+      setAlert.matchFulfilled,
       giftsApi.endpoints.sendGift.matchFulfilled,
       serverEvent['gift:received'],
       serverEvent['match:new'],

@@ -6,14 +6,17 @@ import { discoverStrings as strings } from '../../common/strings/discover';
 import { space } from '../../common/theme';
 import { useAnnouncement } from '../../components/feedback/useAnnouncement';
 import { useShortcuts } from '../../components/browser/useShortcuts';
+import { useReplacementGuard } from '../../components/buttons/useReplacementGuard';
 import { selectIsOnline } from '../../redux/connection/slice';
+import { decide } from '../../redux/discover/decide';
 import { CARDS_IN_VIEW, selectCards } from '../../redux/discover/deckSlice';
+import { selectLikesRenewAt } from '../../redux/discover/likeLimitSlice';
 import { deckBusyChanged } from '../../redux/discover/matchNewsSlice';
-import { swiped } from '../../redux/discover/swipesSlice';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { DecisionBar } from '../shared/DecisionBar';
 import { SwipeCard } from './SwipeCard';
-import { usePhotosAhead } from './usePhotosAhead';
+import { UndoButton } from './UndoButton';
+import { usePhotoLoading } from './usePhotoLoading';
 
 /** @import { Card, CauseId } from '../../common/rules' */
 /** @import { Navigation } from '../../common/routes' */
@@ -28,7 +31,7 @@ const CARDS_DRAWN = CARDS_IN_VIEW + 1;
  * @param {object} props
  * @param {CauseId[]} props.viewerCauseIds
  * @param {boolean} props.covered a sheet is open over it
- * @param {(card: Card) => void} props.onPlay
+ * @param {(userId: string) => void} props.onPlay
  * @param {import('react').ReactNode} props.whenEmpty
  */
 export function Deck({ viewerCauseIds, covered, onPlay, whenEmpty }) {
@@ -38,32 +41,36 @@ export function Deck({ viewerCauseIds, covered, onPlay, whenEmpty }) {
   const focused = useIsFocused();
   const online = useAppSelector(selectIsOnline);
   const cards = useAppSelector(selectCards);
+  const canLike = useAppSelector(selectLikesRenewAt) === null;
   const [leaving, setLeaving] = useState(/** @type {{ card: Card, exit: SwipeAction }[]} */ ([]));
   const pull = useSharedValue({ userId: '', amount: 0 });
   const top = cards.at(0);
+  const { photosToLoad, markSettled } = usePhotoLoading(cards);
 
   /** @type {import('./SwipeCard').CardActions} */
   const actions = useMemo(
     () => ({
       swipe(card, exit) {
+        if (exit === 'like' && !canLike) return;
         setLeaving((others) => [
           ...others.filter((other) => other.card.userId !== card.userId),
           { card, exit },
         ]);
-        dispatch(swiped(card.userId, exit));
+        dispatch(decide(card, exit));
       },
       gift: ({ userId }) => void (online && navigation.navigate('SendGift', { userId })),
       open: ({ userId }) => navigation.navigate('ProfileDetail', { userId }),
-      play: onPlay,
+      play: ({ userId }) => onPlay(userId),
       hold: (held) => void dispatch(deckBusyChanged(held)),
       gone: (card) => setLeaving((all) => all.filter((other) => other.card !== card)),
+      photoSettled: markSettled,
     }),
-    [dispatch, navigation, online, onPlay],
+    [canLike, dispatch, markSettled, navigation, online, onPlay],
   );
 
   // If the top card is removed during a drag, its gesture never ends, so reset the flag here.
   useEffect(() => void dispatch(deckBusyChanged(covered)), [covered, dispatch, top?.userId]);
-  usePhotosAhead(cards);
+  useReplacementGuard(top?.userId);
   useAnnouncement(top && focused ? strings.card.nameAndAge(top.displayName, top.age) : undefined);
   useShortcuts(
     top
@@ -92,10 +99,13 @@ export function Deck({ viewerCauseIds, covered, onPlay, whenEmpty }) {
             key={place.card.userId}
             {...place}
             viewerCauseIds={viewerCauseIds}
+            canLike={canLike}
+            photosToLoad={photosToLoad(place.card)}
             pull={pull}
             actions={actions}
           />
         ))}
+        <UndoButton onPhoto={Boolean(top)} />
       </View>
       {top && (
         <DecisionBar

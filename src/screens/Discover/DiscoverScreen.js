@@ -8,6 +8,7 @@ import { Screen } from '../../components/layout/Screen';
 import { Sheet } from '../../components/overlays/Sheet';
 import { VideoPlayer } from '../../components/media/VideoPlayer';
 import { deckApi } from '../../redux/discover/deckApi';
+import { selectCard } from '../../redux/discover/deckSlice';
 import { useAppSelector } from '../../redux/hooks';
 import { selectBalance, selectProfile } from '../../redux/me/slice';
 import { Deck } from './Deck';
@@ -24,9 +25,9 @@ export function DiscoverScreen({ navigation }) {
   const { height } = useWindowDimensions();
   const balance = useAppSelector(selectBalance);
   const [filtering, setFiltering] = useState(false);
-  const [playing, setPlaying] = useState(
-    /** @type {import('../../common/rules').Card | null} */ (null),
-  );
+  const [playingId, setPlayingId] = useState('');
+  // Read from the deck, so that the video closes if its member goes.
+  const playing = useAppSelector((state) => selectCard(state, playingId));
   deckApi.endpoints.getDeck.useQuerySubscription();
   if (!profile) return null;
 
@@ -48,16 +49,16 @@ export function DiscoverScreen({ navigation }) {
       {profile.paused && <PausedBanner />}
       <Deck
         viewerCauseIds={profile.causeIds}
-        covered={filtering || playing !== null}
-        onPlay={setPlaying}
-        whenEmpty={<NoCards maxDistanceKm={profile.maxDistanceKm} onChangeFilters={openFilters} />}
+        covered={filtering || Boolean(playing?.videoUrl)}
+        onPlay={setPlayingId}
+        whenEmpty={<NoCards filters={profile} onChangeFilters={openFilters} />}
       />
       {filtering && <FilterSheet saved={profile} onClose={() => setFiltering(false)} />}
       {playing?.videoUrl && (
         <Sheet
           visible
           title={strings.card.video(playing.displayName)}
-          onClose={() => setPlaying(null)}
+          onClose={() => setPlayingId('')}
         >
           <VideoPlayer
             url={playing.videoUrl}

@@ -1,12 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { launchApp } from '../../../jest/app';
 import { network } from '../../../jest/fakes';
 import { createMember, here, sendGift } from '../../../jest/members';
-import { setUpServer } from '../../../jest/server';
+import { server, setUpServer } from '../../../jest/server';
 
-setUpServer();
+setUpServer({ env: { LIKES_PER_DAY: '3', DISCOVER_CARDS_PER_DAY: '200' } });
 
 const EMPTY = 'No one new nearby — widen your filters.';
 const KM_PER_DEGREE = 111.2;
@@ -102,6 +103,153 @@ describe('the deck', () => {
 
     await waitFor(() => expect(screen.queryByText(/You’re paused/)).toBeNull());
     expect((await me.call('GET', '/me')).profile.paused).toBe(false);
+  });
+});
+
+describe('cards that have stopped being true', () => {
+  const namesIn = (store) => store.getState().deck.cards.map((card) => card.displayName);
+
+  test('whoever left, blocked, moved or was liked elsewhere leaves the deck within 15 s', async () => {
+    const me = await createMember();
+    const [ada, bea, cleo] = [
+      await nearby('Ada', 1),
+      await nearby('Bea', 3),
+      await nearby('Cleo', 5),
+    ];
+    const [dara] = [await nearby('Dara', 7), await nearby('Esme', 9)];
+    const { store } = await launchApp({ as: me });
+    await isOnTop('Ada');
+    await ada.call('DELETE', '/me');
+    await bea.call('POST', '/blocks', { targetId: me.id });
+    await cleo.call('PATCH', '/me/profile', { lat: -40, lng: 100 });
+    await likes(me, dara);
+
+    await waitFor(() => expect(namesIn(store)).toEqual(['Esme']), { timeout: 15_000 });
+    await isOnTop('Esme');
+  });
+
+  test('saved cards are checked on opening, and a pass on one keeps the like sent elsewhere', async () => {
+    const me = await createMember();
+    const [ada, bea] = [await nearby('Ada', 1), await nearby('Bea', 3), await nearby('Cleo', 5)];
+    const first = await launchApp({ as: me });
+    await isOnTop('Ada');
+    act(network.goOffline);
+    await likes(me, ada);
+    await bea.call('PATCH', '/me/profile', { lat: -40, lng: 100 });
+    await press('Pass on Ada');
+    await first.close();
+
+    network.goOnline();
+    const { store } = await launchApp();
+    await isOnTop('Cleo');
+    await waitFor(() => expect(store.getState().swipes).toEqual([]));
+    expect((await likes(ada, me)).match).not.toBeNull();
+  });
+
+  test('an open profile lets go of someone within 30 s', async () => {
+    const [me, ada] = [await createMember(), await nearby('Ada', 1)];
+    await launchApp({ as: me });
+    await press('View Ada’s profile');
+    await screen.findByText('You share 1 cause');
+    await waitFor(() => expect(network.requests).toContain(`GET /api/profiles/${ada.id}`));
+    await ada.call('POST', '/blocks', { targetId: me.id });
+    await screen.findByText('This profile is no longer available', {}, { timeout: 30_000 });
+  });
+
+  test('the match screen lets go of someone who left', async () => {
+    const [me, ada] = [await createMember(), await nearby('Ada', 1)];
+    await likes(ada, me);
+    await launchApp({ as: me });
+    await press('Like Ada');
+    await button('Say hello');
+    await ada.call('DELETE', '/me');
+    await screen.findByText('This match is no longer available', {}, { timeout: 30_000 });
+  });
+});
+
+describe('swipes', () => {
+  test('one that keeps failing does not hold up the rest, and is sent once it can be', async () => {
+    const me = await createMember();
+    const [ada, bea] = [await nearby('Ada', 1), await nearby('Bea', 5)];
+    await likes(bea, me);
+    await launchApp({ as: me });
+    network.breakRequests(ada.id);
+    await press('Like Ada');
+    await press('Like Bea');
+    await screen.findByText('You and Bea liked each other.');
+
+    network.broken.length = 0;
+    await waitFor(async () => expect(await offeredTo(me)).toEqual([]));
+  });
+
+  test('the last pass can be undone, offline too, and a like cannot', async () => {
+    const me = await createMember();
+    await nearby('Ada', 1);
+    await nearby('Bea', 5);
+    const { store } = await launchApp({ as: me });
+    await isOnTop('Ada');
+    act(network.goOffline);
+    await press('Pass on Ada');
+    await press('Undo your pass on Ada');
+    await isOnTop('Ada');
+    act(network.goOnline);
+    await waitFor(() => expect(store.getState().swipes).toEqual([]));
+    expect(await offeredTo(me)).toEqual(['Ada', 'Bea']);
+
+    await press('Like Ada');
+    expect(screen.queryByLabelText(/^Undo/)).toBeNull();
+    await press('Pass on Bea');
+    await screen.findByText(EMPTY);
+    await press('Undo your pass on Bea');
+    await isOnTop('Bea');
+    await waitFor(async () => expect(await offeredTo(me)).toEqual(['Bea']));
+  });
+
+  test('past the day’s limits it says so, and the card that could not be liked comes back', async () => {
+    const me = await createMember();
+    for (const name of ['One', 'Two', 'Three']) await likes(me, await nearby(name, 1));
+    const ada = await nearby('Ada', 1);
+    await launchApp({ as: me });
+    await press('Like Ada');
+    await screen.findByText(/Your like for Ada wasn’t sent. You’ve sent today’s 3 likes/);
+    await screen.findByText(/^No likes left today/);
+    await drag(ada, 200);
+    expect(await button('Like Ada')).toBeDisabled();
+
+    await nearby('Bea', 5);
+    while (await offeredTo(me).catch(() => false));
+    await press('Pass on Ada');
+    await screen.findByText('That’s everyone for today');
+  });
+});
+
+describe('the empty deck', () => {
+  test('names only the filters that can be widened, in the member’s unit', async () => {
+    const me = await createMember({ verifiedOnly: true, distanceUnit: 'mi' });
+    await nearby('Ada', 8);
+    await launchApp({ as: me });
+    await screen.findByText('Try looking further than 31 miles, or turning off “Verified only”.');
+
+    await press('Change filters');
+    await press('Reset');
+    await press('Show people');
+    await screen.findByText('5 miles');
+  });
+
+  test('with the widest filters, offers an invitation and a notice that brings the newcomer', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+    const me = await createMember({ maxDistanceKm: 160 });
+    await launchApp({ as: me });
+    await screen.findByText(/Your filters are as wide as they go/);
+    expect(screen.queryByText(/widen|Change filters/)).toBeNull();
+    await press('Invite a friend');
+    expect(share).toHaveBeenCalledWith({ message: expect.stringMatching(/^Join me .* http/) });
+
+    fireEvent.press(screen.getByRole('switch', { name: 'Tell me when someone fits' }));
+    await waitFor(async () => expect((await me.call('GET', '/discover/alert')).enabled).toBe(true));
+    await nearby('Ada', 1);
+    await server.advanceClock(20 * 60);
+    await isOnTop('Ada');
   });
 });
 

@@ -9,8 +9,8 @@ import { Checkbox } from '../../components/forms/Checkbox';
 import { Banner } from '../../components/feedback/Banner';
 import { Sheet } from '../../components/overlays/Sheet';
 import { Slider } from '../../components/forms/Slider';
+import { useDistanceText } from '../../components/people/useDistanceText';
 import { useUpdateProfileMutation } from '../../redux/profile/profileApi';
-import { formatDistance } from '../../utils/format';
 import { toFailure } from '../../utils/network/errors';
 
 /** @import { Filters } from '../../common/rules' */
@@ -23,6 +23,7 @@ const strings = discoverStrings.filters;
  */
 export function FilterSheet({ saved, onClose }) {
   const [changes, setChanges] = useState(/** @type {Partial<Filters>} */ ({}));
+  const distanceText = useDistanceText();
   const [save, { isLoading, error }] = useUpdateProfileMutation();
   const { ageMin, ageMax, maxDistanceKm, verifiedOnly } = { ...saved, ...changes };
   const change = (/** @type {Partial<Filters>} */ more) =>
@@ -50,7 +51,7 @@ export function FilterSheet({ saved, onClose }) {
           label={strings.distance}
           {...DISTANCE_RANGE_KM}
           value={maxDistanceKm}
-          valueText={formatDistance(maxDistanceKm)}
+          valueText={distanceText(maxDistanceKm)}
           onChange={(km) => change({ maxDistanceKm: km })}
         />
         {/* Each end of the range pushes the other along, so they cannot cross. */}

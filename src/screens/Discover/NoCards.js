@@ -1,18 +1,17 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { commonStrings } from '../../common/strings/common';
 import { discoverStrings as strings } from '../../common/strings/discover';
 import { radius, space } from '../../common/theme';
-import { Button } from '../../components/buttons/Button';
-import { GiftMedallion } from '../../components/gifts/GiftMedallion';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { EmptyState, ErrorState } from '../../components/feedback/StateViews';
 import { selectIsOnline } from '../../redux/connection/slice';
 import { useGetDeckQuery } from '../../redux/discover/deckApi';
 import { selectExpectsCards } from '../../redux/discover/deckSlice';
 import { useAppSelector } from '../../redux/hooks';
-import { formatDistance } from '../../utils/format';
+import { toFailure } from '../../utils/network/errors';
+import { NobodyNew } from './NobodyNew';
 
 function DeckSkeleton() {
   return (
@@ -29,37 +28,40 @@ function DeckSkeleton() {
 
 /**
  * Why the deck is empty, and what to do about it.
- * @param {{ maxDistanceKm: number, onChangeFilters: () => void }} props
+ * @param {{ filters: import('../../common/rules').Filters, onChangeFilters: () => void }} props
  */
-export function NoCards({ maxDistanceKm, onChangeFilters }) {
+export function NoCards({ filters, onChangeFilters }) {
+  /** @type {import('../../common/routes').Navigation} */
+  const navigation = useNavigation();
   const online = useAppSelector(selectIsOnline);
   const expectsCards = useAppSelector(selectExpectsCards);
   const { error, isFetching, refetch } = useGetDeckQuery();
   // Newcomers can rank above the cursor, so an empty deck looks from the top whenever it is seen.
   useFocusEffect(useCallback(() => void refetch(), [refetch]));
 
+  function reason() {
+    if (!online) return <EmptyState icon="cloud-offline-outline" {...strings.offline} />;
+    if (!error) {
+      const lookAgain = { busy: isFetching, onPress: refetch };
+      return (
+        <NobodyNew filters={filters} onChangeFilters={onChangeFilters} lookAgain={lookAgain} />
+      );
+    }
+    const { code, message } = toFailure(error);
+    if (code !== 'card_limit') return <ErrorState error={error} onRetry={refetch} />;
+    const onPress = () => navigation.navigate('Tabs', { screen: 'Matches' });
+    return (
+      <EmptyState
+        icon="moon-outline"
+        title={strings.cardLimit.title}
+        message={message}
+        action={{ label: strings.cardLimit.action, onPress }}
+      />
+    );
+  }
+
   if (online && expectsCards && (isFetching || !error)) return <DeckSkeleton />;
-  return (
-    <ScrollView contentContainerStyle={styles.grow}>
-      {!online && <EmptyState icon="cloud-offline-outline" {...strings.offline} />}
-      {online && error && <ErrorState error={error} onRetry={refetch} />}
-      {online && !error && (
-        <EmptyState
-          art={<GiftMedallion giftTypeId="cocktail" size={120} />}
-          title={strings.empty.title}
-          message={strings.empty.message(formatDistance(maxDistanceKm))}
-          action={{ label: strings.empty.widen, onPress: onChangeFilters }}
-        >
-          <Button
-            variant="quiet"
-            label={strings.empty.lookAgain}
-            busy={isFetching}
-            onPress={refetch}
-          />
-        </EmptyState>
-      )}
-    </ScrollView>
-  );
+  return <ScrollView contentContainerStyle={styles.grow}>{reason()}</ScrollView>;
 }
 
 const styles = StyleSheet.create({

@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { discoverStrings as strings } from '../../common/strings/discover';
 import { radius, shadow } from '../../common/theme';
+import { isIgnoredInput } from '../../components/buttons/repeatedInput';
 import { ProfileCard } from '../../components/people/ProfileCard';
 import { webProps } from '../../components/browser/webProps';
 import { Stamp } from './Stamp';
@@ -20,6 +21,7 @@ import { useCardMotion } from './useCardMotion';
  * @property {(card: Card) => void} play
  * @property {(held: boolean) => void} hold
  * @property {(card: Card) => void} gone it has flown out of sight
+ * @property {(url: string) => void} photoSettled
  */
 
 /**
@@ -28,10 +30,21 @@ import { useCardMotion } from './useCardMotion';
  * @param {CauseId[]} props.viewerCauseIds
  * @param {string} [props.coveredBy]
  * @param {SwipeAction} [props.exit]
+ * @param {boolean} props.canLike
+ * @param {import('../../components/people/ProfileCard/PhotoCarousel').PhotosToLoad} props.photosToLoad
  * @param {import('react-native-reanimated').SharedValue<import('./useCardMotion').Pull>} props.pull
  * @param {CardActions} props.actions
  */
-function MovingCard({ card, viewerCauseIds, coveredBy, exit, pull, actions }) {
+function MovingCard({
+  card,
+  viewerCauseIds,
+  coveredBy,
+  exit,
+  canLike,
+  photosToLoad,
+  pull,
+  actions,
+}) {
   const { userId, displayName } = card;
   const dragging = useRef(false);
 
@@ -47,11 +60,13 @@ function MovingCard({ card, viewerCauseIds, coveredBy, exit, pull, actions }) {
     userId,
     coveredBy,
     exit,
+    canLike,
     pull,
     onHold,
     onSwipe: (action) => actions.swipe(card, action),
     onGone: useCallback(() => actions.gone(card), [actions, card]),
   });
+  const isDeliberate = () => !dragging.current && !isIgnoredInput();
   const outOfReach = Boolean(coveredBy || exit);
 
   return (
@@ -65,8 +80,10 @@ function MovingCard({ card, viewerCauseIds, coveredBy, exit, pull, actions }) {
           <ProfileCard
             card={card}
             viewerCauseIds={viewerCauseIds}
-            onOpen={() => dragging.current || actions.open(card)}
-            onPlay={() => dragging.current || actions.play(card)}
+            photosToLoad={photosToLoad}
+            onPhotoSettled={actions.photoSettled}
+            onOpen={() => isDeliberate() && actions.open(card)}
+            onPlay={() => isDeliberate() && actions.play(card)}
             spokenActions={[
               { label: strings.like(displayName), run: () => actions.swipe(card, 'like') },
               { label: strings.pass(displayName), run: () => actions.swipe(card, 'pass') },

@@ -32,12 +32,13 @@ const AFTER_PRESS = { duration: 380, easing: Easing.in(Easing.quad) };
  * @param {string} card.userId
  * @param {string | undefined} card.coveredBy whose card lies on this one
  * @param {SwipeAction | undefined} card.exit set once it has been decided, by any means
+ * @param {boolean} card.canLike
  * @param {SharedValue<Pull>} card.pull shared by the whole deck
  * @param {(held: boolean) => void} card.onHold
  * @param {(action: SwipeAction) => void} card.onSwipe
  * @param {() => void} card.onGone
  */
-export function useCardMotion({ userId, coveredBy, exit, pull, onHold, onSwipe, onGone }) {
+export function useCardMotion({ userId, coveredBy, exit, canLike, pull, onHold, onSwipe, onGone }) {
   const { width } = useWindowDimensions();
   const offScreen = Math.min(width, size.column) * 1.4;
   const x = useSharedValue(0);
@@ -70,7 +71,7 @@ export function useCardMotion({ userId, coveredBy, exit, pull, onHold, onSwipe, 
       scheduleOnRN(onHold, false);
       if (flying.get()) return;
       const action = canceled ? null : swipeOf(translationX, velocityX);
-      if (action) {
+      if (action === 'pass' || (action && canLike)) {
         fly(action, AFTER_DRAG);
         scheduleOnRN(onSwipe, action);
       } else {
@@ -87,6 +88,16 @@ export function useCardMotion({ userId, coveredBy, exit, pull, onHold, onSwipe, 
     return () => clearTimeout(timer);
   }, [exit, fly, onGone]);
 
+  // A card whose pass is undone before it has gone flies back.
+  useEffect(() => {
+    if (!exit) return undefined;
+    return () => {
+      flying.set(false);
+      x.set(withSpring(0, SETTLE));
+      y.set(withSpring(0, SETTLE));
+    };
+  }, [exit, flying, x, y]);
+
   useAnimatedReaction(
     () => Math.abs(lean.get()),
     (amount, before) => {
@@ -100,7 +111,7 @@ export function useCardMotion({ userId, coveredBy, exit, pull, onHold, onSwipe, 
     },
   );
   useEffect(() => {
-    if (!coveredBy) raised.set(withSpring(1, SETTLE));
+    raised.set(withSpring(coveredBy ? 0 : 1, SETTLE));
   }, [coveredBy, raised]);
 
   const style = useAnimatedStyle(() => {

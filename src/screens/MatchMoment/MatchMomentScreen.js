@@ -11,6 +11,7 @@ import { Text } from '../../components/basics/Text';
 import { useAnnouncement } from '../../components/feedback/useAnnouncement';
 import { useIsShortScreen } from '../../components/layout/useIsShortScreen';
 import { selectNewMatch } from '../../redux/discover/matchNewsSlice';
+import { useRecheckOptions } from '../../redux/discover/recheck';
 import { useAppSelector } from '../../redux/hooks';
 import { useGetMatchQuery } from '../../redux/matches/matchesApi';
 import { selectProfile } from '../../redux/me/slice';
@@ -23,7 +24,7 @@ export function MatchMomentScreen({ navigation, route }) {
   const causesShown = useIsShortScreen() ? 2 : undefined;
   const me = useAppSelector(selectProfile);
   const justMade = useAppSelector((state) => selectNewMatch(state, matchId));
-  const { data: match = justMade, error, refetch } = useGetMatchQuery(matchId);
+  const { data: match = justMade, error, refetch } = useGetMatchQuery(matchId, useRecheckOptions());
   useAnnouncement(match && strings.toast(match.profile.displayName));
   const keepBrowsing = { label: strings.keepBrowsing, onPress: navigation.goBack };
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { profileDetailStrings as strings } from '../../common/strings/discover';
 import { Button } from '../../components/buttons/Button';
 import { Text } from '../../components/basics/Text';
-import { swiped } from '../../redux/discover/swipesSlice';
+import { decide } from '../../redux/discover/decide';
 import { useAppDispatch } from '../../redux/hooks';
 import { DecisionBar } from '../shared/DecisionBar';
 import { useAcceptGift } from '../shared/useAcceptGift';
@@ -52,7 +52,7 @@ export function NextStep({ card: { userId, displayName, matchId, giftFromThemId 
       onSwipe={(action) => {
         // The buttons stay under the thumb while the screen slides away.
         if (!navigation.isFocused()) return;
-        dispatch(swiped(userId, action));
+        dispatch(decide({ userId, displayName }, action));
         navigation.goBack();
       }}
     />

@@ -9,6 +9,7 @@ import { Skeleton } from '../../components/feedback/Skeleton';
 import { EmptyState, ErrorState } from '../../components/feedback/StateViews';
 import { selectCard } from '../../redux/discover/deckSlice';
 import { useGetProfileQuery } from '../../redux/discover/fullCardApi';
+import { useRecheckOptions } from '../../redux/discover/recheck';
 import { useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/me/slice';
 import { isTemporary } from '../../utils/network/errors';
@@ -19,7 +20,7 @@ import { NextStep } from './NextStep';
 /** @param {import('../../common/routes').ScreenProps<'ProfileDetail'>} props */
 export function ProfileDetailScreen({ navigation, route }) {
   const { userId } = route.params;
-  const { data, error, refetch } = useGetProfileQuery(userId, { refetchOnMountOrArgChange: true });
+  const { data, error, refetch } = useGetProfileQuery(userId, useRecheckOptions());
   // Kept from the first render, because a like takes it from the deck before this screen has closed.
   const [deckCard] = useState(useAppSelector((state) => selectCard(state, userId)));
   const [menuOpen, setMenuOpen] = useState(false);

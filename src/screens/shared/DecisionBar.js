@@ -5,7 +5,9 @@ import { Button } from '../../components/buttons/Button';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Text } from '../../components/basics/Text';
 import { selectIsOnline } from '../../redux/connection/slice';
+import { selectLikesRenewAt } from '../../redux/discover/likeLimitSlice';
 import { useAppSelector } from '../../redux/hooks';
+import { formatTime } from '../../utils/format';
 
 const ROUND = 58;
 
@@ -18,6 +20,9 @@ const ROUND = 58;
  */
 export function DecisionBar({ name, onSwipe, onGift }) {
   const online = useAppSelector(selectIsOnline);
+  const likesRenewAt = useAppSelector(selectLikesRenewAt);
+  const likeLimit = likesRenewAt !== null && strings.likeLimit(formatTime(new Date(likesRenewAt)));
+  const caption = likeLimit || (!online && strings.giftsNeedConnection);
   return (
     <View style={styles.bar}>
       <View style={styles.buttons}>
@@ -42,12 +47,13 @@ export function DecisionBar({ name, onSwipe, onGift }) {
           color="accent"
           size={ROUND}
           label={strings.like(name)}
+          disabled={Boolean(likeLimit)}
           onPress={() => onSwipe('like')}
         />
       </View>
-      {!online && (
+      {caption && (
         <Text variant="caption" color="textMuted" align="center">
-          {strings.giftsNeedConnection}
+          {caption}
         </Text>
       )}
     </View>

@@ -12,6 +12,8 @@ import { useTap } from './useTap';
 /** @import { SharedValue } from 'react-native-reanimated' */
 /** @import { CarouselRef } from 'react-native-reanimated-carousel' */
 
+/** @typedef {'none' | 'shown' | 'next'} PhotosToLoad `next` adds the one after the photo shown */
+
 const strings = discoverStrings.card;
 
 /** The share of the width, on each side, where a tap turns the page. */
@@ -38,20 +40,27 @@ function PageMark({ index, progress }) {
 /**
  * Fills its parent with someone's photos. They turn by a tap on an edge and never by a drag,
  * which belongs to the card.
- * @param {{ photos: import('../../../common/rules').Photo[], onPressMiddle: () => void }} props
+ * @param {object} props
+ * @param {import('../../../common/rules').Photo[]} props.photos
+ * @param {PhotosToLoad} props.load until a photo is turned, after which the next is always loaded
+ * @param {(url: string) => void} props.onSettled a photo has loaded or failed
+ * @param {() => void} props.onPressMiddle
  */
-export function PhotoCarousel({ photos, onPressMiddle }) {
+export function PhotoCarousel({ photos, load, onSettled, onPressMiddle }) {
   const styles = useStyles();
   const carousel = useRef(/** @type {CarouselRef | null} */ (null));
   // Left to measure itself, the carousel can miss its size in a browser and pile up its pages.
   const [width, setWidth] = useState(0);
   const [page, setPage] = useState(0);
+  const [hasTurned, setHasTurned] = useState(false);
   const progress = useSharedValue(0);
+  const lastToLoad = hasTurned ? page + 1 : { none: -1, shown: 0, next: 1 }[load];
 
   /** @param {number} step */
   function turn(step) {
     const index = Math.max(0, Math.min(photos.length - 1, page + step));
     setPage(index);
+    setHasTurned(true);
     carousel.current?.scrollTo({ index, animated: true });
   }
 
@@ -88,7 +97,15 @@ export function PhotoCarousel({ photos, onPressMiddle }) {
               animation={TURN}
               progress={progress}
               style={[styles.pages, { width }]}
-              renderItem={({ item }) => <Photo url={item.url} style={styles.fill} />}
+              renderItem={({ item: { url, placeholder }, index }) => (
+                <Photo
+                  url={url}
+                  placeholder={placeholder}
+                  deferred={index > lastToLoad}
+                  onSettled={() => onSettled(url)}
+                  style={styles.fill}
+                />
+              )}
             />
           )}
           {photos.length > 1 && (

@@ -3,7 +3,6 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { commonStrings } from '../../../common/strings/common';
 import { discoverStrings } from '../../../common/strings/discover';
 import { makeStyles } from '../../../common/theme';
-import { formatDistance } from '../../../utils/format';
 import { CauseChips } from '../CauseChips';
 import { Chip } from '../../buttons/Chip';
 import { IconButton } from '../../buttons/IconButton';
@@ -13,6 +12,7 @@ import { PhotoShade } from '../../media/PhotoShade';
 import { PlaceLine } from '../PlaceLine';
 import { Text } from '../../basics/Text';
 import { useIsShortScreen } from '../../layout/useIsShortScreen';
+import { useDistanceText } from '../useDistanceText';
 import { PhotoCarousel } from './PhotoCarousel';
 import { useTap } from './useTap';
 
@@ -27,26 +27,42 @@ const CAUSES_SHOWN = { roomy: 3, tight: 1 };
  * @param {object} props
  * @param {Card} props.card
  * @param {CauseId[]} props.viewerCauseIds
+ * @param {import('./PhotoCarousel').PhotosToLoad} props.photosToLoad
+ * @param {(url: string) => void} props.onPhotoSettled
  * @param {() => void} props.onOpen
  * @param {() => void} props.onPlay
- * @param {{ label: string, run: () => void }[]} props.spokenActions a screen reader's stand-ins for gestures
+ * @param {{ label: string, run: () => void }[]} props.spokenActions what a screen reader offers in place of gestures
  */
-export function ProfileCard({ card, viewerCauseIds, onOpen, onPlay, spokenActions }) {
+export function ProfileCard({
+  card,
+  viewerCauseIds,
+  photosToLoad,
+  onPhotoSettled,
+  onOpen,
+  onPlay,
+  spokenActions,
+}) {
   const styles = useStyles();
   const isRoomy = !useIsShortScreen();
   const tap = useTap(onOpen);
   const { displayName, photos } = card;
-  const distance = formatDistance(card.distanceKm);
+  const distanceText = useDistanceText();
   const summary = [
     strings.nameAndAge(displayName, card.age),
     card.verified && commonStrings.verified,
-    distance,
+    distanceText(card.distanceKm),
   ];
 
   return (
     <View style={styles.card}>
       {photos.length > 0 ? (
-        <PhotoCarousel key={photos.length} photos={photos} onPressMiddle={onOpen} />
+        <PhotoCarousel
+          key={photos.length}
+          photos={photos}
+          load={photosToLoad}
+          onSettled={onPhotoSettled}
+          onPressMiddle={onOpen}
+        />
       ) : (
         <NoPortrait style={StyleSheet.absoluteFill} />
       )}
@@ -121,7 +137,13 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     paddingTop: space.xl + space.xs,
     pointerEvents: 'box-none',
   },
-  mark: { flex: 1, alignItems: 'flex-start', pointerEvents: 'none' },
+  // The deck puts its undo button in the left corner.
+  mark: {
+    flex: 1,
+    alignItems: 'flex-end',
+    marginStart: size.touch + space.sm,
+    pointerEvents: 'none',
+  },
   bottom: { position: 'absolute', right: 0, bottom: 0, left: 0 },
   words: { gap: space.sm, padding: space.lg, paddingTop: 0 },
   who: { gap: space.xxs, paddingEnd: size.touch + space.sm },

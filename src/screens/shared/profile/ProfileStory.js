@@ -10,7 +10,7 @@ import { Photo } from '../../../components/media/Photo';
 import { Quote } from '../../../components/basics/Quote';
 import { VideoPlayer } from '../../../components/media/VideoPlayer';
 import { webProps } from '../../../components/browser/webProps';
-import { formatDistance } from '../../../utils/format';
+import { useDistanceText } from '../../../components/people/useDistanceText';
 import { CauseNoteCards, CausesCard } from './CauseCards';
 import { DetailsCard } from './DetailsCard';
 import { StoryCard } from './StoryCard';
@@ -25,6 +25,7 @@ import { StoryCard } from './StoryCard';
  * @param {(causeId: Rules.CauseId) => void} [props.onQuote] where a gift can answer a cause's line
  */
 export function ProfileStory({ card, viewerCauseIds = [], onQuote }) {
+  const distanceText = useDistanceText();
   const [first, second, ...others] = card.photos.map(({ url, placeholder }, index) => (
     <Photo
       key={index}
@@ -43,7 +44,7 @@ export function ProfileStory({ card, viewerCauseIds = [], onQuote }) {
         <NameLine card={card} />
         <ChipRow>
           {card.distanceKm !== undefined && (
-            <Chip icon="location-outline" label={formatDistance(card.distanceKm)} />
+            <Chip icon="location-outline" label={distanceText(card.distanceKm)} />
           )}
           {Boolean(card.city) && <Chip icon="home-outline" label={card.city} />}
           {card.gender in profileStrings.genders && (
