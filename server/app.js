@@ -1,6 +1,7 @@
 import { authenticate } from './features/auth/accessTokens.js';
 import { hashMissingMailboxes } from './features/auth/mailbox.js';
 import { chatEvents } from './features/chat/events.js';
+import { oldestInQueues } from './features/figures/oldestInQueues.js';
 import { JOBS, ROUTES } from './features/index.js';
 import { unsubscribeRoutes } from './features/mail/unsubscribe.js';
 import { noticeJobs } from './features/notices/jobs.js';
@@ -46,6 +47,14 @@ export async function buildApp(parts) {
   const identify = (/** @type {unknown} */ token) => authenticate(context.scope(), token);
   const http = await createHttpServer(context);
   const realtime = createRealtime(http.server, context, identify);
+  const metrics =
+    context.config.METRICS_PORT === undefined
+      ? undefined
+      : (await import('./platform/metrics.js')).createMetrics(context, {
+          http,
+          countSockets: realtime.countSockets,
+          oldestInQueues: () => oldestInQueues(context.scope()),
+        });
   const publicUrl = () => context.config.PUBLIC_URL ?? http.listeningOrigin;
   const jobs = createJobRunner(context, [...JOBS, ...noticeJobs(publicUrl)]);
 
@@ -80,9 +89,11 @@ export async function buildApp(parts) {
         if (error.code !== 'EADDRINUSE') throw error;
         throw new SetupError(`Port ${port} is taken. Stop what is using it, or choose another.`);
       });
+      await metrics?.listen();
       return /** @type {AddressInfo} */ (http.server.address()).port;
     },
     async close() {
+      metrics?.close();
       await Promise.all([realtime.close(), http.close(), jobs.stop()]);
     },
   };

@@ -39,7 +39,7 @@ export async function serve(env, replacements) {
     ? await (await import('./platform/redis.js')).connectRedis(REDIS_URL, log)
     : undefined;
   const watch = await watchDatabase(DATABASE_URL, { isShared: Boolean(redis), log });
-  const db = connectPostgres(DATABASE_URL, log);
+  const db = connectPostgres(DATABASE_URL, log, config);
   await prepareDatabase(db, 'production');
 
   const clock = systemClock;

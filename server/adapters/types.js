@@ -17,6 +17,7 @@
 /**
  * Files by key. A file appears whole or not at all.
  * @typedef {object} Storage
+ * @property {string} [folder] where they are kept, if on this machine
  * @property {(key: string, contents: Buffer) => Promise<void>} put
  * @property {(key: string, filePath: string) => Promise<void>} putFile streams a file from disk
  * @property {(key: string) => Promise<number | null>} size null if there is no such file

@@ -1,6 +1,7 @@
 import { Type } from 'typebox';
 import { isVersion } from '../../src/common/rules/index.js';
 import { SIGN_IN_AND_PUSH_SETTINGS } from '../adapters/signInAndPush.js';
+import { POOL_SETTINGS } from './database/connect.js';
 import { SetupError } from './errors.js';
 import { countSetting, flagSetting, mustBe, urlSetting } from './settingTypes.js';
 import { findProblems } from './validation.js';
@@ -46,6 +47,11 @@ export const SETTINGS = {
   POSES_PER_DAY: countSetting(10),
   SANDBOX_CREDITS_PER_ACCOUNT: countSetting(1000, { minimum: 0 }),
 
+  MIN_FREE_DISK_MB: countSetting(1000, { minimum: 0 }),
+  METRICS_PORT: Type.Optional(Type.Integer({ minimum: 0, maximum: 65535 })),
+  METRICS_HOST: Type.String({ default: '127.0.0.1' }),
+
+  ...POOL_SETTINGS,
   ...SIGN_IN_AND_PUSH_SETTINGS,
 };
 

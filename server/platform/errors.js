@@ -40,6 +40,13 @@ export function assertValid(checks) {
 }
 
 /**
+ * Whether the caller is told to try again later, through no fault of their own.
+ * @param {unknown} error
+ */
+export const isUnavailable = (error) =>
+  error instanceof Refusal ? error.status === 503 : isOutage(error);
+
+/**
  * What to tell the caller about any error. Faults on our side are logged and not described.
  * @param {unknown} error
  * @param {Pick<import('pino').Logger, 'error'>} log

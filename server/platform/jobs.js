@@ -36,10 +36,20 @@ export function createJobRunner(context, jobs) {
       .executeTakeFirst();
   }
 
+  /** @param {Job} job */
+  async function runAndRecord({ name, run }) {
+    await run(context);
+    await context.db
+      .updateTable('jobRuns')
+      .set({ succeededAt: context.clock.realNow() })
+      .where('name', '=', name)
+      .execute();
+  }
+
   function tick() {
     for (const job of jobs.filter((candidate) => !running.has(candidate))) {
       const run = claimRun(job)
-        .then((isClaimed) => isClaimed && job.run(context))
+        .then((isClaimed) => isClaimed && runAndRecord(job))
         .catch((err) => context.log.error({ err, job: job.name }, 'A job failed'))
         .finally(() => running.delete(job));
       running.set(job, run);

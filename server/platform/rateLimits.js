@@ -1,5 +1,5 @@
 import { RateLimiterMemory, RateLimiterRedis, RateLimiterRes } from 'rate-limiter-flexible';
-import { Refusal } from './errors.js';
+import { Refusal, isUnavailable } from './errors.js';
 
 /** @import { Config } from './config.js' */
 /** @typedef {ReturnType<typeof createRateLimits>} RateLimits */
@@ -9,6 +9,9 @@ const SECONDS_IN = { 'a minute': 60, 'an hour': 3600, 'a day': 86400 };
 /**
  * Each limit is a function that counts one use by a member or address, or refuses it. With Redis
  * the processes count together, and while it is unavailable each counts alone.
+ *
+ * It gives a function to call with the error if the work then fails. That takes the use back after
+ * an outage, so that retrying through one never ends in a 429, and throws the error again.
  * @param {Config} config
  * @param {import('./redis.js').SharedRedis} [redis]
  */
@@ -35,6 +38,10 @@ export function createRateLimits(config, redis) {
           retryAfterSeconds: Math.ceil(outcome.msBeforeNext / 1000),
         });
       }
+      return async (/** @type {unknown} */ error) => {
+        if (isUnavailable(error)) await limiter.reward(who);
+        throw error;
+      };
     };
   }
 

@@ -87,6 +87,7 @@ export function createRealtime(httpServer, context, authenticate) {
   }
 
   return {
+    countSockets: () => io.sockets.sockets.size,
     /**
      * Answers a client event. A refusal is acknowledged as `{error}`.
      * @template {TSchema} Schema

@@ -4,6 +4,7 @@ import pg from 'pg';
 import { prepareDatabase } from '../app.js';
 import { openEmbeddedDatabase } from '../demo/embeddedDatabase.js';
 import { CITY_DATA_VERSION, importCities } from '../features/places/importCities.js';
+import { defaultConfig } from '../platform/config.js';
 import { connectPostgres } from '../platform/database/connect.js';
 import { createLog } from '../platform/log.js';
 
@@ -71,7 +72,7 @@ async function createOnPostgres() {
   await admin.query(`create database ${name} template ${template}`);
   await admin.query('select pg_advisory_unlock(1)');
 
-  const db = connectPostgres(urlOf(name), log);
+  const db = connectPostgres(urlOf(name), log, defaultConfig());
   async function close() {
     await db.destroy();
     await admin.query(`drop database ${name}`);

@@ -40,6 +40,7 @@ export function diskStorage(root) {
   }
 
   return {
+    folder: root,
     put,
     putFile: (key, filePath) => put(key, createReadStream(filePath)),
     size: (key) =>

@@ -63,6 +63,7 @@ export function openStorage(settings) {
     throw new Refusal('unavailable', { message }, { cause });
   };
   return {
+    folder: storage.folder,
     put: (key, contents) => storage.put(key, contents).catch(unavailable),
     putFile: (key, filePath) => storage.putFile(key, filePath).catch(unavailable),
     size: (key) => storage.size(key).catch(unavailable),

@@ -44,10 +44,9 @@ export function readEmail(typed) {
  * @param {string} network the caller's
  */
 export async function sendCode({ transact, adapters, db, limits, log }, purpose, network) {
-  const { id, code } = await transact(async (tx) => {
+  const { id, code, refundOnOutage } = await transact(async (tx) => {
     const created = await createCode(tx, purpose);
-    await limits.addressCodes(network);
-    return created;
+    return { ...created, refundOnOutage: await limits.addressCodes(network) };
   });
   const { mail } = adapters;
   try {
@@ -59,7 +58,7 @@ export async function sendCode({ transact, adapters, db, limits, log }, purpose,
     // A code that never left must not count toward the limit.
     await db.deleteFrom('signInCodes').where('id', '=', id).execute();
     const message = 'We could not send the e-mail. Check the address and try again.';
-    throw new Refusal('unavailable', { message }, { cause });
+    await refundOnOutage(new Refusal('unavailable', { message }, { cause }));
   }
 }
 

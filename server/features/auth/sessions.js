@@ -32,7 +32,7 @@ export async function signIn(tx, identity) {
  * in case the reply was lost. Seeing it after that means that it was copied, and ends the session.
  * @param {Tx} tx
  * @param {string} refreshToken
- * @param {(sessionId: string) => Promise<void>} countUse refuses past the session's limit
+ * @param {(sessionId: string) => Promise<unknown>} countUse refuses past the session's limit
  * @returns {Promise<Required<Tokens> | null>} null if refused, so that ending the session commits
  */
 export async function refresh(tx, refreshToken, countUse) {

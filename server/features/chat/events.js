@@ -18,10 +18,10 @@ export function chatEvents(realtime, context) {
   realtime.on('message:send', OutgoingMessage, async (caller, outgoing) => {
     const { matchId, clientId } = outgoing;
     const senderId = caller.member.id;
-    await limits.messages(senderId);
+    const refundOnOutage = await limits.messages(senderId);
     assertValid({ body: checkMessage(outgoing.body) });
     const body = cleanText(outgoing.body);
-    const stored = await write({ matchId, clientId, senderId, body });
+    const stored = await write({ matchId, clientId, senderId, body }).catch(refundOnOutage);
     if (!stored) throw new Refusal('match_closed');
 
     const { id, seq, sentAt, recipientId } = stored;
@@ -34,8 +34,8 @@ export function chatEvents(realtime, context) {
   });
 
   realtime.on('message:read', ReadMark, async ({ member }, mark) => {
-    await limits.memberRequests(member.id);
-    await transact((tx) => markRead(tx, member.id, mark));
+    const refundOnOutage = await limits.memberRequests(member.id);
+    await transact((tx) => markRead(tx, member.id, mark)).catch(refundOnOutage);
     return {};
   });
 }

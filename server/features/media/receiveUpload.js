@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { Refusal, invalid } from '../../platform/errors.js';
-import { memberOf } from '../../platform/http/access.js';
+import { countRequest, memberOf } from '../../platform/http/access.js';
 import { withUploadLimit } from './uploadLimit.js';
 
 /** @import { FastifyRequest } from 'fastify' */
@@ -39,7 +39,7 @@ export async function receiveUpload({ limits }, request, limit, use) {
   if (Number(request.headers['content-length']) > maxBytes + ENVELOPE_BYTES) throw tooLarge();
 
   return withUploadLimit(id, limit, async (enqueue) => {
-    await limits.uploads(id);
+    await countRequest(request, limits.uploads, id);
     const folder = await mkdtemp(join(tmpdir(), SCRATCH_PREFIX));
     try {
       const filePath = join(folder, 'upload');

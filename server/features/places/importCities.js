@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { takeLock } from '../../platform/database/locks.js';
+import { takeStartupLock } from '../../platform/database/locks.js';
 import { readCities } from './geonames.js';
 
 /** @import { Database } from '../../platform/database/tables.js' */
@@ -38,7 +38,7 @@ const CREATE_TABLES = sql.raw(`
  */
 export function importCities(db) {
   return db.transaction().execute(async (trx) => {
-    await takeLock(trx, 'cities');
+    await takeStartupLock(trx, 'cities');
     const { version } = await trx
       .selectNoFrom(sql`obj_description(to_regclass('cities'), 'pg_class')`.as('version'))
       .executeTakeFirstOrThrow();

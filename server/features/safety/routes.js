@@ -1,6 +1,6 @@
 import { Type } from 'typebox';
 import { REPORT_REASONS } from '../../../src/common/rules/index.js';
-import { memberOf } from '../../platform/http/access.js';
+import { countRequest, memberOf } from '../../platform/http/access.js';
 import { PageOf, pageFields } from '../../platform/http/paging.js';
 import { Id, NoContent, Nullable, OneOf, UserParams } from '../../platform/http/schemas.js';
 import { blockMember, listBlocks, unblockMember } from './blocks.js';
@@ -60,7 +60,7 @@ export function safetyRoutes(api, { limits, scope, transact }) {
     },
     async handler(request) {
       const { id } = memberOf(request);
-      await limits.reports(id);
+      await countRequest(request, limits.reports, id);
       return transact((tx) => fileReport(tx, id, request.body));
     },
   });

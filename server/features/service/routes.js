@@ -1,7 +1,9 @@
+import { tmpdir } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { Type } from 'typebox';
 import { SECOND } from '../../platform/clock.js';
+import { hasRoom } from '../../platform/disk.js';
 import { Refusal } from '../../platform/errors.js';
 import { ANYONE, ANY_APP_VERSION, UNMETERED } from '../../platform/http/access.js';
 import { PublicConfig } from './schemas.js';
@@ -9,9 +11,19 @@ import { PublicConfig } from './schemas.js';
 const READY_WITHIN_MS = 3 * SECOND;
 
 const Status = Type.Object({ status: Type.String() });
+const Readiness = Type.Object({
+  ...Status.properties,
+  problems: Type.Optional(Type.Array(Type.String())),
+});
 
 /** @type {import('../index.js').Routes} */
 export function serviceRoutes(api, { adapters, config, appFlags, db, redis }) {
+  async function isDiskFull() {
+    const folders = [tmpdir(), adapters.storage.folder].filter((folder) => folder !== undefined);
+    const rooms = folders.map((folder) => hasRoom(folder, config.MIN_FREE_DISK_MB));
+    return (await Promise.all(rooms)).includes(false);
+  }
+
   api.get('/health', {
     config: UNMETERED,
     logLevel: 'warn',
@@ -27,9 +39,9 @@ export function serviceRoutes(api, { adapters, config, appFlags, db, redis }) {
     config: UNMETERED,
     logLevel: 'warn',
     schema: {
-      summary: 'Whether the process can serve: "ok", or "degraded" while Redis is unavailable',
+      summary: 'Whether the process can serve: "ok", or "degraded" with its `problems`',
       security: ANYONE,
-      response: { 200: Status },
+      response: { 200: Readiness },
     },
     async handler() {
       const answered = await Promise.race([
@@ -37,7 +49,11 @@ export function serviceRoutes(api, { adapters, config, appFlags, db, redis }) {
         sleep(READY_WITHIN_MS, false, { ref: false }),
       ]);
       if (!answered) throw new Refusal('unavailable');
-      return { status: redis?.isReady() === false ? 'degraded' : 'ok' };
+      const problems = [
+        ...(redis?.isReady() === false ? ['redis_unavailable'] : []),
+        ...((await isDiskFull()) ? ['disk_full'] : []),
+      ];
+      return problems.length ? { status: 'degraded', problems } : { status: 'ok' };
     },
   });
 

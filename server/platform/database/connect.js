@@ -1,5 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { countSetting } from '../settingTypes.js';
 import { PreparingClient } from './prepared.js';
 
 /** @import { PostgresPool } from 'kysely' */
@@ -7,6 +8,18 @@ import { PreparingClient } from './prepared.js';
 /** @import { Database } from './tables.js' */
 
 const CONNECT_TIMEOUT_MS = 5000;
+
+export const POOL_SETTINGS = {
+  DATABASE_POOL_SIZE: countSetting(10, { minimum: 2 }),
+  DATABASE_STATEMENT_TIMEOUT_SECONDS: countSetting(30, { maximum: 86_400 }),
+  DATABASE_LOCK_TIMEOUT_SECONDS: countSetting(5, { maximum: 86_400 }),
+};
+
+/** @type {WeakMap<Database, pg.Pool>} */
+const pools = new WeakMap();
+
+/** @param {Database} db the embedded one has no pool */
+export const poolOf = (db) => pools.get(db);
 
 /**
  * The same on both databases: a bigint is a number, and a date is its text in any time zone.
@@ -36,8 +49,9 @@ export function databaseOver(pool) {
 /**
  * @param {string} url
  * @param {Logger} log
+ * @param {Record<keyof typeof POOL_SETTINGS, number>} [settings] without them, nothing times out
  */
-export function connectPostgres(url, log) {
+export function connectPostgres(url, log, settings) {
   const types = new pg.TypeOverrides();
   for (const [oid, parse] of Object.entries(TYPE_PARSERS))
     types.setTypeParser(Number(oid), 'text', parse);
@@ -48,9 +62,19 @@ export function connectPostgres(url, log) {
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     types,
+    ...(settings && {
+      max: settings.DATABASE_POOL_SIZE,
+      // As statements, because poolers refuse these as start-up parameters.
+      onConnect: (/** @type {pg.ClientBase} */ client) =>
+        client.query(`
+          set statement_timeout = '${settings.DATABASE_STATEMENT_TIMEOUT_SECONDS}s';
+          set lock_timeout = '${settings.DATABASE_LOCK_TIMEOUT_SECONDS}s'`),
+    }),
   });
   // Without a listener, a dropped connection's error would end the process. The pool opens another.
   pool.on('error', (err) => log.warn({ err }, 'An idle database connection was lost'));
   pool.on('connect', (client) => client.on('error', () => {}));
-  return databaseOver(pool);
+  const db = databaseOver(pool);
+  pools.set(db, pool);
+  return db;
 }

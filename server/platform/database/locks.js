@@ -14,6 +14,17 @@ export async function takeLock(trx, name) {
 }
 
 /**
+ * As `takeLock`, for start-up work that may take minutes, or wait as long for another process's.
+ * It lifts the timeouts for the rest of the transaction.
+ * @param {Database} trx
+ * @param {string} name
+ */
+export async function takeStartupLock(trx, name) {
+  await sql`set local statement_timeout = 0; set local lock_timeout = 0`.execute(trx);
+  await takeLock(trx, name);
+}
+
+/**
  * Whatever changes a member's credits, gifts, matches or blocks locks the members
  * concerned first. That makes check-then-write safe, and the fixed order avoids deadlocks.
  * @param {Tx} tx

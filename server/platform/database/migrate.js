@@ -1,7 +1,7 @@
 import { readFile, readdir } from 'node:fs/promises';
 import { CompiledQuery, sql } from 'kysely';
 import { SetupError } from '../errors.js';
-import { takeLock } from './locks.js';
+import { takeStartupLock } from './locks.js';
 import { applySources, dropSources, readSources, sourcesAreApplied } from './sqlSources.js';
 
 /** @import { Database } from './tables.js' */
@@ -17,7 +17,7 @@ const FOLDER = new URL('migrations/', import.meta.url);
 export async function migrate(db, sourceFiles) {
   const sources = await readSources(sourceFiles);
   await db.transaction().execute(async (trx) => {
-    await takeLock(trx, 'migration');
+    await takeStartupLock(trx, 'migration');
     const pending = await pendingMigrations(trx);
     if ((await sourcesAreApplied(trx, sources)) && !pending.length) return;
     await dropSources(trx);
@@ -57,7 +57,7 @@ async function pendingMigrations(trx) {
  */
 export async function claimDatabase(db, purpose) {
   const marked = await db.transaction().execute(async (trx) => {
-    await takeLock(trx, 'installation');
+    await takeStartupLock(trx, 'installation');
     await sql`create table if not exists installation (purpose text not null)`.execute(trx);
     await sql`
       insert into installation select ${purpose} where not exists (select from installation)

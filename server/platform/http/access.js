@@ -1,13 +1,14 @@
 import ipaddr from 'ipaddr.js';
 import { APP_VERSION_HEADER } from '../../../src/common/rules/index.js';
 import { requireCurrentApp } from '../appVersion.js';
-import { Refusal } from '../errors.js';
+import { Refusal, isUnavailable } from '../errors.js';
 
 /** @import { FastifyRequest } from 'fastify' */
 /** @import { Context } from '../context.js' */
 /** @import { Api } from './server.js' */
 
 /** @typedef {{ id: string, role: 'member' | 'moderator', sessionId: string, expiresAt: Date }} Member */
+/** @typedef {Context['limits']['memberRequests']} Limit */
 /** @typedef {(token: unknown) => Promise<Member>} Authenticate */
 
 // A route needs a signed-in member unless its schema's `security` is one of these. The OpenAPI
@@ -35,6 +36,20 @@ export function memberOf(request) {
   return member;
 }
 
+/** @type {WeakMap<object, Awaited<ReturnType<Limit>>[]>} */
+const refunds = new WeakMap();
+
+/**
+ * Counts a request toward a limit, and takes that back if it ends in a 503.
+ * @param {Pick<FastifyRequest, 'id'>} request
+ * @param {Limit} limit
+ * @param {string} who
+ */
+export async function countRequest(request, limit, who) {
+  const refund = await limit(who);
+  refunds.set(request, [...(refunds.get(request) ?? []), refund]);
+}
+
 /**
  * Checks the app's version, sign-in, role and request rate before a body is read.
  * @param {Api} api
@@ -42,20 +57,25 @@ export function memberOf(request) {
  * @param {Authenticate} authenticate
  */
 export function guardRoutes(api, { config: settings, limits }, authenticate) {
+  api.addHook('onError', async (request, _reply, error) => {
+    await Promise.allSettled((refunds.get(request) ?? []).map((refund) => refund(error)));
+  });
+
   api.addHook('onRequest', async (request) => {
     const { schema, config } = request.routeOptions;
     if (!('anyAppVersion' in config))
       requireCurrentApp(settings, request.headers[APP_VERSION_HEADER]);
     if (schema?.security === ANYONE) {
-      if (!('unmetered' in config)) await limits.addressRequests(networkOf(request.ip));
+      if ('unmetered' in config) return;
+      await countRequest(request, limits.addressRequests, networkOf(request.ip));
       return;
     }
     const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
     const member = await authenticate(token).catch(async (error) => {
-      await limits.addressRequests(networkOf(request.ip));
+      if (!isUnavailable(error)) await limits.addressRequests(networkOf(request.ip));
       throw error;
     });
-    await limits.memberRequests(member.id);
+    await countRequest(request, limits.memberRequests, member.id);
     if (schema?.security === MODERATORS && member.role !== 'moderator') {
       throw new Refusal('forbidden', { message: 'Only moderators can do that.' });
     }

@@ -1,4 +1,4 @@
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 
 /** @import { Config } from '../config.js' */
 /** @import { Api } from './server.js' */
@@ -10,8 +10,8 @@ const NONE = "'none'";
  * @param {Api} http
  * @param {Config} config
  */
-export async function addSecurityHeaders(http, { PUBLIC_URL }) {
-  await http.register(helmet, {
+export function addSecurityHeaders(http, { PUBLIC_URL }) {
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -33,9 +33,9 @@ export async function addSecurityHeaders(http, { PUBLIC_URL }) {
     strictTransportSecurity: /^https:/i.test(PUBLIC_URL ?? '') && { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
   });
-  // The app's files and signed media set their own.
-  http.addHook('onRequest', (_request, reply, done) => {
-    reply.header('cache-control', 'no-store');
-    done();
+  http.addHook('onRequest', (request, reply, done) => {
+    // On the raw reply, where the app's files and signed media can replace it with their own.
+    reply.raw.setHeader('cache-control', 'no-store');
+    setHeaders(request.raw, reply.raw, () => done());
   });
 }

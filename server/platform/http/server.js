@@ -5,6 +5,7 @@ import Fastify, { LogController } from 'fastify';
 import { MAX_JSON_BYTES } from '../../../src/common/rules/index.js';
 import { Refusal, toRefusal } from '../errors.js';
 import { parserFor } from '../validation.js';
+import { addCompression } from './compression.js';
 import { TIMEOUTS, manageConnections, refuseUnreadable } from './connections.js';
 import { ErrorBody } from './schemas.js';
 import { addSecurityHeaders } from './securityHeaders.js';
@@ -35,7 +36,8 @@ export async function createHttpServer({ config, log }) {
   }).withTypeProvider();
 
   manageConnections(http);
-  await addSecurityHeaders(http, config);
+  addSecurityHeaders(http, config);
+  await addCompression(http);
   http.addHook('onResponse', (request, reply, done) => {
     const ms = Math.round(reply.elapsedTime);
     request.log.info({ req: request, status: reply.statusCode, ms }, 'Answered');

@@ -9,12 +9,12 @@ import { REFRESH_COOKIE_HEADER } from '../../../src/common/rules/index.js';
 import { ok, refused, startServer } from '../../testing/server.js';
 
 const PUBLIC_URL = 'https://dating.example';
-const env = { ADDRESS_REQUESTS_PER_MINUTE: '8' };
+const env = { ADDRESS_REQUESTS_PER_MINUTE: '8', MIN_FREE_DISK_MB: '0' };
 const direct = await startServer({ env });
 const proxied = await startServer({ env: { ...env, PUBLIC_URL, TRUST_PROXY: 'loopback' } });
 const ada = await proxied.member();
 
-test('every answer has the security headers, and only media may be cached', async () => {
+test('every answer has the security headers, and of the API only media may be cached', async () => {
   for (const { headers } of [
     await ada.get('/me'),
     await ada.get('/nowhere'),
@@ -30,6 +30,35 @@ test('every answer has the security headers, and only media may be cached', asyn
   }
   const photo = await fetch(proxied.url + ada.profile.photos[0].url, { method: 'HEAD' });
   assert.match(photo.headers.get('cache-control'), /^private, max-age=\d+$/);
+});
+
+test('the app’s hashed files are cached for good, and its page is checked each time', async () => {
+  const page = await fetch(`${proxied.url}/matches`, { headers: { accept: 'text/html' } });
+  assert.equal(page.status, 200, 'Run `npm run build` first');
+  assert.equal(page.headers.get('cache-control'), 'no-cache');
+  const [script] = /\/assets\/[^"]+\.js/.exec(await page.text());
+  const { headers } = await fetch(proxied.url + script, {
+    method: 'HEAD',
+    headers: { 'accept-encoding': 'br' },
+  });
+  assert.equal(headers.get('cache-control'), 'max-age=31536000, immutable');
+  assert.equal(headers.get('content-encoding'), 'br');
+  const missing = await fetch(`${proxied.url}/assets/gone.js`);
+  assert.deepEqual([missing.status, missing.headers.get('cache-control')], [404, 'no-store']);
+});
+
+test('large JSON is compressed as the caller allows, and photos are left alone', async () => {
+  const read = (encoding) =>
+    ada.request('GET', '/openapi.json', undefined, { 'accept-encoding': encoding });
+  const plain = await read('identity');
+  assert.equal(plain.headers.get('content-encoding'), null);
+  for (const encoding of ['gzip', 'br']) {
+    const { headers, body } = await read(encoding);
+    assert.equal(headers.get('content-encoding'), encoding);
+    assert.deepEqual(body, plain.body);
+  }
+  const photo = await fetch(proxied.url + ada.profile.photos[0].url);
+  assert.equal(photo.headers.get('content-encoding'), null);
 });
 
 test('over plain http, nothing asks the browser for https', async () => {

@@ -1,0 +1,1 @@
+alter table job_runs add column succeeded_at timestamptz;
