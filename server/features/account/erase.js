@@ -26,7 +26,7 @@ export const eraseDeletedAccounts = {
     const failures = [];
     // One account that cannot be erased must not hold up the others.
     for (const { id } of due) await erase(context, id).catch((error) => failures.push(error));
-    await context.transact(forgetErasedSuspects);
+    await context.transact(dropUnneededHashes);
     if (failures.length) throw new AggregateError(failures, 'Some accounts were not erased');
   },
 };
@@ -64,7 +64,7 @@ async function erase(context, userId) {
  * open, so that a moderator can still bar them.
  * @param {Tx} tx
  */
-async function forgetErasedSuspects({ db }) {
+async function dropUnneededHashes({ db }) {
   const openReports = db.selectFrom('reports').select('targetId').where('status', '=', 'open');
   await db
     .updateTable('users')

@@ -10,7 +10,7 @@ const PEOPLE = ['target', 'recipient', 'sender', 'other'];
 
 /**
  * Puts `targetName` beside `targetId`, and likewise for the other people and charities in a
- * download. Someone who is gone from the member's world has no name, as in the app.
+ * download. Someone who left, or was blocked or unmatched, has no name, as in the app.
  * @param {Scope} scope
  * @param {string} userId
  * @param {Row[]} rows of one list

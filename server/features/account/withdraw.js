@@ -8,7 +8,7 @@ import { deleteVideo, findOwnVideo } from '../videos/videos.js';
 /** @import { Tx } from '../../platform/context.js' */
 
 /**
- * Takes an account out of everyone's world at once: it is signed out, its chats close, gifts
+ * Hides an account from everyone at once: it is signed out, its chats close, gifts
  * waiting either way are refunded, and what it had in review is erased.
  * @param {Tx} tx with the member locked
  * @param {string} userId

@@ -4,7 +4,7 @@ export const onboardingStrings = {
   progress: (/** @type {number} */ step, /** @type {number} */ count) => `Step ${step} of ${count}`,
   next: 'Continue',
   finish: 'Start meeting people',
-  photosLapsed: 'It’s been a while, so please add your photos again.',
+  photosExpired: 'It’s been a while, so please add your photos again.',
   steps: {
     basics: { title: 'Let’s start with you', lead: 'You can change any of this later.' },
     bio: {

@@ -14,7 +14,7 @@ import { toastShown } from '../toasts/slice';
 /** The download holds a video, and the link may be slow. */
 const DOWNLOAD_TIMEOUT_MS = 30 * 60_000;
 
-export const accountApi = api.injectEndpoints({
+const accountApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** @type {Mutation<null>} */
     downloadData: build.mutation(
@@ -51,7 +51,7 @@ export const accountApi = api.injectEndpoints({
         await revokeGoogleAccess(await fetchProviders(network)).catch(reportError);
         await network.request({ url: '/me', method: 'DELETE', endsSignIn: true });
         dispatch(signOut());
-        // Said here, because signing out cancels this mutation before its caller hears the end.
+        // Said here, because signing out cancels this mutation before its caller gets the result.
         dispatch(toastShown(settingsStrings.deletion.done));
       }),
     ),

@@ -5,7 +5,7 @@ import { meApi } from './meApi';
 /** @import { PayloadAction } from '@reduxjs/toolkit' */
 /** @import { Me } from '../../common/rules' */
 
-/** The member's own account as last heard. It is saved, so that the app opens offline. */
+/** The member's own account as last fetched. It is saved, so that the app opens offline. */
 export const meSlice = createSlice({
   name: 'me',
   initialState: /** @type {Me | null} */ (null),

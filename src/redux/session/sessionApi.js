@@ -4,7 +4,7 @@ import { signInWith } from '../../utils/device/socialSignIn';
 import { ApiError } from '../../utils/network/errors';
 import { api } from '../api';
 import { attempt } from '../attempt';
-import { selectOwesSignOut, signOutConfirmed, signedOut } from './slice';
+import { selectIsSignOutPending, signOutConfirmed, signedOut } from './slice';
 
 /** @import { Provider, ProviderSettings } from '../../utils/device/types' */
 /** @import { Request } from '../../utils/network/http' */
@@ -12,13 +12,13 @@ import { selectOwesSignOut, signOutConfirmed, signedOut } from './slice';
 /** @import { Thunk } from '../types' */
 
 /**
- * Tells the server of a sign-out that it has not heard of yet. Rejects if it still cannot.
+ * Sends a sign-out that has not reached the server yet. Rejects if it still cannot.
  * @returns {Thunk<Promise<void>>}
  */
 export const confirmSignOut =
   () =>
   async (dispatch, getState, { network }) => {
-    if (!selectOwesSignOut(getState())) return;
+    if (!selectIsSignOutPending(getState())) return;
     await network.signOut();
     dispatch(signOutConfirmed());
   };

@@ -5,7 +5,7 @@ import { createAction, createSlice } from '@reduxjs/toolkit';
 
 /**
  * An expired session remembers whose it was, so that unsent work goes to that account alone.
- * A sign-out is `unconfirmed` until the server has heard of it.
+ * A sign-out is `unconfirmed` until it has reached the server.
  * @typedef {{ status: 'signedIn' | 'expired', userId: string }
  *   | { status: 'signedOut' | 'blocked', userId: null, unconfirmed?: true }} Session
  */
@@ -31,13 +31,13 @@ export const sessionSlice = createSlice({
   selectors: {
     selectSessionStatus: (session) => session.status,
     selectIsSignedIn: (session) => session.status === 'signedIn',
-    selectOwesSignOut: (session) => 'unconfirmed' in session,
+    selectIsSignOutPending: (session) => 'unconfirmed' in session,
     selectUserId: (session) => (session.status === 'signedIn' ? session.userId : null),
   },
 });
 
 export const { signedIn, signedOut, signOutConfirmed } = sessionSlice.actions;
-export const { selectSessionStatus, selectIsSignedIn, selectOwesSignOut, selectUserId } =
+export const { selectSessionStatus, selectIsSignedIn, selectIsSignOutPending, selectUserId } =
   sessionSlice.selectors;
 
 /** Signed requests can now be sent: after a sign-in, and at launch for someone still signed in. */

@@ -38,7 +38,7 @@ function Editor({ me, profile }) {
   // These have no field of their own to show an error beside.
   const problem = errors.photos ?? errors.causeIds ?? errors.place ?? errors.root;
 
-  // After the render that lifts the guard, which would otherwise ask about saved changes.
+  // In an effect, so that DiscardGuard has rendered and no longer asks about the saved changes.
   useEffect(() => {
     if (outcome === 'saved') navigation.goBack();
   }, [outcome, navigation]);
@@ -48,7 +48,7 @@ function Editor({ me, profile }) {
       title={navigationStrings.titles.EditProfile}
       footer={
         <>
-          <Banner tone="error" message={editing.holdUp ?? problem?.message} />
+          <Banner tone="error" message={editing.uploadBlocker ?? problem?.message} />
           {outcome === 'editedSince' && <Banner message={strings.editedSince} />}
           <Button label={strings.save} busy={editing.saving} onPress={editing.submit} />
         </>

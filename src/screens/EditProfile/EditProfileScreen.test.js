@@ -102,7 +102,7 @@ test('what another device saves appears at once, around what is being typed', as
   expect(screen.getByDisplayValue('Robyn')).toBeOnTheScreen();
 });
 
-test('saving keeps the photos that another device changed unheard', async () => {
+test('saving keeps the photos that another device changed while the socket was down', async () => {
   const { member } = await edit();
   network.stopSockets();
   const { path } = await member.upload('/me/photos', await samplePhoto());

@@ -32,10 +32,10 @@ export function useEditProfile(me, profile) {
   const dispatch = useAppDispatch();
   const [outcome, setOutcome] = useState(/** @type {'saved' | 'editedSince' | null} */ (null));
   const [warning, setWarning] = useState(/** @type {string | undefined} */ (undefined));
-  const [heldUp, setHeldUp] = useState(false);
+  const [showsBlocker, setShowsBlocker] = useState(false);
   const [update, { isLoading: saving }] = useUpdateProfileMutation();
   const [fetchMe, { isFetching: checking }] = useLazyGetMeQuery();
-  const { form, changes, takeIn, save: saveWith } = useMergedProfileForm(profile);
+  const { form, changes, mergeIn, save: saveWith } = useMergedProfileForm(profile);
   const queue = usePhotoUploads(form);
   const isEdited = () => Object.keys(changes()).length > 0;
 
@@ -50,13 +50,13 @@ export function useEditProfile(me, profile) {
 
   async function submit() {
     setOutcome(null);
-    setHeldUp(Boolean(queue.holdUp));
-    if (queue.holdUp) return;
+    setShowsBlocker(Boolean(queue.uploadBlocker));
+    if (queue.uploadBlocker) return;
     // A list is sent whole, so it must hold what another device did to it while this one was offline.
     const sendsList = Object.values(changes()).some((value) => value && typeof value === 'object');
     const { data: latest = me, error } = sendsList ? await fetchMe() : {};
     if (error) return showFieldErrors(form, toFailure(error));
-    if (sendsList && latest.profile) takeIn(latest.profile);
+    if (sendsList && latest.profile) mergeIn(latest.profile);
     await form.handleSubmit(async () => {
       const loss = badgeWarning(latest, changes());
       if (loss) setWarning(loss);
@@ -70,7 +70,7 @@ export function useEditProfile(me, profile) {
     outcome,
     saving: saving || checking,
     hasUnsaved: () => isEdited() || queue.uploads.length > 0,
-    holdUp: heldUp ? queue.holdUp : undefined,
+    uploadBlocker: showsBlocker ? queue.uploadBlocker : undefined,
     submit,
     badge: { warning, accept: save, decline: () => setWarning(undefined) },
   };

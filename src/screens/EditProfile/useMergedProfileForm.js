@@ -15,13 +15,14 @@ export function useMergedProfileForm(profile) {
   const [first] = useState(() => toValues(profile));
   const form = useProfileForm(first);
   const stored = useRef(first);
+  const latest = useRef(profile);
   const isSaving = useRef(false);
 
   /**
    * @param {OwnProfile} newer
    * @param {ProfileValues} base what the edits to keep were made on
    */
-  function takeIn(newer, base = stored.current) {
+  function mergeIn(newer, base = stored.current) {
     stored.current = toValues(newer);
     const mine = form.getValues();
     const merged = completeValues(mergeProfiles(base, mine, stored.current));
@@ -31,7 +32,8 @@ export function useMergedProfileForm(profile) {
   }
 
   const follow = useEffectEvent((/** @type {OwnProfile} */ newer) => {
-    if (!isSaving.current) takeIn(newer);
+    latest.current = newer;
+    if (!isSaving.current) mergeIn(newer);
   });
   useEffect(() => follow(profile), [profile]);
 
@@ -46,9 +48,10 @@ export function useMergedProfileForm(profile) {
     isSaving.current = true;
     const answer = await send(changesBetween(stored.current, sent));
     isSaving.current = false;
-    if (answer.data) takeIn(answer.data, sent);
+    if (answer.data) mergeIn(answer.data, sent);
+    else mergeIn(latest.current);
     return answer;
   }
 
-  return { form, changes, takeIn, save };
+  return { form, changes, mergeIn, save };
 }

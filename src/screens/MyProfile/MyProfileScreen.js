@@ -29,7 +29,7 @@ export function MyProfileScreen({ navigation }) {
   const videoStatus = me.video?.status ?? 'none';
 
   /** @param {'Store' | 'Causes' | 'Video' | 'Verification' | 'ModeratorQueue'} route */
-  const wayTo = (route) => ({ title: titles[route], onPress: () => navigation.navigate(route) });
+  const linkTo = (route) => ({ title: titles[route], onPress: () => navigation.navigate(route) });
 
   return (
     <Screen
@@ -50,7 +50,7 @@ export function MyProfileScreen({ navigation }) {
       <PhotoReviewNote />
       {user.role === 'moderator' && (
         <Card padded={false}>
-          <ListRow icon="file-tray-full-outline" {...wayTo('ModeratorQueue')} />
+          <ListRow icon="file-tray-full-outline" {...linkTo('ModeratorQueue')} />
         </Card>
       )}
       <Portrait profile={profile} verified={verification.status === 'verified'} />
@@ -73,13 +73,13 @@ export function MyProfileScreen({ navigation }) {
           icon="videocam-outline"
           status={videoStatus}
           {...strings.video[videoStatus]}
-          {...wayTo('Video')}
+          {...linkTo('Video')}
         />
         <StatusTile
           icon="shield-checkmark-outline"
           status={verification.status}
           {...strings.verification[verification.status]}
-          {...wayTo('Verification')}
+          {...linkTo('Verification')}
         />
       </View>
       <Section title={strings.about}>
@@ -90,9 +90,9 @@ export function MyProfileScreen({ navigation }) {
         <ListRow
           icon="sparkles-outline"
           subtitle={strings.balance(commonStrings.credits(balance))}
-          {...wayTo('Store')}
+          {...linkTo('Store')}
         />
-        <ListRow icon="heart-outline" subtitle={strings.causesHint} {...wayTo('Causes')} />
+        <ListRow icon="heart-outline" subtitle={strings.causesHint} {...linkTo('Causes')} />
       </Card>
     </Screen>
   );

@@ -17,7 +17,7 @@ const TONES = /** @type {const} */ ({
 });
 
 /**
- * The way to Video or Verification, with how it stands.
+ * A link to Video or Verification that shows its status.
  * @param {object} props
  * @param {import('../../components/basics/Icon').IconName} props.icon
  * @param {string} props.title

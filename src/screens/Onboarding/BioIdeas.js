@@ -3,7 +3,7 @@ import { Chip, ChipRow } from '../../components/buttons/Chip';
 import { Field } from '../../components/forms/Field';
 
 /**
- * Openings to finish, for anyone who freezes at an empty box.
+ * Sentence starters for the bio.
  * @param {{ form: import('../../common/forms/profile').ProfileForm }} props
  */
 export function BioIdeas({ form }) {

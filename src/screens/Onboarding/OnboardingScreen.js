@@ -24,7 +24,7 @@ import { useOnboarding } from './useOnboarding';
 
 /** @param {import('../../common/routes').ScreenProps<'Onboarding'>} props */
 export function OnboardingScreen({ navigation }) {
-  const { form, queue, step, saving, photosLapsed, holdUp, next, back } = useOnboarding();
+  const { form, queue, step, saving, photosExpired, uploadBlocker, next, back } = useOnboarding();
   useHardwareBack(back);
   const { control, formState } = form;
   const { errors } = formState;
@@ -33,7 +33,7 @@ export function OnboardingScreen({ navigation }) {
   // These have no field of their own to show an error beside.
   /** @type {Partial<Record<typeof name, string>>} */
   const stepProblems = {
-    photos: holdUp ?? errors.photos?.message,
+    photos: uploadBlocker ?? errors.photos?.message,
     causes: errors.causeIds?.message,
     place: errors.place?.message,
   };
@@ -68,7 +68,7 @@ export function OnboardingScreen({ navigation }) {
         {name === 'bio' && <ChoiceField control={control} name="lookingFor" />}
         {name === 'bio' && <BioField control={control} />}
         {name === 'bio' && <BioIdeas form={form} />}
-        {name === 'photos' && photosLapsed && <Banner message={strings.photosLapsed} />}
+        {name === 'photos' && photosExpired && <Banner message={strings.photosExpired} />}
         {name === 'photos' && <PhotosField control={control} queue={queue} />}
         {name === 'causes' && <CausesStep form={form} />}
         {name === 'place' && <PlaceField control={control} />}

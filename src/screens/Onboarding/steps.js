@@ -18,7 +18,7 @@ export const STEPS = /** @type {const} */ ([
 ]);
 
 /** The server erases an unused upload. The last hour is left for finishing the profile. */
-const UPLOAD_KEEPS_MS = (UNUSED_UPLOAD_HOURS - 1) * 60 * 60_000;
+const UPLOAD_LIFETIME_MS = (UNUSED_UPLOAD_HOURS - 1) * 60 * 60_000;
 
 /**
  * @param {(field: keyof ProfileValues) => boolean} hasProblem
@@ -35,10 +35,10 @@ export function firstStepWith(hasProblem) {
  * @param {number} now
  */
 export function resume({ step, values: saved }, now) {
-  const photos = saved.photos.filter(({ uploadedAt = 0 }) => now - uploadedAt < UPLOAD_KEEPS_MS);
+  const photos = saved.photos.filter(({ uploadedAt = 0 }) => now - uploadedAt < UPLOAD_LIFETIME_MS);
   const values = completeValues({ ...saved, photos });
   const unfinished = firstStepWith((field) => !profileSchema.pick([field]).isValidSync(values));
-  const photosLapsed = photos.length < saved.photos.length;
-  const lapsedStep = firstStepWith((field) => photosLapsed && field === 'photos');
-  return { values, photosLapsed, step: Math.min(step, unfinished ?? step, lapsedStep ?? step) };
+  const photosExpired = photos.length < saved.photos.length;
+  const photosStep = firstStepWith((field) => photosExpired && field === 'photos');
+  return { values, photosExpired, step: Math.min(step, unfinished ?? step, photosStep ?? step) };
 }

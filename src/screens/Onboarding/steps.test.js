@@ -16,7 +16,7 @@ test('a recent draft resumes where it was left', () => {
   expect(resume({ step: 4, values }, 22 * HOUR)).toMatchObject({
     step: 4,
     values,
-    photosLapsed: false,
+    photosExpired: false,
   });
 });
 
@@ -24,7 +24,7 @@ test('a draft whose uploads may be gone resumes at the photos, and keeps the res
   expect(resume({ step: 4, values }, 23 * HOUR)).toMatchObject({
     step: 2,
     values: { ...values, photos: [] },
-    photosLapsed: true,
+    photosExpired: true,
   });
 });
 

@@ -21,7 +21,7 @@ export function useOnboarding() {
   const store = /** @type {Store<RootState>} */ (useStore());
   const [start] = useState(() => resume(selectDraft(store.getState()), Date.now()));
   const [step, setStep] = useState(start.step);
-  const [heldUp, setHeldUp] = useState(false);
+  const [showsBlocker, setShowsBlocker] = useState(false);
   const [createProfile, { isLoading: saving }] = useCreateProfileMutation();
   const [checkAge] = useCheckAgeMutation();
   const form = useProfileForm(start.values);
@@ -36,7 +36,7 @@ export function useOnboarding() {
   /** @param {number} next */
   function goTo(next) {
     setStep(next);
-    setHeldUp(false);
+    setShowsBlocker(false);
     form.clearErrors('root');
     dispatch(draftChanged({ step: next }));
   }
@@ -58,7 +58,7 @@ export function useOnboarding() {
 
   async function next() {
     const { name, fields } = STEPS[step];
-    if (name === 'photos' && queue.holdUp) return setHeldUp(true);
+    if (name === 'photos' && queue.uploadBlocker) return setShowsBlocker(true);
     if (step === STEPS.length - 1) return finish();
     if (await form.trigger(fields, { shouldFocus: true })) return goTo(step + 1);
     // The server flags an age under 18, which it would otherwise never hear of.
@@ -71,8 +71,8 @@ export function useOnboarding() {
     queue,
     step,
     saving,
-    photosLapsed: start.photosLapsed,
-    holdUp: heldUp ? queue.holdUp : undefined,
+    photosExpired: start.photosExpired,
+    uploadBlocker: showsBlocker ? queue.uploadBlocker : undefined,
     next,
     back: step > 0 && !saving ? () => goTo(step - 1) : undefined,
   };

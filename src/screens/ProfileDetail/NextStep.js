@@ -50,7 +50,7 @@ export function NextStep({ card: { userId, displayName, matchId, giftFromThemId 
       name={displayName}
       onGift={() => navigation.navigate('SendGift', { userId })}
       onSwipe={(action) => {
-        // The buttons stay under the thumb while the screen slides away.
+        // The buttons can still be pressed during the closing animation.
         if (!navigation.isFocused()) return;
         dispatch(decide({ userId, displayName }, action));
         navigation.goBack();

@@ -75,7 +75,7 @@ export function usePhotoUploads({ getValues, setValue }) {
     denied,
     problems: [...problems, ...uploads.flatMap(({ failure }) => failure ?? [])],
     /** Why the form cannot go on yet, if it cannot. */
-    holdUp: uploads.length > 0 ? waitingFor : undefined,
+    uploadBlocker: uploads.length > 0 ? waitingFor : undefined,
     pick,
     discard: (/** @type {Upload} */ { id }) => setUploads(without(id)),
     // To the end of the queue, so that it does not interrupt the upload under way.
