@@ -24,6 +24,24 @@ export function createDevice(member, urls, count) {
   const history = new Map();
   const remember = ({ seq, id, clientId, body }) => history.set(seq, { seq, id, clientId, body });
 
+  /** Each notice, as often as it was shown. */
+  const shownNotices = [];
+  let showing = Promise.resolve();
+
+  /** Unlike the app it remembers nothing, so a lost "seen" would show a notice twice. */
+  async function showUnseenNotices() {
+    let cursor = '';
+    do {
+      const page = await insist((client) => client.get(`/notices?limit=100&cursor=${cursor}`));
+      for (const notice of page.items.filter(({ seenAt }) => !seenAt)) {
+        shownNotices.push(notice);
+        count('notices shown');
+        await insist((client) => client.post(`/notices/${notice.id}/seen`));
+      }
+      cursor = page.nextCursor;
+    } while (cursor);
+  }
+
   function refresh() {
     refreshing ??= insist((client) => client.post('/auth/refresh', { refreshToken }))
       .then((tokens) => ({ accessToken, refreshToken } = tokens))
@@ -68,6 +86,9 @@ export function createDevice(member, urls, count) {
       nextUrl = undefined;
       socket.on('message:new', remember);
       for (const name of ['connect', EVENTS_MISSED]) socket.on(name, () => catchUp(matchId));
+      for (const name of ['connect', EVENTS_MISSED, 'notice:new']) {
+        socket.on(name, () => (showing = showing.then(showUnseenNotices)));
+      }
       const cause = await new Promise((end) =>
         socket.on('disconnect', end).on('connect_error', end),
       );
@@ -98,6 +119,7 @@ export function createDevice(member, urls, count) {
   return {
     id: member.id,
     history,
+    shownNotices,
     insist,
     stayConnected,
     send,

@@ -36,6 +36,7 @@ export async function checkOutcome({ acknowledged, chats, deployment, servers })
       assert.equal(balance, 30 * bought - 10 * given);
     }
   }
+  await checkNotices(rows, chats);
   await db.end();
 
   for (const url of acknowledged.photos) {
@@ -48,4 +49,25 @@ export async function checkOutcome({ acknowledged, chats, deployment, servers })
     assert.equal(/.*went wrong on our side.*/.exec(log)?.[0], undefined);
   }
   await deployment.command(['admin', 'audit']);
+}
+
+/** Each gift and each match made one notice, and its member's device showed it once. */
+async function checkNotices(rows, chats) {
+  const gifts = await rows('select id, recipient_id from gifts');
+  const matches = await rows('select id from matches');
+  const idsIn = (items, key) => items.map((item) => item[key]).sort();
+  const shownOf = (kind, devices) =>
+    devices.flatMap(({ shownNotices }) => shownNotices).filter((notice) => notice.kind === kind);
+  const devices = chats.flatMap(({ pair }) => pair);
+
+  await eventually('every notice is seen', async () => {
+    const unseen = await rows("select from notices where seen_at is null and kind <> 'message'");
+    return unseen.length === 0;
+  });
+  assert.deepEqual(idsIn(shownOf('match', devices), 'matchId'), idsIn(matches, 'id'));
+  for (const device of devices) {
+    const received = gifts.filter((gift) => gift.recipient_id === device.id);
+    assert.deepEqual(idsIn(shownOf('gift', [device]), 'giftId'), idsIn(received, 'id'));
+    assert.equal(new Set(idsIn(device.shownNotices, 'id')).size, device.shownNotices.length);
+  }
 }

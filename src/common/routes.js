@@ -24,6 +24,7 @@
  *   Causes: { charityId?: string } | undefined,
  *   Chat: { matchId: string },
  *   Notices: undefined,
+ *   Notifications: undefined,
  *   MatchMoment: { matchId: string },
  *   ProfilePreview: undefined,
  *   Report: { userId: string, displayName?: string, messageId?: string, reason?: import('./rules').ReportReason },

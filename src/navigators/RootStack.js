@@ -57,6 +57,7 @@ export function RootStack({ home, isModerator }) {
             getId={byMatch}
             options={{ animation: 'fade' }}
           />
+          <Stack.Screen name="Notifications" component={screens.NotificationsScreen} />
           <Stack.Screen name="Notices" component={screens.NoticesScreen} />
           <Stack.Screen name="Store" component={screens.StoreScreen} />
           <Stack.Screen name="Causes" component={screens.CausesScreen} />

@@ -25,6 +25,7 @@ export const linkingFrom = (home) => ({
       MatchMoment: 'matches/:matchId/new',
       ProfilePreview: 'me/preview',
       Notices: 'notices',
+      Notifications: 'settings/notifications',
       EditProfile: 'me/edit',
       Video: 'me/video',
       Verification: 'me/verification',

@@ -11,6 +11,7 @@ export { StoreScreen } from '../screens/Store/StoreScreen';
 export { CausesScreen } from '../screens/Causes/CausesScreen';
 export { ChatScreen } from '../screens/Chat/ChatScreen';
 export { NoticesScreen } from '../screens/Notices/NoticesScreen';
+export { NotificationsScreen } from '../screens/Settings/NotificationsScreen';
 export { MatchMomentScreen } from '../screens/MatchMoment/MatchMomentScreen';
 export { ReportScreen } from '../screens/Report/ReportScreen';
 export { ProfilePreviewScreen } from '../screens/ProfilePreview/ProfilePreviewScreen';

@@ -56,6 +56,10 @@ export const NoticesScreen = onDemand(
   'NoticesScreen',
   () => import('../screens/Notices/NoticesScreen'),
 );
+export const NotificationsScreen = onDemand(
+  'NotificationsScreen',
+  () => import('../screens/Settings/NotificationsScreen'),
+);
 export const MatchMomentScreen = onDemand(
   'MatchMomentScreen',
   () => import('../screens/MatchMoment/MatchMomentScreen'),

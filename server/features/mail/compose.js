@@ -29,7 +29,7 @@ export function composeMail(notices, { publicUrl, unsubscribeUrl }) {
     ...others.slice(0, MAX_ITEMS),
     leftOut > 0 && `And ${leftOut} more.\n${linkTo('/notices')}`,
     '-- \nGift Based Dating',
-    others.length > 0 && `Choose what we tell you about: ${linkTo('/settings')}`,
+    others.length > 0 && `Choose what we tell you about: ${linkTo('/settings/notifications')}`,
     others.length > 0 && `Unsubscribe: ${unsubscribeUrl}`,
   ];
   return {

@@ -12,9 +12,9 @@ const PAGES = {
     <p>You will still get sign-in codes, and news about the safety of your account.</p>
     <form method="post"><button>Unsubscribe</button></form>`,
   done: `<h1>You are unsubscribed</h1>
-    <p>You can turn e-mail back on in <a href="/settings">Settings</a>.</p>`,
+    <p>You can turn e-mail back on in <a href="/settings/notifications">Settings</a>.</p>`,
   invalid: `<h1>This link does not work</h1>
-    <p>It may have been cut short. You can turn e-mail off in <a href="/settings">Settings</a>.</p>`,
+    <p>It may have been cut short. You can turn e-mail off in <a href="/settings/notifications">Settings</a>.</p>`,
 };
 
 /**

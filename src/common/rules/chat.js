@@ -5,7 +5,7 @@ import { screenText } from './words/index.js';
 /** @import { Match } from './apiTypes.js' */
 
 export const REPLY_REMINDER_DAYS = 2;
-export const QUIET_CHAT_DAYS = 14;
+const QUIET_CHAT_DAYS = 14;
 export const CLOSED_CHAT_KEPT_DAYS = 90;
 
 /** What can be said on ending a chat. They are fixed, so that nobody gets a last unkind word. */

@@ -16,6 +16,7 @@ export const navigationStrings = {
     Causes: 'Causes',
     Chat: 'Chat',
     Notices: 'Notices',
+    Notifications: 'Notifications',
     MatchMoment: 'It’s a match',
     Report: 'Report',
     ProfilePreview: 'Preview',

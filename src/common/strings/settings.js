@@ -1,7 +1,7 @@
 export const settingsStrings = {
   signedInAs: (/** @type {string} */ email) => `Signed in as ${email}`,
   notifications: {
-    title: 'Notifications',
+    hint: 'Choose what reaches you by push and e-mail.',
     off: 'Notifications are off for this app, so you may miss a gift or a message.',
     turnOn: 'Turn on notifications',
   },

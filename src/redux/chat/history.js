@@ -17,8 +17,8 @@ export function withMessages(held, arrived) {
 }
 
 /**
- * Adds a page from the server, and lets go of older messages that do not join up with it.
- * Scrolling back fetches those again, so a hole is never shown.
+ * Adds a page from the server, and drops older messages that do not join up with it.
+ * Scrolling back fetches those again, so a gap is never shown.
  * @param {Message[]} held
  * @param {Message[]} page newest first
  */
@@ -42,6 +42,6 @@ export function withReceipt(held, { readerId, throughSeq, readAt }) {
 }
 
 /** @param {Message[]} held */
-export function hasHole(held) {
+export function hasGap(held) {
   return held.length > 0 && held[held.length - 1].seq - held[0].seq >= held.length;
 }

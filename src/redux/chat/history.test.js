@@ -1,4 +1,4 @@
-import { hasHole, withMessages, withPage, withReceipt } from './history';
+import { hasGap, withMessages, withPage, withReceipt } from './history';
 import { recentChats } from './slice';
 
 const message = (seq, fields) => ({ seq, senderId: 'me', readAt: null, ...fields });
@@ -19,12 +19,12 @@ test('an older copy does not make a read message unread', () => {
 test('a page keeps the older messages that join up with it, and anything newer', () => {
   const held = withPage([...range(1, 3), message(7)], range(4, 6).reverse());
   expect(seqs(held)).toEqual([1, 2, 3, 4, 5, 6, 7]);
-  expect(hasHole(held)).toBe(false);
+  expect(hasGap(held)).toBe(false);
 });
 
-test('a page lets go of older messages beyond a hole', () => {
+test('a page drops older messages beyond a gap', () => {
   const before = [...range(1, 3), message(9)];
-  expect(hasHole(before)).toBe(true);
+  expect(hasGap(before)).toBe(true);
   expect(seqs(withPage(before, range(7, 9).reverse()))).toEqual([7, 8, 9]);
 });
 

@@ -4,7 +4,7 @@ import { itemsOf } from '../paging';
 import { socketConnected } from '../realtime/events';
 import { refetchOn } from '../realtime/refetchOn';
 import { chatApi } from './chatApi';
-import { hasHole } from './history';
+import { hasGap } from './history';
 import { sendReads } from './markRead';
 import { isNewMessage } from './outbox';
 import { sendOutbox } from './sender';
@@ -23,7 +23,7 @@ export function listenToChat(listen) {
   listen({
     matcher: isNewMessage,
     effect({ payload: { matchId } }, { dispatch, getState }) {
-      if (!hasHole(selectMessages(getState(), matchId) ?? [])) return;
+      if (!hasGap(selectMessages(getState(), matchId) ?? [])) return;
       dispatch(api.util.invalidateTags([{ type: 'Messages', id: matchId }]));
     },
   });
@@ -35,7 +35,7 @@ export function listenToChat(listen) {
       const started = itemsOf(payload).filter(({ lastMessage }) => lastMessage);
       for (const { id, lastMessage } of started.slice(0, SAVED_CHATS)) {
         const held = selectMessages(getState(), id) ?? [];
-        if (held.at(-1)?.seq === lastMessage?.seq && !hasHole(held)) continue;
+        if (held.at(-1)?.seq === lastMessage?.seq && !hasGap(held)) continue;
         dispatch(chatApi.util.prefetch('getMessages', { matchId: id }, { force: true }));
       }
     },

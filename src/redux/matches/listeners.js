@@ -53,6 +53,13 @@ function keepListCurrent(listen) {
     },
   });
 
+  // Opening a chat fetches the person afresh.
+  listen({
+    matcher: getMatch.matchFulfilled,
+    effect: ({ payload: { id, profile } }, { dispatch }) =>
+      dispatch(rows.update(id, (match) => void (match.profile = profile))),
+  });
+
   listen({
     matcher: isRead,
     effect: ({ payload }, { dispatch }) =>

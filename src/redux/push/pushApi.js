@@ -7,7 +7,7 @@ import { pushAllowed, pushAsked } from './slice';
 /** @import { Mutation, Query } from '../api' */
 /** @import { Thunk } from '../types' */
 
-export const pushApi = api.injectEndpoints({
+const pushApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** @type {Query<NotificationSettings>} */
     getNotifications: build.query({

@@ -23,7 +23,7 @@ import { differenceInMinutes, isSameDay } from 'date-fns';
 const RUN_MINUTES = 5;
 
 /** @param {Message[]} messages */
-export const holdsBeginning = (messages) => (messages[0]?.seq ?? 1) === 1;
+export const startsAtFirstMessage = (messages) => (messages[0]?.seq ?? 1) === 1;
 
 /**
  * Lays a chat out, oldest first.
@@ -33,7 +33,7 @@ export const holdsBeginning = (messages) => (messages[0]?.seq ?? 1) === 1;
  * @returns {Row[]}
  */
 export function toRows(messages, unsent, theirId) {
-  const isWhole = holdsBeginning(messages);
+  const isWhole = startsAtFirstMessage(messages);
   const lastMine = messages.filter(({ senderId }) => senderId !== theirId).at(-1);
   /** @type {Omit<Bubble, 'type' | 'key' | 'startsDay' | 'endsRun'>[]} */
   const said = [

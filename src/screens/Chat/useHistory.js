@@ -6,7 +6,7 @@ import {
 } from '../../redux/chat/chatApi';
 import { chatLeft, selectMessages } from '../../redux/chat/slice';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { holdsBeginning } from './rows';
+import { startsAtFirstMessage } from './rows';
 
 /**
  * A chat's messages: what the device holds at once, then the newest page, then older ones on demand.
@@ -20,7 +20,7 @@ export function useHistory({ id: matchId, lastMessage }) {
   useEffect(() => () => void dispatch(chatLeft(matchId)), [dispatch, matchId]);
 
   const messages = useMemo(() => held ?? (lastMessage ? [lastMessage] : []), [held, lastMessage]);
-  const hasEarlier = !holdsBeginning(messages);
+  const hasEarlier = !startsAtFirstMessage(messages);
   const isFetching = newest.isFetching || older.isFetching;
 
   return {

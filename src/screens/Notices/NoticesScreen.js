@@ -26,7 +26,7 @@ export function NoticesScreen({ navigation }) {
         <IconButton
           icon="options-outline"
           label={strings.settings}
-          onPress={() => navigation.navigate('Settings')}
+          onPress={() => navigation.navigate('Notifications')}
         />
       }
       scroll={false}

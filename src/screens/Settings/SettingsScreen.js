@@ -7,7 +7,6 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/me/slice';
 import { Section } from '../shared/profile/Section';
 import { AccountSection } from './AccountSection';
-import { NotificationsSection } from './NotificationsSection';
 import { PoliciesSection } from './PoliciesSection';
 import { ProfileSwitch } from './ProfileSwitch';
 
@@ -18,7 +17,16 @@ export function SettingsScreen({ navigation }) {
   const hasProfile = useAppSelector((state) => selectProfile(state) !== null);
   return (
     <Screen title={titles.Settings}>
-      {hasProfile && <NotificationsSection />}
+      {hasProfile && (
+        <Card padded={false}>
+          <ListRow
+            icon="notifications-outline"
+            title={titles.Notifications}
+            subtitle={strings.notifications.hint}
+            onPress={() => navigation.navigate('Notifications')}
+          />
+        </Card>
+      )}
       {hasProfile && (
         <Section title={strings.safety}>
           <Card padded={false}>

@@ -19,6 +19,7 @@ async function openSettings(fields) {
 
 test('a notification switch is saved, and moves back when it cannot be', async () => {
   const member = await openSettings();
+  await press(/^Notifications/);
   await press('Messages', 'switch');
   await waitFor(async () =>
     expect(await member.call('GET', '/me/notifications')).toMatchObject({
@@ -36,6 +37,7 @@ test('a notification switch is saved, and moves back when it cannot be', async (
 test('refused notifications lead to the system’s settings', async () => {
   permissions.refuse('notifications');
   await openSettings();
+  await press(/^Notifications/);
   await press('Turn on notifications');
   await press('Open settings');
 

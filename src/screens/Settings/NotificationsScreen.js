@@ -1,9 +1,11 @@
 import { useEffect, useState } from 'react';
+import { navigationStrings } from '../../common/strings/navigation';
 import { noticesStrings } from '../../common/strings/notices';
 import { profileStrings } from '../../common/strings/profile';
 import { settingsStrings } from '../../common/strings/settings';
 import { Banner } from '../../components/feedback/Banner';
 import { SwitchRow } from '../../components/forms/SwitchRow';
+import { Screen } from '../../components/layout/Screen';
 import { selectIsForeground } from '../../redux/connection/slice';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import {
@@ -14,7 +16,6 @@ import {
 import { reportError } from '../../utils/device/crashReports';
 import { hasPushPermission, pushAvailable } from '../../utils/device/push';
 import { openSystemSettings } from '../../utils/device/systemSettings';
-import { Section } from '../shared/profile/Section';
 import { RowsCard } from './RowsCard';
 
 const strings = settingsStrings.notifications;
@@ -31,11 +32,11 @@ const KINDS = /** @type {const} */ ([
   { kind: 'mail', icon: 'mail-outline' },
 ]);
 
-export function NotificationsSection() {
-  const query = useGetNotificationsQuery();
+export function NotificationsScreen() {
+  const query = useGetNotificationsQuery(undefined, { refetchOnMountOrArgChange: true });
   const [change] = useSetNotificationsMutation();
   return (
-    <Section title={strings.title}>
+    <Screen title={navigationStrings.titles.Notifications}>
       {pushAvailable() && <PermissionBanner />}
       <RowsCard query={query}>
         {(settings) =>
@@ -51,7 +52,7 @@ export function NotificationsSection() {
           ))
         }
       </RowsCard>
-    </Section>
+    </Screen>
   );
 }
 
