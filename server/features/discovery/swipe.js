@@ -5,8 +5,8 @@ import { settleGiftBetween } from '../gifts/settle.js';
 import { createMatch } from '../matches/lifecycle.js';
 import { requireMatch } from '../matches/list.js';
 import { assertVisible, requireVisible, visibilityOf } from '../profiles/visibility.js';
-import { limitReached } from './allowances.js';
 import { lapsedBy } from './lapsedSwipes.js';
+import { limitReached } from './limitReached.js';
 
 /** @import { Match, NewSwipe } from '../../../src/common/rules/index.js' */
 /** @import { Context, Scope, Tx } from '../../platform/context.js' */

@@ -17,7 +17,23 @@ import { readPosition, wholeKmBetween } from '../places/position.js';
  * @returns {Promise<Map<string, Card>>} by user id
  */
 export async function loadCards(scope, viewerId, userIds) {
-  const { db, now } = scope;
+  const rows = await selectCards(scope, viewerId)
+    .select(['me.lat as myLat', 'me.lng as myLng', 'me.encryptedPosition'])
+    .where('them.userId', '=', anyOf(userIds))
+    .modifyEnd(PREPARED)
+    .execute();
+  if (!rows.length) return new Map();
+  const [{ myLat, myLng, encryptedPosition }] = rows;
+  const from = readPosition(scope, { lat: myLat, lng: myLng, encryptedPosition });
+  return new Map(rows.map((row) => [row.userId, toCard(scope, row, from)]));
+}
+
+/**
+ * The rows that `toCard` takes. The caller narrows `them` to the people it wants.
+ * @param {Scope} scope
+ * @param {string} viewerId
+ */
+export function selectCards({ db, now }, viewerId) {
   /** @type {RawBuilder<number>} */
   const age = sql`age_on(them.birth_date, ${utcDate(now)})`;
   /** @type {RawBuilder<boolean>} */
@@ -26,7 +42,7 @@ export async function loadCards(scope, viewerId, userIds) {
     where sender_id = me.user_id and recipient_id = them.user_id
       and status = 'sent' and expires_at > ${now}
   )`;
-  const rows = await db
+  return db
     .selectFrom(['profiles as me', 'profiles as them'])
     .select([
       'them.userId',
@@ -43,7 +59,7 @@ export async function loadCards(scope, viewerId, userIds) {
       'them.heightCm',
       'them.causeNotes',
       'them.favouriteCharityId',
-      'them.shownPhotoPaths as photoPaths',
+      'them.shownPhotoPaths',
       'them.shownPlaceholders',
       'them.approvedVideoPath',
       'them.verification',
@@ -52,42 +68,40 @@ export async function loadCards(scope, viewerId, userIds) {
       age.as('age'),
       giftPending.as('giftPending'),
     ])
-    .select(['me.lat as myLat', 'me.lng as myLng', 'me.encryptedPosition'])
-    .where('me.userId', '=', viewerId)
-    .where('them.userId', '=', anyOf(userIds))
-    .modifyEnd(PREPARED)
-    .execute();
+    .where('me.userId', '=', viewerId);
+}
 
-  if (!rows.length) return new Map();
-  const [{ myLat, myLng, encryptedPosition }] = rows;
-  const from = readPosition(scope, { lat: myLat, lng: myLng, encryptedPosition });
-
-  return new Map(
-    rows.map(
-      ({
-        photoPaths,
-        shownPlaceholders,
-        approvedVideoPath,
-        verification,
-        lat,
-        lng,
-        myLat: _myLat,
-        myLng: _myLng,
-        encryptedPosition: _encrypted,
-        ...card
-      }) => [
-        card.userId,
-        {
-          ...card,
-          distanceKm: wholeKmBetween(from, { lat, lng }),
-          verified: verification === 'verified',
-          photos: photoPaths.map((path, at) => ({
-            ...photoUrls(scope, path),
-            placeholder: shownPlaceholders[at] || undefined,
-          })),
-          videoUrl: approvedVideoPath && videoUrl(scope, approvedVideoPath),
-        },
-      ],
-    ),
-  );
+/**
+ * Each field is named, because the row also holds the member's cell, and events have no allow-list.
+ * @param {Scope} scope
+ * @param {import('kysely').InferResult<ReturnType<typeof selectCards>>[number]} row
+ * @param {import('../places/grid.js').Position} from the viewer's own position
+ * @returns {Card}
+ */
+export function toCard(scope, row, from) {
+  return {
+    userId: row.userId,
+    displayName: row.displayName,
+    age: row.age,
+    gender: row.gender,
+    bio: row.bio,
+    city: row.city,
+    causeIds: row.causeIds,
+    lookingFor: row.lookingFor,
+    children: row.children,
+    smoking: row.smoking,
+    drinking: row.drinking,
+    work: row.work,
+    heightCm: row.heightCm,
+    causeNotes: row.causeNotes,
+    favouriteCharityId: row.favouriteCharityId,
+    giftPending: row.giftPending,
+    distanceKm: wholeKmBetween(from, row),
+    verified: row.verification === 'verified',
+    photos: row.shownPhotoPaths.map((path, at) => {
+      const { url, thumbnailUrl } = photoUrls(scope, path);
+      return { url, thumbnailUrl, placeholder: row.shownPlaceholders[at] || undefined };
+    }),
+    videoUrl: row.approvedVideoPath && videoUrl(scope, row.approvedVideoPath),
+  };
 }

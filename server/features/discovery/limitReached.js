@@ -1,6 +1,4 @@
-import { sql } from 'kysely';
 import { HOUR, SECOND } from '../../platform/clock.js';
-import { PREPARED } from '../../platform/database/prepared.js';
 import { Refusal } from '../../platform/errors.js';
 
 /** @import { Scope } from '../../platform/context.js' */
@@ -25,21 +23,4 @@ export function limitReached({ now }, code, { perDay, renewsAt }) {
     message: MESSAGES[code](perDay.toLocaleString('en'), wait),
     retryAfterSeconds: Math.ceil(waitMs / SECOND),
   });
-}
-
-/**
- * Counts cards against a viewer's day, and refuses if none is left.
- * @param {Scope} scope
- * @param {string} viewerId
- * @param {{ wanted: number, perDay: number }} amounts
- * @returns {Promise<number>} how many may be shown
- */
-export async function allowCards(scope, viewerId, { wanted, perDay }) {
-  if (wanted === 0) return 0;
-  /** @type {import('kysely').RawBuilder<{ granted: number, renewsAt: Date }>} */
-  const use = sql`
-    select * from use_allowance(${viewerId}, 'cards', ${wanted}, ${perDay}, ${scope.now}) ${PREPARED}`;
-  const [{ granted, renewsAt }] = (await use.execute(scope.db)).rows;
-  if (granted === 0) throw limitReached(scope, 'card_limit', { perDay, renewsAt });
-  return granted;
 }
