@@ -1,6 +1,6 @@
-import { expect, expectAccessible, ok, test } from './fixtures.js';
+import { expect, expectAccessible, ok, signIn, test } from './fixtures.js';
 import { pressKey } from './steps/keyboard.js';
-import { button } from './steps/signUp.js';
+import { button, signUp } from './steps/signUp.js';
 
 async function match(one, other) {
   await ok(one.post('/swipes', { targetId: other.id, action: 'like' }));
@@ -19,6 +19,7 @@ const SCREENS = {
   '/people/STRANGER/report': 'Send report',
   '/matches/MATCH': 'Chat options',
   '/matches/MATCH/new': 'Say hello',
+  '/matches/MATCH/date': 'Propose this date',
   '/store': 'Add credits',
   '/causes': 'All charities',
   '/me/edit': 'Save changes',
@@ -56,6 +57,25 @@ test('every screen opens from its address, is accessible, and survives a reload'
       await expect(page).toHaveURL(path);
     });
   }
+});
+
+test('a link survives sign-in, and a reload on the way', async ({ member, open }) => {
+  const [ada, bo] = [await member(), await member({ displayName: 'Bo' })];
+  const path = `/matches/${(await match(ada, bo)).id}`;
+  const page = await open(undefined, { path });
+  await expect(page).toHaveURL('/welcome');
+  await page.reload();
+  await signIn(page, ada.email);
+  await expect(button(page, 'Chat options')).toBeVisible();
+  await expect(page).toHaveURL(path);
+  await button(page, 'Back').click();
+  await expect(page.getByRole('tab', { name: /Matches/ })).toBeVisible();
+});
+
+test('a link survives onboarding', async ({ open, town }) => {
+  const page = await open(undefined, { path: '/causes' });
+  await signUp(page, { place: town, landsOn: '/causes' });
+  await expect(landmark(page, 'All charities')).toBeVisible();
 });
 
 test('the browser’s back and forward retrace tabs and screens', async ({ member, open }) => {

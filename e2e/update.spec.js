@@ -69,6 +69,7 @@ for (const [what, pick] of [
     for (const path of [
       ...chats,
       `${chats[0]}/new`,
+      `${chats[0]}/date`,
       `/people/${userId}`,
       `/people/${userId}/gift`,
       '/causes',

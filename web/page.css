@@ -57,7 +57,7 @@ input {
   accent-color: var(--focus);
 }
 
-input[type='date'] {
+input[type^='date'] {
   font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
 }
 

@@ -61,7 +61,7 @@ export async function signUp(page, details) {
   await (place.city ? chooseCity(page, place.city) : shareLocation(page, place));
   await page.getByRole('checkbox', { name: /^I agree/ }).click();
   await leaveStep('Start meeting people');
-  await expect(page).toHaveURL(/\/discover$/);
+  await expect(page).toHaveURL(details.landsOn ?? /\/discover$/);
   return { email };
 }
 

@@ -11,6 +11,8 @@ import { chatRoutes } from './chat/routes.js';
 import { creditRoutes } from './credits/routes.js';
 import { unlistAbsentMembers } from './discovery/absence.js';
 import { alertToNewPeople } from './discovery/alerts.js';
+import { dateJobs } from './dates/jobs.js';
+import { dateRoutes } from './dates/routes.js';
 import { clearLapsedSwipes } from './discovery/lapsedSwipes.js';
 import { discoveryRoutes } from './discovery/routes.js';
 import { expireGifts, warnOfExpiringGifts } from './gifts/jobs.js';
@@ -60,6 +62,7 @@ export const ROUTES = [
   giftRoutes,
   matchRoutes,
   chatRoutes,
+  dateRoutes,
   creditRoutes,
   purchaseRoutes,
   charityRoutes,
@@ -75,6 +78,7 @@ export const JOBS = [
   warnOfExpiringGifts,
   forgetOldSignIns,
   endExpiredReviews,
+  ...dateJobs,
   forgetOldNonces,
   forgetOldOutcomes,
   revokeAppleTokens,

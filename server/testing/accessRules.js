@@ -1,5 +1,6 @@
 // Who may do what, for access.test.js. Each route and socket event needs an entry here.
 import { randomUUID } from 'node:crypto';
+import { askAboutDate, planDate } from './dates.js';
 import { SHORT_CLIP } from './reviews.js';
 import { PROFILE, SMALL_PHOTO, ok } from './server.js';
 
@@ -36,6 +37,19 @@ const onOwner =
   (fields) =>
   ({ owner }) => ({ body: { targetId: owner.id, ...fields } });
 const theChat = ({ caller, owner }) => ({ id: (caller.match ?? owner.match).id });
+const theDate =
+  (status, { sendsTerms } = {}) =>
+  async (cast) => {
+    const { server, owner, partner } = cast;
+    const terms = await planDate(server, [owner, partner], owner.match, status);
+    return { ...theChat(cast), body: sendsTerms && terms };
+  };
+const theCheckIn =
+  (body) =>
+  async ({ server, owner, partner }) => ({
+    id: await askAboutDate(server, [owner, partner], owner.match),
+    body,
+  });
 const theGift = ({ owner }) => ({ id: owner.waitingGift.id });
 const aReport = async ({ owner, partner, review }) => ({
   queue: 'reports',
@@ -149,6 +163,18 @@ export const ROUTE_RULES = {
   'GET /matches': [members(200)],
   'GET /matches/{id}': [thePair(200), theChat],
   'GET /matches/{id}/messages': [thePair(200), theChat],
+  'GET /matches/{id}/date': [thePair(200), theDate('proposed')],
+  'PUT /matches/{id}/date': [thePair(200), theDate('proposed', { sendsTerms: true })],
+  'POST /matches/{id}/date/accept': [thePair(200), theDate('agreed')],
+  'DELETE /matches/{id}/date': [thePair(204), theChat],
+  'GET /matches/{id}/date.ics': [thePair(200), theDate('agreed')],
+  'GET /matches/{id}/date/overview': [thePair(200), theChat],
+  'POST /matches/{id}/date/suggestion/seen': [thePair(204), theChat],
+  'GET /date-check-ins/{id}': [members(404, { owner: 200 }), theCheckIn()],
+  'PUT /date-check-ins/{id}': [
+    members(404, { owner: 200 }),
+    theCheckIn({ met: true, feltSafe: true }),
+  ],
   // The partner goes first, which leaves the owner nothing to end.
   'DELETE /matches/{id}': [members(404, { partner: 204 }), theChat],
 

@@ -20,7 +20,8 @@ export function createClient(baseUrl, accessToken) {
     });
     const bytes = Buffer.from(await response.arrayBuffer());
     const isZip = response.headers.get('content-type') === 'application/zip';
-    const answer = isZip ? bytes : String(bytes) && JSON.parse(bytes);
+    const isText = !bytes.length || response.headers.get('content-type').startsWith('text/');
+    const answer = isZip ? bytes : (isText ? String : JSON.parse)(bytes);
     return { status: response.status, body: answer, headers: response.headers };
   }
 

@@ -25,6 +25,8 @@
  *   Chat: { matchId: string },
  *   Notices: undefined,
  *   Notifications: undefined,
+ *   PlanDate: { matchId: string },
+ *   DateCheckIn: { checkInId: string },
  *   MatchMoment: { matchId: string },
  *   ProfilePreview: undefined,
  *   Report: { userId: string, displayName?: string, messageId?: string, reason?: import('./rules').ReportReason },

@@ -22,6 +22,7 @@ import { AccountLoading } from './AccountLoading';
 import { linkingFrom } from './linking';
 import { RootStack } from './RootStack';
 import { useMatchNews } from './useMatchNews';
+import { usePendingLink } from './usePendingLink';
 import { usePushTaps } from './usePushTaps';
 
 /** @import { NavigationContainerRefWithCurrent } from '@react-navigation/native' */
@@ -53,6 +54,7 @@ function Routes({ home }) {
   const [ready, setReady] = useState(false);
   usePushTaps(navigation, { ready, hasProfile: home === 'Tabs' });
   useMatchNews(navigation);
+  usePendingLink(navigation, { ready, home });
   const linking = useMemo(() => linkingFrom(home), [home]);
   const theme = useMemo(() => {
     const { accent, background, border, text } = colors;

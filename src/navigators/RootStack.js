@@ -51,6 +51,12 @@ export function RootStack({ home, isModerator }) {
           <Stack.Screen name="SendGift" component={screens.SendGiftScreen} getId={byUser} />
           <Stack.Screen name="Report" component={screens.ReportScreen} getId={byUser} />
           <Stack.Screen name="Chat" component={screens.ChatScreen} getId={byMatch} />
+          <Stack.Screen name="PlanDate" component={screens.PlanDateScreen} getId={byMatch} />
+          <Stack.Screen
+            name="DateCheckIn"
+            component={screens.DateCheckInScreen}
+            getId={({ params }) => params.checkInId}
+          />
           <Stack.Screen
             name="MatchMoment"
             component={screens.MatchMomentScreen}

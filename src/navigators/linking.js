@@ -22,6 +22,8 @@ export const linkingFrom = (home) => ({
       Store: 'store',
       Causes: 'causes/:charityId?',
       Chat: 'matches/:matchId',
+      PlanDate: 'matches/:matchId/date',
+      DateCheckIn: 'dates/:checkInId',
       MatchMoment: 'matches/:matchId/new',
       ProfilePreview: 'me/preview',
       Notices: 'notices',

@@ -12,6 +12,8 @@ export { CausesScreen } from '../screens/Causes/CausesScreen';
 export { ChatScreen } from '../screens/Chat/ChatScreen';
 export { NoticesScreen } from '../screens/Notices/NoticesScreen';
 export { NotificationsScreen } from '../screens/Settings/NotificationsScreen';
+export { PlanDateScreen } from '../screens/PlanDate/PlanDateScreen';
+export { DateCheckInScreen } from '../screens/DateCheckIn/DateCheckInScreen';
 export { MatchMomentScreen } from '../screens/MatchMoment/MatchMomentScreen';
 export { ReportScreen } from '../screens/Report/ReportScreen';
 export { ProfilePreviewScreen } from '../screens/ProfilePreview/ProfilePreviewScreen';

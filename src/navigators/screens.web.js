@@ -60,6 +60,14 @@ export const NotificationsScreen = onDemand(
   'NotificationsScreen',
   () => import('../screens/Settings/NotificationsScreen'),
 );
+export const PlanDateScreen = onDemand(
+  'PlanDateScreen',
+  () => import('../screens/PlanDate/PlanDateScreen'),
+);
+export const DateCheckInScreen = onDemand(
+  'DateCheckInScreen',
+  () => import('../screens/DateCheckIn/DateCheckInScreen'),
+);
 export const MatchMomentScreen = onDemand(
   'MatchMomentScreen',
   () => import('../screens/MatchMoment/MatchMomentScreen'),

@@ -44,6 +44,7 @@ export const TAGS = /** @type {const} */ ([
   'Blocks',
   'Charities',
   'Credits',
+  'Dates',
   'DemoInbox',
   'Discover',
   'Gifts',

@@ -1,6 +1,7 @@
 import { listenToChat } from './chat/listeners';
 import { listenToConnection } from './connection/listeners';
 import { listenToPurchases } from './credits/listeners';
+import { listenToDates } from './dates/listeners';
 import { listenToGifts } from './gifts/listeners';
 import { listenToMatches } from './matches/listeners';
 import { listenToDeck } from './discover/deckListeners';
@@ -26,6 +27,7 @@ export const LISTENERS = [
   listenToGifts,
   listenToMatches,
   listenToChat,
+  listenToDates,
   listenToPurchases,
   listenToNotices,
   listenToPush,

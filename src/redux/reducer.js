@@ -7,6 +7,7 @@ import { chatsSlice } from './chat/slice';
 import { outdatedSlice } from './config/slice';
 import { connectionSlice } from './connection/slice';
 import { purchasesSlice } from './credits/slice';
+import { pinnedDateSlice } from './dates/slice';
 import { matchesSlice } from './matches/slice';
 import { deckSlice } from './discover/deckSlice';
 import { likeLimitSlice } from './discover/likeLimitSlice';
@@ -41,6 +42,7 @@ const combined = combineSlices(
   badgesSlice,
   noticesSlice,
   matchesSlice,
+  pinnedDateSlice,
   purchasesSlice,
   moderationSlice,
   profileDraftSlice,

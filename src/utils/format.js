@@ -57,3 +57,22 @@ export function formatDuration(seconds) {
 export function toCalendarDate(date) {
   return lightFormat(date, 'yyyy-MM-dd');
 }
+
+/** @param {Date} date its local day and time, as a date and time input holds them */
+export function toLocalDateTime(date) {
+  return lightFormat(date, "yyyy-MM-dd'T'HH:mm");
+}
+
+/**
+ * @param {string | Date} time shown as "Sat, Mar 4, 7:30 PM", in the device's time zone
+ * @param {{ withZone?: boolean }} [options]
+ */
+export function formatAppointment(time, { withZone } = {}) {
+  return intlFormat(time, {
+    weekday: 'short',
+    ...DAY_AND_MONTH,
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZoneName: withZone ? 'short' : undefined,
+  });
+}

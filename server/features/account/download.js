@@ -112,6 +112,13 @@ function listsOf(scope, userId) {
     ),
     matches: own('match_sides', 'user_id', 'id', 'id, other_id, origin, status, created_at'),
     messages,
+    datesProposed: own(
+      'date_plans',
+      'proposed_by',
+      'match_id',
+      'match_id, place, starts_at, status',
+    ),
+    dateCheckIns: own('date_check_ins', 'user_id', 'id', 'other_id, starts_at, met, felt_safe'),
     credits: own('credit_ledger', 'user_id', 'id', 'delta, kind, gift_id, created_at'),
     purchases: own('store_purchases', 'user_id', 'id', 'id, credits, refunded_share, granted_at'),
     notices: own('notices', 'user_id', 'seq', 'kind, details, created_at, seen_at'),

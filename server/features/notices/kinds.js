@@ -1,5 +1,6 @@
 import { CHAT_NOTICES } from '../chat/noticeKinds.js';
 import { DISCOVERY_NOTICES } from '../discovery/noticeKinds.js';
+import { DATE_NOTICES } from '../dates/noticeKinds.js';
 import { GIFT_NOTICES } from '../gifts/noticeKinds.js';
 import { MATCH_NOTICES } from '../matches/noticeKinds.js';
 import { REVIEW_NOTICES } from '../videos/noticeKinds.js';
@@ -8,6 +9,7 @@ import { REVIEW_NOTICES } from '../videos/noticeKinds.js';
 export const KINDS = {
   ...CHAT_NOTICES,
   ...DISCOVERY_NOTICES,
+  ...DATE_NOTICES,
   ...GIFT_NOTICES,
   ...MATCH_NOTICES,
   ...REVIEW_NOTICES,

@@ -9,6 +9,7 @@ import { SHORT_CLIP, reviewing } from '../reviews.js';
 import { PROFILE, SMALL_PHOTO, ok } from '../server.js';
 import { startServerWithStores } from '../stores/index.js';
 import { clip } from '../videos.js';
+import { askAboutDate, planDate } from '../dates.js';
 
 const RATES = [
   'MEMBER_REQUESTS_PER_MINUTE',
@@ -88,6 +89,12 @@ export async function startWorld() {
     return { queue, id: item.id, remove: queue === 'reports' ? { bio: true } : undefined };
   }
 
+  const newDate = () => planDate(server, [ada, ben], match, 'agreed');
+  const newCheckIn = async () => ({
+    id: await askAboutDate(server, [ada, ben], match),
+    ...{ met: true, feltSafe: true },
+  });
+
   /** What an operation needs beyond the common values. A success may use it up. */
   const special = {
     'POST /api/auth/email': () => ({ email: newEmail() }),
@@ -128,6 +135,12 @@ export async function startWorld() {
     'GET /api/gifts/{id}': newGift,
     'POST /api/gifts/{id}/accept': newGift,
     'POST /api/gifts/{id}/decline': newGift,
+    'GET /api/matches/{id}/date': newDate,
+    'PUT /api/matches/{id}/date': newDate,
+    'POST /api/matches/{id}/date/accept': newDate,
+    'GET /api/matches/{id}/date.ics': newDate,
+    'GET /api/date-check-ins/{id}': newCheckIn,
+    'PUT /api/date-check-ins/{id}': newCheckIn,
     'DELETE /api/matches/{id}': async () => ({ id: (await server.match(ada, await member())).id }),
     'POST /api/purchases': async () => (await inTurn(apple, play).sell(ada.id)).claim,
     'POST /api/store-notifications/apple': async () =>

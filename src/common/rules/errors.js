@@ -25,6 +25,8 @@ export const ERRORS = /** @type {const} */ ({
   wrong_account: [409, 'This purchase belongs to another account.'],
   pose_expired: [409, 'That pose has expired. Get a new one and record again.'],
   already_decided: [409, 'This item has already been decided.'],
+  date_changed: [409, 'The plan has just changed. Have another look.'],
+  own_proposal: [409, 'Only the other person can accept your proposal.'],
   request_repeated: [409, 'A request with this key has already been received.'],
   too_large: [413, 'That is too large.'],
   unsupported_type: [415, 'That content type is not supported.'],

@@ -10,6 +10,7 @@
  *   'match:new': Match,
  *   'match:closed': { matchId: string },
  *   'match:restored': { matchId: string },
+ *   'date:updated': { matchId: string },
  *   'notice:new': Notice,
  *   'notice:seen': { id: string, seenAt: string },
  *   'me:changed': {},

@@ -3,6 +3,7 @@ export * from './age.js';
 export * from './apiTypes.js';
 export * from './causes.js';
 export * from './chat.js';
+export * from './dates.js';
 export * from './errors.js';
 export * from './events.js';
 export * from './gifts.js';

@@ -17,6 +17,8 @@ export const navigationStrings = {
     Chat: 'Chat',
     Notices: 'Notices',
     Notifications: 'Notifications',
+    PlanDate: 'Plan a date',
+    DateCheckIn: 'How did it go?',
     MatchMoment: 'It’s a match',
     Report: 'Report',
     ProfilePreview: 'Preview',

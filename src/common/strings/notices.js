@@ -1,3 +1,4 @@
+import { dateNoticeText } from './dates';
 import { inSentence } from './inSentence';
 import { AWAY_DAYS } from '../rules';
 
@@ -33,6 +34,8 @@ const noticeWords = {
   someone_new: { icon: 'compass-outline', text: () => 'Someone new nearby fits your filters.' },
 
   gift: { icon: 'gift-outline', text: (_, name) => `${name} sent you a gift.` },
+
+  date: { icon: 'calendar-outline', text: ({ event }, name) => dateNoticeText[event](name) },
 
   review: {
     icon: 'shield-checkmark-outline',

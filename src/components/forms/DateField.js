@@ -1,26 +1,47 @@
+import { parseISO } from 'date-fns';
 import { useState } from 'react';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import { calendarDate } from '../../common/rules';
 import { commonStrings } from '../../common/strings/common';
 import { useTheme } from '../../common/theme';
-import { formatDate, toCalendarDate } from '../../utils/format';
+import { formatAppointment, formatDate, toCalendarDate, toLocalDateTime } from '../../utils/format';
 import { Field, useFieldStyles } from './Field';
 import { Text } from '../basics/Text';
 import { Touchable } from '../buttons/Touchable';
 
+const KINDS = /** @type {const} */ ({
+  birthDate: {
+    mode: 'date',
+    today: 'maximumDate',
+    read: calendarDate,
+    write: toCalendarDate,
+    show: formatDate,
+  },
+  appointment: {
+    mode: 'datetime',
+    today: 'minimumDate',
+    read: parseISO,
+    write: toLocalDateTime,
+    show: formatAppointment,
+  },
+});
+
 /**
- * A calendar date up to today, as `YYYY-MM-DD`, or an empty string before one is chosen.
+ * A birth date is a day up to today, as `YYYY-MM-DD`. An appointment is a local time to come, as
+ * `YYYY-MM-DDTHH:mm`. Either is an empty string before one is chosen.
  * @param {import('./Field').FieldText & {
+ *   kind?: keyof typeof KINDS,
  *   value: string,
  *   onChange: (value: string) => void,
  *   startAt?: string,
  * }} props `startAt` is where the picker opens while there is no value
  */
-export function DateField({ value, onChange, startAt, ...text }) {
+export function DateField({ kind = 'birthDate', value, onChange, startAt, ...text }) {
   const { dark } = useTheme();
   const field = useFieldStyles();
   const [open, setOpen] = useState(false);
-  const shown = value ? formatDate(calendarDate(value)) : commonStrings.chooseDate;
+  const { mode, today, read, write, show } = KINDS[kind];
+  const shown = value ? show(read(value)) : commonStrings.chooseDate;
 
   return (
     <Field {...text}>
@@ -34,15 +55,15 @@ export function DateField({ value, onChange, startAt, ...text }) {
       </Touchable>
       <DateTimePickerModal
         isVisible={open}
-        mode="date"
+        mode={mode}
         display="spinner"
         isDarkModeEnabled={dark}
-        date={calendarDate(value || startAt || toCalendarDate(new Date()))}
-        maximumDate={new Date()}
+        date={read(value || startAt || write(new Date()))}
+        {...{ [today]: new Date() }}
         onCancel={() => setOpen(false)}
         onConfirm={(date) => {
           setOpen(false);
-          onChange(toCalendarDate(date));
+          onChange(write(date));
         }}
       />
     </Field>

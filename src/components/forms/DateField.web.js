@@ -1,21 +1,24 @@
 import { useId } from 'react';
 import { useTheme } from '../../common/theme';
-import { toCalendarDate } from '../../utils/format';
+import { toCalendarDate, toLocalDateTime } from '../../utils/format';
 import { Field } from './Field';
 
 /** @type {typeof import('./DateField').DateField} */
-export const DateField = ({ value, onChange, label, hint, error }) => {
+export const DateField = ({ kind = 'birthDate', value, onChange, label, hint, error }) => {
   const { colors, radius, size, space, type } = useTheme();
   const noteId = useId();
+  const range =
+    kind === 'birthDate'
+      ? { type: 'date', max: toCalendarDate(new Date()) }
+      : { type: 'datetime-local', min: toLocalDateTime(new Date()) };
   return (
     <Field label={label} hint={hint} error={error} noteId={noteId}>
       <input
-        type="date"
+        {...range}
         aria-label={label}
         aria-invalid={Boolean(error)}
         aria-describedby={error || hint ? noteId : undefined}
         value={value}
-        max={toCalendarDate(new Date())}
         onChange={(event) => onChange(event.target.value)}
         style={{
           boxSizing: 'border-box',

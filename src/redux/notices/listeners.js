@@ -2,6 +2,7 @@ import { describeNotice, noticesStrings } from '../../common/strings/notices';
 import { watchAttention } from '../../utils/device/attention';
 import { isTemporary } from '../../utils/network/errors';
 import { selectIsSocketConnected } from '../connection/slice';
+import { selectIsPinned } from '../dates/slice';
 import { selectNewMatch } from '../discover/matchNewsSlice';
 import { listRows } from '../listRows';
 import { serverEvent, socketConnected } from '../realtime/events';
@@ -76,7 +77,8 @@ function announce(listen) {
       const notice = news[news.length - 1];
       // A mutual like that arrives live has a screen of its own.
       const isTold = notice.kind === 'match' && selectNewMatch(getState(), notice.matchId);
-      if (!isTold) dispatch(toastShown(describeNotice(notice).text));
+      if (!isTold && !selectIsPinned(getState(), notice))
+        dispatch(toastShown(describeNotice(notice).text));
       dispatch(noticesShown([notice.id]));
     },
   });

@@ -19,6 +19,7 @@ export const serverEvent = {
   'match:new': createAction('server/match:new'),
   'match:closed': createAction('server/match:closed'),
   'match:restored': createAction('server/match:restored'),
+  'date:updated': createAction('server/date:updated'),
   'notice:new': createAction('server/notice:new'),
   'notice:seen': createAction('server/notice:seen'),
   'me:changed': createAction('server/me:changed'),

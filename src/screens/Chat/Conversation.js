@@ -8,6 +8,8 @@ import { Screen } from '../../components/layout/Screen';
 import { Text } from '../../components/basics/Text';
 import { Touchable } from '../../components/buttons/Touchable';
 import { VerifiedBadge } from '../../components/people/VerifiedBadge';
+import { PinnedDate } from '../shared/dates/PinnedDate';
+import { PlanDateButton } from '../shared/dates/PlanDateButton';
 import { ChatMenu } from './ChatMenu';
 import { MessageList } from './MessageList';
 import { SendBox } from './SendBox';
@@ -37,11 +39,17 @@ export function Conversation({ match, onLeft }) {
   return (
     <Screen
       title={person}
-      actions={<ChatMenu match={match} onLeft={onLeft} />}
+      actions={
+        <>
+          <PlanDateButton matchId={match.id} />
+          <ChatMenu match={match} onLeft={onLeft} />
+        </>
+      }
       scroll={false}
       padded={false}
       footer={<SendBox ref={sendBox} matchId={match.id} />}
     >
+      <PinnedDate match={match} />
       <MessageList match={match} onOpener={fillSendBox} />
     </Screen>
   );
