@@ -9,6 +9,7 @@ import { encryptOldPositions } from './features/places/encryptOldPositions.js';
 import { importCities } from './features/places/importCities.js';
 import { recordRequestOutcomes } from './features/requests/hooks.js';
 import { SQL_FILES } from './features/sqlFiles.js';
+import { createVideoConverter } from './features/videos/conversion/converter.js';
 import { createContext } from './platform/context.js';
 import { claimDatabase, migrate } from './platform/database/migrate.js';
 import { SetupError } from './platform/errors.js';
@@ -56,7 +57,8 @@ export async function buildApp(parts) {
           oldestInQueues: () => oldestInQueues(context.scope()),
         });
   const publicUrl = () => context.config.PUBLIC_URL ?? http.listeningOrigin;
-  const jobs = createJobRunner(context, [...JOBS, ...noticeJobs(publicUrl)]);
+  const converter = createVideoConverter(context);
+  const jobs = createJobRunner(context, [...JOBS, ...converter.jobs, ...noticeJobs(publicUrl)]);
 
   /**
    * Routes added here need a signed-in member unless their schema says otherwise.
@@ -94,7 +96,7 @@ export async function buildApp(parts) {
     },
     async close() {
       metrics?.close();
-      await Promise.all([realtime.close(), http.close(), jobs.stop()]);
+      await Promise.all([realtime.close(), http.close(), jobs.stop(), converter.close()]);
     },
   };
 }

@@ -18,6 +18,7 @@ export const COLUMN_TYPES = {
   'profiles.smoking': 'OptionalDetails["smoking"]',
   'profiles.seeking_genders': 'Gender[]',
   'reports.evidence': 'Evidence | null',
+  'video_conversions.facts': 'VideoFacts',
 };
 
 const RULES = '../../../src/common/rules/index.js';
@@ -34,4 +35,5 @@ export const TYPE_IMPORTS = {
   LedgerEntry: RULES,
   OptionalDetails: RULES,
   StoredKind: '../../features/notices/kinds.js',
+  VideoFacts: '../../adapters/types.js',
 };

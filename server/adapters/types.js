@@ -57,13 +57,17 @@
  * @property {number} width
  * @property {number} height
  * @property {number} bitsPerSecond
+ * @property {number} frameRate
+ * @property {number} skippableShare of its frames, which no other frame needs; 0 if unknown
  * @property {'hlg' | 'pq' | null} hdr
  * @property {boolean} isPlain stored upright, with no trimmed-off frames still inside
  */
 
 /**
- * Writes a local video file as members are served it, without its tags.
- * @typedef {{ prepare: (source: string, target: string, facts: VideoFacts) => Promise<void> }} Transcoder
+ * @typedef {object} Transcoder
+ * @property {(source: string, facts: VideoFacts) => Promise<void>} [check] quickly refuses a local file that cannot be decoded
+ * @property {(source: string, target: string, facts: VideoFacts, signal?: AbortSignal) => Promise<void>} prepare
+ *   writes it as members are served it, without its tags
  */
 
 /**

@@ -26,6 +26,7 @@ import { createRateLimits } from './rateLimits.js';
  * @property {{ userId: string, sessionId?: string }} signedOut on every device, without a session
  * @property {{ userId: string, lat: number, lng: number }} placed a profile was made or moved
  * @property {{ paths: string[] }} mediaRemoved
+ * @property {{ queue: 'short' | 'long' }} videoQueued
  */
 
 /**

@@ -18,9 +18,17 @@ export async function reviewing(server) {
   const decide = (queue, item, verdict, body, by = moderator) =>
     by.post(`/moderation/${queue}/${item.id}/${verdict}`, body);
 
+  /** Waits for the videos that are being converted. */
+  const converted = () =>
+    Promise.all(
+      server.app.jobs.all.filter(({ name }) => name.startsWith('convert')).map((job) => job.run()),
+    );
+
   async function askToVerify(member) {
     const pose = await ok(member.post('/me/verification/pose'));
-    return { ...pose, ...(await ok(member.upload('/me/verification', SHORT_CLIP))) };
+    const request = await ok(member.upload('/me/verification', SHORT_CLIP));
+    await converted();
+    return { ...pose, ...request };
   }
 
   /** Every item of a queue, in order. */
@@ -40,11 +48,13 @@ export async function reviewing(server) {
     makeModerator,
     decide,
     askToVerify,
+    converted,
     queue,
     itemOf: async (name, { id }) => (await queue(name)).find((item) => item.id === id),
     verify: async (member) => ok(decide('verifications', await askToVerify(member), 'approve')),
     async approvedVideo(member, contents = SHORT_CLIP) {
       const video = await ok(member.upload('/me/video', contents));
+      await converted();
       await ok(decide('videos', video, 'approve'));
       return video;
     },

@@ -1,9 +1,21 @@
-import { FilePathSource, Input, LogLevel, Logging, MATROSKA, MP4, QTFF, WEBM } from 'mediabunny';
+import {
+  EncodedPacketSink,
+  FilePathSource,
+  Input,
+  LogLevel,
+  Logging,
+  MATROSKA,
+  MP4,
+  QTFF,
+  WEBM,
+} from 'mediabunny';
 import { isCutOff } from './isCutOff.js';
 
 /** @import { VideoFacts } from '../../adapters/types.js' */
 
-// Its remarks on a damaged file would be lines of plain text in the JSON log.
+const SAMPLED_FRAMES = 120;
+
+// Its warnings about a damaged file would be lines of plain text in the JSON log.
 Logging.level = LogLevel.Silent;
 
 /**
@@ -24,7 +36,7 @@ export default async function inspectVideo(filePath) {
 
     const [picture] = await input.getVideoTracks();
     const tracks = [picture, ...(await input.getAudioTracks()).slice(0, 1)];
-    const { packetCount, averageBitrate } = await picture.computePacketStats();
+    const { packetCount, averageBitrate, averagePacketRate } = await picture.computePacketStats();
     if (!packetCount) throw new Error('The video has no frames');
     const start = Math.max(0, await input.getFirstTimestamp(tracks));
     const transfer = String((await picture.getColorSpace()).transfer);
@@ -35,10 +47,40 @@ export default async function inspectVideo(filePath) {
       width: await picture.getCodedWidth(),
       height: await picture.getCodedHeight(),
       bitsPerSecond: averageBitrate,
+      frameRate: Number.isFinite(averagePacketRate) ? averagePacketRate : 0,
+      skippableShare: await skippableShare(picture),
       hdr: transfer === 'hlg' || transfer === 'pq' ? transfer : null,
       isPlain: (await picture.getRotation()) === 0 && (await picture.getFirstTimestamp()) >= 0,
     };
   } finally {
     input.dispose();
   }
+}
+
+/**
+ * The share of an HEVC video's first frames that no other frame refers to.
+ * @param {import('mediabunny').InputVideoTrack} picture
+ */
+async function skippableShare(picture) {
+  if ((await picture.getCodec()) !== 'hevc') return 0;
+  let [frames, skippable] = [0, 0];
+  for await (const { data } of new EncodedPacketSink(picture).packets()) {
+    if (isSkippable(Buffer.from(data.buffer, data.byteOffset, data.length))) skippable += 1;
+    frames += 1;
+    if (frames === SAMPLED_FRAMES) break;
+  }
+  return frames && skippable / frames;
+}
+
+/**
+ * A frame is a list of NAL units, each after its length. Types below 32 hold the picture, and the
+ * even ones up to 14 are not referred to.
+ * @param {Buffer} frame
+ */
+function isSkippable(frame) {
+  for (let at = 0; at + 4 < frame.length; at += 4 + frame.readUInt32BE(at)) {
+    const type = frame[at + 4] >> 1;
+    if (type < 32) return type <= 14 && type % 2 === 0;
+  }
+  return false;
 }

@@ -6,6 +6,9 @@ import { anyOf } from '../../platform/database/sql.js';
 /** @import { Context, Scope } from '../../platform/context.js' */
 /** @import { Media } from '../../platform/database/tables.js' */
 
+/** A video as it was uploaded. It is never served, and is erased once it is converted. */
+export const ORIGINAL = 'original';
+
 /**
  * The files that each kind of upload is stored as, the main one first.
  * @type {Record<Media['kind'], string[]>}
@@ -13,8 +16,8 @@ import { anyOf } from '../../platform/database/sql.js';
 export const FILES = {
   photo: ['card.jpg', 'thumbnail.jpg', ...PHOTO_WIDTHS.map((width) => `${width}.webp`)],
   logo: ['logo.png'],
-  video: ['video.mp4'],
-  selfie: ['video.mp4'],
+  video: ['video.mp4', ORIGINAL],
+  selfie: ['video.mp4', ORIGINAL],
 };
 
 /**

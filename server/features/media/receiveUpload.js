@@ -1,18 +1,15 @@
 import { createWriteStream } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { Refusal, invalid } from '../../platform/errors.js';
 import { countRequest, memberOf } from '../../platform/http/access.js';
+import { withScratchFolder } from './scratch.js';
 import { withUploadLimit } from './uploadLimit.js';
 
 /** @import { FastifyRequest } from 'fastify' */
 /** @import { Context } from '../../platform/context.js' */
 
 /** @typedef {Pick<FastifyRequest, 'id' | 'headers' | 'file' | 'isMultipart'>} UploadRequest */
-
-export const SCRATCH_PREFIX = 'gift-dating-upload-';
 
 /** Room for the multipart boundaries and headers around the file. */
 const ENVELOPE_BYTES = 16 * 1024;
@@ -40,14 +37,11 @@ export async function receiveUpload({ limits }, request, limit, use) {
 
   return withUploadLimit(id, limit, async (enqueue) => {
     await countRequest(request, limits.uploads, id);
-    const folder = await mkdtemp(join(tmpdir(), SCRATCH_PREFIX));
-    try {
+    return withScratchFolder(async (folder) => {
       const filePath = join(folder, 'upload');
       await saveFile(request, filePath, maxBytes, tooLarge);
-      return await enqueue(() => use(filePath));
-    } finally {
-      await rm(folder, { recursive: true, force: true });
-    }
+      return enqueue(() => use(filePath));
+    });
   });
 }
 

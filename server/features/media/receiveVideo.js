@@ -7,14 +7,14 @@ import {
 import { MINUTE } from '../../platform/clock.js';
 import { Refusal } from '../../platform/errors.js';
 import { memberOf } from '../../platform/http/access.js';
-import { FILES, registerMedia, storageKey } from './library.js';
+import { ORIGINAL, registerMedia, storageKey } from './library.js';
 import { receiveUpload } from './receiveUpload.js';
 
 /** @import { VideoFacts } from '../../adapters/types.js' */
 /** @import { Context } from '../../platform/context.js' */
 /** @import { UploadRequest } from './receiveUpload.js' */
 
-/** @typedef {{ path: string, durationSec: number }} StoredVideo */
+/** @typedef {{ path: string, durationSec: number, facts: VideoFacts }} StoredVideo */
 
 const LIMIT = { what: 'video', maxBytes: MAX_VIDEO_BYTES, atOnce: 3 };
 const MAX_SECONDS = { video: MAX_VIDEO_SECONDS, selfie: MAX_SELFIE_SECONDS };
@@ -29,7 +29,7 @@ const inspector = new Piscina({
 });
 
 /**
- * Takes a request's video and stores it as it will be served. It is swept unless put to use.
+ * Checks a request's video and stores it as it came. It is swept unless put to use.
  * @param {Context} context
  * @param {UploadRequest} request
  * @param {'video' | 'selfie'} kind
@@ -54,11 +54,10 @@ async function storeVideo({ adapters, scope }, kind, ownerId, filePath) {
     const message = `That video is ${durationSec} seconds long. The limit is ${MAX_SECONDS[kind]}.`;
     throw new Refusal('video_too_long', { message });
   }
-  const prepared = `${filePath}.prepared`;
-  await adapters.transcoder.prepare(filePath, prepared, facts);
+  await adapters.transcoder.check?.(filePath, facts);
   const path = await registerMedia(scope(), kind, ownerId);
-  await adapters.storage.putFile(storageKey(path, FILES[kind][0]), prepared);
-  return { path, durationSec };
+  await adapters.storage.putFile(storageKey(path, ORIGINAL), filePath);
+  return { path, durationSec, facts };
 }
 
 /**

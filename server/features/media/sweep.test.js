@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdir, mkdtemp, readdir, rm, utimes, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
 import { MAX_VIDEO_BYTES } from '../../../src/common/rules/index.js';
@@ -12,7 +13,7 @@ import { reviewing } from '../../testing/reviews.js';
 import { SMALL_PHOTO, ok, startServer } from '../../testing/server.js';
 import { registerMedia, storageKey } from './library.js';
 import { pinMedia, unpinMedia } from './pins.js';
-import { SCRATCH_PREFIX } from './receiveUpload.js';
+import { SCRATCH_PREFIX, withScratchFolder } from './scratch.js';
 import { photoUrls, videoUrl } from './urls.js';
 
 const server = await startServer();
@@ -140,10 +141,18 @@ test('a video over the size limit is refused before it is sent', async () => {
 test('scratch folders that a killed process left are swept, and no others', async (t) => {
   const scratch = await privateScratch(t);
   const yesterday = new Date(Date.now() - DAY);
-  for (const name of [`${SCRATCH_PREFIX}old`, `${SCRATCH_PREFIX}busy`, 'unrelated']) {
+  const { pid: endedPid } = spawnSync('true');
+  const [old, ended, earlierSelf, running] = [
+    `${process.ppid}-old`,
+    `${endedPid}-a`,
+    `${process.pid}-before-a-restart`,
+    `${process.ppid}-busy`,
+  ].map((name) => SCRATCH_PREFIX + name);
+  for (const name of [old, ended, earlierSelf, running, 'unrelated'])
     await mkdir(join(scratch, name));
-    if (!name.endsWith('busy')) await utimes(join(scratch, name), yesterday, yesterday);
-  }
-  await server.runJobs();
-  assert.deepEqual(await readdir(scratch), [`${SCRATCH_PREFIX}busy`, 'unrelated']);
+  for (const name of [old, 'unrelated']) await utimes(join(scratch, name), yesterday, yesterday);
+  await withScratchFolder(async (own) => {
+    await server.runJobs();
+    assert.deepEqual((await readdir(scratch)).sort(), [running, basename(own), 'unrelated'].sort());
+  });
 });

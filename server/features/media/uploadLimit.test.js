@@ -8,16 +8,16 @@ const server = await startServer();
 test("one member's videos take turns, so they cannot keep another member's waiting", async (t) => {
   const [eager, other] = [await server.member(), await server.member()];
   const { transcoder } = server.context.adapters;
-  const { prepare } = transcoder;
+  const { check } = transcoder;
   let reached, release;
   const firstReached = new Promise((resolve) => (reached = resolve));
   const released = new Promise((resolve) => (release = resolve));
   t.after(() => release());
-  const prepared = t.mock.method(transcoder, 'prepare');
-  prepared.mock.mockImplementationOnce(async (...video) => {
+  const checked = t.mock.method(transcoder, 'check');
+  checked.mock.mockImplementationOnce(async (...video) => {
     reached();
     await released;
-    return prepare(...video);
+    return check(...video);
   });
 
   const uploads = [1, 2, 3, 4].map(() => eager.upload('/me/video', SHORT_CLIP));
@@ -26,7 +26,7 @@ test("one member's videos take turns, so they cannot keep another member's waiti
   await firstReached;
   await ok(other.upload('/me/video', SHORT_CLIP));
   await ok(eager.upload('/me/photos', SMALL_PHOTO));
-  assert.equal(prepared.mock.callCount(), 2);
+  assert.equal(checked.mock.callCount(), 2);
 
   release();
   const statuses = (await Promise.all(uploads)).map(({ status }) => status);

@@ -2,9 +2,9 @@
 import { Refusal } from '../../platform/errors.js';
 import { setMediaState } from '../media/library.js';
 import { removeMedia } from '../media/sweep.js';
+import { addNotice } from '../notices/add.js';
 import { requireProfile } from '../profiles/ownProfile.js';
 import { requestComparisons } from '../screening/screen.js';
-import { addNotice } from '../notices/add.js';
 
 /** @import { VerificationStatus } from '../../../src/common/rules/index.js' */
 /** @import { Scope, Tx } from '../../platform/context.js' */
@@ -27,19 +27,20 @@ export async function assertVerifiable(scope, userId) {
  * @param {Scope} scope
  * @param {string} userId
  */
-export function findRequest({ db }, userId) {
-  return db
+export async function findRequest({ db }, userId) {
+  const request = await db
     .selectFrom('verificationRequests')
     .select(['id', 'posePrompt', 'status', 'reason', 'createdAt'])
     .where('userId', '=', userId)
     .executeTakeFirst();
+  return request?.status === 'converting' ? { ...request, status: 'pending' } : request;
 }
 
 /**
  * Asks for the profile's present photos to be verified, in place of any earlier request.
  * @param {Tx} tx with the member locked
  * @param {string} userId
- * @param {{ posePrompt: string, selfieVideoPath: string }} selfie
+ * @param {{ posePrompt: string, selfieVideoPath: string, status?: 'converting' }} selfie
  */
 export async function submitRequest(tx, userId, selfie) {
   await assertVerifiable(tx, userId);
@@ -49,7 +50,7 @@ export async function submitRequest(tx, userId, selfie) {
   return tx.db
     .insertInto('verificationRequests')
     .values({ userId, ...selfie, createdAt: tx.now })
-    .returning(['id', 'status'])
+    .returning('id')
     .executeTakeFirstOrThrow();
 }
 

@@ -5,6 +5,7 @@ import { Id } from '../../platform/http/schemas.js';
 import { lockActiveUser } from '../auth/accounts.js';
 import { UPLOAD } from '../media/receiveUpload.js';
 import { receiveVideo } from '../media/receiveVideo.js';
+import { queueConversion, waitIfBrief } from '../videos/conversion/queue.js';
 import { issuePose, requirePose } from './poses.js';
 import { assertVerifiable, submitRequest } from './requests.js';
 import { Pose } from './schemas.js';
@@ -41,11 +42,18 @@ export function verificationRoutes(api, context) {
       await assertVerifiable(scope(), id);
       // Asked before the upload, so that a slow connection does not use up the pose's time.
       const posePrompt = await requirePose(scope(), id, request.query.posePrompt);
-      const { path } = await receiveVideo(context, request, 'selfie');
-      return transact(async (tx) => {
+      const selfie = await receiveVideo(context, request, 'selfie');
+      const submitted = await transact(async (tx) => {
         await lockActiveUser(tx, id);
-        return submitRequest(tx, id, { posePrompt, selfieVideoPath: path });
+        await queueConversion(tx, selfie);
+        return submitRequest(tx, id, {
+          posePrompt,
+          selfieVideoPath: selfie.path,
+          status: 'converting',
+        });
       });
+      await waitIfBrief(context, selfie);
+      return { id: submitted.id, status: 'pending' };
     },
   });
 }

@@ -70,11 +70,40 @@ test('a WebM of an odd size with no duration is measured from its stream', async
 });
 
 for (const transfer of ['arib-std-b67', 'smpte2084']) {
-  test(`HDR video (${transfer}) is mapped to ordinary colours`, async () => {
-    const { picture } = await served(await clip({ codec: hdr(transfer), format: 'mov' }));
+  test(`HDR video (${transfer}) is mapped to ordinary colours, with its highlights kept apart`, async () => {
+    const flat = 'color=0xb43c50:size=64x64:duration=1:rate=5,format=gbrpf32le';
+    const toHdr = `zscale=pin=709:tin=709:p=2020:t=${transfer}:m=2020_ncl:r=tv:npl=203,format=yuv420p10le`;
+    const highlights =
+      "geq=lum='if(lt(Y,32),lum(X,Y),if(lt(X,32),700,940))':cb='if(lt(Y,16),cb(X,Y),512)':cr='if(lt(Y,16),cr(X,Y),512)'";
+    const source = await ffmpeg(
+      `-f lavfi -i ${flat} -vf ${toHdr},${highlights} ${hdr(transfer)}`,
+      'mov',
+    );
+    const { picture, file } = await served(source);
     assert.deepEqual([picture.color_transfer, picture.color_primaries], ['bt709', 'bt709']);
+    const pixels = await ffmpeg('-frames:v 1 -pix_fmt rgb24', 'rawvideo', file);
+    const at = (x, y) => [...pixels.subarray(3 * (64 * y + x)).subarray(0, 3)];
+    assert.ok(
+      [180, 60, 80].every((value, channel) => Math.abs(at(8, 8)[channel] - value) < 16),
+      `Got ${at(8, 8)}`,
+    );
+    assert.ok(at(16, 48)[0] > 200 && at(16, 48)[0] < at(48, 48)[0]);
   });
 }
+
+test('60 frames a second become 30 different ones, however the frames refer to each other', async () => {
+  for (const frames of ['bframes=3:b-adapt=0', 'bframes=3:b-adapt=0:b-pyramid=0', 'bframes=0']) {
+    const codec = HEVC.replace('log-level=none', `log-level=none:${frames}`);
+    const source = await ffmpeg(
+      `-f lavfi -i testsrc2=size=64x64:rate=60 -t 1 -pix_fmt yuv420p ${codec}`,
+      'mov',
+    );
+    const { file, picture } = await served(source);
+    const distinct = await ffmpeg('-vf mpdecimate=hi=64:lo=32 -vsync vfr', 'framecrc', file);
+    assert.equal(picture.r_frame_rate, '30/1');
+    assert.ok(String(distinct).match(/^0,/gm).length >= 28, frames);
+  }
+});
 
 test('a picture that is already fit is not encoded again, but loses its hidden notes', async () => {
   const note = `-bsf:v h264_metadata=sei_user_data=086f3693-b7b3-4f2c-9653-21492feee5b8+${PLACE}`;

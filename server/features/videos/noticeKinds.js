@@ -10,4 +10,12 @@ export const REVIEW_NOTICES = {
     details: { review: OneOf(['video', 'verification']), approved: Type.Boolean() },
     path: ({ review }) => `/me/${review}`,
   }),
+
+  video_failed: noticeKind({
+    setting: 'reviews',
+    title: 'Your video could not be prepared',
+    body: 'Please send another.',
+    details: { review: OneOf(['video', 'verification']) },
+    path: ({ review }) => `/me/${review}`,
+  }),
 };

@@ -5,8 +5,9 @@ import { lockActiveUser } from '../auth/accounts.js';
 import { UPLOAD } from '../media/receiveUpload.js';
 import { receiveVideo } from '../media/receiveVideo.js';
 import { requireProfile } from '../profiles/ownProfile.js';
+import { queueConversion, waitIfBrief } from './conversion/queue.js';
 import { OwnVideo } from './schemas.js';
-import { deleteVideo, submitVideo } from './videos.js';
+import { deleteVideo, findOwnVideo, submitVideo } from './videos.js';
 
 /** @type {import('../index.js').Routes} */
 export function videoRoutes(api, context) {
@@ -20,10 +21,14 @@ export function videoRoutes(api, context) {
       const { id } = memberOf(request);
       await requireProfile(context.scope(), id);
       const video = await receiveVideo(context, request, 'video');
-      return context.transact(async (tx) => {
+      const submitted = await context.transact(async (tx) => {
         await lockActiveUser(tx, id);
-        return submitVideo(tx, id, video);
+        await queueConversion(tx, video);
+        return submitVideo(tx, id, { ...video, status: 'converting' });
       });
+      await waitIfBrief(context, video);
+      const current = await findOwnVideo(context.scope(), id);
+      return current?.id === submitted.id ? current : submitted;
     },
   });
 

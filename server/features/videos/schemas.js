@@ -7,5 +7,5 @@ export const OwnVideo = Type.Object({
   status: OneOf(['in_review', 'approved', 'rejected']),
   durationSec: Type.Integer(),
   rejectReason: Nullable(Type.String()),
-  url: Nullable(Type.String(), 'Null once rejected'),
+  url: Nullable(Type.String(), 'Null until it is converted, and once it is rejected'),
 });

@@ -6,7 +6,6 @@ import { addNotice } from '../notices/add.js';
 
 /** @import { OwnVideo } from '../../../src/common/rules/index.js' */
 /** @import { Scope, Tx } from '../../platform/context.js' */
-/** @import { StoredVideo } from '../media/receiveVideo.js' */
 
 /**
  * @param {Scope} scope
@@ -20,22 +19,25 @@ export async function findOwnVideo(scope, userId) {
     .where('userId', '=', userId)
     .executeTakeFirst();
   if (!video) return null;
-  return { ...video, url: video.status === 'rejected' ? null : videoUrl(scope, video.storagePath) };
+  const { status, storagePath } = video;
+  if (status === 'converting') return { ...video, status: 'in_review', url: null };
+  return { ...video, status, url: status === 'rejected' ? null : videoUrl(scope, storagePath) };
 }
 
 /**
  * Puts an upload in review, in place of any earlier video.
  * @param {Tx} tx with the member locked
  * @param {string} userId
- * @param {StoredVideo} video
+ * @param {{ path: string, durationSec: number, status?: 'converting' }} video
  */
-export async function submitVideo(tx, userId, { path, durationSec }) {
+export async function submitVideo(tx, userId, { path, durationSec, status }) {
   await deleteVideo(tx, userId);
   await setMediaState(tx, [path], 'in_use');
   await tx.db
     .insertInto('profileVideos')
-    .values({ userId, storagePath: path, durationSec, createdAt: tx.now })
+    .values({ userId, storagePath: path, durationSec, status, createdAt: tx.now })
     .execute();
+  tx.notify(userId, 'me:changed', {});
   return /** @type {OwnVideo} */ (await findOwnVideo(tx, userId));
 }
 
@@ -52,6 +54,7 @@ export async function deleteVideo(tx, userId) {
   if (!deleted) return;
   await removeMedia(tx, [deleted.storagePath]);
   await showOnCard(tx, userId, null);
+  tx.notify(userId, 'me:changed', {});
 }
 
 /**

@@ -37,6 +37,12 @@ const noticeWords = {
 
   date: { icon: 'calendar-outline', text: ({ event }, name) => dateNoticeText[event](name) },
 
+  video_failed: {
+    icon: 'videocam-off-outline',
+    text: ({ review }) =>
+      `Your ${review === 'video' ? 'video' : 'selfie'} couldn’t be prepared for review. Please send another.`,
+  },
+
   review: {
     icon: 'shield-checkmark-outline',
     text: ({ review, approved }) => `Your ${review} was ${approved ? 'approved' : 'not approved'}.`,

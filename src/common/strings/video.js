@@ -15,6 +15,9 @@ export const videoStrings = {
   yourVideo: 'Your video',
   status: { in_review: 'In review', approved: 'Approved', rejected: 'Rejected' },
   inReview: 'Only you and our moderators can see it for now. We’ll tell you once it’s reviewed.',
+  convertingTitle: 'We have your video',
+  convertingMessage:
+    'We’re getting it ready to play, which can take a few minutes. You don’t have to wait here.',
   approved: 'It’s on your profile for others to watch.',
   rejectedTitle: 'This one can’t go on your profile',
   rejectedMessage: 'Nobody else can see it. You’re welcome to try another.',
@@ -43,7 +46,7 @@ export const draftStrings = {
   retry: 'Retry',
   upload: 'Upload progress',
   uploading: (/** @type {number} */ percent) => `Uploading, ${percent}%`,
-  processing: 'Getting it ready. This can take a minute.',
+  processing: 'Checking your video.',
   cancel: 'Cancel upload',
   kept: (/** @type {string} */ why) => `${why} Your video is still here.`,
   reason: 'The moderator’s reason',

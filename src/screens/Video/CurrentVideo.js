@@ -52,8 +52,14 @@ export function CurrentVideo({ video }) {
   }
   return (
     <>
-      {video.url && (
+      {video.url ? (
         <VideoPlayer url={video.url} label={videoStrings.yourVideo} style={styles.player} />
+      ) : (
+        <PortraitHero
+          icon="hourglass-outline"
+          title={videoStrings.convertingTitle}
+          message={videoStrings.convertingMessage}
+        />
       )}
       {isKnown && (
         <View aria-live="polite" style={styles.status}>
