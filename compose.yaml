@@ -27,15 +27,40 @@ services:
     image: postgres:15-bookworm
     restart: unless-stopped
     shm_size: 256mb
+    # A new volume or folder belongs to root.
+    entrypoint: [sh, -c, 'chown postgres /backups && exec docker-entrypoint.sh "$$@"', --]
+    command:
+      - postgres
+      - --archive_mode=on
+      - --archive_command=bash /postgres-backup.sh archive %p %f
+      # The most that the loss of the database's disk can cost, in seconds.
+      - --archive_timeout=60
     environment:
+      BACKUP_DIR: /backups
       POSTGRES_USER: dating
       POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?Set it in .env, from openssl rand -hex 32}
     volumes:
       - database:/var/lib/postgresql/data
+      - sockets:/var/run/postgresql
+      - ${BACKUP_FOLDER:-backups}:/backups
+      - ./scripts/postgres-backup.sh:/postgres-backup.sh:ro
     healthcheck:
       test: [CMD, pg_isready, --host=127.0.0.1, --username=dating]
       interval: 5s
       start_period: 1m
+
+  # Takes a base backup each day, and deletes those of over a week ago.
+  backup:
+    image: postgres:15-bookworm
+    init: true
+    restart: unless-stopped
+    user: postgres
+    entrypoint: [sh, -c, 'bash /postgres-backup.sh base --username=dating && sleep 86400']
+    environment:
+      BACKUP_DIR: /backups
+    volumes_from: [postgres]
+    depends_on:
+      postgres: { condition: service_healthy }
 
   redis:
     image: redis:7-bookworm
@@ -46,5 +71,7 @@ services:
       interval: 5s
 
 volumes:
+  backups:
   database:
   media:
+  sockets:

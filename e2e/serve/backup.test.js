@@ -1,4 +1,4 @@
-// The backup and the restore of docs/deployment.md, from a running server to a new one.
+// The move by dump of docs/deployment.md, from a running server to a new one.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { mkdirSync } from 'node:fs';

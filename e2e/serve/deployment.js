@@ -31,14 +31,14 @@ export async function eventually(what, check, seconds = 60) {
 }
 
 /** PostgreSQL, Redis, S3 and SMTP on loopback, and the means to run servers on them. */
-export async function startDeployment() {
+export async function startDeployment({ postgresSettings } = {}) {
   const [storage, redis, mail, chain] = await Promise.all([
     startSeaweedFs(),
     startRedis(),
     startMailServer(),
     createChain(),
   ]);
-  const postgres = await startPostgres();
+  const postgres = await startPostgres(postgresSettings);
   const folder = mkdtempSync(join(tmpdir(), 'gift-dating-deployment-'));
   const servers = [];
   const settings = {

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { delimiter, dirname, join } from 'node:path';
 import { freePort } from './freePort.mjs';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
@@ -17,10 +17,22 @@ export function postgresProgram(name) {
 }
 
 /** PostgreSQL refuses to run as root. */
-function owner() {
+export function postgresUser() {
   if (process.getuid?.() !== 0) return undefined;
   const id = (/** @type {string} */ flag) => Number(execFileSync('id', [flag, 'postgres']));
   return { uid: id('-u'), gid: id('-g') };
+}
+
+/**
+ * Runs a program as PostgreSQL's user, with PostgreSQL's programs on the PATH.
+ * @param {string} program
+ * @param {string[]} args
+ * @param {Record<string, string>} [env]
+ */
+export function runAsPostgres(program, args, env) {
+  const PATH = [dirname(postgresProgram('pg_ctl')), process.env.PATH].join(delimiter);
+  const options = { ...postgresUser(), cwd: tmpdir(), env: { ...process.env, PATH, ...env } };
+  execFileSync(program, args, { ...options, stdio: 'pipe' });
 }
 
 /**
@@ -29,24 +41,20 @@ function owner() {
  */
 export async function startPostgres(settings = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'gift-dating-postgres-'));
-  const user = owner();
+  const user = postgresUser();
   if (user) chownSync(folder, user.uid, user.gid);
   const port = await freePort();
 
+  const dataDir = join(folder, 'data');
   /** @type {(name: string, ...args: string[]) => void} */
-  const run = (name, ...args) => {
-    execFileSync(postgresProgram(name), ['-D', join(folder, 'data'), ...args], {
-      ...user,
-      cwd: folder,
-    });
-  };
+  const run = (name, ...args) => runAsPostgres(name, ['-D', dataDir, ...args]);
   const options = Object.entries({
     port,
     listen_addresses: '127.0.0.1',
     unix_socket_directories: folder,
     ...settings,
   })
-    .map(([name, value]) => `-c ${name}=${value}`)
+    .map(([name, value]) => `-c ${name}='${value}'`)
     .join(' ');
   const start = () => run('pg_ctl', 'start', '-w', '-l', join(folder, 'log'), '-o', options);
   /** Stops as a crash would, without a checkpoint. */
@@ -56,6 +64,7 @@ export async function startPostgres(settings = {}) {
   start();
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    dataDir,
     start,
     crash,
     remove() {
