@@ -67,10 +67,11 @@ test('keys alone work through every queue, and a held key decides one item', asy
 
   await keyboard.press('t');
   await expect(page.getByText('Asks for money')).toBeVisible();
-  await keyboard.press('i');
   await expect(page.getByRole('checkbox', { name: 'Remove bio' })).toBeChecked();
+  await keyboard.press('n');
+  await expect(page.getByRole('button', { name: 'Uphold and remove 2' })).toBeVisible();
   await expectAccessible(page);
-  await keyboard.press('a');
+  await keyboard.press('u');
   await expect(page.getByText('No reports waiting')).toBeVisible();
 
   await expect(async () => {
@@ -78,7 +79,7 @@ test('keys alone work through every queue, and a held key decides one item', asy
     expect((await meOf(ben)).video.status).toBe('approved');
     expect((await meOf(cy)).video.rejectReason).toBe('A bare wall for 20 seconds');
     expect(await meOf(dee)).toMatchObject({
-      profile: { bio: '' },
+      profile: { displayName: 'Member', bio: '' },
       verification: { status: 'rejected', reason: 'The face isn’t clearly visible.' },
     });
   }).toPass();

@@ -3,6 +3,7 @@ export const COLUMN_TYPES = {
   'charities.cause': 'CauseId',
   'credit_ledger.reason': 'Generated<LedgerEntry["reason"]>',
   'gifts.decline_reason': 'DeclineReason | null',
+  'decisions.undo': 'Undo | null',
   'gifts.gift_type_id': 'GiftTypeId',
   'gifts.quote': 'Gift["quote"]',
   'match_sides.closed_at': 'Date | null',
@@ -17,8 +18,8 @@ export const COLUMN_TYPES = {
   'profiles.looking_for': 'OptionalDetails["lookingFor"]',
   'profiles.smoking': 'OptionalDetails["smoking"]',
   'profiles.seeking_genders': 'Gender[]',
-  'reports.evidence': 'Evidence | null',
   'video_conversions.facts': 'VideoFacts',
+  'reports.evidence': 'FiledEvidence | null',
 };
 
 const RULES = '../../../src/common/rules/index.js';
@@ -28,7 +29,8 @@ export const TYPE_IMPORTS = {
   CauseId: RULES,
   CauseNotes: RULES,
   DeclineReason: RULES,
-  Evidence: RULES,
+  FiledEvidence: '../../features/safety/evidence.js',
+  Undo: '../../features/moderation/log.js',
   Gender: RULES,
   Gift: RULES,
   GiftTypeId: RULES,

@@ -1,6 +1,7 @@
 import { bookCommands } from './books.js';
 import { charityCommands } from './charities.js';
 import { decisionCommands } from './decisions.js';
+import { evidenceCommands } from './evidence.js';
 import { memberCommands } from './members.js';
 import { moderatorCommands } from './moderators.js';
 import { reviewAccountCommand } from './reviewAccount.js';
@@ -15,6 +16,7 @@ const GROUPS = [
   memberCommands,
   reviewAccountCommand,
   decisionCommands,
+  evidenceCommands,
 ];
 
 /** @type {CommandGroup} */

@@ -5,8 +5,9 @@ import { emailIdentity, hashIdentity } from '../features/auth/accounts.js';
 import { findBar } from '../features/auth/bars.js';
 import { readEmail } from '../features/auth/codes.js';
 import { endAllSessions } from '../features/auth/sessions.js';
-import { blockAccount, findIdentity, liftBar } from '../features/moderation/accountBlocks.js';
+import { blockAccount, liftBar } from '../features/moderation/accountBlocks.js';
 import { logDecision, readReason } from '../features/moderation/log.js';
+import { findMailbox } from '../features/safety/mailbox.js';
 import { SetupError } from '../platform/errors.js';
 import { withContext } from './context.js';
 import { MEMBER_HELP, findMember } from './findMember.js';
@@ -72,7 +73,7 @@ export function memberCommands(admin) {
 
   members
     .command('unblock')
-    .description('Let a blocked account sign in again; its closed chats stay closed')
+    .description('Let a blocked account sign in again, with the chats that the block closed')
     .argument('<member>', MEMBER_HELP)
     .requiredOption('--reason <text>', 'why, for the decision log')
     .option('--deleted', 'the account is gone, so lift the bar on its address; needs APP_SECRET')
@@ -113,7 +114,7 @@ export function memberCommands(admin) {
 async function unblock(tx, member, { reason, deleted }) {
   const userId = deleted ? null : (await findMember(tx, member)).id;
   const barred = userId
-    ? await findIdentity(tx, userId)
+    ? await findMailbox(tx, userId)
     : await findBar(tx, hashIdentity(tx.keys, emailIdentity(cleanEmail(member))));
   if (!barred || !(await liftBar(tx, barred.mailboxHash))) {
     throw new SetupError(`${member.trim()} is not blocked.`);

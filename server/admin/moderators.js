@@ -52,6 +52,7 @@ function setRole(member, role) {
         throw new SetupError(`That account is ${status}, so it cannot moderate.`);
       }
       await tx.db.updateTable('users').set({ role }).where('id', '=', id).execute();
+      tx.notify(id, 'me:changed', {});
       const action = role === 'moderator' ? 'moderator granted' : 'moderator revoked';
       await logDecision(tx, { moderatorId: null, reason: null }, { action, userId: id });
     });

@@ -1,6 +1,7 @@
 import { warnOldAddresses } from './account/changeEmail.js';
 import { eraseDeletedAccounts } from './account/erase.js';
 import { accountRoutes } from './account/routes.js';
+import { appealRoutes } from './appeals/routes.js';
 import { forgetOldSignIns } from './auth/jobs.js';
 import { endExpiredReviews } from './auth/reviewSignIns.js';
 import { authRoutes } from './auth/routes.js';
@@ -22,6 +23,8 @@ import { mediaRoutes } from './media/routes.js';
 import { sweepScratchFolders } from './media/scratch.js';
 import { processStoredPhotos } from './media/storedPhotos.js';
 import { sweepMedia } from './media/sweep.js';
+import { moderationJobs } from './moderation/jobs.js';
+import { moderatedMemberRoutes } from './moderation/memberRoutes.js';
 import { moderationRoutes } from './moderation/routes.js';
 import { noticeRoutes } from './notices/routes.js';
 import { placeRoutes } from './places/routes.js';
@@ -32,7 +35,7 @@ import { forgetEndedDevices } from './push/devices.js';
 import { pushRoutes } from './push/routes.js';
 import { forgetOldOutcomes } from './requests/outcomes.js';
 import { requestRoutes } from './requests/routes.js';
-import { forgetOldEvidence } from './safety/reports.js';
+import { forgetOldEvidence } from './safety/evidence.js';
 import { safetyRoutes } from './safety/routes.js';
 import { serviceRoutes } from './service/routes.js';
 import { revokeAppleTokens } from './socialSignIn/appleTokens.js';
@@ -71,6 +74,8 @@ export const ROUTES = [
   verificationRoutes,
   safetyRoutes,
   moderationRoutes,
+  moderatedMemberRoutes,
+  appealRoutes,
 ];
 
 /** @type {Job[]} */
@@ -91,6 +96,7 @@ export const JOBS = [
   processStoredPhotos,
   sweepScratchFolders,
   forgetOldEvidence,
+  ...moderationJobs,
   eraseDeletedAccounts,
   warnOldAddresses,
   clearLapsedSwipes,

@@ -9,6 +9,8 @@ export const SQL_FILES = [
   'matches/matchSides.sql',
   'profiles/distanceAndAge.sql',
   'purchases/refunds.sql',
+  'safety/blocks.sql',
+  'safety/restriction.sql',
   'verification/badge.sql',
   'discovery/sql/listed.sql',
   'media/shownPhotos.sql',

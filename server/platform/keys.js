@@ -12,6 +12,7 @@ export function deriveKeys(secret) {
     createSecretKey(Buffer.from(hkdfSync('sha256', secret, '', purpose, 32)));
   return {
     accessTokens: keyFor('access tokens'),
+    appeals: keyFor('appeals'),
     appleTokens: keyFor('apple tokens'),
     cursors: keyFor('cursors'),
     mediaUrls: keyFor('media urls'),

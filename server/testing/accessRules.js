@@ -1,6 +1,7 @@
 // Who may do what, for access.test.js. Each route and socket event needs an entry here.
 import { randomUUID } from 'node:crypto';
 import { askAboutDate, planDate } from './dates.js';
+import { MODERATION_QUEUES } from '../../src/common/rules/index.js';
 import { SHORT_CLIP } from './reviews.js';
 import { PROFILE, SMALL_PHOTO, ok } from './server.js';
 
@@ -56,6 +57,15 @@ const aReport = async ({ owner, partner, review }) => ({
   id: (await review.report(partner, owner)).id,
   body: { reason: 'Looked into it' },
 });
+const aFlag = ({ owner }) => ok(owner.patch('/me/profile', { bio: 'Please send me money' }));
+const appealToken = async ({ review, blockedAccount }) =>
+  (blockedAccount.appealToken ??= (await review.trySignIn(blockedAccount)).body.appealToken);
+const anAppeal = async (cast) =>
+  ok(cast.signedOut.post('/appeals', { token: await appealToken(cast), text: 'It was not me' }));
+const aboutOwner = ({ owner }) => ({ userId: owner.id });
+const onAdmirer =
+  (fields) =>
+  ({ admirer }) => ({ userId: admirer.id, body: { reason: 'Threats', ...fields } });
 const queueWith = (addItem) => async (cast) => {
   if (cast.caller === cast.moderator) await addItem(cast);
   return {};
@@ -180,6 +190,7 @@ export const ROUTE_RULES = {
 
   'POST /blocks': [members(204, { owner: 422 }), onOwner()],
   'GET /blocks': [members(200)],
+  'GET /blocks/{userId}': [members(200), ({ owner }) => ({ userId: owner.id })],
   'DELETE /blocks/{userId}': [members(204), ({ owner }) => ({ userId: owner.id })],
   'GET /reportable': [members(200)],
   'POST /reports': [members(200, { owner: 422 }), onOwner({ reason: 'spam' })],
@@ -196,10 +207,45 @@ export const ROUTE_RULES = {
   'GET /moderation/reports': [moderators(200), queueWith(aReport)],
   'POST /moderation/{queue}/{id}/approve': [moderators(204), aReport],
   'POST /moderation/{queue}/{id}/reject': [moderators(204), aReport],
-  'POST /moderation/users/{userId}/block': [
-    moderators(204),
-    ({ admirer }) => ({ userId: admirer.id, body: { reason: 'Threats' } }),
+  'POST /moderation/{queue}/{id}/skip': [moderators(204), aReport],
+  'POST /moderation/{queue}/release': [moderators(204), () => ({ queue: 'reports' })],
+  ...Object.fromEntries(
+    MODERATION_QUEUES.map((queue) => [`POST /moderation/${queue}/claim`, [moderators(200)]]),
+  ),
+  'GET /moderation/flags': [moderators(200), queueWith(aFlag)],
+  'GET /moderation/appeals': [moderators(200), queueWith(anAppeal)],
+  'GET /moderation/reports/{id}': [
+    moderators(200),
+    async (cast) => ({ id: (await aReport(cast)).id }),
   ],
+  'GET /moderation/users': [moderators(200), ({ owner }) => ({ query: `q=${owner.email}` })],
+  'GET /moderation/users/{userId}': [moderators(200), aboutOwner],
+  'GET /moderation/users/{userId}/history': [moderators(200), aboutOwner],
+  'GET /moderation/users/{userId}/reports': [moderators(200), aboutOwner],
+  'POST /moderation/users/{userId}/warn': [moderators(204), onAdmirer()],
+  'POST /moderation/users/{userId}/suspend': [moderators(204), onAdmirer({ days: 3 })],
+  'POST /moderation/users/{userId}/block': [moderators(204), onAdmirer()],
+  'POST /moderation/users/{userId}/remove': [
+    moderators(204),
+    onAdmirer({ remove: { bio: true }, rule: 'other' }),
+  ],
+  'POST /moderation/users/{userId}/unblock': [
+    moderators(204),
+    ({ blockedAccount }) => ({ userId: blockedAccount.id, body: { reason: 'A mistake' } }),
+  ],
+  'POST /moderation/decisions/{id}/reverse': [
+    moderators(204),
+    async ({ review, blockedAccount }) => ({
+      id: (await review.history(blockedAccount))[0].id,
+      body: { reason: 'A mistake' },
+    }),
+  ],
+  // The token alone decides, and it allows one appeal.
+  'POST /appeals': [
+    { ...everyone(409), signedOut: 200 },
+    async (cast) => ({ body: { token: await appealToken(cast), text: 'It was not me' } }),
+  ],
+  'POST /me/warnings/{id}/acknowledge': [members(204), () => ({ id: randomUUID() })],
 };
 
 /** The same for socket events, with a function from the cast to the payload. */

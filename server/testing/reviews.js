@@ -43,7 +43,27 @@ export async function reviewing(server) {
     return items;
   }
 
+  /** The answer to a right code, which a blocked or suspended member gets as a refusal. */
+  async function trySignIn({ email }) {
+    await ok(server.stranger.post('/auth/email', { email }));
+    const code = server.inbox.latestCode(email);
+    return server.stranger.post('/auth/email/verify', { email, code });
+  }
+
+  const act = (step, member, body, by = moderator) =>
+    by.post(`/moderation/users/${member.id}/${step}`, { reason: 'Threats', ...body });
+  const history = async ({ id }) =>
+    (await ok(moderator.get(`/moderation/users/${id}/history`))).items;
+
   return {
+    trySignIn,
+    act,
+    history,
+    /** Reverses the latest decision about a member. */
+    reverse: async (member) =>
+      moderator.post(`/moderation/decisions/${(await history(member))[0].id}/reverse`, {
+        reason: 'A mistake',
+      }),
     moderator,
     makeModerator,
     decide,
@@ -60,8 +80,7 @@ export async function reviewing(server) {
     },
     report: (reporter, target, details) =>
       ok(reporter.post('/reports', { targetId: target.id, reason: 'spam', ...details })),
-    blockAccount: (member, by = moderator) =>
-      by.post(`/moderation/users/${member.id}/block`, { reason: 'Threats' }),
+    blockAccount: (member, by) => act('block', member, {}, by),
     async say(member, match, ...bodies) {
       const socket = await member.connect();
       for (const body of bodies) {

@@ -37,7 +37,10 @@
  *   Settings: undefined,
  *   BlockedPeople: undefined,
  *   PastConnections: undefined,
+ *   Appeal: undefined,
+ *   Warning: undefined,
  *   ModeratorQueue: undefined,
+ *   ModeratorMember: { userId: string },
  * }} StackParams
  */
 

@@ -24,6 +24,7 @@ import { RootStack } from './RootStack';
 import { useMatchNews } from './useMatchNews';
 import { usePendingLink } from './usePendingLink';
 import { usePushTaps } from './usePushTaps';
+import { useSanctionScreens } from './useSanctionScreens';
 
 /** @import { NavigationContainerRefWithCurrent } from '@react-navigation/native' */
 /** @import { StackParams } from '../common/routes' */
@@ -55,6 +56,7 @@ function Routes({ home }) {
   usePushTaps(navigation, { ready, hasProfile: home === 'Tabs' });
   useMatchNews(navigation);
   usePendingLink(navigation, { ready, home });
+  useSanctionScreens(navigation, ready);
   const linking = useMemo(() => linkingFrom(home), [home]);
   const theme = useMemo(() => {
     const { accent, background, border, text } = colors;

@@ -37,6 +37,7 @@ export function RootStack({ home, isModerator }) {
       })}
     >
       {!isSignedIn && <Stack.Screen name="Welcome" component={screens.WelcomeScreen} />}
+      {!isSignedIn && <Stack.Screen name="Appeal" component={screens.AppealScreen} />}
       {isSignedIn && !hasProfile && (
         <Stack.Screen name="Onboarding" component={screens.OnboardingScreen} />
       )}
@@ -79,8 +80,16 @@ export function RootStack({ home, isModerator }) {
       <Stack.Group navigationKey={home}>
         {isSignedIn && <Stack.Screen name="ChangeEmail" component={screens.ChangeEmailScreen} />}
         {isSignedIn && <Stack.Screen name="Settings" component={screens.SettingsScreen} />}
+        {isSignedIn && <Stack.Screen name="Warning" component={screens.WarningScreen} />}
         {isModerator && (
           <Stack.Screen name="ModeratorQueue" component={screens.ModeratorQueueScreen} />
+        )}
+        {isModerator && (
+          <Stack.Screen
+            name="ModeratorMember"
+            component={screens.ModeratorMemberScreen}
+            getId={byUser}
+          />
         )}
       </Stack.Group>
     </Stack.Navigator>

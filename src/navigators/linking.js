@@ -35,7 +35,10 @@ export const linkingFrom = (home) => ({
       Settings: 'settings',
       BlockedPeople: 'settings/blocked',
       PastConnections: 'settings/past-connections',
+      Appeal: 'appeal',
+      Warning: 'warning',
       ModeratorQueue: 'moderation',
+      ModeratorMember: 'moderation/members/:userId',
     },
   },
 });

@@ -24,6 +24,9 @@ export { ChangeEmailScreen } from '../screens/ChangeEmail/ChangeEmailScreen';
 export { SettingsScreen } from '../screens/Settings/SettingsScreen';
 export { BlockedPeopleScreen } from '../screens/BlockedPeople/BlockedPeopleScreen';
 export { PastConnectionsScreen } from '../screens/PastConnections/PastConnectionsScreen';
+export { AppealScreen } from '../screens/Appeal/AppealScreen';
+export { WarningScreen } from '../screens/Warning/WarningScreen';
+export { ModeratorMemberScreen } from '../screens/ModeratorMember/ModeratorMemberScreen';
 export { ModeratorQueueScreen } from '../screens/ModeratorQueue/ModeratorQueueScreen';
 
 /** A phone has every screen in its bundle already. */

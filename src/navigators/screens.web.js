@@ -14,9 +14,10 @@ const loaders = [];
  * @template {Record<Name, ComponentType<never>>} Module
  * @param {Name} name
  * @param {() => Promise<Module>} load
+ * @param {{ preload?: boolean }} [options]
  */
-function onDemand(name, load) {
-  loaders.push(load);
+function onDemand(name, load, { preload = true } = {}) {
+  if (preload) loaders.push(load);
   return lazy(async () => ({ default: /** @type {ComponentType} */ ((await load())[name]) }));
 }
 
@@ -105,7 +106,24 @@ export const PastConnectionsScreen = onDemand(
   'PastConnectionsScreen',
   () => import('../screens/PastConnections/PastConnectionsScreen'),
 );
+export const WarningScreen = onDemand(
+  'WarningScreen',
+  () => import('../screens/Warning/WarningScreen'),
+);
+
+// Few ever see these, so nobody else fetches them.
+export const AppealScreen = onDemand(
+  'AppealScreen',
+  () => import('../screens/Appeal/AppealScreen'),
+  { preload: false },
+);
 export const ModeratorQueueScreen = onDemand(
   'ModeratorQueueScreen',
   () => import('../screens/ModeratorQueue/ModeratorQueueScreen'),
+  { preload: false },
+);
+export const ModeratorMemberScreen = onDemand(
+  'ModeratorMemberScreen',
+  () => import('../screens/ModeratorMember/ModeratorMemberScreen'),
+  { preload: false },
 );

@@ -51,6 +51,7 @@ export const TAGS = /** @type {const} */ ([
   'Matches',
   'Me',
   'Messages',
+  'ModeratedMember',
   'Moderation',
   'Notices',
   'Notifications',

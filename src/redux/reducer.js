@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { api } from './api';
+import { refusalSlice } from './appeals/slice';
 import { draftsSlice } from './chat/drafts';
 import { outboxSlice } from './chat/outbox';
 import { readsSlice } from './chat/reads';
@@ -45,6 +46,7 @@ const combined = combineSlices(
   pinnedDateSlice,
   purchasesSlice,
   moderationSlice,
+  refusalSlice,
   profileDraftSlice,
   pushSlice,
   deckSlice,

@@ -89,7 +89,7 @@ test('deletion hides the account at once and frees its address', async () => {
 
 test('within 30 days no table and no file holds anything of the member', async () => {
   const place = { birthDate: '1983-11-27', lat: 48.9137, lng: 2.4471 };
-  const { her, partner, charity } = await busyMember('Zqxj', place);
+  const { her, partner, pest, charity } = await busyMember('Zqxj', place);
   const { db } = server;
   const [user] = await db.selectFrom('users').selectAll().where('id', '=', her.id).execute();
   const media = await db.selectFrom('media').select('path').where('ownerId', '=', her.id).execute();
@@ -122,6 +122,10 @@ test('within 30 days no table and no file holds anything of the member', async (
   const entries = await ledger.where('userId', '=', her.id).execute();
   server.clock.advance(30 * DAY);
   await server.runJobs();
+  // A block of her goes on covering her mailbox, until it is lifted.
+  assert.deepEqual(await tablesHolding([user.mailboxHash]), ['blocked_people']);
+  const [{ userId }] = (await ok(pest.get('/blocks'))).items;
+  await ok(pest.delete(`/blocks/${userId}`));
   assert.deepEqual(await tablesHolding(traces), []);
   assert.deepEqual(await files(), []);
   assert.deepEqual(await rowsByNumber(), [0, 0, 0]);

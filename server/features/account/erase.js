@@ -2,6 +2,8 @@ import { sql } from 'kysely';
 import { DAY, HOUR, before } from '../../platform/clock.js';
 import { lockUsers } from '../../platform/database/locks.js';
 import { eraseRemovedMedia } from '../media/sweep.js';
+import { makeFinal } from '../moderation/log.js';
+import { eraseReportsOf } from '../safety/evidence.js';
 
 /** @import { Context, Tx } from '../../platform/context.js' */
 
@@ -36,6 +38,10 @@ export const eraseDeletedAccounts = {
  * @param {string} userId
  */
 async function erase(context, userId) {
+  await context.transact(async (tx) => {
+    await eraseReportsOf(tx, userId);
+    await makeFinal(tx, (eb) => eb('userId', '=', userId));
+  });
   await context.db
     .updateTable('media')
     .set({ state: 'removed' })
@@ -51,10 +57,6 @@ async function erase(context, userId) {
       .set({ note: null, quote: null, clientId: null })
       .where((eb) => eb.or({ senderId: userId, recipientId: userId }))
       .execute();
-    const reports = db.updateTable('reports');
-    await reports.set({ evidence: null, text: null }).where('reporterId', '=', userId).execute();
-    // What others wrote about them stays for its usual time, for the moderator who must decide.
-    await reports.set({ evidence: null }).where('targetId', '=', userId).execute();
     await sql`select anonymise_user(${userId}, ${now})`.execute(db);
   });
 }

@@ -1,3 +1,4 @@
+import { findWarning } from '../moderation/sanctions.js';
 import { findProfile, toOwnProfile } from '../profiles/ownProfile.js';
 import { findRequest } from '../verification/requests.js';
 import { findOwnVideo } from '../videos/videos.js';
@@ -11,7 +12,7 @@ import { findOwnVideo } from '../videos/videos.js';
  * @returns {Promise<Me>}
  */
 export async function loadMe(scope, userId) {
-  const [{ balance, ...user }, profile, video, request] = await Promise.all([
+  const [{ balance, ...user }, profile, video, request, warning] = await Promise.all([
     scope.db
       .selectFrom('users')
       .select(['id', 'role', 'email', 'balance'])
@@ -20,12 +21,14 @@ export async function loadMe(scope, userId) {
     findProfile(scope, userId),
     findOwnVideo(scope, userId),
     findRequest(scope, userId),
+    findWarning(scope, userId),
   ]);
   return {
     user,
     balance,
     profile: profile ? toOwnProfile(scope, profile) : null,
     video,
+    warning,
     verification: { status: profile?.verification ?? 'none', reason: request?.reason ?? null },
     comparedPhotoPaths: profile?.comparedPhotoPaths ?? [],
   };

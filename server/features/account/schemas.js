@@ -1,6 +1,7 @@
 import { Type } from 'typebox';
 import { Nullable, OneOf } from '../../platform/http/schemas.js';
 import { User } from '../auth/schemas.js';
+import { Warning } from '../moderation/schemas.js';
 import { OwnProfile } from '../profiles/schemas.js';
 import { OwnVideo } from '../videos/schemas.js';
 
@@ -11,6 +12,7 @@ export const Me = Type.Object({
   profile: Nullable(OwnProfile),
   balance: Type.Integer(),
   video: Nullable(OwnVideo),
+  warning: Nullable(Warning, 'One that I have yet to acknowledge'),
   verification: Type.Object({
     status: VerificationStatus,
     reason: Nullable(Type.String()),

@@ -2,6 +2,7 @@ import { SignJWT, jwtVerify } from 'jose';
 import { MINUTE, after, before } from '../../platform/clock.js';
 import { PREPARED } from '../../platform/database/prepared.js';
 import { Refusal } from '../../platform/errors.js';
+import { assertNotSuspended } from '../appeals/refusal.js';
 import { assertActive } from './accounts.js';
 
 /** @import { Scope } from '../../platform/context.js' */
@@ -39,13 +40,14 @@ export async function authenticate({ db, keys, now, realNow }, token) {
   const user = await db
     .selectFrom('users')
     .innerJoin('sessions', 'sessions.userId', 'users.id')
-    .select(['role', 'status', 'lastActiveAt', 'expiresAt'])
+    .select(['role', 'status', 'suspendedUntil', 'lastActiveAt', 'expiresAt'])
     .where('users.id', '=', id)
     .where('sessions.id', '=', sid)
     .modifyEnd(PREPARED)
     .executeTakeFirst();
   if (!user) throw new Refusal('unauthorized');
   assertActive(user.status);
+  assertNotSuspended({ now }, user);
   if (user.expiresAt <= realNow) throw new Refusal('unauthorized');
 
   if (user.lastActiveAt <= before(now, ACTIVITY_PRECISION)) {

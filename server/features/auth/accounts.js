@@ -1,7 +1,7 @@
 import { lockUsers, takeLock } from '../../platform/database/locks.js';
 import { Refusal } from '../../platform/errors.js';
 import { keyedHash } from '../../platform/keys.js';
-import { findBar } from './bars.js';
+import { assertMaySignIn } from '../appeals/refusal.js';
 import { hashMailbox } from './mailbox.js';
 
 /** @import { User } from '../../../src/common/rules/index.js' */
@@ -39,7 +39,7 @@ export async function findOrCreateAccount(tx, identity) {
   const { subjectHash, mailboxHash } = hashIdentity(keys, identity);
   // A block takes this lock too, so an alias cannot join while its mailbox is being barred.
   await takeLock(db, mailboxHash);
-  if (await findBar(tx, { subjectHash, mailboxHash })) throw new Refusal('blocked');
+  await assertMaySignIn(tx, { subjectHash, mailboxHash });
 
   const { id, role, status } = await db
     .insertInto('users')

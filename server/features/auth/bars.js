@@ -7,12 +7,12 @@ import { anyOf } from '../../platform/database/sql.js';
 /**
  * @param {Scope} scope
  * @param {IdentityHashes} hashes
- * @returns {Promise<{ mailboxHash: string } | undefined>} the bar on that identity or its mailbox
+ * @returns {Promise<IdentityHashes | undefined>} the bar on that identity or its mailbox
  */
 export function findBar({ db }, { subjectHash, mailboxHash }) {
   return db
     .selectFrom('barredSubjects')
-    .select('mailboxHash')
+    .select(['subjectHash', 'mailboxHash'])
     .where((eb) => eb.or({ subjectHash, mailboxHash }))
     .executeTakeFirst();
 }

@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { DAY, after } from '../../platform/clock.js';
 import { keyedHash } from '../../platform/keys.js';
+import { assertNotSuspended } from '../appeals/refusal.js';
 import { signAccessToken } from './accessTokens.js';
 import { assertActive, findOrCreateAccount } from './accounts.js';
 
@@ -40,6 +41,7 @@ export async function refresh(tx, refreshToken, countUse) {
   if (!found) return null;
   const { userId, sessionId, role, hash, parentHash, presentedHash } = found;
   assertActive(found.status);
+  assertNotSuspended(tx, found);
   if (found.expiresAt <= tx.realNow) return null;
   if (presentedHash !== hash && presentedHash !== parentHash) {
     await endSession(tx, found);
@@ -97,7 +99,7 @@ function findSession({ db, realNow }, refreshToken) {
     .innerJoin('sessions', 'sessions.id', 'sessionId')
     .innerJoin('users', 'users.id', 'userId')
     .select(['userId', 'sessionId', 'role', 'status', 'hash', 'parentHash', 'presentedHash'])
-    .select('sessions.expiresAt')
+    .select(['sessions.expiresAt', 'suspendedUntil'])
     .where('hash', '=', hashOf(refreshToken))
     .where('refreshTokens.expiresAt', '>', realNow)
     .forNoKeyUpdate('sessions')

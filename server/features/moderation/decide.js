@@ -1,75 +1,52 @@
-import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
 import { lockUsers } from '../../platform/database/locks.js';
-import { Refusal } from '../../platform/errors.js';
+import { decideAppeal } from '../appeals/appeals.js';
+import { pinMedia } from '../media/pins.js';
+import { lockMailbox } from '../safety/mailbox.js';
 import { decideRequest } from '../verification/requests.js';
-import { decideVideo } from '../videos/videos.js';
+import { decideVideo, findOwnVideo } from '../videos/videos.js';
+import { decideCase } from './decideCase.js';
+import { requireWaiting } from './items.js';
 import { logDecision } from './log.js';
-import { removeFromProfile } from './removal.js';
-import { waitingItems } from './waiting.js';
 
-/** @import { RawBuilder } from 'kysely' */
-/** @import { ModerationQueue, Removal } from '../../../src/common/rules/index.js' */
-/** @import { Scope, Tx } from '../../platform/context.js' */
-/** @import { Ruling } from './log.js' */
+/** @import { CaseChoices, ModerationQueue } from '../../../src/common/rules/index.js' */
+/** @import { Tx } from '../../platform/context.js' */
 
-/** @typedef {Ruling & { approved: boolean, remove?: Removal }} Verdict */
+/** @typedef {CaseChoices & { moderatorId: string, reason: string | null, approved: boolean }} Verdict */
 
 /**
- * Approves or rejects one item, once.
+ * Approves or rejects one item, once. Approving agrees with whoever made it: it upholds a report,
+ * but clears a flag, which stands for the member's own photo or words.
  * @param {Tx} tx
  * @param {ModerationQueue} queue
  * @param {string} itemId
  * @param {Verdict} verdict
  */
 export async function decide(tx, queue, itemId, verdict) {
-  const { userId, authorId } = await requireWaiting(tx, queue, itemId);
-  if (verdict.moderatorId === userId || verdict.moderatorId === authorId) {
-    throw new Refusal('forbidden', { message: 'Another moderator has to review this.' });
-  }
+  const { moderatorId, approved } = verdict;
+  const userId = await requireWaiting(tx, queue, itemId, moderatorId);
+  await lockMailbox(tx, userId);
   await lockUsers(tx, [userId]);
   // Another moderator, or the member, may have got the lock first.
-  await requireWaiting(tx, queue, itemId);
+  await requireWaiting(tx, queue, itemId, moderatorId);
 
-  if (queue === 'reports') return resolveReport(tx, { userId, itemId }, verdict);
-  await (queue === 'videos' ? decideVideo : decideRequest)(tx, userId, verdict);
-  const subject = queue === 'videos' ? 'video' : 'verification';
-  const action = `${subject} ${verdict.approved ? 'approved' : 'rejected'}`;
-  await logDecision(tx, verdict, { action, userId, itemId });
-}
+  if (queue === 'appeals') return decideAppeal(tx, itemId, verdict);
+  if (queue === 'reports' || queue === 'flags') {
+    // Without `through`, a client from 1.0.0 has shown no held photo, so it decides none.
+    const skipPhotos = queue === 'reports' && verdict.through === undefined;
+    const upheld = approved === (queue === 'reports');
+    return decideCase(tx, userId, { ...verdict, upheld, itemId, skipPhotos });
+  }
 
-/**
- * @param {Tx} tx with the reported member locked
- * @param {{ userId: string, itemId: string }} report
- * @param {Verdict} verdict
- */
-export async function resolveReport(tx, report, verdict) {
-  await tx.db
-    .updateTable('reports')
-    .set({ status: 'resolved', upheld: verdict.approved, resolvedAt: tx.now })
-    .where('id', '=', report.itemId)
-    .execute();
-  const removed = verdict.remove ? await removeFromProfile(tx, report.userId, verdict.remove) : [];
-  const outcome = verdict.approved ? 'report upheld' : 'report dismissed';
-  const action = [outcome, ...removed.map((part) => `${part} removed`)].join(', ');
-  await logDecision(tx, verdict, { action, ...report });
-}
-
-/**
- * @param {Scope} scope
- * @param {ModerationQueue} queue
- * @param {string} itemId
- */
-async function requireWaiting(scope, queue, itemId) {
-  /** @type {RawBuilder<{ userId: string, authorId: string }>} */
-  const query = sql`
-    select user_id, author_id from ${waitingItems(scope)[queue]} item where id = ${itemId}`;
-  const [item] = (await query.execute(scope.db)).rows;
-  if (item) return item;
-  const decided = await scope.db
-    .selectFrom('decisions')
-    .select('seq')
-    .where('itemId', '=', itemId)
-    .executeTakeFirst();
-  if (decided) throw new Refusal('already_decided');
-  throw new Refusal('not_found', { message: 'This item was withdrawn or replaced.' });
+  const id = randomUUID();
+  if (queue === 'verifications') {
+    await decideRequest(tx, userId, verdict);
+  } else {
+    const video = await findOwnVideo(tx, userId);
+    if (video && !approved) await pinMedia(tx, id, [video.storagePath]);
+    await decideVideo(tx, userId, verdict);
+  }
+  const action = `${queue === 'videos' ? 'video' : 'verification'} ${approved ? 'approved' : 'rejected'}`;
+  const undo = { review: { queue, id: itemId, approved } };
+  await logDecision(tx, verdict, { id, action, userId, itemId, undo });
 }

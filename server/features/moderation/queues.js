@@ -1,131 +1,128 @@
 import { sql } from 'kysely';
-import { utcDate } from '../../platform/clock.js';
 import { anyOf } from '../../platform/database/sql.js';
 import { toPage } from '../../platform/http/paging.js';
-import { photoWithPath, videoUrl } from '../media/urls.js';
-import { reviewableBy, waitingItems } from './waiting.js';
+import { videoUrl } from '../media/urls.js';
+import { loadCases, loadOtherReports } from './cases.js';
+import { selectReports, toReport } from './reportViews.js';
+import { loadMembers } from './reviewedMembers.js';
+import { waitingFor } from './waiting.js';
 
-/** @import { Expression, RawBuilder } from 'kysely' */
-/** @import { ModerationQueue, Page, QueueItems, ReportItem, ReviewedMember } from '../../../src/common/rules/index.js' */
+/** @import { RawBuilder } from 'kysely' */
+/** @import { ModerationQueue, QueueItem, QueueItems } from '../../../src/common/rules/index.js' */
 /** @import { Scope } from '../../platform/context.js' */
 /** @import { PageRequest } from '../../platform/http/paging.js' */
-
-/** @typedef {PageRequest & { moderatorId: string }} QueueRequest */
-
-const EARLIER_REPORTS_SHOWN = 20;
+/** @import { WaitingItem } from './waiting.js' */
 
 /**
- * A page of each queue, oldest first, in the same few queries whatever its size.
- * @type {{ [Queue in ModerationQueue]: (scope: Scope, request: QueueRequest) => Promise<Page<QueueItems[Queue]>> }}
+ * What each queue's items hold beyond the common fields. An item that has gone meanwhile has none.
+ * @type {{ [Queue in ModerationQueue]: (scope: Scope, items: WaitingItem[], moderatorId: string) =>
+ *   Promise<(Omit<QueueItems[Queue], keyof QueueItem> & { id: string })[]> }}
  */
-export const QUEUE_PAGES = {
-  async verifications(scope, request) {
-    const waiting = waitingItems(scope).verifications;
-    const page = await readPage(scope, waiting, request, 'comparedPhotoPaths');
-    const items = page.items.map((item) => ({
-      ...item,
-      mediaUrl: videoUrl(scope, item.selfieVideoPath, 'moderator'),
+const DETAILS = {
+  async verifications(scope, items) {
+    const rows = await scope.db
+      .selectFrom('verificationRequests')
+      .select(['id', 'posePrompt', 'selfieVideoPath'])
+      .where('id', '=', idOf(items))
+      .execute();
+    return rows.map(({ selfieVideoPath, ...row }) => ({
+      ...row,
+      mediaUrl: videoUrl(scope, selfieVideoPath, 'moderator'),
     }));
-    return { ...page, items };
   },
 
-  async videos(scope, request) {
-    const page = await readPage(scope, waitingItems(scope).videos, request, 'photoPaths');
-    const items = page.items.map((item) => ({
-      ...item,
-      mediaUrl: videoUrl(scope, item.storagePath, 'moderator'),
+  async videos(scope, items) {
+    const rows = await scope.db
+      .selectFrom('profileVideos')
+      .select(['id', 'durationSec', 'storagePath'])
+      .where('id', '=', idOf(items))
+      .execute();
+    return rows.map(({ storagePath, ...row }) => ({
+      ...row,
+      mediaUrl: videoUrl(scope, storagePath, 'moderator'),
     }));
-    return { ...page, items };
   },
 
-  async reports(scope, request) {
-    const page = await readPage(scope, waitingItems(scope).reports, request, 'photoPaths');
-    const earlier = await loadEarlierReports(
-      scope,
-      page.items.map((item) => item.id),
-    );
-    const items = page.items.map((item) => ({
-      ...item,
-      evidence: item.evidence ?? { messages: [], giftNote: null },
-      earlierReports: earlier.filter((report) => report.laterId === item.id),
+  async reports(scope, items, moderatorId) {
+    const caseOf = await loadCases(scope, moderatorId, membersOf(items));
+    const othersOf = await loadOtherReports(scope, items);
+    const rows = await selectReports(scope, moderatorId, 'whole')
+      .where('id', '=', idOf(items))
+      .execute();
+    return rows.map((row) => ({
+      ...toReport(scope, row),
+      ...caseOf(row.targetId),
+      earlierReports: othersOf(row.targetId),
     }));
-    return { ...page, items };
+  },
+
+  async flags(scope, items, moderatorId) {
+    const caseOf = await loadCases(scope, moderatorId, membersOf(items));
+    const othersOf = await loadOtherReports(scope, items);
+    return items.flatMap(({ id, userId }) => {
+      const open = caseOf(userId);
+      const flag = open.flags.find((each) => each.id === id);
+      return flag ? { ...flag, ...open, earlierReports: othersOf(userId) } : [];
+    });
+  },
+
+  async appeals({ db }, items) {
+    const rows = await db
+      .selectFrom('appeals')
+      .innerJoin('sanctions', 'sanctions.id', 'sanctionId')
+      .select(['appeals.id', 'text', 'kind', 'reason', 'sanctions.createdAt', 'endsAt'])
+      .where('appeals.id', '=', idOf(items))
+      .execute();
+    return rows.map(({ id, text, kind, reason, createdAt, endsAt }) => ({
+      id,
+      text,
+      sanction: {
+        kind,
+        reason,
+        createdAt: createdAt.toISOString(),
+        until: endsAt?.toISOString() ?? null,
+      },
+    }));
   },
 };
 
+const idOf = (/** @type {WaitingItem[]} */ items) => anyOf(items.map(({ id }) => id));
+const membersOf = (/** @type {WaitingItem[]} */ items) => items.map(({ userId }) => userId);
+
 /**
- * @template {{ userId: string, place: number, createdAt: Date }} Row
+ * Items as a moderator sees them, in the same few queries however many there are.
+ * @template {ModerationQueue} Queue
  * @param {Scope} scope
- * @param {Expression<Row>} waiting
- * @param {QueueRequest} request
- * @param {'photoPaths' | 'comparedPhotoPaths'} photos which of the member's photos to show
+ * @param {Queue} queue
+ * @param {WaitingItem[]} items
+ * @param {string} moderatorId
+ * @returns {Promise<QueueItems[Queue][]>}
  */
-async function readPage(scope, waiting, { moderatorId, cursor, limit }, photos) {
-  /** @type {RawBuilder<Row>} */
+export async function describeItems(scope, queue, items, moderatorId) {
+  if (!items.length) return [];
+  const photos = queue === 'verifications' ? 'comparedPhotoPaths' : 'photoPaths';
+  const members = await loadMembers(scope, membersOf(items), photos);
+  const details = await DETAILS[queue](scope, items, moderatorId);
+  return items.flatMap(({ id, userId, createdAt }) => {
+    const detail = details.find((each) => each.id === id);
+    const member = members.get(userId) ?? null;
+    const item = { ...detail, id, userId, member, createdAt: createdAt.toISOString() };
+    return detail ? [/** @type {QueueItems[Queue]} */ (/** @type {QueueItem} */ (item))] : [];
+  });
+}
+
+/**
+ * A page of a queue, most urgent and then oldest first, whoever has claimed its items.
+ * @param {Scope} scope
+ * @param {ModerationQueue} queue
+ * @param {PageRequest & { moderatorId: string }} request
+ */
+export async function listQueue(scope, queue, { moderatorId, cursor, limit }) {
+  /** @type {RawBuilder<WaitingItem>} */
   const query = sql`
-    select * from ${reviewableBy(waiting, moderatorId)} and place > ${Number(cursor ?? 0)}
+    select * from ${waitingFor(queue, moderatorId)} and place > ${Number(cursor ?? 0)}
     order by place limit ${limit + 1}`;
   const { rows } = await query.execute(scope.db);
-  const page = toPage(rows, limit, (row) => row.place);
-  const members = await loadMembers(
-    scope,
-    page.items.map((row) => row.userId),
-    photos,
-  );
-  const items = page.items.map(({ createdAt, ...row }) => ({
-    ...row,
-    createdAt: createdAt.toISOString(),
-    member: members.get(row.userId) ?? null,
-  }));
-  return { ...page, items };
-}
-
-/**
- * @param {Scope} scope
- * @param {string[]} userIds
- * @param {'photoPaths' | 'comparedPhotoPaths'} photos
- * @returns {Promise<Map<string, ReviewedMember>>}
- */
-async function loadMembers(scope, userIds, photos) {
-  /** @type {RawBuilder<number>} */
-  const age = sql`age_on(birth_date, ${utcDate(scope.now)})`;
-  const rows = await scope.db
-    .selectFrom('profiles')
-    .innerJoin('users', 'users.id', 'userId')
-    .select(['userId', 'displayName', 'bio', 'status', 'verification', 'approvedVideoPath'])
-    .select([age.as('age'), `${photos} as paths`])
-    .where('userId', '=', anyOf(userIds))
-    .execute();
-  return new Map(
-    rows.map(({ userId, paths, approvedVideoPath, verification, ...member }) => [
-      userId,
-      {
-        ...member,
-        photos: paths.map((path) => photoWithPath(scope, path, 'moderator')),
-        videoUrl: approvedVideoPath && videoUrl(scope, approvedVideoPath, 'moderator'),
-        verified: verification === 'verified',
-      },
-    ]),
-  );
-}
-
-/**
- * What was reported about the same member before each of these reports, latest first.
- * @param {Scope} scope
- * @param {string[]} reportIds
- */
-async function loadEarlierReports({ db }, reportIds) {
-  /** @type {RawBuilder<Omit<ReportItem['earlierReports'][number], 'createdAt'> & { laterId: string, createdAt: Date }>} */
-  const query = sql`
-    select later.id as later_id, earlier.reason, earlier.created_at,
-      case earlier.upheld when true then 'upheld' when false then 'dismissed' else 'open' end as outcome
-    from reports later, lateral (
-      select seq, reason, upheld, created_at from reports
-      where target_id = later.target_id and seq < later.seq
-      order by seq desc limit ${EARLIER_REPORTS_SHOWN}
-    ) earlier
-    where later.id = ${anyOf(reportIds)}
-    order by earlier.seq desc`;
-  const { rows } = await query.execute(db);
-  return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
+  const { items, nextCursor } = toPage(rows, limit, (row) => row.place);
+  return { items: await describeItems(scope, queue, items, moderatorId), nextCursor };
 }

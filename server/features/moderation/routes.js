@@ -1,25 +1,38 @@
 import { Type } from 'typebox';
-import { MODERATION_QUEUES } from '../../../src/common/rules/index.js';
+import {
+  CLAIM_MINUTES,
+  MAX_PAGE_SIZE,
+  MODERATION_QUEUES,
+} from '../../../src/common/rules/index.js';
 import { MODERATORS, memberOf } from '../../platform/http/access.js';
 import { PageOf, pageFields } from '../../platform/http/paging.js';
-import { Id, NoContent, OneOf, UserParams } from '../../platform/http/schemas.js';
-import { blockAccount } from './accountBlocks.js';
+import { Id, IdParams, Nullable, OneOf } from '../../platform/http/schemas.js';
+import { claimItems, deleteClaims, skipItem } from './claims.js';
 import { decide } from './decide.js';
-import { readReason } from './log.js';
-import { QUEUE_PAGES } from './queues.js';
-import { Approval, QueueItems, QueueCounts, WithReason } from './schemas.js';
+import { findOutcomes, requireWaiting } from './items.js';
+import { describeItems, listQueue } from './queues.js';
+import { loadReport } from './reportViews.js';
+import { DECISION, rulingOf } from './ruling.js';
+import {
+  CaseChoices,
+  FiledReport,
+  ItemOutcome,
+  QueueCounts,
+  QueueItems,
+  WithReason,
+} from './schemas.js';
 import { countWaiting } from './waiting.js';
 
-const ItemParams = Type.Object({ queue: OneOf(MODERATION_QUEUES), id: Id });
-const DECISION = { security: MODERATORS, response: { 204: NoContent } };
+const QueueParams = Type.Object({ queue: OneOf(MODERATION_QUEUES) });
+const ItemParams = Type.Object({ ...QueueParams.properties, id: Id });
 
-/**
- * @param {{ id: string, body: { reason?: string | null } }} request
- * @param {{ required: boolean }} rule
- */
-const rulingOf = (request, rule) => ({
-  moderatorId: memberOf(request).id,
-  reason: readReason(request.body.reason, rule),
+const Claim = Type.Object({
+  limit: Type.Integer({ minimum: 1, maximum: MAX_PAGE_SIZE, default: 5 }),
+  holding: Type.Array(Id, {
+    maxItems: MAX_PAGE_SIZE,
+    default: [],
+    description: 'The items that I had. `gone` says what became of any that I lost.',
+  }),
 });
 
 /** @type {import('../index.js').Routes} */
@@ -34,59 +47,107 @@ export function moderationRoutes(api, { scope, transact }) {
   });
 
   for (const queue of MODERATION_QUEUES) {
+    const Item = QueueItems.properties[queue];
+
     api.get(`/moderation/${queue}`, {
       schema: {
-        summary: `The ${queue} that wait for review, but for my own`,
+        summary: `The ${queue} that wait for review, one item for each member, but for my own`,
         security: MODERATORS,
         querystring: Type.Object(pageFields()),
-        response: { 200: PageOf(QueueItems.properties[queue]) },
+        response: { 200: PageOf(Item) },
       },
       handler: (request) =>
-        QUEUE_PAGES[queue](scope(), { ...request.query, moderatorId: memberOf(request).id }),
+        listQueue(scope(), queue, { ...request.query, moderatorId: memberOf(request).id }),
+    });
+
+    api.post(`/moderation/${queue}/claim`, {
+      schema: {
+        summary: `Take ${queue} that are mine alone for ${CLAIM_MINUTES} minutes, or renew them`,
+        security: MODERATORS,
+        body: Claim,
+        response: {
+          200: Type.Object({
+            items: Type.Array(Item),
+            gone: Type.Array(Type.Object({ id: Id, outcome: ItemOutcome })),
+          }),
+        },
+      },
+      async handler(request) {
+        const { id } = memberOf(request);
+        const { limit, holding } = request.body;
+        const claimed = await transact((tx) => claimItems(tx, queue, id, limit));
+        const items = await describeItems(scope(), queue, claimed, id);
+        const lost = holding.filter((itemId) => !items.some((item) => item.id === itemId));
+        return { items, gone: await findOutcomes(scope(), queue, lost, id) };
+      },
     });
   }
 
+  api.post('/moderation/:queue/release', {
+    schema: {
+      summary: 'Give back all that I hold of a queue, and forget what I skipped',
+      params: QueueParams,
+      ...DECISION,
+    },
+    async handler(request, reply) {
+      await deleteClaims(scope(), request.params.queue, memberOf(request).id).execute();
+      return reply.code(204).send(null);
+    },
+  });
+
+  api.post('/moderation/:queue/:id/skip', {
+    schema: { summary: 'Give an item back for someone else', params: ItemParams, ...DECISION },
+    async handler(request, reply) {
+      const { queue, id } = request.params;
+      const moderatorId = memberOf(request).id;
+      await transact(async (tx) =>
+        skipItem(tx, queue, moderatorId, await requireWaiting(tx, queue, id, moderatorId)),
+      );
+      return reply.code(204).send(null);
+    },
+  });
+
+  api.get('/moderation/reports/:id', {
+    schema: {
+      summary: 'One report with all of its evidence',
+      security: MODERATORS,
+      params: IdParams,
+      response: { 200: FiledReport },
+    },
+    handler: (request) => loadReport(scope(), memberOf(request).id, request.params.id),
+  });
+
   api.post('/moderation/:queue/:id/approve', {
     schema: {
-      summary: 'Approve a verification or video, or uphold a report',
+      summary: 'Approve a verification, video or appeal, uphold a report’s case or clear a flag’s',
       params: ItemParams,
-      body: Approval,
+      body: Type.Object({
+        reason: Type.Optional(Nullable(Type.String())),
+        ...CaseChoices.properties,
+      }),
       ...DECISION,
     },
     async handler(request, reply) {
       const { queue, id } = request.params;
       const ruling = rulingOf(request, { required: false });
-      const verdict = { ...ruling, approved: true, remove: request.body.remove };
-      await transact((tx) => decide(tx, queue, id, verdict));
+      await transact((tx) => decide(tx, queue, id, { ...request.body, ...ruling, approved: true }));
       return reply.code(204).send(null);
     },
   });
 
   api.post('/moderation/:queue/:id/reject', {
     schema: {
-      summary: 'Reject a verification or video, or dismiss a report',
+      summary: 'Reject a verification, video or appeal, dismiss a report’s case or uphold a flag’s',
       params: ItemParams,
-      body: WithReason,
+      body: Type.Object({ ...WithReason.properties, ...CaseChoices.properties }),
       ...DECISION,
     },
     async handler(request, reply) {
       const { queue, id } = request.params;
-      const verdict = { ...rulingOf(request, { required: true }), approved: false };
-      await transact((tx) => decide(tx, queue, id, verdict));
-      return reply.code(204).send(null);
-    },
-  });
-
-  api.post('/moderation/users/:userId/block', {
-    schema: {
-      summary: 'Block an account, which also upholds the open reports about it',
-      params: UserParams,
-      body: WithReason,
-      ...DECISION,
-    },
-    async handler(request, reply) {
-      const ruling = rulingOf(request, { required: true });
-      await transact((tx) => blockAccount(tx, request.params.userId, ruling));
+      const ruling = rulingOf(request);
+      await transact((tx) =>
+        decide(tx, queue, id, { ...request.body, ...ruling, approved: false }),
+      );
       return reply.code(204).send(null);
     },
   });

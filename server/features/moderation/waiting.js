@@ -1,45 +1,58 @@
 import { sql } from 'kysely';
+import { MAX_QUEUE_COUNT, MODERATION_QUEUES } from '../../../src/common/rules/index.js';
 
-/** @import { QueueCounts } from '../../../src/common/rules/index.js' */
+/** @import { RawBuilder } from 'kysely' */
+/** @import { ModerationQueue, QueueCounts } from '../../../src/common/rules/index.js' */
 /** @import { Scope } from '../../platform/context.js' */
 
-/**
- * The undecided items of each queue, in one shape. `authorId` made the item, and `userId` is whom
- * it is about. Neither may review it.
- * @param {Scope} scope
- */
-export function waitingItems({ db }) {
-  const upload = /** @type {const} */ ([
-    'id',
-    'userId',
-    'userId as authorId',
-    'seq as place',
-    'createdAt',
-  ]);
-  return {
-    verifications: db
-      .selectFrom('verificationRequests')
-      .select([...upload, 'posePrompt', 'selfieVideoPath'])
-      .where('status', '=', 'pending'),
-    videos: db
-      .selectFrom('profileVideos')
-      .select([...upload, 'storagePath', 'durationSec'])
-      .where('status', '=', 'in_review'),
-    reports: db
-      .selectFrom('reports')
-      .select(['id', 'targetId as userId', 'reporterId as authorId', 'place', 'createdAt'])
-      .select(['seq', 'reason', 'text', 'evidence'])
-      .where('status', '=', 'open'),
-  };
-}
+/** @typedef {{ id: string, userId: string, place: number, createdAt: Date }} WaitingItem */
 
 /**
- * What one moderator may review of a queue.
- * @param {import('kysely').Expression<unknown>} items
+ * What one moderator may review of each queue, with one item for each member. A member's reports
+ * stand in the queue as the most urgent of them, and so do their flags.
+ * @type {Record<ModerationQueue, (moderatorId: string) => RawBuilder<unknown>>}
+ */
+const WAITING = {
+  verifications: () => sql`
+    select id, user_id, seq as place, created_at from verification_requests where status = 'pending'`,
+  videos: () => sql`
+    select id, user_id, seq as place, created_at from profile_videos where status = 'in_review'`,
+  // As scalar subqueries, these look-ups never become a join over the whole queue.
+  reports: (moderatorId) => sql`
+    select id, target_id as user_id, place, created_at from reports report
+    where status = 'open' and place = (
+      select min(place) from reports
+      where target_id = report.target_id and status = 'open' and reporter_id <> ${moderatorId}
+    )`,
+  flags: () => sql`
+    select id, user_id, place, created_at from flags flag
+    where resolved_at is null
+      and place = (select min(place) from flags where user_id = flag.user_id and resolved_at is null)`,
+  appeals: (moderatorId) => sql`
+    select id, user_id, seq as place, created_at from appeals
+    where status = 'open' and ${mayHearAppeal(moderatorId)}`,
+};
+
+/**
+ * A condition on a row of `appeals`: whoever imposed the sanction hears it only if nobody else can.
+ * @param {string} moderatorId
+ * @returns {RawBuilder<boolean>}
+ */
+export const mayHearAppeal = (moderatorId) => sql`(
+  (select moderator_id from sanctions where id = appeals.sanction_id) is distinct from ${moderatorId}
+  or not exists (
+    select from users
+    where role = 'moderator' and status = 'active' and suspended_until is null and id <> ${moderatorId}
+  )
+)`;
+
+/**
+ * The `from` and `where` of a query for `WaitingItem`s, named `item`. Nobody reviews themselves.
+ * @param {ModerationQueue} queue
  * @param {string} moderatorId
  */
-export const reviewableBy = (items, moderatorId) =>
-  sql`${items} item where ${moderatorId} not in (user_id, author_id)`;
+export const waitingFor = (queue, moderatorId) =>
+  sql`(${WAITING[queue](moderatorId)}) item where item.user_id <> ${moderatorId}`;
 
 /**
  * @param {Scope} scope
@@ -47,9 +60,12 @@ export const reviewableBy = (items, moderatorId) =>
  * @returns {Promise<QueueCounts>}
  */
 export async function countWaiting(scope, moderatorId) {
-  const counts = Object.entries(waitingItems(scope)).map(
-    ([queue, items]) =>
-      sql`(select count(*) from ${reviewableBy(items, moderatorId)}) as ${sql.id(queue)}`,
+  const counts = MODERATION_QUEUES.map(
+    (queue) => sql`(
+      select count(*) from (
+        select from ${waitingFor(queue, moderatorId)} order by place limit ${MAX_QUEUE_COUNT}
+      ) counted
+    ) as ${sql.id(queue)}`,
   );
   const { rows } = await sql`select ${sql.join(counts)}`.execute(scope.db);
   return /** @type {QueueCounts} */ (rows[0]);

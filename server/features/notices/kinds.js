@@ -3,6 +3,7 @@ import { DISCOVERY_NOTICES } from '../discovery/noticeKinds.js';
 import { DATE_NOTICES } from '../dates/noticeKinds.js';
 import { GIFT_NOTICES } from '../gifts/noticeKinds.js';
 import { MATCH_NOTICES } from '../matches/noticeKinds.js';
+import { MODERATION_NOTICES } from '../moderation/noticeKinds.js';
 import { REVIEW_NOTICES } from '../videos/noticeKinds.js';
 
 /** Every kind of notice. Each is declared in its feature's noticeKinds.js. */
@@ -12,6 +13,7 @@ export const KINDS = {
   ...DATE_NOTICES,
   ...GIFT_NOTICES,
   ...MATCH_NOTICES,
+  ...MODERATION_NOTICES,
   ...REVIEW_NOTICES,
 };
 

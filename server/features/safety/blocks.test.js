@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { ok, refused, startServer } from '../../testing/server.js';
+import { DAY } from '../../platform/clock.js';
+import { PROFILE, SMALL_PHOTO, ok, refused, startServer } from '../../testing/server.js';
 
 const server = await startServer();
 const block = (blocker, target) => blocker.post('/blocks', { targetId: target.id });
@@ -130,4 +131,77 @@ test('pausing hides a member from Discover and new gifts, and keeps their chats'
   await ok(her.get(`/matches/${match.id}/messages`));
   await ok(her.patch('/me/profile', { paused: false }));
   assert.equal(await sees(stranger, her), true);
+});
+
+async function join(email, details) {
+  const member = await server.signIn(email);
+  const { path } = await ok(member.upload('/me/photos', SMALL_PHOTO));
+  await ok(member.put('/me/profile', { ...PROFILE, photoPaths: [path], ...details }));
+  return member;
+}
+
+const canMeet = async (one, other) => (await one.get(`/profiles/${other.id}`)).status === 200;
+
+test('a block holds for every account on the mailbox, and does not tell the blocker of them', async () => {
+  const her = await server.member();
+  const [him, alias] = [await join('rex.block@gmail.com'), await join('rexblock+2@gmail.com')];
+  await server.match(her, alias);
+  await ok(block(her, him));
+  const later = await join('r.e.x.block+3@googlemail.com');
+  for (const account of [him, alias, later]) {
+    assert.deepEqual([await sees(account, her), await sees(her, account)], [false, false]);
+    await refused(like(account, her), 404, 'not_found');
+  }
+  assert.deepEqual((await ok(her.get('/matches'))).items, []);
+  const told = JSON.stringify([
+    await ok(her.get('/blocks')),
+    (await ok(her.get('/me/export'))).blocks,
+  ]);
+  assert.deepEqual(
+    [him, alias, later].map(({ id }) => told.includes(id)),
+    [true, false, false],
+  );
+
+  await ok(her.delete(`/blocks/${him.id}`));
+  assert.deepEqual([await canMeet(him, her), await canMeet(later, her)], [true, true]);
+});
+
+test('Blocked People keeps the name from the moment of the block', async () => {
+  const [her, him] = [await server.member(), await server.member({ displayName: 'Rex' })];
+  await server.match(her, him);
+  await ok(block(her, him));
+  await ok(him.patch('/me/profile', { displayName: 'I know where you live' }));
+  for (const path of ['/blocks', '/reportable']) {
+    assert.equal((await ok(her.get(path))).items[0].displayName, 'Rex');
+  }
+  assert.equal((await ok(her.get('/blocks'))).items[0].wasMatched, true);
+});
+
+test('a member is told beforehand what a block would forfeit', async () => {
+  const [her, him] = await pair();
+  await ok(server.gift(her, him));
+  const preview = (viewer, other) => ok(viewer.get(`/blocks/${other.id}`));
+  assert.deepEqual(await preview(her, him), { blocked: false, forfeitedCredits: 10 });
+  assert.deepEqual(await preview(him, her), { blocked: false, forfeitedCredits: 0 });
+  await ok(block(her, him));
+  assert.deepEqual(await preview(her, him), { blocked: true, forfeitedCredits: 0 });
+  assert.equal((await preview(him, her)).blocked, false);
+});
+
+test('a block outlasts either member deleting their account and joining again', async () => {
+  const [her, him] = await pair();
+  await ok(block(her, him));
+  await ok(her.delete('/me'));
+  const herAgain = await join(her.email);
+  assert.equal(await canMeet(him, herAgain), false);
+
+  await ok(him.delete('/me'));
+  server.clock.advance(30 * DAY);
+  await server.runJobs();
+  const himAgain = await join(him.email);
+  assert.equal(await canMeet(himAgain, herAgain), false);
+  const [entry] = (await ok(herAgain.get('/blocks'))).items;
+  assert.equal(entry.displayName, 'Former member');
+  await ok(herAgain.delete(`/blocks/${entry.userId}`));
+  assert.equal(await canMeet(himAgain, herAgain), true);
 });

@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 import { GIFT_LIFETIME_DAYS, REPORTABLE_DAYS } from '../../../src/common/rules/index.js';
 import { DAY, before } from '../../platform/clock.js';
 import { toPage } from '../../platform/http/paging.js';
-import { isPair } from '../profiles/visibility.js';
+import { photoUrls } from '../media/urls.js';
+import { isPair, matchBetween } from '../profiles/visibility.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { Page, ReportableMember } from '../../../src/common/rules/index.js' */
@@ -10,43 +11,102 @@ import { isPair } from '../profiles/visibility.js';
 /** @import { PageRequest } from '../../platform/http/paging.js' */
 
 /**
- * Recent past matches and gift senders, listed alike whether they unmatched, blocked or left.
- * A match is dated by its end and a gift by its sending. Each source gives only its latest rows.
+ * Whom a member recently matched with, exchanged a gift with or swiped, listed alike whether they
+ * unmatched, blocked, left or are still there. Someone whom the member blocked keeps the name from
+ * that moment and nobody gets a newer photo, so that the list carries no messages.
  * @param {Scope} scope
  * @param {string} userId
  * @param {PageRequest} page whose cursor is a count of rows to skip
- * @returns {Promise<Page<ReportableMember>>} latest first
+ * @returns {Promise<Page<ReportableMember>>} matches and gifts, then swipes, each latest first
  */
-export async function listReportable({ db, now }, userId, { cursor, limit }) {
+export async function listReportable(scope, userId, { cursor, limit }) {
   const skip = Number(cursor ?? 0);
-  const wanted = skip + limit + 1;
-  const since = before(now, REPORTABLE_DAYS * DAY);
-  // A closed match's `active_at`, which is indexed, is when it closed.
-  const ended = sql`
-    select other_id as user_id, 'match' as connection, active_at as at from match_sides
-    where user_id = ${userId} and status = 'unmatched' and active_at > ${since}
-    order by at desc, other_id limit ${wanted}`;
+  const sources = contactSources(userId, before(scope.now, REPORTABLE_DAYS * DAY)).map(
+    (source) => sql`(${source} order by at desc, user_id limit ${skip + limit + 1})`,
+  );
+  const order = sql`order by connection = 'seen', at desc, user_id`;
+  /** @type {RawBuilder<Omit<ReportableMember, 'at'> & { at: Date, photoPath: string | null }>} */
+  const query = sql`
+    select user_id, connection, at,
+      coalesce(
+        (select display_name from blocked_people where blocker_id = ${userId} and blocked_id = user_id),
+        display_name
+      ) as display_name,
+      (
+        select path from media
+        where path = any(shown_photo_paths) and state_since <= at
+        order by array_position(shown_photo_paths, path) limit 1
+      ) as photo_path
+    from (
+      select * from (${sql.join(sources, sql` union all `)}) contacts
+      ${order} offset ${skip} limit ${limit + 1}
+    ) page join profiles using (user_id)
+    ${order}`;
+  const { rows } = await query.execute(scope.db);
+  const members = rows.map(({ at, photoPath, ...member }) => ({
+    ...member,
+    at: at.toISOString(),
+    thumbnailUrl: photoPath && photoUrls(scope, photoPath, 'reporter').thumbnailUrl,
+  }));
+  return toPage(members, limit, () => skip + limit);
+}
+
+/**
+ * Queries for `user_id`, `connection` and `at`, which name nobody twice. A match is dated by its
+ * end and a gift by its sending.
+ * @param {string} userId
+ * @param {Date} since
+ */
+function contactSources(userId, since) {
+  const giftsSince = before(since, GIFT_LIFETIME_DAYS * DAY);
+  const between = (/** @type {string} */ other) => sql`
+    ((sender_id = ${userId} and recipient_id = ${sql.ref(other)})
+      or (sender_id = ${sql.ref(other)} and recipient_id = ${userId}))`;
+  const isUnaccepted = sql`status <> 'accepted' and coalesce(responded_at, expires_at) > ${since}`;
+
   // As one `case`, the conditions do not mislead the planner into sorting all of a member's gifts.
-  const gifted = sql`
-    select sender_id, 'gift', created_at from gifts
-    where recipient_id = ${userId} and created_at > ${before(since, GIFT_LIFETIME_DAYS * DAY)}
+  /** @type {(mine: string, theirs: string, connection: string) => RawBuilder<unknown>} */
+  const gifts = (mine, theirs, connection) => sql`
+    select ${sql.ref(theirs)} as user_id, ${sql.lit(connection)} as connection, created_at as at
+    from gifts gift
+    where ${sql.ref(mine)} = ${userId} and created_at > ${giftsSince}
       and case
-        when status = 'accepted' or coalesce(responded_at, expires_at) <= ${since} then false
-        when (select closed_at from matches where ${isPair(userId, sql.ref('sender_id'))}) > ${since}
+        when not (${isUnaccepted}) then false
+        when (select closed_at from matches where ${isPair(userId, sql.ref(theirs))}) > ${since}
           then false
         else seq = (
-          select max(seq) filter (where status <> 'accepted') from gifts others
-          where sender_id = gifts.sender_id and recipient_id = gifts.recipient_id
+          select max(seq) filter (where ${isUnaccepted}) from gifts where ${between(`gift.${theirs}`)}
         )
-      end
-    order by created_at desc, sender_id limit ${wanted}`;
-  /** @type {RawBuilder<Omit<ReportableMember, 'at'> & { at: Date }>} */
-  const query = sql`
-    select user_id, display_name, connection, at
-    from ((${ended}) union all (${gifted})) contacts join profiles using (user_id)
-    order by at desc, user_id
-    offset ${skip} limit ${limit + 1}`;
-  const { rows } = await query.execute(db);
-  const members = rows.map((row) => ({ ...row, at: row.at.toISOString() }));
-  return toPage(members, limit, () => skip + limit);
+      end`;
+
+  /** @type {(table: string, mine: string, theirs: string, extra: RawBuilder<unknown>) => RawBuilder<unknown>} */
+  const seen = (table, mine, theirs, extra) => sql`
+    select ${sql.ref(theirs)} as user_id, 'seen' as connection, created_at as at
+    from ${sql.table(table)} seen
+    where ${sql.ref(mine)} = ${userId} and created_at > ${since}
+      and case
+        when ${matchBetween(userId, sql.ref(theirs))} is not null then false
+        when (select bool_or(${isUnaccepted}) from gifts where ${between(`seen.${theirs}`)}) then false
+        else ${extra}
+      end`;
+
+  return [
+    // A closed match's `active_at`, which is indexed, is when it closed.
+    sql`
+      select other_id as user_id, 'match' as connection, active_at as at from match_sides
+      where user_id = ${userId} and status = 'unmatched' and active_at > ${since}`,
+    gifts('recipientId', 'senderId', 'gift'),
+    gifts('senderId', 'recipientId', 'gift_sent'),
+    seen('swipes', 'swiperId', 'targetId', sql`true`),
+    // Blocking someone erases one's like, and needs no swipe.
+    seen(
+      'blockedPeople',
+      'blockerId',
+      'blockedId',
+      sql`display_name is not null and not exists (
+        select from swipes
+        where swiper_id = ${userId} and target_id = blocked_id and created_at > ${since}
+      )`,
+    ),
+  ];
 }

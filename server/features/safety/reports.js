@@ -1,79 +1,50 @@
 import { checkReportText, cleanText } from '../../../src/common/rules/index.js';
-import { DAY, before } from '../../platform/clock.js';
 import { lockUsers } from '../../platform/database/locks.js';
 import { assertValid } from '../../platform/errors.js';
+import { pinMedia } from '../media/pins.js';
+import { gatherEvidence } from './evidence.js';
+import { lockMailbox } from './mailbox.js';
+import { isCredible, restrictIfReported } from './restriction.js';
 import { requireTarget } from './target.js';
 
-/** @import { Evidence, ReportReason } from '../../../src/common/rules/index.js' */
-/** @import { Scope, Tx } from '../../platform/context.js' */
-
-const COPIED_MESSAGES = 50;
-const EVIDENCE_DAYS = 90;
+/** @import { ReportReason } from '../../../src/common/rules/index.js' */
+/** @import { Tx } from '../../platform/context.js' */
 
 /**
+ * A report that repeats an open one word for word, with nothing new to show, is that one.
  * @param {Tx} tx
  * @param {string} reporterId
- * @param {{ targetId: string, reason: ReportReason, text?: string | null }} report
+ * @param {{ targetId: string, reason: ReportReason, text?: string | null, messageIds?: string[] }} report
  */
-export async function fileReport(tx, reporterId, { targetId, reason, text }) {
-  const words = cleanText(text ?? '');
-  assertValid({ text: checkReportText(words) });
-  await lockUsers(tx, [reporterId, targetId]);
+export async function fileReport(tx, reporterId, { targetId, reason, text, messageIds = [] }) {
+  const { db, now } = tx;
+  const words = cleanText(text ?? '') || null;
+  assertValid({ text: checkReportText(words ?? '') });
   await requireTarget(tx, reporterId, targetId);
-  const evidence = await gatherEvidence(tx, reporterId, targetId);
-  return tx.db
+  // Reports about two accounts on one mailbox are counted together, so they take turns.
+  await lockMailbox(tx, targetId);
+  await lockUsers(tx, [reporterId, targetId]);
+  const evidence = await gatherEvidence(tx, reporterId, targetId, messageIds);
+  const report = { reporterId, targetId, reason };
+
+  const repeated = await db
+    .selectFrom('reports')
+    .select('id')
+    .where((eb) => eb.and({ ...report, status: 'open' }))
+    .where('text', 'is not distinct from', words)
+    .where('evidence', '=', evidence)
+    .executeTakeFirst();
+  if (repeated) return repeated;
+
+  const credible = await isCredible(tx, report);
+  const onHold = reason === 'child_safety';
+  const filed = await db
     .insertInto('reports')
-    .values({ reporterId, targetId, reason, text: words || null, evidence, createdAt: tx.now })
+    .values({ ...report, text: words, evidence, credible, onHold, createdAt: now })
     .returning('id')
     .executeTakeFirstOrThrow();
+  const { photoPaths, videoPath } = evidence.profile;
+  await pinMedia(tx, filed.id, videoPath ? [...photoPaths, videoPath] : photoPaths);
+  if (credible) await restrictIfReported(tx, targetId);
+  return filed;
 }
-
-/**
- * The pair's latest messages, even from a closed chat, and the target's latest gift note.
- * @param {Scope} scope
- * @param {string} reporterId
- * @param {string} targetId
- * @returns {Promise<Evidence>}
- */
-async function gatherEvidence({ db }, reporterId, targetId) {
-  const match = db
-    .selectFrom('matchSides')
-    .select('id')
-    .where((eb) => eb.and({ userId: reporterId, otherId: targetId }));
-  const messages = await db
-    .selectFrom('messages')
-    .select(['senderId', 'body', 'sentAt'])
-    .where('matchId', '=', match)
-    .orderBy('seq', 'desc')
-    .limit(COPIED_MESSAGES)
-    .execute();
-  const gift = await db
-    .selectFrom('gifts')
-    .select('note')
-    .where((eb) => eb.and({ senderId: targetId, recipientId: reporterId }))
-    .where('note', 'is not', null)
-    .orderBy('seq', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return {
-    messages: messages.reverse().map(({ senderId, body, sentAt }) => ({
-      fromTarget: senderId === targetId,
-      body,
-      sentAt: sentAt.toISOString(),
-    })),
-    giftNote: gift?.note ?? null,
-  };
-}
-
-/** @type {import('../../platform/jobs.js').Job} */
-export const forgetOldEvidence = {
-  name: 'forget old evidence',
-  everySeconds: 3600,
-  run: ({ db, clock }) =>
-    db
-      .updateTable('reports')
-      .set({ evidence: null, text: null })
-      .where((eb) => eb('evidence', 'is not', null).or('text', 'is not', null))
-      .where('resolvedAt', '<=', before(clock.now(), EVIDENCE_DAYS * DAY))
-      .execute(),
-};

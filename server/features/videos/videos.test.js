@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DAY } from '../../platform/clock.js';
 import { SHORT_CLIP, reviewing } from '../../testing/reviews.js';
 import { ok, refused, startServer } from '../../testing/server.js';
 import { clip } from '../../testing/videos.js';
@@ -28,13 +29,17 @@ test('a 30-second video is in review, and others see it only after approval', as
   assert.equal(part.headers.get('content-type'), 'video/mp4');
 });
 
-test('a rejected video shows its reason, and its file is erased', async () => {
+test('a rejected video shows its reason, and its file is erased once the decision is final', async () => {
   const owner = await server.member();
   const video = await ok(owner.upload('/me/video', SHORT_CLIP));
   await ok(decide('videos', video, 'reject', { reason: ' Shows a phone number ' }));
   const rejected = { status: 'rejected', rejectReason: 'Shows a phone number', url: null };
   assert.deepEqual(await ownVideo(owner), { ...video, ...rejected });
   assert.equal((await download(video.url)).status, 404);
+  server.clock.advance(90 * DAY);
+  // One job lets go of it, and the next sweep erases it.
+  await server.runJobs();
+  await server.runJobs();
   assert.deepEqual(await storedFiles(video.storagePath), []);
 });
 

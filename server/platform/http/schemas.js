@@ -45,6 +45,18 @@ export const ErrorBody = Type.Object(
       }),
     ),
     status: Type.Optional(OneOf(['blocked'])),
+    reason: Type.Optional(Type.String({ description: 'With `blocked`, at sign-in: why' })),
+    until: Type.Optional(Type.String({ description: 'With `blocked`: when a suspension ends' })),
+    appealToken: Type.Optional(
+      Type.String({ description: 'With `blocked`, at sign-in: for the one appeal' }),
+    ),
+    appeal: Type.Optional(
+      Type.Object(
+        { status: Type.String(), answer: Nullable(Type.String()) },
+        { description: 'With `blocked`, at sign-in: the appeal that was made' },
+      ),
+    ),
+    outcome: Type.Optional(Type.String({ description: 'With `already_decided`: which way' })),
     giftId: Type.Optional(
       Type.String({ description: 'With `gift_from_them`: the gift to accept' }),
     ),

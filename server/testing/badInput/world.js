@@ -75,6 +75,12 @@ export async function startWorld() {
   const newSession = async () => ({ refreshToken: (await server.signIn()).refreshToken });
   const flatten = ({ body, headers }) => ({ ...body, headers });
   const newTarget = async () => ({ targetId: (await member()).id });
+  const newSubject = async () => ({ userId: (await member()).id });
+  async function newBlocked() {
+    const account = await server.signIn();
+    await ok(review.blockAccount(account));
+    return account;
+  }
   async function newGift() {
     return { id: (await ok(server.gift(await member({ credits: 10 }), ada))).id };
   }
@@ -149,7 +155,28 @@ export async function startWorld() {
       flatten(await play.charge(await play.sell(ada.id))),
     'POST /api/moderation/{queue}/{id}/approve': newItem,
     'POST /api/moderation/{queue}/{id}/reject': newItem,
-    'POST /api/moderation/users/{userId}/block': async () => ({ userId: (await member()).id }),
+    'POST /api/moderation/{queue}/{id}/skip': newItem,
+    'POST /api/moderation/{queue}/release': () => ({ queue: 'reports' }),
+    'GET /api/moderation/reports/{id}': () => ({ id: report.id }),
+    'POST /api/moderation/users/{userId}/block': newSubject,
+    'POST /api/moderation/users/{userId}/suspend': async () => ({
+      ...(await newSubject()),
+      days: 3,
+    }),
+    'POST /api/moderation/users/{userId}/remove': async () => ({
+      ...(await newSubject()),
+      ...{ remove: { bio: true }, rule: 'other' },
+    }),
+    'POST /api/moderation/users/{userId}/unblock': async () => ({
+      userId: (await newBlocked()).id,
+    }),
+    'POST /api/moderation/decisions/{id}/reverse': async () => ({
+      id: (await review.history(await newBlocked()))[0].id,
+    }),
+    'POST /api/appeals': async () => ({
+      token: (await review.trySignIn(await newBlocked())).body.appealToken,
+      text: 'It was not me',
+    }),
   };
 
   return {

@@ -1,5 +1,5 @@
 import { object, string } from 'yup';
-import { REPORT_REASONS, checkDecisionReason, checkReportText } from '../rules';
+import { REPORT_REASONS, checkAppealText, checkDecisionReason, checkReportText } from '../rules';
 import { safetyStrings } from '../strings/safety';
 import { checked } from './checked';
 
@@ -7,5 +7,7 @@ export const reportSchema = object({
   reason: string().oneOf(REPORT_REASONS).required(safetyStrings.reasonMissing),
   text: checked(string().defined(), checkReportText),
 });
+
+export const appealSchema = object({ text: checked(string().defined(), checkAppealText) });
 
 export const decisionSchema = object({ reason: checked(string().defined(), checkDecisionReason) });

@@ -28,6 +28,8 @@ export const ERRORS = /** @type {const} */ ({
   date_changed: [409, 'The plan has just changed. Have another look.'],
   own_proposal: [409, 'Only the other person can accept your proposal.'],
   request_repeated: [409, 'A request with this key has already been received.'],
+  already_appealed: [409, 'This decision has already been appealed.'],
+  not_reversible: [409, 'This decision can no longer be reversed.'],
   too_large: [413, 'That is too large.'],
   unsupported_type: [415, 'That content type is not supported.'],
   invalid: [422, 'Some details need another look.'],

@@ -8,6 +8,8 @@ export * from './errors.js';
 export * from './events.js';
 export * from './gifts.js';
 export * from './limits.js';
+export * from './moderation.js';
+export * from './moderationNotices.js';
 export * from './notices.js';
 export * from './places.js';
 export * from './profile.js';

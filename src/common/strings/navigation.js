@@ -29,7 +29,10 @@ export const navigationStrings = {
     Settings: 'Settings',
     BlockedPeople: 'Blocked people',
     PastConnections: 'Past connections',
+    Appeal: 'Your account',
+    Warning: 'Your account',
     ModeratorQueue: 'Moderator Queue',
+    ModeratorMember: 'Member',
   },
   tabWithNews: (/** @type {string} */ title, /** @type {number} */ count) =>
     `${title}, ${count} new`,

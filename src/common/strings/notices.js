@@ -1,6 +1,6 @@
 import { dateNoticeText } from './dates';
 import { inSentence } from './inSentence';
-import { AWAY_DAYS } from '../rules';
+import { AWAY_DAYS, moderationWords } from '../rules';
 
 /** @import { Notice } from '../rules' */
 
@@ -36,6 +36,12 @@ const noticeWords = {
   gift: { icon: 'gift-outline', text: (_, name) => `${name} sent you a gift.` },
 
   date: { icon: 'calendar-outline', text: ({ event }, name) => dateNoticeText[event](name) },
+  warning: { icon: 'warning-outline', text: moderationWords.warning },
+  removal: { icon: 'shield-outline', text: moderationWords.removal },
+  restored: { icon: 'shield-checkmark-outline', text: moderationWords.restored },
+  appeal_refused: { icon: 'shield-outline', text: moderationWords.appeal_refused },
+  report_outcome: { icon: 'flag-outline', text: moderationWords.report_outcome },
+  scam_warning: { icon: 'warning-outline', text: moderationWords.scam_warning },
 
   video_failed: {
     icon: 'videocam-off-outline',

@@ -1,4 +1,5 @@
 import { REPORTABLE_DAYS } from '../rules';
+import { commonStrings } from './common';
 import { withFallback } from './withFallback';
 
 /** @import { ReportReason } from '../rules' */
@@ -12,6 +13,11 @@ export const safetyStrings = {
   blockTitle: (/** @type {string} */ name) => `Block ${name}?`,
   blockMessage:
     'You won’t see each other anywhere in the app, and any chat between you ends. We don’t tell them.',
+  forfeit: (/** @type {number} */ credits) =>
+    credits
+      ? `Your gift to them is still waiting. Blocking gives it up: its ${commonStrings.credits(credits)} count toward its charity and don’t come back.`
+      : '',
+  anyForfeit: 'If a gift from you is waiting, its credits don’t come back.',
   blocked: (/** @type {string} */ name) => `You blocked ${name}.`,
 
   reportTitle: (/** @type {string} */ name) => `Report ${name}`,
@@ -22,6 +28,10 @@ export const safetyStrings = {
   reasons: withFallback(
     {
       abuse: { title: 'Abuse or harassment', hint: 'Threats, hate or unwanted sexual content' },
+      child_safety: {
+        title: 'A child is at risk',
+        hint: 'Sexual content, grooming or harm involving a child',
+      },
       fake: { title: 'Fake profile', hint: 'Someone else’s photos, or not who they say' },
       spam: { title: 'Spam or scam', hint: 'Selling something, or asking for money' },
       underage: { title: 'Under 18', hint: 'They look or say they are underage' },
@@ -30,14 +40,15 @@ export const safetyStrings = {
     { title: 'Another reason', hint: '' },
   ),
   details: 'What happened? (optional)',
-  detailsHint: 'Your recent messages and any gift note go with the report.',
+  detailsHint: 'Their profile as it is now, your chat and any gift note go with the report.',
+  pointAt: 'Which messages? (optional)',
   emergency: 'If you are in danger right now, call your local emergency number.',
   sendReport: 'Send report',
   leaveTitle: 'Leave without reporting?',
   leaveMessage: 'What you wrote hasn’t been sent.',
   thanksTitle: 'Thank you for telling us',
   thanksMessage:
-    'We’re sorry this happened. A moderator will look into it, and your report helps keep others safe too.',
+    'We’re sorry this happened. A moderator will look into it, and we’ll tell you when they have.',
   blockToo: (/** @type {string} */ name) => `Block ${name} too`,
   done: 'Done',
 
@@ -47,10 +58,17 @@ export const safetyStrings = {
   noBlocksMessage: 'You can block someone from their profile, their gift or your chat.',
   unblock: 'Unblock',
   unblockTitle: (/** @type {string} */ name) => `Unblock ${name}?`,
-  unblockMessage: 'You may see each other again. A chat that ended stays ended.',
+  unblockMessage: 'You may see each other again.',
+  unblockPastMatch:
+    'They leave this list, and nothing else changes: your chat stays ended, and people who were matched don’t see each other again.',
   unblocked: (/** @type {string} */ name) => `You unblocked ${name}.`,
 
-  pastIntro: `You can report a match or someone who sent you a gift for ${REPORTABLE_DAYS} days, even if they have unmatched you or left.`,
-  connections: { match: 'Match', gift: 'Sent you a gift' },
+  pastIntro: `You can report anyone you matched with, exchanged a gift with or saw in Discover for ${REPORTABLE_DAYS} days, even if they have unmatched you or left.`,
+  connections: {
+    match: 'Match',
+    gift: 'Sent you a gift',
+    gift_sent: 'You sent a gift',
+    seen: 'Seen',
+  },
   noPastTitle: 'No past connections',
 };

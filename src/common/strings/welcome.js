@@ -22,7 +22,8 @@ export const welcomeStrings = {
   resent: 'A new code is on its way.',
   changeEmail: 'Use another address',
   ended: {
-    blocked: 'This account has been blocked by a moderator.',
+    blocked:
+      'This account has been suspended or blocked by a moderator. Sign in to see why, and to appeal.',
     expired: 'Your sign-in has expired. Sign in again to pick up where you left off.',
   },
   contactSupport: 'Contact support',

@@ -2,7 +2,7 @@ import { Photo } from '../media/Photo';
 
 /**
  * @param {object} props
- * @param {import('../../common/rules').Photo | null | undefined} props.photo
+ * @param {{ thumbnailUrl: string | null } | null | undefined} props.photo
  * @param {number} [props.size]
  * @param {string} [props.label] only where no name stands beside it
  */

@@ -3,41 +3,35 @@ import { toFailure } from '../../utils/network/errors';
 import { api } from '../api';
 import { toastShown } from '../toasts/slice';
 import { moderationApi } from './moderationApi';
-import { decisionFailed, decisionMade, selectModeration } from './slice';
+import { decisionAnswered, decisionFailed, decisionMade } from './slice';
 
 /** @import { Thunk } from '../types' */
-/** @import { Decision } from './moderationApi' */
-
-/** More is fetched while this many items are still in hand. */
-const RUNNING_LOW = 10;
 
 /**
  * Moves on at once, and brings the item back if the server does not take the decision.
- * @param {Decision} decision
+ * @param {import('./slice').Decision} decision
  * @returns {Thunk<Promise<void>>}
  */
-export const decide = (decision) => async (dispatch, getState) => {
-  const { queue, item, action } = decision;
+export const decide = (decision) => async (dispatch) => {
+  const { member } = decision.item;
   dispatch(decisionMade(decision));
   const { error } = await dispatch(
     moderationApi.endpoints.sendDecision.initiate(decision, { track: false }),
   );
+  dispatch(decisionAnswered(decision));
 
   if (error) {
-    const name = item.member?.displayName ?? moderationStrings.erased;
-    const { code, message } = toFailure(error);
-    if (code === 'already_decided') dispatch(toastShown(moderationStrings.decidedElsewhere(name)));
-    else if (code === 'not_found' && action !== 'block') {
-      dispatch(toastShown(moderationStrings.withdrawn(name)));
+    const { code, message, outcome = 'blocked' } = toFailure(error);
+    if (code === 'already_decided') dispatch(toastShown(moderationStrings.gone(member, outcome)));
+    else if (code === 'not_found' && decision.action !== 'block') {
+      dispatch(toastShown(moderationStrings.gone(member, 'withdrawn')));
+    } else if (code === 'unconfirmed') {
+      // If it did not arrive, the next claim deals the item again.
+      dispatch(toastShown(message, 'error'));
     } else {
       dispatch(decisionFailed({ ...decision, message }));
-      dispatch(toastShown(moderationStrings.broughtBack(name), 'error'));
+      dispatch(toastShown(moderationStrings.broughtBack(member), 'error'));
     }
   }
-
-  const inHand = selectModeration(getState()).queues[queue].length;
-  // A block or a removal also changes other items about the same member.
-  if (error || action === 'block' || decision.remove || inHand < RUNNING_LOW) {
-    dispatch(api.util.invalidateTags(['Moderation']));
-  }
+  dispatch(api.util.invalidateTags(['Moderation']));
 };

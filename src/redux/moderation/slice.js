@@ -1,85 +1,90 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { MODERATION_QUEUES } from '../../common/rules';
-import { moderationApi } from './moderationApi';
 
 /** @import { PayloadAction } from '@reduxjs/toolkit' */
-/** @import { ModerationQueue, QueueCounts } from '../../common/rules' */
-/** @import { Decision, Item } from './moderationApi' */
+/** @import { CaseChoices, ModerationQueue, QueueItems } from '../../common/rules' */
+
+/** @typedef {QueueItems[ModerationQueue]} Item */
+
+/**
+ * @typedef {object} Decision
+ * @property {ModerationQueue} queue
+ * @property {Item} item
+ * @property {'approve' | 'reject' | 'block' | 'skip'} action
+ * @property {CaseChoices & { reason?: string }} [body]
+ */
 
 /** @typedef {Decision & { message: string }} FailedDecision */
 
 const initialState = {
-  queues: /** @type {Record<ModerationQueue, Item[]>} */ ({
-    verifications: [],
-    videos: [],
-    reports: [],
-  }),
-  counts: /** @type {QueueCounts} */ ({ verifications: 0, videos: 0, reports: 0 }),
-  /** Ids of decided items and blocked accounts, which a list that was on its way may still hold. */
-  settled: /** @type {Record<string, true>} */ ({}),
-  /** Item ids, in the order in which they were put off. */
-  skipped: /** @type {string[]} */ ([]),
+  queue: /** @type {ModerationQueue | null} */ (null),
+  items: /** @type {Item[]} */ ([]),
+  /** Whether the server has said what there is since the last decision. */
+  isCurrent: false,
+  hasSkipped: false,
+  /** Counts answered decisions, to tell whether a claim was asked for before one of them. */
+  clock: 0,
+  /** By member: `clock` when the server answered the decision on them, or null until it has. */
+  decidedAt: /** @type {Record<string, number | null>} */ ({}),
   failed: /** @type {Record<string, FailedDecision | undefined>} */ ({}),
 };
 
-/** @param {Decision} decision */
-const subjectOf = ({ action, item }) => (action === 'block' ? item.userId : item.id);
-
-/** @param {typeof initialState} state */
-const isOpenIn = (state) => (/** @type {Item} */ item) =>
-  !state.settled[item.id] && !state.settled[item.userId];
-
 /**
- * The queues as the moderator works through them. The first item of each is the one on screen, and
- * only the moderator's own action changes it, so a key never lands on something unseen.
+ * The items that a moderator has claimed from the open queue. The first is the one on screen. It
+ * changes only when they act on it or it stops being theirs, so a key never lands on something unseen.
  */
 export const moderationSlice = createSlice({
   name: 'moderation',
   initialState,
   reducers: {
-    decisionMade(state, /** @type {PayloadAction<Decision>} */ { payload }) {
-      state.settled[subjectOf(payload)] = true;
-      delete state.failed[payload.item.id];
-      for (const queue of MODERATION_QUEUES) {
-        const open = state.queues[queue].filter(isOpenIn(state));
-        state.counts[queue] -= state.queues[queue].length - open.length;
-        state.queues[queue] = open;
-      }
+    deskOpened: (desk, /** @type {PayloadAction<ModerationQueue | null>} */ { payload }) => ({
+      ...initialState,
+      queue: payload,
+      clock: desk.clock,
+    }),
+
+    itemsClaimed(
+      desk,
+      /** @type {PayloadAction<{ queue: ModerationQueue, items: Item[], askedAt: number, lostId?: string }>} */ {
+        payload: { queue, items, askedAt, lostId },
+      },
+    ) {
+      if (queue !== desk.queue) return;
+      const shown = desk.items.slice(0, 1).filter(({ id }) => id !== lostId);
+      const behind = items.filter(({ userId }) => {
+        const decidedAt = desk.decidedAt[userId];
+        const isStale = decidedAt === null || decidedAt > askedAt;
+        return !isStale && userId !== shown[0]?.userId;
+      });
+      desk.items = [...shown, ...behind];
+      desk.isCurrent = askedAt === desk.clock && !Object.values(desk.decidedAt).includes(null);
     },
 
-    decisionFailed(state, /** @type {PayloadAction<FailedDecision>} */ { payload }) {
+    decisionMade(desk, /** @type {PayloadAction<Decision>} */ { payload: { item, action } }) {
+      desk.items = desk.items.filter(({ id }) => id !== item.id);
+      desk.decidedAt[item.userId] = null;
+      desk.isCurrent = false;
+      desk.hasSkipped ||= action === 'skip';
+      delete desk.failed[item.id];
+    },
+
+    decisionAnswered(desk, /** @type {PayloadAction<Decision>} */ { payload: { queue, item } }) {
+      if (queue !== desk.queue) return;
+      desk.clock += 1;
+      desk.decidedAt[item.userId] = desk.clock;
+    },
+
+    decisionFailed(desk, /** @type {PayloadAction<FailedDecision>} */ { payload }) {
       const { queue, item } = payload;
-      // The queue was closed meanwhile, and will be fetched afresh.
-      if (!state.settled[subjectOf(payload)]) return;
-      delete state.settled[subjectOf(payload)];
-      state.failed[item.id] = payload;
-      state.queues[queue].splice(1, 0, item);
-      state.counts[queue] += 1;
+      if (queue !== desk.queue) return;
+      delete desk.decidedAt[item.userId];
+      desk.failed[item.id] = payload;
+      desk.items = desk.items.filter(({ userId }) => userId !== item.userId);
+      desk.items.splice(1, 0, item);
     },
-
-    itemSkipped(state, /** @type {PayloadAction<ModerationQueue>} */ { payload: queue }) {
-      const [item, ...rest] = state.queues[queue];
-      state.queues[queue] = [...rest, item];
-      state.skipped = [...state.skipped.filter((id) => id !== item.id), item.id];
-    },
-
-    queueClosed: () => initialState,
   },
-  extraReducers: (builder) =>
-    builder
-      .addMatcher(moderationApi.endpoints.getQueueCounts.matchFulfilled, (state, { payload }) => {
-        state.counts = { ...payload };
-      })
-      .addMatcher(moderationApi.endpoints.getQueue.matchFulfilled, (state, { meta, payload }) => {
-        const queue = meta.arg.originalArgs;
-        const shown = state.queues[queue].slice(0, 1);
-        const behind = payload.items
-          .filter((item) => isOpenIn(state)(item) && item.id !== shown[0]?.id)
-          .sort((one, other) => state.skipped.indexOf(one.id) - state.skipped.indexOf(other.id));
-        state.queues[queue] = [...shown, ...behind];
-      }),
-  selectors: { selectModeration: (state) => state },
+  selectors: { selectDesk: (desk) => desk },
 });
 
-export const { decisionMade, decisionFailed, itemSkipped, queueClosed } = moderationSlice.actions;
-export const { selectModeration } = moderationSlice.selectors;
+export const { deskOpened, itemsClaimed, decisionMade, decisionAnswered, decisionFailed } =
+  moderationSlice.actions;
+export const { selectDesk } = moderationSlice.selectors;

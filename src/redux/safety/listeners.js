@@ -1,3 +1,5 @@
+import { isRejectedWithValue } from '@reduxjs/toolkit';
+import { toFailure } from '../../utils/network/errors';
 import { api } from '../api';
 import { serverEvent, socketConnected } from '../realtime/events';
 import { refetchOn } from '../realtime/refetchOn';
@@ -12,6 +14,13 @@ export function listenToSafety(listen) {
       dispatch(memberBlocked({ userId: meta.arg.originalArgs }));
       dispatch(api.util.invalidateTags(['Badges', 'Blocks', 'Gifts', 'Matches', 'Profile']));
     },
+  });
+
+  // A moderator whose role was revoked loses the screens, and what they held, once `me` says so.
+  listen({
+    predicate: (action) =>
+      isRejectedWithValue(action) && toFailure(action.payload).code === 'forbidden',
+    effect: (_action, { dispatch }) => void dispatch(api.util.invalidateTags(['Me'])),
   });
 
   refetchOn(

@@ -1,8 +1,8 @@
 import { api } from '../api';
 import { paged } from '../paging';
 
-/** @import { BlockedMember, ReportReason, ReportableMember } from '../../common/rules' */
-/** @import { Mutation, PagedQuery } from '../api' */
+/** @import { BlockPreview, BlockedMember, ReportReason, ReportableMember } from '../../common/rules' */
+/** @import { Mutation, PagedQuery, Query } from '../api' */
 
 export const safetyApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -11,6 +11,9 @@ export const safetyApi = api.injectEndpoints({
       ...paged(() => ({ url: '/blocks' })),
       providesTags: ['Blocks'],
     }),
+
+    /** @type {Query<BlockPreview, string>} */
+    getBlockPreview: build.query({ query: (userId) => `/blocks/${userId}`, keepUnusedDataFor: 0 }),
 
     /** @type {Mutation<null, string>} */
     blockMember: build.mutation({
@@ -29,13 +32,14 @@ export const safetyApi = api.injectEndpoints({
       providesTags: ['Reportable'],
     }),
 
-    /** @type {Mutation<{ id: string }, { targetId: string, reason: ReportReason, text?: string }>} */
+    /** @type {Mutation<{ id: string }, { targetId: string, reason: ReportReason, text?: string, messageIds: string[] }>} */
     reportMember: build.mutation({ query: (body) => ({ url: '/reports', method: 'POST', body }) }),
   }),
 });
 
 export const {
   useGetBlockedInfiniteQuery,
+  useGetBlockPreviewQuery,
   useBlockMemberMutation,
   useUnblockMemberMutation,
   useGetReportableInfiniteQuery,

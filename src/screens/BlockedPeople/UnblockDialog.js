@@ -9,7 +9,7 @@ export function UnblockDialog({ person, onClose }) {
   return (
     <RequestDialog
       title={safetyStrings.unblockTitle(person.displayName)}
-      message={safetyStrings.unblockMessage}
+      message={person.wasMatched ? safetyStrings.unblockPastMatch : safetyStrings.unblockMessage}
       confirmLabel={safetyStrings.unblock}
       request={() => unblock(person.userId)}
       doneMessage={safetyStrings.unblocked(person.displayName)}

@@ -7,10 +7,10 @@ import { Text } from '../../components/basics/Text';
 import { useShortcuts } from '../../components/browser/useShortcuts';
 import { VideoPlayer } from '../../components/media/VideoPlayer/VideoPlayer';
 import { formatDuration } from '../../utils/format';
-import { KEYS } from './keyMap';
-import { useLayout } from './layout';
-import { PhotoGrid } from './PhotoGrid';
-import { Section } from './Section';
+import { KEYS } from '../shared/moderation/keyMap';
+import { useLayout } from '../shared/moderation/layout';
+import { PhotoGrid } from '../shared/moderation/PhotoGrid';
+import { Section } from '../shared/moderation/Section';
 
 /** @import { VerificationItem, VideoItem } from '../../common/rules' */
 /** @import { PlayerHandle } from '../../components/media/VideoPlayer/VideoPlayer' */

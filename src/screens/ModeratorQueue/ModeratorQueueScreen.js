@@ -1,71 +1,61 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { MODERATION_QUEUES } from '../../common/rules';
 import { moderationStrings } from '../../common/strings/moderation';
 import { navigationStrings } from '../../common/strings/navigation';
-import { size, space } from '../../common/theme';
-import { IconButton } from '../../components/buttons/IconButton';
-import { Screen } from '../../components/layout/Screen';
-import { SegmentedTabs } from '../../components/buttons/SegmentedTabs';
-import { SkeletonRows } from '../../components/feedback/Skeleton';
-import { EmptyState, ErrorState } from '../../components/feedback/StateViews';
+import { space } from '../../common/theme';
 import { useShortcuts } from '../../components/browser/useShortcuts';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { IconButton } from '../../components/buttons/IconButton';
+import { SegmentedTabs } from '../../components/buttons/SegmentedTabs';
+import { Screen } from '../../components/layout/Screen';
+import { useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/me/slice';
-import { useGetQueueCountsQuery, useGetQueueQuery } from '../../redux/moderation/moderationApi';
-import { queueClosed, selectModeration } from '../../redux/moderation/slice';
-import { Desk } from './Desk';
-import { KEYS } from './keyMap';
-import { useLayout } from './layout';
+import { KEEP_FRESH, useGetQueueCountsQuery } from '../../redux/moderation/moderationApi';
+import { KEYS } from '../shared/moderation/keyMap';
+import { useLayout } from '../shared/moderation/layout';
+import { QueueTab } from './QueueTab';
+import { OTHER_TABS, TABS } from './tabs';
 
-/** @import { ModerationQueue } from '../../common/rules' */
+/** @import { Tab } from './tabs' */
 
-const KEEP_FRESH = { pollingInterval: 10_000, refetchOnMountOrArgChange: true };
+const TAB_WIDTH = 124;
 
 /** @param {import('../../common/routes').ScreenProps<'ModeratorQueue'>} props */
 export function ModeratorQueueScreen({ navigation }) {
-  const dispatch = useAppDispatch();
   const { wide } = useLayout();
   const hasProfile = Boolean(useAppSelector(selectProfile));
-  const { queues, counts } = useAppSelector(selectModeration);
-  const [queue, setQueue] = useState(/** @type {ModerationQueue} */ ('verifications'));
-  const [asking, setAsking] = useState(/** @type {import('./Desk').Asking} */ (null));
-  const takesKeys = useIsFocused() && !asking;
-
-  useGetQueueCountsQuery(undefined, KEEP_FRESH);
-  // All three are kept in hand, so that changing tabs never waits.
-  const { error, data, refetch } = {
-    verifications: useGetQueueQuery('verifications', KEEP_FRESH),
-    videos: useGetQueueQuery('videos', KEEP_FRESH),
-    reports: useGetQueueQuery('reports', KEEP_FRESH),
-  }[queue];
-  useEffect(() => () => void dispatch(queueClosed()), [dispatch]);
-
-  const following =
-    MODERATION_QUEUES[(MODERATION_QUEUES.indexOf(queue) + 1) % MODERATION_QUEUES.length];
-  useShortcuts({ [KEYS.nextQueue]: () => setQueue(following) }, takesKeys);
+  const [tab, setTab] = useState(TABS[0]);
+  const takesKeys = useIsFocused();
+  /** @type {Partial<Record<Tab, number>>} */
+  const counts = useGetQueueCountsQuery(undefined, KEEP_FRESH).data ?? {};
+  useShortcuts(
+    { [KEYS.nextTab]: () => setTab(TABS[TABS.indexOf(tab) + 1] ?? TABS[0]) },
+    takesKeys,
+    {
+      repeatable: true,
+    },
+  );
 
   function content() {
-    if (queues[queue].length > 0) {
-      return (
-        <Desk key={queue} queue={queue} asking={asking} onAsk={setAsking} takesKeys={takesKeys} />
-      );
+    const queue = MODERATION_QUEUES.find((each) => each === tab);
+    if (!queue) {
+      /** @type {import('react').ComponentType<{ takesKeys: boolean }>} */
+      const Other = OTHER_TABS[/** @type {keyof typeof OTHER_TABS} */ (tab)];
+      return <Other takesKeys={takesKeys} />;
     }
-    if (error) return <ErrorState error={error} onRetry={refetch} />;
-    if (!data || (data.items.length > 0 && counts[queue] > 0)) return <SkeletonRows />;
-    const busy = MODERATION_QUEUES.find((other) => queues[other].length > 0);
+    const busy = MODERATION_QUEUES.find((other) => other !== queue && counts[other]);
+    const goOn = busy && {
+      label: moderationStrings.goTo(moderationStrings.tabs[busy]),
+      onPress: () => setTab(busy),
+    };
     return (
-      <EmptyState
-        icon="checkmark-done"
-        title={moderationStrings.empty[queue]}
-        message={moderationStrings.emptyMessage}
-        action={
-          busy && {
-            label: moderationStrings.goTo(moderationStrings.queues[busy]),
-            onPress: () => setQueue(busy),
-          }
-        }
+      <QueueTab
+        key={queue}
+        queue={queue}
+        count={counts[queue] ?? 0}
+        takesKeys={takesKeys}
+        goOn={goOn}
       />
     );
   }
@@ -93,22 +83,32 @@ export function ModeratorQueueScreen({ navigation }) {
       title={wide || hasProfile ? navigationStrings.titles.ModeratorQueue : moderationStrings.title}
       actions={actions}
     >
-      <View style={styles.tabs}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.tabs}
+      >
         <SegmentedTabs
-          value={queue}
-          onChange={setQueue}
-          tabs={MODERATION_QUEUES.map((value) => ({
+          value={tab}
+          onChange={setTab}
+          tabs={TABS.map((value) => ({
             value,
-            label: moderationStrings.queues[value],
-            count: Math.max(counts[value], queues[value].length),
+            label: moderationStrings.tabWithCount(value, counts[value]),
           }))}
         />
-      </View>
+      </ScrollView>
       {content()}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  tabs: { maxWidth: size.column, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  strip: { flexGrow: 0, flexShrink: 0 },
+  tabs: {
+    flexDirection: 'column',
+    minWidth: TABS.length * TAB_WIDTH,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.sm,
+  },
 });

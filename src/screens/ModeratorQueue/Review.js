@@ -1,43 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { moderationStrings } from '../../common/strings/moderation';
 import { space } from '../../common/theme';
-import { Chip } from '../../components/buttons/Chip';
-import { Banner } from '../../components/feedback/Banner';
 import { Text } from '../../components/basics/Text';
 import { useShortcuts } from '../../components/browser/useShortcuts';
-import { VerifiedBadge } from '../../components/people/VerifiedBadge';
-import { formatDay, formatTime } from '../../utils/format';
-import { Evidence } from './Evidence';
-import { useLayout } from './layout';
-import { MediaReview } from './MediaReview';
-import { ReportedProfile } from './ReportedProfile';
-
-/** @import { Removal } from '../../common/rules' */
+import { Button } from '../../components/buttons/Button';
+import { Banner } from '../../components/feedback/Banner';
+import { formatMoment } from '../shared/moderation/formatMoment';
+import { KEYS } from '../shared/moderation/keyMap';
+import { useLayout } from '../shared/moderation/layout';
+import { MemberHeading } from '../shared/moderation/MemberHeading';
 
 /**
- * One item. The next one is mounted too, out of sight, so that its media loads meanwhile.
+ * The frame of one item. The next is mounted too, out of sight, so that its media loads meanwhile.
  * @param {object} props
- * @param {import('../../redux/moderation/moderationApi').Item} props.item
+ * @param {import('../../common/rules').QueueItem} props.item
  * @param {boolean} props.shown
  * @param {boolean} props.takesKeys
  * @param {string} [props.failure] why the last decision on it was not saved
- * @param {Removal} props.removal
- * @param {(removal: Removal) => void} props.onRemovalChange
+ * @param {import('react').ReactNode} props.children
  */
-export function Review({ item, shown, takesKeys, failure, removal, onRemovalChange }) {
-  const { wide, mediaHeight } = useLayout();
+export function Review({ item, shown, takesKeys, failure, children }) {
+  /** @type {import('../../common/routes').Navigation} */
+  const navigation = useNavigation();
+  const { mediaHeight } = useLayout();
   const scroller = useRef(/** @type {ScrollView | null} */ (null));
   const offset = useRef(0);
   const scrollBy = (/** @type {number} */ y) =>
     scroller.current?.scrollTo({ y: offset.current + y, animated: false });
+  const openMember = () => navigation.navigate('ModeratorMember', { userId: item.userId });
   useShortcuts(
     { arrowdown: () => scrollBy(mediaHeight), arrowup: () => scrollBy(-mediaHeight) },
     takesKeys,
+    { repeatable: true },
   );
+  useShortcuts({ [KEYS.member]: openMember }, takesKeys);
 
-  const { member, createdAt } = item;
-  const column = [styles.stack, wide && styles.fill];
   return (
     <View aria-hidden={!shown} style={shown ? styles.fill : styles.waiting}>
       <ScrollView
@@ -49,40 +48,14 @@ export function Review({ item, shown, takesKeys, failure, removal, onRemovalChan
         tabIndex={0}
         contentContainerStyle={styles.content}
       >
-        <View style={styles.heading}>
-          <Text variant="heading" heading={2} style={styles.name}>
-            {member
-              ? moderationStrings.nameAndAge(member.displayName, member.age)
-              : moderationStrings.erased}
+        <MemberHeading member={item.member}>
+          <Text variant="small" color="textMuted">
+            {formatMoment(item.createdAt)}
           </Text>
-          {member?.verified && <VerifiedBadge />}
-          {member && member.status !== 'active' && (
-            <Chip tone="danger" label={moderationStrings.accountStatus[member.status]} />
-          )}
-          <Text variant="small" color="textMuted" style={styles.time}>
-            {moderationStrings.sent(formatDay(createdAt), formatTime(createdAt))}
-          </Text>
-        </View>
+          <Button compact variant="quiet" label={moderationStrings.member} onPress={openMember} />
+        </MemberHeading>
         <Banner tone="error" message={failure && moderationStrings.notSaved(failure)} />
-        {'evidence' in item ? (
-          <View style={[styles.pair, wide && styles.row]}>
-            <View style={column}>
-              <Evidence report={item} />
-            </View>
-            {member && (
-              <View style={column}>
-                <ReportedProfile
-                  member={member}
-                  removal={removal}
-                  onChange={onRemovalChange}
-                  takesKeys={takesKeys}
-                />
-              </View>
-            )}
-          </View>
-        ) : (
-          <MediaReview item={item} shown={shown} takesKeys={takesKeys} />
-        )}
+        {children}
       </ScrollView>
     </View>
   );
@@ -95,11 +68,5 @@ const styles = StyleSheet.create({
     Platform.OS === 'web'
       ? { display: 'none' }
       : { ...StyleSheet.absoluteFill, transform: [{ translateY: 10_000 }] },
-  content: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.sm },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  name: { flexShrink: 1 },
-  time: { marginStart: 'auto' },
-  pair: { gap: space.xl },
-  row: { flexDirection: 'row' },
-  stack: { gap: space.lg },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.sm },
 });

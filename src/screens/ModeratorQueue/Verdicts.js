@@ -1,78 +1,59 @@
-import { useRef } from 'react';
 import { View } from 'react-native';
 import { moderationStrings } from '../../common/strings/moderation';
 import { makeStyles } from '../../common/theme';
-import { Button } from '../../components/buttons/Button';
 import { useShortcuts } from '../../components/browser/useShortcuts';
-import { KEYS } from './keyMap';
-import { KeyLegend } from './Keys';
-import { useLayout } from './layout';
+import { Button } from '../../components/buttons/Button';
+import { KEYS } from '../shared/moderation/keyMap';
+import { KeyLegend } from '../shared/moderation/Keys';
+import { useLayout } from '../shared/moderation/layout';
 
-const DOUBLE_TAP_MS = 300;
-
-const LEGEND = /** @type {const} */ ([
-  'approve',
-  'reject',
-  'block',
-  'skip',
-  'play',
-  'nextQueue',
-]).map((action) => ({ name: KEYS[action], label: moderationStrings[action] }));
+/** @typedef {{ key: string, label: string, onPress?: () => void }} Action off without `onPress` */
 
 /**
- * The buttons and keys that decide the item on screen. One without a handler is switched off.
+ * The buttons and keys that decide the item on screen.
  * @param {object} props
- * @param {Partial<Record<'approve' | 'reject' | 'block' | 'skip', () => void>>} props.on
- * @param {number} props.removals how many parts of the profile are marked
+ * @param {Action} props.main
+ * @param {Action} props.other
+ * @param {Action} [props.block]
+ * @param {Action} props.skip
+ * @param {{ name: string, label: string }[]} props.moreKeys that the item itself takes
  * @param {boolean} props.takesKeys
  */
-export function Verdicts({ on, removals, takesKeys }) {
+export function Verdicts({ main, other, block, skip, moreKeys, takesKeys }) {
   const styles = useStyles();
   const { wide } = useLayout();
-  const lastTapAt = useRef(0);
-  useShortcuts(
-    {
-      [KEYS.approve]: on.approve,
-      [KEYS.reject]: on.reject,
-      [KEYS.block]: on.block,
-      [KEYS.skip]: on.skip,
-    },
-    takesKeys,
-  );
+  const actions = [main, other, ...(block ? [block] : []), skip];
+  useShortcuts(Object.fromEntries(actions.map(({ key, onPress }) => [key, onPress])), takesKeys);
 
-  /** The second half of a double tap would approve the next item unseen. */
-  function approveOnce() {
-    if (Date.now() - lastTapAt.current < DOUBLE_TAP_MS) return;
-    lastTapAt.current = Date.now();
-    on.approve?.();
-  }
-
-  /** @param {keyof typeof on} action */
-  const button = (action) => ({
-    label: moderationStrings[action],
-    disabled: !on[action],
+  /** @param {Action} action */
+  const button = ({ label, onPress }) => ({
+    label,
+    disabled: !onPress,
     compact: !wide,
     style: styles.button,
-    onPress: () => on[action]?.(),
+    onPress: () => onPress?.(),
   });
+  const legend = [
+    ...actions.map(({ key, label }) => ({ name: key, label })),
+    ...moreKeys,
+    { name: KEYS.member, label: moderationStrings.member },
+    { name: KEYS.nextTab, label: moderationStrings.nextTab },
+    { name: '↑ ↓', label: moderationStrings.scroll },
+  ];
 
   return (
     <View style={styles.verdicts}>
       <View style={[styles.rows, wide && styles.row]}>
         <View style={[styles.row, wide && styles.button]}>
-          <Button {...button('block')} variant="danger" />
-          <Button {...button('skip')} variant="quiet" />
+          {block && <Button {...button(block)} variant="danger" />}
+          <Button {...button(skip)} variant="quiet" />
         </View>
         <View style={[styles.row, wide && styles.button]}>
-          <Button {...button('reject')} variant="secondary" />
-          <Button
-            {...button('approve')}
-            {...(removals > 0 && { label: moderationStrings.approveAndRemove(removals) })}
-            onPress={approveOnce}
-          />
+          <Button {...button(other)} variant="secondary" />
+          <Button {...button(main)} />
         </View>
       </View>
-      {wide && <KeyLegend keys={[...LEGEND, { name: '↑ ↓', label: moderationStrings.scroll }]} />}
+      {wide && <KeyLegend keys={legend} />}
     </View>
   );
 }

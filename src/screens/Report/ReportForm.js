@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { reportSchema } from '../../common/forms/report';
 import { showFieldErrors } from '../../common/forms/showFieldErrors';
@@ -13,19 +14,32 @@ import { Text } from '../../components/basics/Text';
 import { useReportMemberMutation } from '../../redux/safety/safetyApi';
 import { toFailure } from '../../utils/network/errors';
 import { LeaveGuard } from '../shared/LeaveGuard';
+import { MessageChoice } from './MessageChoice';
 import { ReasonChoice } from './ReasonChoice';
 
-/** @param {{ person: { userId: string, displayName: string }, onSent: () => void }} props */
-export function ReportForm({ person, onSent }) {
+/** @import { ReportReason } from '../../common/rules' */
+
+/**
+ * @param {object} props
+ * @param {{ userId: string, displayName: string }} props.person
+ * @param {{ reason?: ReportReason, messageId?: string }} props.start when it began from a message
+ * @param {(reason: ReportReason) => void} props.onSent
+ */
+export function ReportForm({ person, start, onSent }) {
   const [report, { isLoading }] = useReportMemberMutation();
-  const form = useForm({ resolver: yupResolver(reportSchema), defaultValues: { text: '' } });
+  const defaultValues = /** @type {{ reason: ReportReason, text: string }} */ ({
+    reason: start.reason,
+    text: '',
+  });
+  const form = useForm({ resolver: yupResolver(reportSchema), defaultValues });
+  const [messageIds, setMessageIds] = useState(start.messageId ? [start.messageId] : []);
   const { field: reason } = useController({ control: form.control, name: 'reason' });
   const { errors, dirtyFields } = form.formState;
 
   const submit = form.handleSubmit(async (values) => {
-    const { error } = await report({ targetId: person.userId, ...values });
+    const { error } = await report({ targetId: person.userId, ...values, messageIds });
     if (error) showFieldErrors(form, toFailure(error));
-    else onSent();
+    else onSent(values.reason);
   });
 
   // The reasons may be scrolled out of view, so a missing one is said beside the button.
@@ -42,6 +56,7 @@ export function ReportForm({ person, onSent }) {
       <Field label={safetyStrings.reasonQuestion}>
         <ReasonChoice value={reason.value} onChange={reason.onChange} />
       </Field>
+      <MessageChoice userId={person.userId} value={messageIds} onChange={setMessageIds} />
       <FormTextField
         control={form.control}
         name="text"

@@ -1,6 +1,7 @@
 // Reporting and blocking, with the lists in Settings that lead to them and undo them.
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchApp } from '../../../jest/app';
+import { say } from '../../../jest/chat';
 import { network } from '../../../jest/fakes';
 import { createAccount, createMember, matchMembers, sendGift } from '../../../jest/members';
 import { setUpServer } from '../../../jest/server';
@@ -43,14 +44,22 @@ test('a match who blocked me can still be reported, and nothing typed is lost on
   network.failNext('POST /api/reports');
   await press('Send report');
   await screen.findByText(/can’t reach the server/);
+  network.loseNextReply('POST /api/reports');
   await press('Send report');
 
   await screen.findByText('Thank you for telling us');
-  expect(await reportsAbout(dee)).toMatchObject([{ reason: 'underage', text: 'Said she is 16.' }]);
+  expect(await reportsAbout(dee)).toMatchObject([
+    { reason: 'underage', text: 'Said she is 16.', reportCount: 1 },
+  ]);
   await press('Block Dee too');
   await press('Block');
   expect(await screen.findByRole('button', { name: 'Report Dee' })).toBeOnTheScreen();
   expect((await me.call('GET', '/blocks')).items).toMatchObject([{ userId: dee.id }]);
+
+  await press('Back');
+  await press(/^Blocked people/);
+  await press('Unblock Dee');
+  await screen.findByText(/people who were matched don’t see each other again/);
 });
 
 test('blocking from a gift takes its sender out of Gifts and Discover, until they are unblocked', async () => {
@@ -73,4 +82,41 @@ test('blocking from a gift takes its sender out of Gifts and Discover, until the
   await confirm('Unblock');
   expect(await screen.findByText('You haven’t blocked anyone')).toBeOnTheScreen();
   expect((await me.call('GET', '/blocks')).items).toEqual([]);
+});
+
+test('someone I sent a gift is listed, and blocking them warns that it is given up', async () => {
+  const [me, dee] = [
+    await createMember({ credits: 10 }),
+    await createMember({ displayName: 'Dee' }),
+  ];
+  await sendGift(me, dee);
+  await launchApp({ as: me });
+  await openSetting(/^Past connections/);
+  await screen.findByText(/^You sent a gift/);
+  await press('Report Dee');
+  await press(/^Abuse/, 'radio');
+  await press('Send report');
+
+  await screen.findByText('Thank you for telling us');
+  const [, main] = screen.getAllByRole('button', { name: /^(Done|Block Dee too)$/ });
+  expect(main).toHaveTextContent(/Block Dee too/);
+  fireEvent.press(main);
+  await screen.findByText(/its 10 credits count toward its charity and don’t come back/);
+});
+
+test('a report that begins from a message points at it, and at others that are ticked', async () => {
+  const [me, dee] = [await createMember(), await createMember({ displayName: 'Dee' })];
+  await say(dee, await matchMembers(me, dee), 'First', 'Second', 'Third');
+  await launchApp({ as: me });
+  await openTab('Matches');
+  await press(/^Dee/);
+  fireEvent.press(await screen.findByLabelText('Dee: First'));
+  await press('Report this message');
+  await press(/^Third/, 'checkbox');
+  await press(/^Something else/, 'radio');
+  await press('Send report');
+
+  await screen.findByText('Thank you for telling us');
+  const [{ evidence }] = await reportsAbout(dee);
+  expect(evidence.messages.map(({ pointedAt }) => Boolean(pointedAt))).toEqual([true, false, true]);
 });

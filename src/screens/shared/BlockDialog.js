@@ -1,5 +1,5 @@
 import { safetyStrings } from '../../common/strings/safety';
-import { useBlockMemberMutation } from '../../redux/safety/safetyApi';
+import { useBlockMemberMutation, useGetBlockPreviewQuery } from '../../redux/safety/safetyApi';
 import { RequestDialog } from './RequestDialog';
 
 /**
@@ -10,12 +10,15 @@ import { RequestDialog } from './RequestDialog';
  */
 export function BlockDialog({ person, onBlocked, onCancel }) {
   const [block] = useBlockMemberMutation();
+  const { data: preview } = useGetBlockPreviewQuery(person.userId);
+  // A block never waits for the network, so until the answer comes the warning is a general one.
+  const cost = preview ? safetyStrings.forfeit(preview.forfeitedCredits) : safetyStrings.anyForfeit;
 
   return (
     <RequestDialog
       destructive
       title={safetyStrings.blockTitle(person.displayName)}
-      message={safetyStrings.blockMessage}
+      message={`${safetyStrings.blockMessage} ${cost}`.trim()}
       confirmLabel={safetyStrings.block}
       request={() => block(person.userId)}
       doneMessage={safetyStrings.blocked(person.displayName)}

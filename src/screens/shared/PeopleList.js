@@ -7,8 +7,8 @@ import { PagedList } from '../../components/lists/PagedList';
 import { Text } from '../../components/basics/Text';
 
 /**
- * People by name alone, each with one action. Their photos are no longer the member's to see.
- * @template {{ userId: string, displayName: string }} Person
+ * People, each with one action.
+ * @template {{ userId: string, displayName: string, thumbnailUrl?: string | null }} Person
  * @param {object} props
  * @param {import('../../components/lists/PagedList').PagedSource<Person>} props.query
  * @param {string} props.intro
@@ -33,7 +33,7 @@ export function PeopleList({ query, intro, empty, describe, actionLabel, onActio
       }
       renderItem={({ item }) => (
         <ListRow
-          leading={<Avatar photo={null} size={44} />}
+          leading={<Avatar photo={{ thumbnailUrl: item.thumbnailUrl ?? null }} size={52} />}
           title={item.displayName}
           subtitle={describe(item)}
           trailing={

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { makeStyles } from '../../common/theme';
-import { Decoration } from '../../components/basics/Decoration';
-import { Text } from '../../components/basics/Text';
-import { hasKeyboard } from '../../components/browser/useShortcuts';
+import { makeStyles } from '../../../common/theme';
+import { Decoration } from '../../../components/basics/Decoration';
+import { Text } from '../../../components/basics/Text';
+import { hasKeyboard } from '../../../components/browser/useShortcuts';
 
 /** @param {{ name: string }} props the key that does what stands beside it */
 export function KeyCap({ name }) {

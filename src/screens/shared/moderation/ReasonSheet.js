@@ -1,17 +1,17 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useRef } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { decisionSchema } from '../../common/forms/report';
-import { TEXT_LIMITS } from '../../common/rules';
-import { moderationStrings } from '../../common/strings/moderation';
-import { Button } from '../../components/buttons/Button';
-import { Card } from '../../components/layout/Card';
-import { ListRow } from '../../components/lists/ListRow';
-import { Sheet } from '../../components/overlays/Sheet';
-import { Text } from '../../components/basics/Text';
-import { TextField } from '../../components/forms/TextField';
-import { useShortcuts } from '../../components/browser/useShortcuts';
-import { webProps } from '../../components/browser/webProps';
+import { decisionSchema } from '../../../common/forms/report';
+import { TEXT_LIMITS } from '../../../common/rules';
+import { moderationStrings } from '../../../common/strings/moderation';
+import { Button } from '../../../components/buttons/Button';
+import { Card } from '../../../components/layout/Card';
+import { ListRow } from '../../../components/lists/ListRow';
+import { Sheet } from '../../../components/overlays/Sheet';
+import { Text } from '../../../components/basics/Text';
+import { TextField } from '../../../components/forms/TextField';
+import { useShortcuts } from '../../../components/browser/useShortcuts';
+import { webProps } from '../../../components/browser/webProps';
 import { KEYS } from './keyMap';
 import { KeyCap, KeyLegend } from './Keys';
 
@@ -24,8 +24,17 @@ import { KeyCap, KeyLegend } from './Keys';
  * @param {string} [props.lastReason] of a decision that was not saved
  * @param {(reason: string) => void} props.onReason
  * @param {() => void} props.onClose
+ * @param {import('react').ReactNode} [props.children] above the reasons
  */
-export function ReasonSheet({ title, confirmLabel, reasons, lastReason = '', onReason, onClose }) {
+export function ReasonSheet({
+  title,
+  confirmLabel,
+  reasons,
+  lastReason = '',
+  onReason,
+  onClose,
+  children,
+}) {
   const form = useForm({
     resolver: yupResolver(decisionSchema),
     defaultValues: { reason: lastReason },
@@ -54,6 +63,7 @@ export function ReasonSheet({ title, confirmLabel, reasons, lastReason = '', onR
       <Text variant="small" color="textMuted">
         {reasons.note}
       </Text>
+      {children}
       <Card padded={false}>
         {reasons.common.map((reason, at) => (
           <ListRow

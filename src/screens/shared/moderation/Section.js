@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../common/theme';
-import { Text } from '../../components/basics/Text';
+import { space } from '../../../common/theme';
+import { Text } from '../../../components/basics/Text';
 
 /** @param {{ title: string, children?: import('react').ReactNode }} props */
 export function Section({ title, children }) {

@@ -1,0 +1,9 @@
+import { MODERATION_QUEUES } from '../../common/rules';
+import { MemberSearch } from './MemberSearch';
+
+/** The tabs that are not queues. Each is given `takesKeys`. */
+export const OTHER_TABS = { members: MemberSearch };
+
+/** @typedef {import('../../common/rules').ModerationQueue | keyof typeof OTHER_TABS} Tab */
+
+export const TABS = /** @type {Tab[]} */ ([...MODERATION_QUEUES, ...Object.keys(OTHER_TABS)]);
