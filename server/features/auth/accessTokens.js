@@ -1,4 +1,5 @@
 import { SignJWT, jwtVerify } from 'jose';
+import { LRUCache } from 'lru-cache';
 import { MINUTE, after, before } from '../../platform/clock.js';
 import { PREPARED } from '../../platform/database/prepared.js';
 import { Refusal } from '../../platform/errors.js';
@@ -10,6 +11,12 @@ import { assertActive } from './accounts.js';
 
 const LIFETIME = 15 * MINUTE;
 const ACTIVITY_PRECISION = 5 * MINUTE;
+const TOKENS_REMEMBERED = 20_000;
+
+/** @typedef {{ sub: string, sid: string, exp: number }} Claims */
+
+/** @type {WeakMap<Scope['keys'], LRUCache<string, Claims>>} */
+const verifiedTokens = new WeakMap();
 
 /**
  * @param {Scope} scope
@@ -23,6 +30,26 @@ export function signAccessToken({ keys, realNow }, { userId, sessionId }) {
 }
 
 /**
+ * A signature is checked only once, since checking it costs a seventh of a small request.
+ * @param {Pick<Scope, 'keys' | 'realNow'>} scope
+ * @param {string} token
+ */
+async function readClaims({ keys, realNow }, token) {
+  const verified = verifiedTokens.get(keys) ?? new LRUCache({ max: TOKENS_REMEMBERED });
+  verifiedTokens.set(keys, verified);
+  const known = verified.get(token);
+  if (known && known.exp * 1000 > +realNow) return known;
+
+  const { payload } = await jwtVerify(token, keys.accessTokens, {
+    algorithms: ['HS256'],
+    currentDate: realNow,
+  }).catch(() => Promise.reject(new Refusal('unauthorized')));
+  const claims = /** @type {Claims} */ (payload);
+  verified.set(token, claims);
+  return claims;
+}
+
+/**
  * The member behind a token. The database is asked every time, so that a sign-out, block or
  * deletion takes effect at once on every server.
  * @param {Scope} scope
@@ -31,11 +58,7 @@ export function signAccessToken({ keys, realNow }, { userId, sessionId }) {
  */
 export async function authenticate({ db, keys, now, realNow }, token) {
   if (typeof token !== 'string') throw new Refusal('unauthorized');
-  const { payload } = await jwtVerify(token, keys.accessTokens, {
-    algorithms: ['HS256'],
-    currentDate: realNow,
-  }).catch(() => Promise.reject(new Refusal('unauthorized')));
-  const { sub: id, sid, exp } = /** @type {{ sub: string, sid: string, exp: number }} */ (payload);
+  const { sub: id, sid, exp } = await readClaims({ keys, realNow }, token);
 
   const user = await db
     .selectFrom('users')

@@ -1,4 +1,5 @@
 -- Takes up to `wanted` from a member's daily allowance. A day starts at its first use.
+-- `used` may pass `per_day` by what was refused, which is how the grant is worked out.
 create function use_allowance(
   member uuid, what text, wanted integer, per_day integer, at timestamptz,
   out granted integer, out renews_at timestamptz
