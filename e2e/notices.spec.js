@@ -1,4 +1,4 @@
-import { expect, expectAccessible, ok, test } from './fixtures.js';
+import { expect, expectAccessible, ok, signIn, test } from './fixtures.js';
 
 const advance = ({ api }, advanceSeconds) => ok(api.post('/demo/clock', { advanceSeconds }));
 const mailTo = async ({ api }, { email }) => (await ok(api.get(`/demo/mail?email=${email}`))).items;
@@ -32,7 +32,8 @@ test('a like that is returned after the app closes is mailed once, and seen on o
   await expectAccessible(page);
 
   const links = mails[0].text.match(/http\S+/g);
-  const elsewhere = await open(ada, { path: links[0] });
+  const elsewhere = await open(null, { path: links[0] });
+  await signIn(elsewhere, ada.email);
   await expect(elsewhere.getByText('You liked each other', { exact: true })).toBeVisible();
   await elsewhere.goto(links.at(-1));
   await expectAccessible(elsewhere);

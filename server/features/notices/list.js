@@ -1,3 +1,4 @@
+import { anyOf } from '../../platform/database/sql.js';
 import { Refusal } from '../../platform/errors.js';
 import { toPage } from '../../platform/http/paging.js';
 import { isCurrent, isPersonGone, isShown } from './conditions.js';
@@ -7,6 +8,11 @@ import { KINDS } from './kinds.js';
 /** @import { Notice, Page } from '../../../src/common/rules/index.js' */
 /** @import { Scope, Tx } from '../../platform/context.js' */
 /** @import { PageRequest } from '../../platform/http/paging.js' */
+
+/** These are mailed even once they are seen. */
+const ESSENTIAL_KINDS = /** @type {import('./kinds.js').StoredKind[]} */ (
+  Object.keys(KINDS)
+).filter((kind) => !KINDS[kind].setting);
 
 /**
  * The notices that the app shows, for `toNotice`.
@@ -64,7 +70,11 @@ export async function listNotices(scope, userId, { cursor, limit }) {
 export async function markSeen({ db, now, notify }, userId, id) {
   const { seenAt } = await db
     .updateTable('notices')
-    .set((eb) => ({ seenAt: eb.fn.coalesce('seenAt', eb.val(now)), pushAt: null }))
+    .set((eb) => ({
+      seenAt: eb.fn.coalesce('seenAt', eb.val(now)),
+      pushAt: null,
+      mailAt: eb.case().when('kind', '=', anyOf(ESSENTIAL_KINDS)).then(eb.ref('mailAt')).end(),
+    }))
     .where((eb) => eb.and({ id, userId }))
     .returning('seenAt')
     .executeTakeFirstOrThrow(() => new Refusal('not_found'));

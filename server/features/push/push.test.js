@@ -46,7 +46,7 @@ test('a gift and its match reach the other person, and never the one who acted',
   const gift = await ok(server.gift(ada, bo));
   await pushWhatIsDue();
   const { match } = await ok(bo.post(`/gifts/${gift.id}/accept`));
-  assert.deepEqual(await pushesTo(bo), [{ kind: 'gift', path: '/gifts' }]);
+  assert.deepEqual(await pushesTo(bo), [{ kind: 'gift', path: '/gifts?box=received' }]);
   assert.deepEqual(await pushesTo(ada), [aboutChat('match', match.id)]);
 });
 

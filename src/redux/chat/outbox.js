@@ -59,7 +59,8 @@ export const outboxSlice = createSlice({
         without(outbox, payload.items),
       ),
   selectors: {
-    selectNextToSend: (outbox) => outbox.find(({ failure }) => !failure),
+    selectNextToSend: (outbox, /** @type {string} */ matchId) =>
+      outbox.find((unsent) => unsent.matchId === matchId && !unsent.failure),
     selectLastUnsent: (outbox, /** @type {string} */ matchId) =>
       outbox.filter((unsent) => unsent.matchId === matchId).at(-1),
     selectUnsent: createSelector(

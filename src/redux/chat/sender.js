@@ -40,34 +40,45 @@ const deliver =
   };
 
 /**
- * Empties the outbox one message at a time, which is what keeps them in order.
+ * Sends a chat's messages one at a time, which is what keeps them in order. Each chat goes by
+ * itself, so that one which cannot be written to holds up no other.
  * @param {Listen} listen
  */
 export function sendOutbox(listen) {
+  /** @type {Set<string>} match ids */
+  const sending = new Set();
+
   listen({
     matcher: isAnyOf(messageQueued, messageRetried, socketConnected),
-    async effect(_action, { condition, dispatch, getState, subscribe, unsubscribe }) {
-      unsubscribe();
-      let faults = 0;
-      for (;;) {
-        const unsent = selectNextToSend(getState());
-        const senderId = selectUserId(getState());
-        if (!unsent || !senderId || !selectIsSocketConnected(getState())) break;
+    async effect(_action, { condition, dispatch, getState }) {
+      /** @param {string} matchId */
+      async function sendChat(matchId) {
+        sending.add(matchId);
+        let faults = 0;
+        for (;;) {
+          const unsent = selectNextToSend(getState(), matchId);
+          const senderId = selectUserId(getState());
+          if (!unsent || !senderId || !selectIsSocketConnected(getState())) break;
 
-        const failure = await dispatch(deliver(unsent, senderId));
-        faults = failure?.code === 'internal' ? faults + 1 : 0;
-        if (!failure) continue;
-        if (failure.code === 'match_closed') {
-          dispatch(matchEnded(unsent.matchId));
-        } else if (isTemporary(failure) && faults < MAX_SERVER_FAULTS) {
-          const seconds = failure.retryAfterSeconds ?? RETRY_SECONDS;
-          await condition(socketConnected.match, seconds * 1000);
-        } else {
-          faults = 0;
-          dispatch(messageFailed({ clientId: unsent.clientId, failure: failure.message }));
+          const failure = await dispatch(deliver(unsent, senderId));
+          faults = failure?.code === 'internal' ? faults + 1 : 0;
+          if (!failure) continue;
+          if (failure.code === 'match_closed') {
+            dispatch(matchEnded(matchId));
+          } else if (isTemporary(failure) && faults < MAX_SERVER_FAULTS) {
+            const seconds = failure.retryAfterSeconds ?? RETRY_SECONDS;
+            await condition(socketConnected.match, seconds * 1000);
+          } else {
+            faults = 0;
+            dispatch(messageFailed({ clientId: unsent.clientId, failure: failure.message }));
+          }
         }
+        sending.delete(matchId);
       }
-      subscribe();
+
+      await Promise.all(
+        getState().outbox.map(({ matchId }) => !sending.has(matchId) && sendChat(matchId)),
+      );
     },
   });
 }

@@ -66,3 +66,12 @@ test('a message that keeps breaking the server is given up, and the next one goe
   expect(tries).toEqual(['First', 'First', 'First', 'First', 'Second']);
   expect(store.getState().outbox).toMatchObject([{ body: 'First', failure: 'Refused.' }]);
 });
+
+test('a chat that cannot be written to holds up no other', async () => {
+  const { store, tries } = start((body) => body === 'First' && { code: 'unavailable' });
+  store.dispatch(messageQueued('other', 'Elsewhere'));
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(tries).toEqual(['First', 'Elsewhere']);
+  expect(store.getState().outbox).toMatchObject([{ body: 'First' }, { body: 'Second' }]);
+});
