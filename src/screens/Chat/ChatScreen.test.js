@@ -199,12 +199,13 @@ test('abuse arrives folded, also in Matches, and a request for money with a warn
   await sees('Go kill yourself');
 });
 
-test('a tap on a message leads to Report', async () => {
+test('a tap on a message leads to Report, with that message chosen', async () => {
   const { them, match } = await openChat();
-  await say(them, match, 'Something odd');
+  await say(them, match, 'Something odd', 'Something plain');
   fireEvent.press(await screen.findByLabelText('Noor: Something odd'));
   await press('Report this message');
-  await screen.findByRole('button', { name: 'Send report' });
+  expect(await screen.findByRole('checkbox', { name: /Something odd/ })).toBeChecked();
+  expect(screen.getByRole('checkbox', { name: /Something plain/ })).not.toBeChecked();
 });
 
 test('matches, messages and a draft are there after a cold start with no connection', async () => {
