@@ -94,6 +94,11 @@ test('within 30 days no table and no file holds anything of the member', async (
   const [user] = await db.selectFrom('users').selectAll().where('id', '=', her.id).execute();
   const media = await db.selectFrom('media').select('path').where('ownerId', '=', her.id).execute();
   const paths = media.map(({ path }) => path);
+  const [stored] = await db
+    .selectFrom('profiles')
+    .selectAll()
+    .where('userId', '=', her.id)
+    .execute();
   const traces = [
     her.id,
     her.email,
@@ -101,7 +106,8 @@ test('within 30 days no table and no file holds anything of the member', async (
     user.mailboxHash,
     'Zqxj',
     place.birthDate,
-    her.profile.lng,
+    stored.lng,
+    stored.encryptedPosition,
     ...paths,
   ];
   const files = async () =>
