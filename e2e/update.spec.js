@@ -88,7 +88,7 @@ for (const [what, pick] of [
     const desk = await open();
     await answerWithUnknown(desk, values);
     await signInAs(desk, 'Moderator');
-    await expectShown(desk, '/moderation', [/^Videos/, /^Reports/]);
+    await expectShown(desk, '/moderation', [/^Videos/, /^Reports/, /^Overview/]);
     await Promise.all([page, desk].map((each) => each.unrouteAll({ behavior: 'ignoreErrors' })));
   });
 }

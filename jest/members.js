@@ -12,7 +12,7 @@ export const here = () => townAt(town);
 export const newEmail = () => `${randomUUID()}@example.com`;
 
 export const samplePhoto = () =>
-  sharp({ create: { width: 600, height: 800, channels: 3, background: '#c98a9f' } })
+  sharp({ create: { width: 60, height: 80, channels: 3, background: '#c98a9f' } })
     .jpeg()
     .toBuffer();
 

@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { runDemo } from '../e2e/demoProcess';
+import { TEST_SETTINGS, runDemo } from '../e2e/demoProcess';
 
 const COMMAND = [process.execPath, join(__dirname, '../server/cli.js')];
 const LATER_CLOCK = `--import=${pathToFileURL(join(__dirname, 'laterClock.mjs'))}`;
@@ -45,7 +45,7 @@ export const server = {
  * It has the sample charities and no members. `env` adds settings.
  */
 export function setUpServer({ env } = {}) {
-  const settings = { LOG_LEVEL: 'error', ADDRESS_REQUESTS_PER_MINUTE: '100000', ...env };
+  const settings = { ...TEST_SETTINGS, LOG_LEVEL: 'error', ...env };
   let demo;
   beforeAll(async () => {
     // Only a new process can load the stand-ins that NODE_OPTIONS names.

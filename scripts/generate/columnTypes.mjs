@@ -1,6 +1,8 @@
 /** The columns whose type the database cannot tell: JSON, the rule book's lists, and views. */
 export const COLUMN_TYPES = {
   'charities.cause': 'CauseId',
+  'city_figures.gender': 'Gender',
+  'city_figures.seeks': 'Gender',
   'credit_ledger.reason': 'Generated<LedgerEntry["reason"]>',
   'gifts.decline_reason': 'DeclineReason | null',
   'decisions.undo': 'Undo | null',

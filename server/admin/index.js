@@ -2,6 +2,7 @@ import { bookCommands } from './books.js';
 import { charityCommands } from './charities.js';
 import { decisionCommands } from './decisions.js';
 import { evidenceCommands } from './evidence.js';
+import { figureCommands } from './figures.js';
 import { memberCommands } from './members.js';
 import { moderatorCommands } from './moderators.js';
 import { reviewAccountCommand } from './reviewAccount.js';
@@ -12,6 +13,7 @@ import { reviewAccountCommand } from './reviewAccount.js';
 const GROUPS = [
   charityCommands,
   bookCommands,
+  figureCommands,
   moderatorCommands,
   memberCommands,
   reviewAccountCommand,

@@ -16,6 +16,8 @@ import { dateJobs } from './dates/jobs.js';
 import { dateRoutes } from './dates/routes.js';
 import { clearLapsedSwipes } from './discovery/lapsedSwipes.js';
 import { discoveryRoutes } from './discovery/routes.js';
+import { countCities } from './figures/cities.js';
+import { figureRoutes } from './figures/routes.js';
 import { expireGifts, warnOfExpiringGifts } from './gifts/jobs.js';
 import { giftRoutes } from './gifts/routes.js';
 import { matchRoutes } from './matches/routes.js';
@@ -53,6 +55,7 @@ import { videoRoutes } from './videos/routes.js';
 /** @type {Routes[]} */
 export const ROUTES = [
   serviceRoutes,
+  figureRoutes,
   requestRoutes,
   authRoutes,
   socialSignInRoutes,
@@ -80,6 +83,7 @@ export const ROUTES = [
 
 /** @type {Job[]} */
 export const JOBS = [
+  countCities,
   expireGifts,
   warnOfExpiringGifts,
   forgetOldSignIns,

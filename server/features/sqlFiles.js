@@ -21,4 +21,5 @@ export const SQL_FILES = [
   'discovery/sql/search.sql',
   'discovery/sql/allowances.sql',
   'discovery/sql/swipe.sql',
+  'figures/count.sql',
 ].map((path) => new URL(path, import.meta.url));

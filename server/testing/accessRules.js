@@ -195,6 +195,7 @@ export const ROUTE_RULES = {
   'GET /reportable': [members(200)],
   'POST /reports': [members(200, { owner: 422 }), onOwner({ reason: 'spam' })],
 
+  'GET /moderation/overview': [moderators(200)],
   'GET /moderation/counts': [moderators(200)],
   'GET /moderation/verifications': [
     moderators(200),

@@ -11,6 +11,7 @@ export const REVIEW_QUEUES = {
   reports: sql`select min(created_at) from reports where status = 'open'`,
   flags: sql`select min(created_at) from flags where resolved_at is null`,
   photos: sql`select min(created_at) from photo_reviews where is_hidden`,
+  appeals: sql`select created_at from appeals where status = 'open' order by seq limit 1`,
 };
 
 /** Since when the oldest item has been due for a job. It can lie ahead. */
@@ -19,6 +20,7 @@ const WORK_QUEUES = {
   push_retries: sql`select min(due_at) from push_queue`,
   mail: sql`select min(mail_at) from notices`,
   photo_conversions: sql`select min(process_after) from media`,
+  video_conversions: sql`select min(created_at) from video_conversions`,
 };
 
 /**

@@ -35,6 +35,7 @@ const tabs = {
   flags: 'Flags',
   appeals: 'Appeals',
   members: 'Members',
+  overview: 'Overview',
 };
 
 const byRule = (/** @type {string} */ note) => ({ note, common: Object.values(rules) });

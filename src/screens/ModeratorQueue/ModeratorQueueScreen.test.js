@@ -191,3 +191,19 @@ test('offline, the item stays and cannot be decided', async () => {
   act(() => network.goOnline());
   await waitFor(() => expect(screen.getByRole('button', { name: 'Approve' })).toBeEnabled());
 });
+
+test('the Overview charts today’s figures and names the oldest waiting item', async () => {
+  const [ada, bea] = [await createMember({ credits: 10 }), await createMember()];
+  await sendGift(ada, bea);
+  await bea.call('POST', '/reports', { targetId: ada.id, reason: 'spam' });
+  const { days } = await colleague.call('GET', '/moderation/overview');
+  await launchApp({ as: colleague });
+  network.failNext(/overview/);
+  await press('Overview', 'tab');
+  await press('Try again');
+
+  await screen.findByText('A report, for under a minute');
+  const sent = days.map(({ giftsSent }) => giftsSent);
+  expect(sent.at(-1)).toBeGreaterThan(0);
+  screen.getByRole('img', { name: `Gifts sent by day, oldest first: ${sent.join(', ')}` });
+});

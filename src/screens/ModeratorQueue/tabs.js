@@ -1,8 +1,9 @@
 import { MODERATION_QUEUES } from '../../common/rules';
 import { MemberSearch } from './MemberSearch';
+import { Overview } from './Overview/Overview';
 
 /** The tabs that are not queues. Each is given `takesKeys`. */
-export const OTHER_TABS = { members: MemberSearch };
+export const OTHER_TABS = { members: MemberSearch, overview: Overview };
 
 /** @typedef {import('../../common/rules').ModerationQueue | keyof typeof OTHER_TABS} Tab */
 
