@@ -65,6 +65,7 @@ for (const [what, pick] of [
     await expectShown(page, '/matches');
     await expect.poll(() => replies.has('/api/matches')).toBe(true);
     const [{ userId }] = replies.get('/api/discover').items;
+    const paidGift = replies.get('/api/gifts').items.find(({ paidOn }) => paidOn);
     const chats = replies.get('/api/matches').items.map(({ id }) => `/matches/${id}`);
     for (const path of [
       ...chats,
@@ -73,6 +74,8 @@ for (const [what, pick] of [
       `/people/${userId}`,
       `/people/${userId}/gift`,
       '/causes',
+      `/causes/${paidGift.charityId}`,
+      `/gifts/${paidGift.id}`,
       '/store',
       '/me',
       '/me/edit',

@@ -2,6 +2,7 @@ import { authenticate } from './features/auth/accessTokens.js';
 import { hashMissingMailboxes } from './features/auth/mailbox.js';
 import { chatEvents } from './features/chat/events.js';
 import { oldestInQueues } from './features/figures/oldestInQueues.js';
+import { impactPageRoutes } from './features/impact/pages/routes.js';
 import { JOBS, ROUTES } from './features/index.js';
 import { unsubscribeRoutes } from './features/mail/unsubscribe.js';
 import { noticeJobs } from './features/notices/jobs.js';
@@ -76,6 +77,7 @@ export async function buildApp(parts) {
 
   await addRoutes('/api', (api) => ROUTES.forEach((routes) => routes(api, context)));
   await addRoutes('/unsubscribe', (api) => unsubscribeRoutes(api, context));
+  await addRoutes('/impact', (api) => impactPageRoutes(api, context));
   await serveWebApp(http);
   chatEvents(realtime, context);
 

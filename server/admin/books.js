@@ -1,8 +1,9 @@
-import { InvalidArgumentError } from 'commander';
+import { sumByCurrency } from '../../src/common/rules/index.js';
 import { monthlyStatement } from '../features/charities/statement.js';
 import { auditBooks } from '../features/credits/audit.js';
 import { withContext } from './context.js';
 import { printCsv, printTable } from './output.js';
+import { readMonth, toCodeAndDecimal, toDecimal } from './payoutInput.js';
 
 /** @import { Statement } from '../features/charities/statement.js' */
 
@@ -13,7 +14,7 @@ const MISMATCH_EXIT_CODE = 2;
 export function bookCommands(admin) {
   admin
     .command('statement')
-    .description('Show the credits that count toward each charity in a month')
+    .description('Show the credits and the money that each charity is due for a month')
     .argument('<month>', 'a UTC month, as 2030-06', readMonth)
     .option('--csv', 'write CSV for a spreadsheet, in place of a table')
     .action((month, { csv }) =>
@@ -43,15 +44,9 @@ export function bookCommands(admin) {
     );
 }
 
-/** @param {string} text */
-function readMonth(text) {
-  const [, year, month] = /^(2\d{3})[-/](0?[1-9]|1[0-2])$/.exec(text.trim()) ?? [];
-  if (!year) throw new InvalidArgumentError('Give the year and then the month, as 2030-06.');
-  return `${year}-${month.padStart(2, '0')}`;
-}
-
 /** @param {Statement} statement */
-function printStatement({ month, charities, gifts, credits, sandboxCredits, uncoveredRefunds }) {
+function printStatement(statement) {
+  const { month, charities, pledges, gifts, credits, sandboxCredits, uncoveredRefunds } = statement;
   console.log(`Gifts accepted or declined in ${month} (UTC)\n`);
   printTable(
     ['Charity', 'Gifts', 'Credits'],
@@ -67,17 +62,40 @@ function printStatement({ month, charities, gifts, credits, sandboxCredits, unco
       ['Uncovered refunds', '', uncoveredRefunds],
     ],
   );
+  if (!pledges.length) return;
+  console.log('\nMoney pledged for those gifts\n');
+  printTable(
+    ['Charity', 'Amount', 'Status'],
+    [
+      ...pledges.map((row) => [
+        row.name,
+        toCodeAndDecimal(row),
+        row.paidOn ? `paid on ${row.paidOn}` : 'owed',
+      ]),
+      ['', '', ''],
+      ...sumByCurrency(pledges).map((total) => ['Total', toCodeAndDecimal(total), '']),
+    ],
+  );
 }
 
 /** @param {Statement} statement */
-function printStatementCsv({ month, charities, gifts, credits, sandboxCredits, uncoveredRefunds }) {
+function printStatementCsv(statement) {
+  const { month, charities, pledges, gifts, credits, sandboxCredits, uncoveredRefunds } = statement;
+  const creditLines = [
+    ...charities.map((row) => ['charity', row.id, row.name, row.cause, row.gifts, row.credits]),
+    ['total', '', '', '', gifts, credits],
+    ['sandbox_credits', '', '', '', '', sandboxCredits],
+    ['uncovered_refunds', '', '', '', '', uncoveredRefunds],
+  ];
+  const moneyLines = pledges.map((row) => [
+    ...['pledge', row.id, row.name, row.cause, '', ''],
+    ...[row.currency, toDecimal(row), row.paidOn ?? ''],
+  ]);
   printCsv(
-    ['month', 'line', 'charity_id', 'charity', 'cause', 'gifts', 'credits'],
-    [
-      ...charities.map((row) => ['charity', row.id, row.name, row.cause, row.gifts, row.credits]),
-      ['total', '', '', '', gifts, credits],
-      ['sandbox_credits', '', '', '', '', sandboxCredits],
-      ['uncovered_refunds', '', '', '', '', uncoveredRefunds],
-    ].map((line) => [month, ...line]),
+    'month line charity_id charity cause gifts credits currency amount paid_on'.split(' '),
+    [...creditLines.map((line) => [...line, '', '', '']), ...moneyLines].map((line) => [
+      month,
+      ...line,
+    ]),
   );
 }

@@ -1,17 +1,19 @@
-import { statSync } from 'node:fs';
-import { InvalidArgumentError } from 'commander';
-import { CAUSES, CAUSE_IDS, checkText, cleanText } from '../../src/common/rules/index.js';
+import { CAUSE_IDS } from '../../src/common/rules/index.js';
 import { addCharity, editCharity, selectCharities } from '../features/charities/charities.js';
 import { Refusal, SetupError } from '../platform/errors.js';
+import { importCharities } from './charityImport.js';
+import {
+  CHARITY_HELP,
+  CHARITY_READERS,
+  findCharity,
+  readFilePath,
+  requireCharity,
+} from './charityInput.js';
 import { withContext } from './context.js';
 import { printTable } from './output.js';
 
 /** @import { Command } from 'commander' */
 /** @import { Context } from '../platform/context.js' */
-
-const MAX_NAME_LENGTH = 80;
-const MAX_DESCRIPTION_LENGTH = 500;
-const WHICH = 'its id or its name';
 
 /** @type {import('./index.js').CommandGroup} */
 export function charityCommands(admin) {
@@ -32,24 +34,44 @@ export function charityCommands(admin) {
 
   withDetails(charity.command('edit'), { required: false })
     .description("Change a charity's details; a new logo needs the media storage settings")
-    .argument('<charity>', WHICH)
+    .argument('<charity>', CHARITY_HELP)
     .action(async (which, changes) => {
       if (!Object.keys(changes).length) {
-        throw new SetupError('Say what to change, with --name, --cause, --description or --logo.');
+        throw new SetupError('Say what to change, as with --name or --logo. See --help.');
       }
       await change(which, changes, 'Saved');
     });
 
   charity
+    .command('import')
+    .description('Add every charity in a CSV file, or none; needs the media storage settings')
+    .argument(
+      '<file>',
+      'with name, cause, description, and optionally website, registration number and logo',
+      readFilePath,
+    )
+    .option('--update', 'change charities that are already listed, in place of refusing them')
+    .action((file, options) =>
+      withContext(
+        async (context) => {
+          const { added, updated, warnings } = await importCharities(context, file, options);
+          console.log(`Added ${added} and updated ${updated}`);
+          for (const warning of warnings) console.error(warning);
+        },
+        { storage: true },
+      ),
+    );
+
+  charity
     .command('deactivate')
     .description('Stop new gifts to a charity; its history stays')
-    .argument('<charity>', WHICH)
+    .argument('<charity>', CHARITY_HELP)
     .action((which) => change(which, { active: false }, 'Deactivated'));
 
   charity
     .command('activate')
     .description('Let a deactivated charity take gifts again')
-    .argument('<charity>', WHICH)
+    .argument('<charity>', CHARITY_HELP)
     .action((which) => change(which, { active: true }, 'Activated'));
 
   charity
@@ -74,16 +96,14 @@ export function charityCommands(admin) {
  */
 function withDetails(command, { required }) {
   command
-    .option('--name <text>', 'as members see it', (text) =>
-      readText(text.replace(/\s+/g, ' '), MAX_NAME_LENGTH),
-    )
-    .option('--cause <cause>', `one of: ${CAUSE_IDS.join(', ')}`, readCause)
-    .option('--description <text>', 'what it does', (text) =>
-      readText(text, MAX_DESCRIPTION_LENGTH),
-    )
+    .option('--name <text>', 'as members see it', CHARITY_READERS.name)
+    .option('--cause <cause>', `one of: ${CAUSE_IDS.join(', ')}`, CHARITY_READERS.cause)
+    .option('--description <text>', 'what it does', CHARITY_READERS.description)
     .option('--logo <file>', 'a PNG, JPEG, WebP, AVIF or HEIC', readFilePath);
   for (const option of command.options) option.makeOptionMandatory(required);
-  return command;
+  return command
+    .option('--website <address>', 'or "" for none', CHARITY_READERS.website)
+    .option('--registration-number <text>', 'or "" for none', CHARITY_READERS.registrationNumber);
 }
 
 /**
@@ -93,26 +113,12 @@ function withDetails(command, { required }) {
  */
 function change(which, changes, done) {
   const work = async (/** @type {Context} */ context) => {
-    const found = await findCharity(context, which);
-    if (!found) {
-      throw new SetupError(`No charity is called "${which}". See: gift-dating admin charity list`);
-    }
+    const found = await requireCharity(context, which);
     if (changes.name) await refuseTakenName(context, changes.name, found.id);
     const { name } = await editCharity(context, found.id, changes).catch(explainLogoError);
     console.log(`${done} ${name}`);
   };
   return withContext(work, { storage: Boolean(changes.logo) });
-}
-
-/**
- * @param {Context} context
- * @param {string} which an id or a name, in any case
- */
-async function findCharity(context, which) {
-  const wanted = cleanText(which).toLowerCase();
-  return (await selectCharities(context).execute()).find(
-    ({ id, name }) => id === wanted || name.toLowerCase() === wanted,
-  );
 }
 
 /**
@@ -134,28 +140,4 @@ async function refuseTakenName(context, name, ownId) {
  */
 function explainLogoError(error) {
   throw error instanceof Refusal ? new SetupError(`Cannot use that logo. ${error.message}`) : error;
-}
-
-/**
- * @param {string} text
- * @param {number} max
- */
-function readText(text, max) {
-  const problem = checkText(text, { max, whenEmpty: 'It cannot be empty.' });
-  if (problem) throw new InvalidArgumentError(problem);
-  return cleanText(text);
-}
-
-/** @param {string} text a cause's id or name */
-function readCause(text) {
-  const wanted = text.trim().toLowerCase();
-  const cause = CAUSES.find(({ id, name }) => id === wanted || name.toLowerCase() === wanted);
-  if (!cause) throw new InvalidArgumentError(`Choose one of: ${CAUSE_IDS.join(', ')}.`);
-  return cause.id;
-}
-
-/** @param {string} path */
-function readFilePath(path) {
-  if (statSync(path, { throwIfNoEntry: false })?.isFile()) return path;
-  throw new InvalidArgumentError('There is no such file.');
 }

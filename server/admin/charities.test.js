@@ -2,8 +2,12 @@ import assert from 'node:assert/strict';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { stringify } from 'csv-stringify/sync';
+import iconv from 'iconv-lite';
 import { NEEDS_POSTGRES, adminOf, runAdmin } from '../testing/admin.js';
 import { SMALL_PHOTO, ok, startServer } from '../testing/server.js';
+import { importCharities } from './charityImport.js';
+import { readCharitySheet } from './charitySheet.js';
 
 const server = await startServer();
 const admin = await adminOf(server);
@@ -44,6 +48,73 @@ test('a charity is added, edited, deactivated and activated', NEEDS_POSTGRES, as
     assert.deepEqual([code, message.test(stderr)], [1, true], stderr);
   }
   assert.equal((await listed()).length, 1);
+});
+
+const sheet = join(server.mediaDir, 'charities.csv');
+const importing = async (contents, options = {}) => {
+  await writeFile(sheet, contents);
+  return importCharities(server.context, sheet, options);
+};
+const stored = (name) =>
+  server.db.selectFrom('charities').selectAll().where('name', '=', name).executeTakeFirst();
+
+test('a CSV reads the same however a spreadsheet saved it', () => {
+  const rows = [
+    ['Name', 'Cause', 'Description', 'Website', 'Registration no.'],
+    ['Café Chat’s Rescue', 'Animal Welfare', 'Beds, "toys"; £5\na night.', 'chat.example', '00123'],
+  ];
+  const csv = (delimiter, end = '\n') =>
+    stringify(rows, { delimiter, record_delimiter: end, quoted_match: /\n/ });
+  for (const file of [
+    Buffer.from(csv(',')),
+    Buffer.from(`\ufeffsep=;\r\nOur charities;;\r\n\r\n${csv(';', '\r\n')};;;\r\n`),
+    Buffer.from(`\ufeff${csv('\t')}`, 'utf16le'),
+    iconv.encode(csv(',', '\r'), 'windows-1252'),
+  ]) {
+    const {
+      rows: [{ fields }, ...more],
+      mistakes,
+    } = readCharitySheet(file);
+    assert.deepEqual([more, mistakes], [[], []]);
+    assert.deepEqual(fields, {
+      name: rows[1][0],
+      cause: 'animals',
+      description: rows[1][2],
+      website: 'https://chat.example/',
+      registrationNumber: '00123',
+    });
+  }
+});
+
+test('an import is all or nothing, and names the row of each mistake', async () => {
+  const header = 'name,cause,description,website,registration number,logo\n';
+  const good = 'Wells,water,"Digs\nwells.",,,logo.jpg\nBooks,education,Lends books.\n';
+  const bad = [
+    '',
+    'Seals,seals,,javascript:alert(1),1.23E+11',
+    'WELLS,water,Again.',
+    'Bats,wildlife,Roosts.,,,notes.png',
+    'Owls,wildlife,Barns, lofts, woods, and, more',
+  ];
+  const { message } = await importing(header + good + bad.join('\n')).catch((error) => error);
+  assert.deepEqual(message.match(/Row \d: \S+/g), [
+    ...['Row 5: cause', 'Row 5: description:', 'Row 5: website', 'Row 5: registration'],
+    ...['Row 6: WELLS', 'Row 7: logo', 'Row 8: It'],
+  ]);
+  assert.equal(await stored('Wells'), undefined);
+  await assert.rejects(importing(`${header}${good}Bats,arts,"Never closed`), /Row 4: a quote/);
+  await assert.rejects(importing('name,cause\nBats,arts'), /Row 1 has no heading "description"/);
+  await assert.rejects(importing(SMALL_PHOTO), /CSV/);
+
+  assert.equal((await importing(header + good)).added, 2);
+  const changed = 'name,cause,description,website\nBooks,arts,Lends more.,books.example';
+  await assert.rejects(importing(changed), /Row 2: Books is already listed/);
+  assert.equal((await importing(changed, { update: true })).updated, 1);
+  const { cause, website } = await stored('Books');
+  assert.deepEqual(
+    [cause, website, (await stored('Wells')).website],
+    ['arts', 'https://books.example/', null],
+  );
 });
 
 test('wrong details are named before anything is opened', async () => {

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
 import { Type } from 'typebox';
 import { STORAGE_SETTINGS, openStorage } from '../adapters/storage/index.js';
-import { systemClock } from '../platform/clock.js';
+import { after, systemClock } from '../platform/clock.js';
 import { defaultConfig, readSettings } from '../platform/config.js';
 import { createContext } from '../platform/context.js';
 import { connectPostgres } from '../platform/database/connect.js';
@@ -37,13 +37,14 @@ export async function withContext(work, { storage = false, secret = false } = {}
   const log = createLog('error', process.stderr);
   const db = connectPostgres(settings.DATABASE_URL, log);
   try {
+    const demo = (await purposeOf(db)) === 'demo';
     const context = createContext({
       config: { ...defaultConfig(), ...settings },
       db,
       log,
-      clock: systemClock,
+      clock: demo ? await demoClock(db) : systemClock,
       adapters: /** @type {Adapters} */ ({ storage: media }),
-      appFlags: { demo: (await purposeOf(db)) === 'demo' },
+      appFlags: { demo },
     });
     forwardSocketEvents(context);
     await work(context);
@@ -67,4 +68,14 @@ async function purposeOf(db) {
     );
   });
   return /** @type {{ purpose: string }} */ (rows[0]).purpose;
+}
+
+/**
+ * A demo's time can be moved on, and a command must agree with it on which months are over.
+ * @param {Database} db
+ */
+async function demoClock(db) {
+  const { rows } = await sql`select json from demo_state where key = 'clock ahead'`.execute(db);
+  const aheadMs = Number(Object(rows[0]).json ?? 0);
+  return { ...systemClock, now: () => after(systemClock.now(), aheadMs) };
 }

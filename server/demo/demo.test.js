@@ -52,6 +52,19 @@ test('someone who signs up anywhere finds sample members, with photos, nearby', 
   }
 });
 
+test('the demo opens with three months of payouts, and POST /demo/payouts pays the rest', async () => {
+  const impact = () => ok(client().get('/impact'));
+  const { charities, payouts, perCredit } = await impact();
+  assert.deepEqual(perCredit, { amount: 5, currency: 'EUR' });
+  assert.equal(new Set(payouts.flatMap(({ months }) => months)).size, 3);
+  assert.ok(charities.some(({ owed }) => owed > 0));
+
+  const paid = (await ok(client().post('/demo/payouts'))).payouts;
+  assert.equal(paid.length, charities.filter(({ owed }) => owed).length);
+  assert.ok((await impact()).charities.every(({ owed }) => owed === 0));
+  assert.deepEqual(await ok(client().post('/demo/payouts')), { payouts: [] });
+});
+
 test('the sample member has credits, gifts and a chat waiting, also after the gifts ran out', async () => {
   const maya = await enter('member');
   assert.equal((await ok(maya.get('/me'))).balance, 30);
@@ -64,12 +77,12 @@ test('the sample member has credits, gifts and a chat waiting, also after the gi
   const sent = (await ok(maya.get('/gifts?box=sent'))).items;
   assert.deepEqual(
     sent.map(({ status }) => status),
-    ['sent', 'accepted'],
+    ['sent', 'accepted', 'declined'],
   );
   const shares = (await ok(maya.get('/me/charities'))).items;
   assert.equal(
     shares.reduce((sum, { credits }) => sum + credits, 0),
-    15,
+    25,
   );
 
   await ok(client().post('/demo/clock', { advanceSeconds: 7 * 86400 }));

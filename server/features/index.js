@@ -20,6 +20,7 @@ import { countCities } from './figures/cities.js';
 import { figureRoutes } from './figures/routes.js';
 import { expireGifts, warnOfExpiringGifts } from './gifts/jobs.js';
 import { giftRoutes } from './gifts/routes.js';
+import { impactRoutes } from './impact/routes.js';
 import { matchRoutes } from './matches/routes.js';
 import { mediaRoutes } from './media/routes.js';
 import { sweepScratchFolders } from './media/scratch.js';
@@ -29,7 +30,9 @@ import { moderationJobs } from './moderation/jobs.js';
 import { moderatedMemberRoutes } from './moderation/memberRoutes.js';
 import { moderationRoutes } from './moderation/routes.js';
 import { noticeRoutes } from './notices/routes.js';
+import { payoutRoutes } from './payouts/routes.js';
 import { placeRoutes } from './places/routes.js';
+import { pledgeRoutes } from './pledges/routes.js';
 import { profileRoutes } from './profiles/routes.js';
 import { catchUpJobs } from './purchases/jobs.js';
 import { purchaseRoutes } from './purchases/routes.js';
@@ -73,6 +76,9 @@ export const ROUTES = [
   creditRoutes,
   purchaseRoutes,
   charityRoutes,
+  pledgeRoutes,
+  payoutRoutes,
+  impactRoutes,
   videoRoutes,
   verificationRoutes,
   safetyRoutes,

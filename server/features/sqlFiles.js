@@ -7,6 +7,8 @@ export const SQL_FILES = [
   'credits/ledger.sql',
   'gifts/settledGifts.sql',
   'matches/matchSides.sql',
+  'payouts/payouts.sql',
+  'pledges/pledges.sql',
   'profiles/distanceAndAge.sql',
   'purchases/refunds.sql',
   'safety/blocks.sql',

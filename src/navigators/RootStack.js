@@ -68,6 +68,16 @@ export function RootStack({ home, isModerator }) {
           <Stack.Screen name="Notices" component={screens.NoticesScreen} />
           <Stack.Screen name="Store" component={screens.StoreScreen} />
           <Stack.Screen name="Causes" component={screens.CausesScreen} />
+          <Stack.Screen
+            name="Charity"
+            component={screens.CharityScreen}
+            getId={({ params }) => params.charityId}
+          />
+          <Stack.Screen
+            name="GiftWay"
+            component={screens.GiftWayScreen}
+            getId={({ params }) => params.giftId}
+          />
           <Stack.Screen name="ProfilePreview" component={screens.ProfilePreviewScreen} />
           <Stack.Screen name="EditProfile" component={screens.EditProfileScreen} />
           <Stack.Screen name="Video" component={screens.VideoScreen} />

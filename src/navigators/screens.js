@@ -9,6 +9,8 @@ export { ProfileDetailScreen } from '../screens/ProfileDetail/ProfileDetailScree
 export { SendGiftScreen } from '../screens/SendGift/SendGiftScreen';
 export { StoreScreen } from '../screens/Store/StoreScreen';
 export { CausesScreen } from '../screens/Causes/CausesScreen';
+export { CharityScreen } from '../screens/Charity/CharityScreen';
+export { GiftWayScreen } from '../screens/GiftWay/GiftWayScreen';
 export { ChatScreen } from '../screens/Chat/ChatScreen';
 export { NoticesScreen } from '../screens/Notices/NoticesScreen';
 export { NotificationsScreen } from '../screens/Settings/NotificationsScreen';

@@ -48,6 +48,14 @@ export const SendGiftScreen = onDemand(
   () => import('../screens/SendGift/SendGiftScreen'),
 );
 export const StoreScreen = onDemand('StoreScreen', () => import('../screens/Store/StoreScreen'));
+export const CharityScreen = onDemand(
+  'CharityScreen',
+  () => import('../screens/Charity/CharityScreen'),
+);
+export const GiftWayScreen = onDemand(
+  'GiftWayScreen',
+  () => import('../screens/GiftWay/GiftWayScreen'),
+);
 export const CausesScreen = onDemand(
   'CausesScreen',
   () => import('../screens/Causes/CausesScreen'),

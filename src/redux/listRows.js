@@ -92,6 +92,16 @@ export function listRows(endpoint, firstPage, arg) {
     add: (row) =>
       apply((loaded) => void (findIn(loaded, row.id) ?? loaded.pages[0].items.unshift(row))),
 
+    /**
+     * For a list whose new rows come last. Until its last page is loaded, scrolling finds them.
+     * @type {(row: Item) => Thunk<Promise<void>>}
+     */
+    append: (row) =>
+      apply((loaded) => {
+        const last = loaded.pages[loaded.pages.length - 1];
+        if (last.nextCursor === null && !findIn(loaded, row.id)) last.items.push(row);
+      }),
+
     /** @type {(isGone: (row: Item) => boolean) => Thunk<Promise<void>>} */
     remove: (isGone) => apply((loaded) => removeFrom(loaded, isGone)),
 

@@ -77,7 +77,8 @@ function listsOf(scope, userId) {
         where ${sql.ref(owner)} = ${userId} and ${last ? sql`${sql.ref(key)} > ${last.pageKey}` : sql`true`}
         order by page_key`,
     );
-  const gift = 'id, gift_type_id, charity_id, credits_spent, created_at';
+  const gift =
+    'id, gift_type_id, charity_id, credits_spent, pledge_amount, pledge_currency, created_at';
   // As in the API, a withdrawn gift has expired for its recipient, or it would reveal a block.
   const asRecipientSees = `case when withdrawn_for is null then status else 'expired' end as status,
     case when withdrawn_for is null then responded_at end as responded_at`;
@@ -119,7 +120,12 @@ function listsOf(scope, userId) {
       'match_id, place, starts_at, status',
     ),
     dateCheckIns: own('date_check_ins', 'user_id', 'id', 'other_id, starts_at, met, felt_safe'),
-    credits: own('credit_ledger', 'user_id', 'id', 'delta, kind, gift_id, created_at'),
+    credits: own(
+      'credit_ledger',
+      'user_id',
+      'id',
+      'delta, kind, gift_id, grant_reason, created_at',
+    ),
     purchases: own('store_purchases', 'user_id', 'id', 'id, credits, refunded_share, granted_at'),
     notices: own('notices', 'user_id', 'seq', 'kind, details, created_at, seen_at'),
     blocks: own('blocked_people', 'blocker_id', 'blocked_id', 'blocked_id, created_at'),

@@ -57,6 +57,12 @@ async function erase(context, userId) {
       .set({ note: null, quote: null, clientId: null })
       .where((eb) => eb.or({ senderId: userId, recipientId: userId }))
       .execute();
+    await db
+      .updateTable('creditLedger')
+      .set({ grantReason: '' })
+      .where('userId', '=', userId)
+      .where('grantReason', '<>', '')
+      .execute();
     await sql`select anonymise_user(${userId}, ${now})`.execute(db);
   });
 }

@@ -3,7 +3,7 @@ import { CAUSES, MAX_PAGE_SIZE } from '../../../src/common/rules/index.js';
 import { Refusal } from '../../platform/errors.js';
 import { memberOf } from '../../platform/http/access.js';
 import { PageOf, pageFields, pageOfList, toPage } from '../../platform/http/paging.js';
-import { IdParams } from '../../platform/http/schemas.js';
+import { IdParams, OneOf } from '../../platform/http/schemas.js';
 import { selectCharities, withLogoUrl } from './charities.js';
 import { Charity, CharityShare } from './schemas.js';
 import { listShares } from './shares.js';
@@ -56,8 +56,11 @@ export function charityRoutes(api, { scope }) {
 
   api.get('/me/charities', {
     schema: {
-      summary: 'What my gifts count toward, most credits first',
-      querystring: Type.Object(pageFields({ size: MAX_PAGE_SIZE })),
+      summary: 'What the gifts that I sent, or received, count toward, most credits first',
+      querystring: Type.Object({
+        box: Type.Optional(OneOf(['sent', 'received'])),
+        ...pageFields({ size: MAX_PAGE_SIZE }),
+      }),
       response: { 200: PageOf(CharityShare) },
     },
     handler: (request) => listShares(scope(), memberOf(request).id, request.query),

@@ -1,19 +1,20 @@
+import { addMonths, startOfMonth } from '../../../src/common/rules/index.js';
 import { sumOf } from '../../platform/database/sql.js';
+import { selectPledgedMonths } from '../payouts/owed.js';
 
 /** @import { Database } from '../../platform/database/tables.js' */
 
 /** @typedef {Awaited<ReturnType<typeof monthlyStatement>>} Statement */
 
 /**
- * The credits that count toward each charity in a UTC month. A gift belongs to the month in which
- * it was accepted or declined, since until then it may still be refunded; so once a month is over
- * its figures never change.
+ * The credits that count toward each charity in a UTC month, and the money pledged for them. A gift
+ * belongs to the month in which it was accepted or declined, since until then it may still be
+ * refunded; so once a month is over its figures never change.
  * @param {Database} db
  * @param {string} month as 2030-06
  */
 export function monthlyStatement(db, month) {
-  const from = new Date(`${month}-01T00:00:00Z`);
-  const until = new Date(Date.UTC(from.getUTCFullYear(), from.getUTCMonth() + 1));
+  const [from, until] = [month, addMonths(month, 1)].map(startOfMonth);
 
   const snapshot = db.transaction().setIsolationLevel('repeatable read');
   return snapshot.execute(async (trx) => {
@@ -45,6 +46,15 @@ export function monthlyStatement(db, month) {
       .where('createdAt', '>=', from)
       .where('createdAt', '<', until)
       .executeTakeFirstOrThrow();
+    const pledges = await trx
+      .selectFrom(selectPledgedMonths({ db: trx }).as('months'))
+      .innerJoin('charities', 'charities.id', 'months.charityId')
+      .leftJoin('payouts', 'payouts.id', 'payoutId')
+      .select(['charities.id', 'name', 'cause', 'months.currency', 'months.amount', 'paidOn'])
+      .where('month', '=', month)
+      .orderBy('name')
+      .orderBy('months.currency')
+      .execute();
 
     const charities = rows.map((row) => ({
       ...row,
@@ -55,6 +65,7 @@ export function monthlyStatement(db, month) {
       month,
       until,
       charities,
+      pledges,
       gifts: charities.reduce((sum, { gifts }) => sum + gifts, 0),
       credits: charities.reduce((sum, { credits }) => sum + credits, 0),
       sandboxCredits: sandbox.credits,

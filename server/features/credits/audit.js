@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { PLEDGE_RULES } from '../payouts/auditRules.js';
 
 /** @import { Database } from '../../platform/database/tables.js' */
 
@@ -64,10 +65,13 @@ const RULES = {
     left join (select purchase_id, sum(claimed) as claimed from store_refunds group by 1) refund
       on refund.purchase_id = purchase.id`,
 
-  'Production holds no free credits': sql`
+  'Each free credit in production was granted with a reason': sql`
     select user_id::text, 0, delta
     from credit_ledger
-    where kind = 'grant' and (select purpose from installation) = 'production'`,
+    where kind = 'grant' and grant_reason is null
+      and (select purpose from installation) = 'production'`,
+
+  ...PLEDGE_RULES,
 };
 
 /**
@@ -98,8 +102,8 @@ function storeEntries(kinds, amount) {
 }
 
 /**
- * Checks balances, ledger, gifts, tallies and purchases against each other. It reads one snapshot
- * and locks nothing, so it can run beside a busy server.
+ * Checks balances, ledger, gifts, tallies, purchases, pledges and payouts against each other. It
+ * reads one snapshot and locks nothing, so it can run beside a busy server.
  * @param {Database} db
  * @returns {Promise<{ passed: boolean, findings: Finding[] }>} one finding for every rule
  */

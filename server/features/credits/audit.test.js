@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { sql } from 'kysely';
 import { ok } from '../../testing/server.js';
 import { startServerWithStores } from '../../testing/stores/index.js';
+import { payLastMonth } from '../../testing/stores/payouts.js';
 import { auditBooks } from './audit.js';
 
 const server = await startServerWithStores();
@@ -15,15 +16,15 @@ await ok(server.gift(ada, cat));
 await server.deliver(apple.refund(refunded));
 await server.buy(server.play, ada);
 await server.grant(ben, 3);
+await payLastMonth(server);
+await server.buy(apple, cat, { sandbox: true });
 
-const TABLES = [
-  'users',
-  'tally_parts',
-  'gifts',
-  'credit_ledger',
-  'store_purchases',
-  'store_refunds',
+const COPIED = [
+  ...['tally_parts', 'gifts', 'store_purchases', 'store_refunds'],
+  ...['pledge_parts', 'payouts', 'payout_receipts', 'payout_voids', 'paid_months'],
 ];
+const TABLES = ['users', 'credit_ledger', ...COPIED];
+const LEDGER = 'id, user_id, delta, test_delta, kind, gift_id, store_transaction_id, created_at';
 
 /** Runs SQL with every trigger off, as a bad restore or a careless repair would. */
 const tamper = (statements) =>
@@ -33,15 +34,13 @@ const tamper = (statements) =>
 
 await tamper(TABLES.map((table) => `create table saved_${table} as table ${table}`).join(';'));
 const RESTORE = `
-  update users set balance = saved.balance from saved_users saved where saved.id = users.id;
+  update users set balance = saved.balance, test_balance = saved.test_balance
+    from saved_users saved where saved.id = users.id;
   update installation set purpose = 'test';
   delete from credit_ledger;
-  insert into credit_ledger (id, user_id, delta, kind, gift_id, store_transaction_id, created_at)
-    overriding system value
-    select id, user_id, delta, kind, gift_id, store_transaction_id, created_at from saved_credit_ledger;
-  ${['tally_parts', 'gifts', 'store_purchases', 'store_refunds']
-    .map((t) => `delete from ${t}; insert into ${t} overriding system value table saved_${t}`)
-    .join(';')}`;
+  insert into credit_ledger (${LEDGER}) overriding system value
+    select ${LEDGER} from saved_credit_ledger;
+  ${COPIED.map((t) => `delete from ${t}; insert into ${t} overriding system value table saved_${t}`).join(';')}`;
 
 const FAULTS = [
   [/balance is the sum/, 'update users set balance = balance + 1'],
@@ -56,7 +55,15 @@ const FAULTS = [
   [/credited once/, "update credit_ledger set delta = 300 where kind = 'pack'"],
   [/refund took/, "delete from credit_ledger where kind = 'store_refund'"],
   [/taken or recorded/, 'update store_purchases set refunded_share = 1'],
-  [/free credits/, "update installation set purpose = 'production'"],
+  [/with a reason/, "update installation set purpose = 'production'"],
+  [/test credits are the sum/, 'update users set test_balance = 0'],
+  [/give test credits/, 'update store_purchases set sandbox = false where sandbox'],
+  [/at the rate/, 'update gifts set pledge_amount = 49 where pledge_id is not null'],
+  [/month's total/, 'update pledge_parts set amount = 49'],
+  [/month's total/, "update gifts set responded_at = responded_at + interval '40 days'"],
+  [/payout covers/, 'delete from paid_months'],
+  [/payout covers/, "insert into payout_voids select id, 'Oops', now() from payouts"],
+  [/its receipt/, 'delete from payout_receipts'],
 ];
 
 test('sound books pass', async () => {
@@ -84,6 +91,11 @@ test('the database refuses to rewrite the ledger, overdraw or grant twice', asyn
     ['update credit_ledger set delta = 1', /append-only/],
     ['delete from credit_ledger', /append-only/],
     ['delete from store_refunds', /append-only/],
+    ['update payouts set amount = 60', /append-only/],
+    ['delete from payout_receipts', /append-only/],
+    ['delete from pledges', /append-only/],
+    ['update gifts set pledge_amount = 1', /keeps the pledge/],
+    ['insert into paid_months table paid_months', /paid_months_pkey/],
     [`${entry} values ('${ben.id}', -4, 'gift', null, now())`, /balance/],
     [`${entry} select user_id, 30, 'pack', id, now() from store_purchases`, /one_grant/],
   ]) {

@@ -20,9 +20,14 @@ export async function postEntries({ db, now, notify }, entries) {
   /** @type {RawBuilder<{ id: string, balance: number }>} */
   const post = sql`
     with posted as (
-      insert into credit_ledger (user_id, delta, kind, gift_id, store_transaction_id, created_at)
-      select *, ${now} from json_to_recordset(${JSON.stringify(entries)}::json)
-        as entry ("userId" uuid, delta integer, kind text, "giftId" uuid, "storeTransactionId" text)
+      insert into credit_ledger
+        (user_id, delta, test_delta, kind, gift_id, store_transaction_id, grant_reason, created_at)
+      select "userId", delta, coalesce("testDelta", 0), kind, "giftId", "storeTransactionId",
+        "grantReason", ${now}
+      from json_to_recordset(${JSON.stringify(entries)}::json) as entry (
+        "userId" uuid, delta integer, "testDelta" integer, kind text, "giftId" uuid,
+        "storeTransactionId" text, "grantReason" text
+      )
       returning user_id, delta
     )
     select id, balance + change as balance
@@ -44,17 +49,23 @@ export async function postEntry(tx, entry) {
 }
 
 /**
+ * A member's balance, and how much of it came from free test purchases.
  * @param {Scope} scope
  * @param {string} userId
  */
-export async function balanceOf({ db }, userId) {
-  const { balance } = await db
+export function creditsOf({ db }, userId) {
+  return db
     .selectFrom('users')
-    .select('balance')
+    .select(['balance', 'testBalance'])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
-  return balance;
 }
+
+/**
+ * @param {Scope} scope
+ * @param {string} userId
+ */
+export const balanceOf = async (scope, userId) => (await creditsOf(scope, userId)).balance;
 
 /**
  * @param {Scope} scope

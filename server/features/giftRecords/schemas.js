@@ -8,6 +8,8 @@ import {
 } from '../../../src/common/rules/index.js';
 import { Id, Nullable, OneOf, Time } from '../../platform/http/schemas.js';
 import { CharitySummary } from '../charities/schemas.js';
+import { Payout } from '../payouts/schemas.js';
+import { Money } from '../pledges/schemas.js';
 
 export const Gift = Type.Object({
   id: Id,
@@ -31,4 +33,10 @@ export const Gift = Type.Object({
   createdAt: Time,
   expiresAt: Time,
   respondedAt: Nullable(Time),
+  pledge: Nullable(Money, 'What the operator gives for it, once it is accepted or declined'),
+  paidOn: Nullable(Type.String(), 'The day on which the operator paid its pledge'),
+  payout: Nullable(
+    Type.Pick(Payout, ['id', 'amount', 'currency', 'receiptUrl']),
+    'The payment that its pledge was part of',
+  ),
 });

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { Refusal } from '../../platform/errors.js';
 import { toPage } from '../../platform/http/paging.js';
-import { asRecipientSees, selectGifts, toGift } from '../giftRecords/records.js';
+import { asRecipientSees, countsFor, selectGifts, toGift } from '../giftRecords/records.js';
 import { loadCards } from '../profiles/cards.js';
 import { isGone, matchBetween } from '../profiles/visibility.js';
 
@@ -38,6 +38,26 @@ export async function listGifts(scope, userId, { box, status, clientId, order, c
   if (cursor) query = query.where('gifts.seq', oldestFirst ? '>' : '<', Number(cursor));
 
   const { items, nextCursor } = toPage(await query.execute(), limit, (row) => row.seq);
+  return { items: await toListed(scope, userId, items), nextCursor };
+}
+
+/**
+ * A member's gifts, sent and received, that count toward one charity.
+ * @param {Scope} scope
+ * @param {string} userId
+ * @param {string} charityId
+ * @param {PageRequest} page
+ * @returns {Promise<Page<ListedGift>>} newest first
+ */
+export async function listGiftsToward(scope, userId, charityId, { cursor, limit }) {
+  const rows = await selectWithOther(scope, userId)
+    .where((eb) => eb.or([countsFor(scope, userId, 'sent'), countsFor(scope, userId, 'received')]))
+    .where('charityId', '=', charityId)
+    .$if(Boolean(cursor), (query) => query.where('gifts.seq', '<', Number(cursor)))
+    .orderBy('gifts.seq', 'desc')
+    .limit(limit + 1)
+    .execute();
+  const { items, nextCursor } = toPage(rows, limit, (row) => row.seq);
   return { items: await toListed(scope, userId, items), nextCursor };
 }
 

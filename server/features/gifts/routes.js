@@ -7,7 +7,7 @@ import { Gift } from '../giftRecords/schemas.js';
 import { Match } from '../matches/schemas.js';
 import { acceptGift, declineGift } from './answer.js';
 import { checkGift } from './eligibility.js';
-import { findGift, listGifts } from './list.js';
+import { findGift, listGifts, listGiftsToward } from './list.js';
 import { createRecipientQueue } from './recipientQueue.js';
 import { sendGift } from './send.js';
 import { GiftCheck, GiftOrder, ListedGift } from './schemas.js';
@@ -71,6 +71,17 @@ export function giftRoutes(api, { scope, transact }) {
       response: { 200: PageOf(ListedGift) },
     },
     handler: (request) => listGifts(scope(), memberOf(request).id, request.query),
+  });
+
+  api.get('/charities/:id/gifts', {
+    schema: {
+      summary: 'My gifts, sent and received, that count toward a charity, newest first',
+      params: IdParams,
+      querystring: Type.Object(pageFields()),
+      response: { 200: PageOf(ListedGift) },
+    },
+    handler: (request) =>
+      listGiftsToward(scope(), memberOf(request).id, request.params.id, request.query),
   });
 
   api.get('/gifts/:id', {

@@ -4,6 +4,7 @@ import {
   GIFT_LIFETIME_DAYS,
   checkGiftNote,
   cleanText,
+  pledgeFor,
   screenText,
 } from '../../../src/common/rules/index.js';
 import { DAY, after } from '../../platform/clock.js';
@@ -13,6 +14,8 @@ import { postEntry } from '../credits/ledger.js';
 import { raiseFlag } from '../flags/flags.js';
 import { loadGifts, selectGifts, toGift } from '../giftRecords/records.js';
 import { addNotice } from '../notices/add.js';
+import { perCreditOf, selectPledge } from '../pledges/pledges.js';
+import { loadCards } from '../profiles/cards.js';
 import { requireVisible } from '../profiles/visibility.js';
 import { findRefusal, selectEligibility } from './eligibility.js';
 import { expireOverdueGifts } from './settle.js';
@@ -59,6 +62,8 @@ export async function sendGift(tx, senderId, order) {
   }
   if (facts.balance < creditsSpent) throw new Refusal('insufficient_credits');
 
+  const testCredits = Math.min(facts.testBalance, creditsSpent);
+  const pledge = pledgeFor(creditsSpent, { perCredit: perCreditOf(facts), testCredits });
   const inserted = tx.db.with('gifts', (db) =>
     db
       .insertInto('gifts')
@@ -69,6 +74,10 @@ export async function sendGift(tx, senderId, order) {
         charityId,
         clientId,
         creditsSpent,
+        testCredits,
+        pledgeId: pledge && facts.pledgeId,
+        pledgeCurrency: pledge?.currency,
+        pledgeAmount: pledge?.amount,
         quote,
         note: note || null,
         createdAt: tx.now,
@@ -79,14 +88,22 @@ export async function sendGift(tx, senderId, order) {
   // Within this statement `gifts` is the new row alone, so one query inserts it and reads it back.
   const db = /** @type {Tx['db']} */ (/** @type {unknown} */ (inserted));
   const gift = toGift(tx, await selectGifts({ db }).executeTakeFirstOrThrow());
-  await postEntry(tx, { userId: senderId, delta: -creditsSpent, kind: 'gift', giftId: gift.id });
+  await postEntry(tx, {
+    userId: senderId,
+    delta: -creditsSpent,
+    testDelta: -testCredits,
+    kind: 'gift',
+    giftId: gift.id,
+  });
 
   const screening = screenText(note);
   if (screening.outcome === 'flag') {
     const { category } = screening;
     await raiseFlag(tx, senderId, { kind: 'text', field: 'giftNote', text: note, category });
   }
-  tx.notify(recipientId, 'gift:received', gift);
+  // With the sender's card, the recipient's app can list it without asking for anything.
+  const profile = (await loadCards(tx, recipientId, [senderId])).get(senderId) ?? null;
+  tx.notify(recipientId, 'gift:received', { ...gift, profile, matchId: null });
   await addNotice(tx, recipientId, 'gift', { giftId: gift.id, aboutId: senderId });
   return gift;
 }
@@ -105,8 +122,11 @@ function loadFacts(tx, senderId, { recipientId, charityId, clientId }) {
     where sender_id in (${senderId}, ${recipientId}) and status = 'sent' and expires_at <= ${now}
   )`;
   return selectEligibility(tx, senderId, recipientId)
+    .leftJoin(selectPledge(tx).as('pledge'), (join) => join.onTrue())
+    .select(['pledge.id as pledgeId', 'pledge.currency', 'pledge.perCredit'])
     .select([
       'sender.balance',
+      'sender.testBalance',
       hasOverdueGifts.as('hasOverdueGifts'),
       db
         .selectFrom('gifts')

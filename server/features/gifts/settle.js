@@ -26,7 +26,7 @@ export async function settleGifts(tx, giftIds, status, reason = {}) {
     )
     .where('id', '=', anyOf(giftIds))
     .where('status', '=', 'sent')
-    .returning('id')
+    .returning(['id', 'senderId', 'creditsSpent', 'testCredits'])
     .execute();
 
   const gifts = await loadGifts(
@@ -36,9 +36,13 @@ export async function settleGifts(tx, giftIds, status, reason = {}) {
   if (status === 'expired') {
     await postEntries(
       tx,
-      gifts.map(({ id: giftId, senderId: userId, creditsSpent: delta }) => {
-        return { userId, delta, kind: 'gift_refund', giftId };
-      }),
+      settled.map(({ id, senderId, creditsSpent, testCredits }) => ({
+        userId: senderId,
+        delta: creditsSpent,
+        testDelta: testCredits,
+        kind: 'gift_refund',
+        giftId: id,
+      })),
     );
   }
   // Credits that a store's refund takes at once have not come back.

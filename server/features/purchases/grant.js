@@ -36,7 +36,8 @@ export async function grantPurchase(tx, { id, userId, purchase, sandboxCap }) {
     .set({ userId, credits, sandbox, grantedAt: tx.now })
     .where('id', '=', id)
     .execute();
-  await postEntry(tx, { userId, delta: credits, kind: 'pack', storeTransactionId: id });
+  const testDelta = sandbox ? credits : 0;
+  await postEntry(tx, { userId, delta: credits, testDelta, kind: 'pack', storeTransactionId: id });
   return { credits };
 }
 

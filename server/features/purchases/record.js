@@ -33,7 +33,8 @@ export async function recordReport(tx, { id, purchase, refund }, { claimantId, s
     credits = grant.credits;
   }
   const refunded = Math.round(credits * refundedShare);
-  if (userId) await settleRefund(tx, { id, userId, refunded });
+  const sandbox = known.sandbox ?? Boolean(purchase?.sandbox);
+  if (userId) await settleRefund(tx, { id, userId, sandbox, refunded });
   return undefined;
 }
 

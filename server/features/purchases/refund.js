@@ -1,17 +1,20 @@
 import { lockUsers } from '../../platform/database/locks.js';
 import { sumOf } from '../../platform/database/sql.js';
-import { balanceOf, postEntry } from '../credits/ledger.js';
+import { balanceOf, creditsOf, postEntry } from '../credits/ledger.js';
 import { expireOverdueGifts, settleGifts } from '../gifts/settle.js';
 
 /** @import { Tx } from '../../platform/context.js' */
+
+/** @typedef {{ id: string, userId: string, sandbox: boolean }} Sale */
 
 /**
  * Takes back, or returns, the difference between what the store has refunded and what earlier
  * refunds claimed. What a balance could not cover is never collected later.
  * @param {Tx} tx with the purchase locked
- * @param {{ id: string, userId: string, refunded: number }} purchase `refunded` is in credits
+ * @param {Sale & { refunded: number }} purchase `refunded` is in credits
  */
-export async function settleRefund(tx, { id, userId, refunded }) {
+export async function settleRefund(tx, { refunded, ...sale }) {
+  const { id, userId } = sale;
   const soFar = await tx.db
     .selectFrom('storeRefunds')
     .select([sumOf('claimed').as('claimed'), sumOf('taken').as('taken')])
@@ -29,7 +32,32 @@ export async function settleRefund(tx, { id, userId, refunded }) {
     .execute();
   // Also when nothing was taken, so that the member's history shows every refund.
   const kind = claimed > 0 ? 'store_refund' : 'refund_reversal';
-  await postEntry(tx, { userId, delta: -taken, kind, storeTransactionId: id });
+  const testDelta = -(await testPartOf(tx, sale, taken, soFar.taken));
+  await postEntry(tx, { userId, delta: -taken, testDelta, kind, storeTransactionId: id });
+}
+
+/**
+ * How much of what a refund takes is test credits. It takes the kind that the purchase gave before
+ * the other kind, and a reversal returns what was taken in the opposite order.
+ * @param {Tx} tx with the member locked
+ * @param {Sale} sale
+ * @param {number} taken negative for a reversal, as the result then is
+ * @param {number} takenBefore by this purchase's earlier refunds
+ */
+async function testPartOf(tx, { id, userId, sandbox }, taken, takenBefore) {
+  if (taken >= 0) {
+    const { balance, testBalance } = await creditsOf(tx, userId);
+    return sandbox ? Math.min(taken, testBalance) : Math.max(0, taken - (balance - testBalance));
+  }
+  const { change } = await tx.db
+    .selectFrom('creditLedger')
+    .select(sumOf('testDelta').as('change'))
+    .where((eb) => eb.and({ userId, storeTransactionId: id }))
+    .where('kind', '<>', 'pack')
+    .executeTakeFirstOrThrow();
+  const [returned, testTaken] = [-taken, -change];
+  const paidTaken = takenBefore - testTaken;
+  return -(sandbox ? Math.max(0, returned - paidTaken) : Math.min(returned, testTaken));
 }
 
 /**

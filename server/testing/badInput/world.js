@@ -8,6 +8,7 @@ import { APPLE_ISSUER, startIdentityProvider } from '../identityProvider.js';
 import { SHORT_CLIP, reviewing } from '../reviews.js';
 import { PROFILE, SMALL_PHOTO, ok } from '../server.js';
 import { startServerWithStores } from '../stores/index.js';
+import { payLastMonth } from '../stores/payouts.js';
 import { clip } from '../videos.js';
 import { askAboutDate, planDate } from '../dates.js';
 
@@ -64,6 +65,7 @@ export async function startWorld() {
   const callers = [newcomer, paused, shunned, blocked, deleted, otherModerator];
   const ids = [...callers, gift, match, charity, video, report].map(({ id }) => id);
 
+  const payout = await payLastMonth(server);
   const photo = new URL(ada.profile.photos[0].url, server.url);
   const [folder, id, file] = photo.pathname.split('/').slice(-3);
   const profile = { ...PROFILE, photoPaths: editor.profile.photoPaths, caller: editor };
@@ -135,6 +137,8 @@ export async function startWorld() {
       ...Object.fromEntries(photo.searchParams),
     }),
     'GET /api/charities/{id}': () => ({ id: charity.id }),
+    'GET /api/impact/{id}': () => ({ id: charity.id }),
+    'GET /api/receipts/{id}': () => ({ id: payout.id }),
     'POST /api/swipes': newTarget,
     'POST /api/blocks': newTarget,
     'POST /api/gifts': async () => ({ caller: await member({ credits: 50 }) }),

@@ -1,11 +1,11 @@
-/** @import { ErrorBody, Gift, Match, Message, Notice, OutgoingMessage, ReadMark } from './apiTypes.js' */
+/** @import { ErrorBody, Gift, ListedGift, Match, Message, Notice, OutgoingMessage, ReadMark } from './apiTypes.js' */
 
 /**
  * What the server sends to each of a member's devices, by event name.
  * @typedef {{
  *   'message:new': Message,
  *   'message:read': { matchId: string, readerId: string, throughSeq: number, readAt: string },
- *   'gift:received': Gift,
+ *   'gift:received': ListedGift,
  *   'gift:updated': Gift,
  *   'match:new': Match,
  *   'match:closed': { matchId: string },

@@ -1,9 +1,9 @@
-import { GIFT_LIFETIME_DAYS, MAX_GIFTS_PER_DAY } from '../rules';
+import { GIFT_LIFETIME_DAYS, MAX_GIFTS_PER_DAY, formatMoney } from '../rules';
 import { commonStrings } from './common';
 import { inSentence } from './inSentence';
 import { withFallback } from './withFallback';
 
-/** @import { ErrorBody, Gift, GiftTypeId } from '../rules' */
+/** @import { ErrorBody, Gift, GiftTypeId, Money } from '../rules' */
 
 const { credits } = commonStrings;
 
@@ -49,6 +49,12 @@ export const sendGiftStrings = {
   quote: 'Reply to something they wrote (optional)',
   note: 'Add a note (optional)',
   notePlaceholder: 'What made you stop and look?',
+  /** @type {(pledge: Money | null, usesTestCredits: boolean) => string} */
+  pledge(pledge, usesTestCredits) {
+    if (!pledge) return 'This uses test credits, for which we give nothing.';
+    const rest = usesTestCredits ? ' The rest is test credits.' : '';
+    return `Once it’s answered, we give the charity ${formatMoney(pledge)}.${rest}`;
+  },
   terms: {
     declined: 'A declined gift is not refunded, but still counts.',
     unanswered: `An unanswered gift is refunded after ${GIFT_LIFETIME_DAYS} days.`,
@@ -119,7 +125,12 @@ export const sendGiftStrings = {
 
 export const giftsStrings = {
   boxes: { received: 'Received', sent: 'Sent' },
-  countsToward: 'Counts toward',
+  /** @type {(pledge: Money | null, isWaiting: boolean) => string} */
+  countsToward(pledge, isWaiting) {
+    if (!pledge) return 'Counts toward';
+    const amount = formatMoney(pledge);
+    return isWaiting ? `Accept or decline, and we give ${amount} to` : `Raised ${amount} for`;
+  },
   sentYou: (/** @type {GiftTypeId} */ id) => `Sent you a ${giftNames[id].one}`,
   about: (/** @type {string} */ name) => `About ${name}`,
   viewProfile: (/** @type {string} */ name) => `View ${name}’s profile`,

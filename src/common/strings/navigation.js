@@ -14,6 +14,8 @@ export const navigationStrings = {
     SendGift: 'Send a gift',
     Store: 'Store',
     Causes: 'Causes',
+    Charity: 'Charity',
+    GiftWay: 'Follow this gift',
     Chat: 'Chat',
     Notices: 'Notices',
     Notifications: 'Notifications',

@@ -1,4 +1,7 @@
 import { dateNoticeText } from './dates';
+import { commonStrings } from './common';
+import { giftNames } from './gifts';
+import { paidSentence } from './giftWay';
 import { inSentence } from './inSentence';
 import { AWAY_DAYS, moderationWords } from '../rules';
 
@@ -34,6 +37,23 @@ const noticeWords = {
   someone_new: { icon: 'compass-outline', text: () => 'Someone new nearby fits your filters.' },
 
   gift: { icon: 'gift-outline', text: (_, name) => `${name} sent you a gift.` },
+  gift_expiring: {
+    icon: 'hourglass-outline',
+    text: ({ isCurrent }, name) =>
+      isCurrent ? `${name}’s gift expires within a day.` : `${name}’s gift was about to expire.`,
+  },
+  gift_refunded: {
+    icon: 'sparkles-outline',
+    text: ({ credits, person }, name) =>
+      `Your gift${person ? ` to ${name}` : ''} wasn’t answered, so your ${commonStrings.credits(credits)} are back.`,
+  },
+  payout: {
+    icon: 'receipt-outline',
+    text(notice) {
+      const { one } = giftNames[notice.giftTypeId];
+      return `${paidSentence(notice.isSender ? `Your ${one}` : `The ${one} you received`, notice)} See the receipt.`;
+    },
+  },
 
   date: { icon: 'calendar-outline', text: ({ event }, name) => dateNoticeText[event](name) },
   warning: { icon: 'warning-outline', text: moderationWords.warning },

@@ -1,8 +1,9 @@
+import { formatMoney } from '../rules';
 import { commonStrings } from './common';
 import { giftNames } from './gifts';
 import { withFallback } from './withFallback';
 
-/** @import { GiftTypeId, LedgerEntry } from '../rules' */
+/** @import { GiftTypeId, LedgerEntry, Money } from '../rules' */
 
 const { credits } = commonStrings;
 
@@ -14,6 +15,13 @@ export const storeStrings = {
     `You need ${count} more ${count === 1 ? 'credit' : 'credits'} for the ${giftNames[id].one}.`,
   enough: (/** @type {GiftTypeId} */ id) => `You have enough for the ${giftNames[id].one}.`,
   backToGift: 'Back to your gift',
+  /** @type {(perCredit: Money, testCredits: number) => string} */
+  pledge(perCredit, testCredits) {
+    const test = testCredits
+      ? ` You have ${credits(testCredits)} from tests, for which we give nothing.`
+      : '';
+    return `For each credit in an answered gift, we give ${formatMoney(perCredit)} from our own revenue to the charity you chose. A purchase is not a donation.${test}`;
+  },
   packs: 'Add credits',
   buys: (/** @type {GiftTypeId} */ id, /** @type {number} */ count) =>
     `Enough for ${count} ${giftNames[id].many}`,

@@ -1,6 +1,6 @@
 import { api } from '../api';
 
-/** @import { Charity, CharityShare, Page } from '../../common/rules' */
+/** @import { Charity, CharityImpact, CharityShare, Page, PledgeTerms } from '../../common/rules' */
 /** @import { Answer, Query, SendQuery } from '../api' */
 
 /**
@@ -8,15 +8,16 @@ import { api } from '../api';
  * @template Item
  * @param {string} url
  * @param {SendQuery} send
+ * @param {Record<string, string>} [params]
  * @returns {Answer<Item[]>}
  */
-async function wholeList(url, send) {
+async function wholeList(url, send, params) {
   /** @type {Item[]} */
   const items = [];
   /** @type {string | undefined} */
   let cursor;
   do {
-    const { data, error } = await send({ url, params: { cursor } });
+    const { data, error } = await send({ url, params: { ...params, cursor } });
     if (error) return { error };
     const page = /** @type {Page<Item>} */ (data);
     items.push(...page.items);
@@ -39,12 +40,27 @@ export const charitiesApi = api.injectEndpoints({
       providesTags: ['Charities'],
     }),
 
-    /** @type {Query<CharityShare[]>} */
+    /** @type {Query<CharityImpact, string>} */
+    getCharityImpact: build.query({
+      query: (id) => `/impact/${encodeURIComponent(id)}`,
+      providesTags: ['Charities'],
+    }),
+
+    /** @type {Query<PledgeTerms>} */
+    getPledge: build.query({ query: () => '/pledge', providesTags: ['Charities'] }),
+
+    /** @type {Query<CharityShare[], 'sent' | 'received'>} */
     getMyCharities: build.query({
-      queryFn: (_arg, _api, _options, send) => wholeList('/me/charities', send),
+      queryFn: (box, _api, _options, send) => wholeList('/me/charities', send, { box }),
       providesTags: ['Charities'],
     }),
   }),
 });
 
-export const { useGetCharitiesQuery, useGetCharityQuery, useGetMyCharitiesQuery } = charitiesApi;
+export const {
+  useGetCharitiesQuery,
+  useGetCharityQuery,
+  useGetCharityImpactQuery,
+  useGetPledgeQuery,
+  useGetMyCharitiesQuery,
+} = charitiesApi;

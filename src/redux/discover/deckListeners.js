@@ -38,16 +38,7 @@ function hasSearchChanged(state, before) {
  */
 export function listenToDeck(listen) {
   refetchOn(listen, ['Discover', 'Profile'], [socketConnected]);
-  refetchOn(
-    listen,
-    ['Profile'],
-    [
-      serverEvent['gift:received'],
-      serverEvent['gift:updated'],
-      serverEvent['match:new'],
-      serverEvent['match:closed'],
-    ],
-  );
+  refetchOn(listen, ['Profile'], [serverEvent['match:new'], serverEvent['match:closed']]);
 
   listen({
     predicate: (_action, state, before) => hasSearchChanged(state, before),

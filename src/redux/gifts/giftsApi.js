@@ -15,24 +15,38 @@ const BOX_PARAMS = {
   sent: { box: 'sent' },
 };
 
+/** @param {GiftBox} box */
+export const boxRequest = (box) => ({ url: '/gifts', params: BOX_PARAMS[box] });
+
+/** The tag of what is fetched again when a gift changes. The two boxes are patched instead. */
+export const GIFT_DETAILS = /** @type {const} */ ({ type: 'Gifts', id: 'details' });
+
 export const giftsApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** @type {PagedQuery<ListedGift, GiftBox>} */
     getGifts: build.infiniteQuery({
-      ...paged((/** @type {GiftBox} */ box) => ({ url: '/gifts', params: BOX_PARAMS[box] })),
+      ...paged(boxRequest),
       providesTags: ['Gifts'],
+    }),
+
+    /** @type {PagedQuery<ListedGift, string>} */
+    getGiftsToward: build.infiniteQuery({
+      ...paged((/** @type {string} */ id) => ({
+        url: `/charities/${encodeURIComponent(id)}/gifts`,
+      })),
+      providesTags: [GIFT_DETAILS],
     }),
 
     /** @type {Query<ListedGift, string>} */
     getGift: build.query({
       query: (id) => `/gifts/${encodeURIComponent(id)}`,
-      providesTags: ['Gifts'],
+      providesTags: [GIFT_DETAILS],
     }),
 
     /** @type {Query<GiftCheck, string>} */
     checkGift: build.query({
       query: (userId) => `/gift-checks/${encodeURIComponent(userId)}`,
-      providesTags: (_check, _error, id) => ['Gifts', { type: 'Profile', id }],
+      providesTags: (_check, _error, id) => [{ type: 'Profile', id }],
       keepUnusedDataFor: 0,
     }),
 
@@ -43,32 +57,33 @@ export const giftsApi = api.injectEndpoints({
      */
     findSentGift: build.query({
       query: ({ clientId }) => ({ url: '/gifts', params: { box: 'sent', clientId } }),
-      providesTags: ['Gifts'],
+      providesTags: [GIFT_DETAILS],
     }),
 
     /** @type {Mutation<Gift, GiftOrder>} */
     sendGift: build.mutation({
       query: (body) => ({ url: '/gifts', method: 'POST', body }),
       // A refusal also means that the balance, the charities or the person have changed.
-      invalidatesTags: ['Charities', 'Credits', 'Gifts', 'Me', 'Profile'],
+      invalidatesTags: ['Charities', 'Me', 'Profile'],
     }),
 
     /** @type {Mutation<{ match: Match }, string>} */
     acceptGift: build.mutation({
       query: (giftId) => ({ url: `/gifts/${giftId}/accept`, method: 'POST' }),
-      invalidatesTags: ['Badges', 'Gifts', 'Matches', 'Profile'],
+      invalidatesTags: ['Badges', 'Profile'],
     }),
 
     /** @type {Mutation<Gift, { giftId: string, reason?: DeclineReason }>} */
     declineGift: build.mutation({
       query: ({ giftId, ...body }) => ({ url: `/gifts/${giftId}/decline`, method: 'POST', body }),
-      invalidatesTags: ['Badges', 'Gifts', 'Profile'],
+      invalidatesTags: ['Badges', 'Profile'],
     }),
   }),
 });
 
 export const {
   useGetGiftsInfiniteQuery,
+  useGetGiftsTowardInfiniteQuery,
   useGetGiftQuery,
   useCheckGiftQuery,
   useFindSentGiftQuery,

@@ -8,7 +8,7 @@ const GATHER_MS = 100;
 /**
  * Refetches the queries with these tags after any of these actions. A burst causes one refetch.
  * @param {Listen} listen
- * @param {Tag[]} tags
+ * @param {(Tag | { type: Tag, id: string })[]} tags
  * @param {{ type: string }[]} actionCreators
  */
 export function refetchOn(listen, tags, actionCreators) {

@@ -46,7 +46,7 @@ export function Beginning({ match: { gift, profile } }) {
             {gift.note}
           </Quote>
         )}
-        <GiftCharity charity={gift.charity} centered />
+        <GiftCharity gift={gift} centered />
       </View>
     </View>
   );

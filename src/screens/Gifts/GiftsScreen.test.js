@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { launchApp } from '../../../jest/app';
 import { network } from '../../../jest/fakes';
 import { createMember, sendGift } from '../../../jest/members';
@@ -98,17 +98,49 @@ test('blocking the sender takes the gift away', async () => {
   await sees('No gifts waiting');
 });
 
-test('a charity chip opens Causes at that charity, with its tally and my share', async () => {
+test('a charity chip opens its page, which keeps its tally fresh and lists my gifts', async () => {
   const { me, them } = await openGifts();
   const charity = (await me.call('GET', '/charities')).items.at(-1);
-  await sendGift(me, await createMember(), { charityId: charity.id, giftTypeId: 'diamond' });
   await sendGift(them, me, { charityId: charity.id });
+  await sees('Accept or decline, and we give €0.50 to');
   await press(charity.name);
 
   await sees(charity.description);
+  await sees(charity.registrationNumber);
+  await sees('10 credits from all members');
+  await sees('Rose from Noor');
+  await sendGift(me, await createMember(), { charityId: charity.id, giftTypeId: 'diamond' });
   await sees('60 credits from all members');
-  await sees('50 credits for 1 charity');
+});
+
+test('Causes shows what my gifts raised, and what was raised in my name', async () => {
+  const { me, them } = await openGifts();
+  const other = await createMember();
+  const diamond = await sendGift(me, other, { giftTypeId: 'diamond' });
+  await other.call('POST', `/gifts/${diamond.id}/decline`);
+  await me.call('POST', `/gifts/${(await sendGift(them, me)).id}/decline`);
+  await openTab('My Profile');
+  await press(/^Causes/);
+
+  await sees('What your gifts raised');
+  await sees('€2.50');
+  await sees(/50 credits for 1 charity/);
+  await sees('Raised in your name');
+  await sees('€0.50');
   await sees('50 credits from your gift');
+});
+
+test('a gift that arrives or ends changes the loaded lists without fetching them', async () => {
+  const { me, them } = await openGifts();
+  await sendGift(await createMember({ displayName: 'Ivo', credits: 10 }), me);
+  await sees('Ivo sent you a gift.');
+  network.requests.length = 0;
+
+  const { id } = await sendGift(them, me);
+  await screen.findByRole('button', { name: 'Accept Noor’s gift' });
+  await me.call('POST', `/gifts/${id}/decline`);
+  await waitFor(() => expect(screen.queryByRole('button', { name: /Accept Noor/ })).toBeNull());
+  expect(network.requests.filter((request) => request.includes('/api/gifts'))).toEqual([]);
 });
 
 test('Sent follows each gift to its end, and names nobody who has gone', async () => {

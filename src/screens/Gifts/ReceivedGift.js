@@ -66,7 +66,7 @@ export function ReceivedGift({ gift, sender, accepting, onOpen, onMore, onAccept
             </Text>
           </View>
         )}
-        <GiftCharity charity={gift.charity} />
+        <GiftCharity gift={gift} />
         <View style={styles.row}>
           <Button
             variant="secondary"

@@ -1,10 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { DECLINE_REASONS } from '../../common/rules';
+import { charityStrings } from '../../common/strings/charity';
 import { giftsStrings } from '../../common/strings/gifts';
-import { space } from '../../common/theme';
+import { giftWayStrings } from '../../common/strings/giftWay';
+import { radius, size, space } from '../../common/theme';
+import { Icon } from '../../components/basics/Icon';
 import { Text } from '../../components/basics/Text';
 import { Chip } from '../../components/buttons/Chip';
+import { Touchable } from '../../components/buttons/Touchable';
 import { PagedList } from '../../components/lists/PagedList';
 import { useGetGiftsInfiniteQuery } from '../../redux/gifts/giftsApi';
 import { formatDay } from '../../utils/format';
@@ -15,6 +19,9 @@ import { timeLeft } from './timeLeft';
 
 /** @type {Partial<Record<ListedGift['status'], 'accent' | 'success'>>} */
 const TONES = { sent: 'accent', accepted: 'success' };
+
+/** Lines the money up with the row's words, past its margin, portrait and gap. */
+const WORDS_INSET = space.lg + 60 + space.lg;
 
 /** @param {ListedGift} gift */
 function remarkOn(gift) {
@@ -47,23 +54,41 @@ function SentGift({ gift }) {
       ? navigation.navigate('Chat', { matchId })
       : navigation.navigate('ProfileDetail', { userId });
 
+  const ink = gift.paidOn ? 'success' : 'accent';
+  const money = status === 'expired' ? undefined : charityStrings.moneyLine(gift);
+
   return (
-    <GiftRow
-      gift={gift}
-      icon={matchId ? 'chatbubble-outline' : 'chevron-forward'}
-      onPress={profile ? () => open(profile.userId) : undefined}
-    >
-      <View style={styles.status}>
-        <Chip
-          tone={TONES[status]}
-          label={withdrawnFor ? giftsStrings.withdrawn : giftsStrings.statuses[status]}
-        />
-        <Text variant="small" color="textMuted">
-          {remarkOn(gift)}
-        </Text>
-      </View>
-      {sentence && <Text variant="small">{giftsStrings.inQuotes(sentence)}</Text>}
-    </GiftRow>
+    <>
+      <GiftRow
+        gift={gift}
+        icon={matchId ? 'chatbubble-outline' : 'chevron-forward'}
+        onPress={profile ? () => open(profile.userId) : undefined}
+      >
+        <View style={styles.status}>
+          <Chip
+            tone={TONES[status]}
+            label={withdrawnFor ? giftsStrings.withdrawn : giftsStrings.statuses[status]}
+          />
+          <Text variant="small" color="textMuted">
+            {remarkOn(gift)}
+          </Text>
+        </View>
+        {sentence && <Text variant="small">{giftsStrings.inQuotes(sentence)}</Text>}
+      </GiftRow>
+      {money && (
+        <Touchable
+          accessibilityHint={giftWayStrings.follow}
+          onPress={() => navigation.navigate('GiftWay', { giftId: gift.id })}
+          style={styles.money}
+        >
+          <Icon name={gift.paidOn ? 'receipt-outline' : 'heart-outline'} size={16} color={ink} />
+          <Text variant="label" color={ink} style={styles.moneyWords}>
+            {money}
+          </Text>
+          <Icon name="chevron-forward" size={14} color={ink} />
+        </Touchable>
+      )}
+    </>
   );
 }
 
@@ -73,6 +98,17 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: space.sm,
-    marginVertical: space.xs,
+    marginTop: space.xs,
   },
+  money: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    marginTop: -space.md,
+    marginStart: WORDS_INSET,
+    marginEnd: space.lg,
+    borderRadius: radius.sm,
+  },
+  moneyWords: { flexShrink: 1 },
 });

@@ -72,7 +72,7 @@ export function GiftForm({ person, charities, sending, quotedId }) {
           {strings.offline}
         </Text>
       )}
-      <GiftTerms />
+      <GiftTerms giftTypeId={giftTypeId} />
       <Button
         icon={affordable ? 'gift' : 'sparkles'}
         label={

@@ -31,6 +31,7 @@ test('a gift goes with its note and a shared cause, after the terms, and the mem
   await sees(/refunded after 7 days/);
   await sees(/not tax-deductible/);
   await press('Cocktail, 20 credits', 'radio');
+  await sees('Once it’s answered, we give the charity €1.');
   await type(NOTE, '  Cheers 🌊 ');
   await press('Send cocktail · 20 credits');
 
@@ -43,6 +44,26 @@ test('a gift goes with its note and a shared cause, after the terms, and the mem
 
   await press('Send a gift to Noor');
   await sees('You already have a gift waiting');
+});
+
+test('with no pledge no money is shown, and test credits are told apart', async () => {
+  network.amendReplies('GET /api/pledge', { perCredit: null });
+  await openGift();
+  await press('30 credits');
+  await sees('Credits granted');
+  expect(screen.queryByText(/€/, { includeHiddenElements: true })).toBeNull();
+
+  await press('Back');
+  network.amendReplies('GET /api/pledge', {
+    perCredit: { amount: 8, currency: 'JPY' },
+    testCredits: 15,
+  });
+  await press('30 credits');
+  await sees(/we give ¥8 from our own revenue.*15 credits from tests/);
+  await press('Back');
+  await sees('This uses test credits, for which we give nothing.');
+  await press('Cocktail, 20 credits', 'radio');
+  await sees(/we give the charity ¥40/);
 });
 
 test('any charity can be chosen', async () => {

@@ -17,6 +17,7 @@ import { selectBalance } from '../../redux/me/slice';
 import { Balance } from './Balance';
 import { LedgerRow } from './LedgerRow';
 import { Packs } from './Packs';
+import { PledgeNote } from './PledgeNote';
 import { ProgressBanner, hasBanner } from './ProgressBanner';
 
 /** @param {import('../../common/routes').ScreenProps<'Store'>} props */
@@ -36,6 +37,7 @@ export function StoreScreen({ navigation, route }) {
   const header = (
     <View style={styles.header}>
       <Balance balance={balance} forGift={forGift} />
+      <PledgeNote />
       <Packs />
       <Text variant="heading" heading={2}>
         {storeStrings.history}

@@ -1,28 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { giftsStrings } from '../../common/strings/gifts';
+import { giftWayStrings } from '../../common/strings/giftWay';
 import { space } from '../../common/theme';
-import { CharityChip } from '../../components/gifts/CharityChip';
 import { Text } from '../../components/basics/Text';
+import { Button } from '../../components/buttons/Button';
+import { CharityChip } from '../../components/gifts/CharityChip';
 
 /**
- * What a gift counts toward. The chip opens Causes at that charity.
- * @param {{ charity: import('../../common/rules').CharitySummary, centered?: boolean }} props
+ * What a gift counts toward, with the way to that charity's page and, once it is answered, to the
+ * gift's own.
+ * @param {{ gift: import('../../common/rules').Gift, centered?: boolean }} props
  */
-export function GiftCharity({ charity, centered }) {
+export function GiftCharity({ gift: { id, charity, pledge, status }, centered }) {
   /** @type {import('../../common/routes').Navigation} */
   const navigation = useNavigation();
   return (
     <View style={[styles.charity, centered && styles.centered]}>
       <Text variant="caption" color="textMuted">
-        {giftsStrings.countsToward}
+        {giftsStrings.countsToward(pledge, status === 'sent')}
       </Text>
       <View style={styles.chip}>
         <CharityChip
           charity={charity}
-          onPress={() => navigation.navigate('Causes', { charityId: charity.id })}
+          onPress={() => navigation.navigate('Charity', { charityId: charity.id })}
         />
       </View>
+      {pledge && status !== 'sent' && (
+        <Button
+          variant="quiet"
+          compact
+          label={giftWayStrings.follow}
+          onPress={() => navigation.navigate('GiftWay', { giftId: id })}
+        />
+      )}
     </View>
   );
 }

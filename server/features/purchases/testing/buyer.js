@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../../platform/errors.js';
-import { balanceOf } from '../../credits/ledger.js';
+import { deleteAccount } from '../../account/withdraw.js';
+import { creditsOf } from '../../credits/ledger.js';
 import { acceptGift, declineGift } from '../../gifts/answer.js';
 import { sendGift } from '../../gifts/send.js';
 import { receiveNotification, redeemReceipt } from '../intake.js';
@@ -10,7 +11,7 @@ import { Account, COSTS } from './model.js';
 /** Only the latest few of anything are picked, so that operations keep meeting each other. */
 const RECENT = 5;
 
-const outcomeOf = (work) =>
+export const outcomeOf = (work) =>
   work.then(
     () => 'ok',
     (error) => (error instanceof Refusal ? error.body.code : Promise.reject(error)),
@@ -45,7 +46,7 @@ export function createBuyer({ server, books, dice, id, thiefId, charityIds, reci
     const fields = {
       productId: dice.chance(0.95) ? 'credits_30' : dice.pick(['credits_100', 'credits_300']),
       quantity: dice.chance(0.8) ? 1 : dice.pick([2, 3]),
-      sandbox: dice.chance(0.1),
+      sandbox: dice.chance(0.2),
     };
     const sold = await store.sell(id, fields);
     const sale = { ...fields, store, sold, unitsRefunded: 0, unitsKnown: 0, newestHeard: 0 };
@@ -95,6 +96,7 @@ export function createBuyer({ server, books, dice, id, thiefId, charityIds, reci
     await expect(sending, expected);
     if (expected !== 'ok') return;
     giftsSent += 1;
+    assert.deepEqual((await sending).pledge, gift.pledge);
     keep(gifts, Object.assign(gift, { id: (await sending).id }));
   }
 
@@ -121,14 +123,31 @@ export function createBuyer({ server, books, dice, id, thiefId, charityIds, reci
   ];
 
   async function checkBalance(after) {
-    const balance = await balanceOf(context.scope(), id);
+    const { balance, testBalance } = await creditsOf(context.scope(), id);
     assert.ok(balance >= 0);
-    assert.equal(balance, account.balance, `The balance after ${after}`);
+    assert.deepEqual([balance, testBalance], [account.balance, account.test], `After ${after}`);
   }
 
   return {
     account,
     checkBalance,
+    /** Another member has deleted their account. */
+    lose(recipientId) {
+      account.cancel((gift) => gift.recipientId === recipientId);
+      gifts.splice(0, RECENT, ...gifts.filter((gift) => gift.recipientId !== recipientId));
+    },
+    /** Deletes the account, after which the store still refunds a purchase of it. */
+    async leave() {
+      await context.transact((tx) => deleteAccount(tx, id));
+      account.cancel(() => true);
+      const sale = sales.find(({ granted, unitsRefunded }) => granted && !unitsRefunded);
+      if (sale) {
+        sale.unitsRefunded = sale.quantity;
+        await post(sale, sale.store.refund(sale.sold, sale.quantity), sale.quantity);
+        await deliver(pile.at(-1));
+      }
+      await checkBalance('leaving');
+    },
     /** Does one random thing, checks the balance, and gives the thing's name. */
     async step() {
       const operation = dice.pick(possible());
