@@ -15,12 +15,23 @@ const review = await reviewing(server);
 
 /** A member who has used every feature. All that they wrote holds `mark`. */
 async function busyMember(mark, profile) {
-  const her = await server.member({ displayName: `${mark} name`, bio: `${mark} bio`, ...profile });
+  const her = await server.member({
+    displayName: `${mark} name`,
+    bio: `${mark} bio`,
+    work: `${mark} work`,
+    causeNotes: { animals: `${mark} line, on Telegram` },
+    consent: true,
+    ...profile,
+  });
+  const oldEmail = her.email;
+  her.email = `moved.${oldEmail}`;
+  await ok(changeEmail(her, her.email));
   const [partner, admirer, crush, pest] = await Promise.all(
     [1, 2, 3, 4].map(() => server.member({ credits: 10 })),
   );
   const charity = await server.charity();
-  const gift = (from, to, note) => ok(server.gift(from, to, { note, charityId: charity.id }));
+  const gift = (from, to, note, more) =>
+    ok(server.gift(from, to, { note, charityId: charity.id, ...more }));
 
   await server.buy(server.apple, her);
   await server.buy(server.play, her);
@@ -28,8 +39,14 @@ async function busyMember(mark, profile) {
   const { match } = await ok(partner.post(`/gifts/${opening.id}/accept`));
   await review.say(her, match, `${mark} message`);
   await review.say(partner, match, 'Words of the partner');
+  const startsAt = new Date(+server.clock.now() + 60 * DAY).toISOString();
+  await ok(her.put(`/matches/${match.id}/date`, { place: `${mark} café`, startsAt }));
+  await ok(partner.post(`/matches/${match.id}/date/accept`, {}));
+  await ok(review.moderator.post(`/moderation/users/${her.id}/warn`, { reason: 'Mind the rules' }));
   await gift(her, crush, `${mark} waiting`);
-  await gift(admirer, her, 'Words of the admirer');
+  await gift(admirer, her, 'Words of the admirer', {
+    quote: { causeId: 'animals', text: `${mark} line, on Telegram` },
+  });
   await ok(her.post('/swipes', { targetId: pest.id, action: 'pass' }));
   await ok(pest.post('/swipes', { targetId: her.id, action: 'like' }));
   await review.report(her, pest, { text: `${mark} report` });
@@ -44,7 +61,7 @@ async function busyMember(mark, profile) {
   await review.askToVerify(her);
   await review.makeModerator(her);
   await ok(review.decide('verifications', await review.askToVerify(crush), 'approve', {}, her));
-  return { her, partner, admirer, crush, pest, charity };
+  return { her, oldEmail, partner, admirer, crush, pest, charity };
 }
 
 /** The tables, of all in the catalogue, in which any row holds any of the traces. */
@@ -89,7 +106,7 @@ test('deletion hides the account at once and frees its address', async () => {
 
 test('within 30 days no table and no file holds anything of the member', async () => {
   const place = { birthDate: '1983-11-27', lat: 48.9137, lng: 2.4471 };
-  const { her, partner, pest, charity } = await busyMember('Zqxj', place);
+  const { her, oldEmail, partner, pest, charity } = await busyMember('Zqxj', place);
   const { db } = server;
   const [user] = await db.selectFrom('users').selectAll().where('id', '=', her.id).execute();
   const media = await db.selectFrom('media').select('path').where('ownerId', '=', her.id).execute();
@@ -101,6 +118,7 @@ test('within 30 days no table and no file holds anything of the member', async (
     .execute();
   const traces = [
     her.id,
+    oldEmail,
     her.email,
     user.subjectHash,
     user.mailboxHash,
@@ -160,7 +178,17 @@ test('the download holds all that the member gave, and nobody else’s words', a
     [her.email, her.profile.birthDate, her.profile.lat, 'pending'],
   );
   const text = JSON.stringify(data);
-  for (const part of ['name', 'bio', 'note', 'waiting', 'message', 'report']) {
+  for (const part of [
+    'name',
+    'bio',
+    'work',
+    'line',
+    'café',
+    'note',
+    'waiting',
+    'message',
+    'report',
+  ]) {
     assert.ok(text.includes(`Own ${part}`), part);
   }
   assert.doesNotMatch(text, /Words of the/);
@@ -222,6 +250,7 @@ test('the ZIP holds the photos and video, and names beside ids', async () => {
     [gift.recipientId, gift.recipientName, gift.charityName, data.matches[0].otherName],
     [partner.id, 'Zoë', charity.name, 'Zoë'],
   );
+  assert.equal(data.blocks[0].blockedName, 'Ada');
   assert.equal(data.swipes[0].targetName, null, 'someone who blocked her');
 
   const { profile, video } = await ok(her.get('/me'));

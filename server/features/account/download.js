@@ -128,7 +128,12 @@ function listsOf(scope, userId) {
     ),
     purchases: own('store_purchases', 'user_id', 'id', 'id, credits, refunded_share, granted_at'),
     notices: own('notices', 'user_id', 'seq', 'kind, details, created_at, seen_at'),
-    blocks: own('blocked_people', 'blocker_id', 'blocked_id', 'blocked_id, created_at'),
+    blocks: own(
+      'blocked_people',
+      'blocker_id',
+      'blocked_id',
+      'blocked_id, display_name as blocked_name, created_at',
+    ),
     sanctions: own('sanctions', 'user_id', 'id', 'kind, reason, created_at, ends_at, ended_at'),
     appeals: own('appeals', 'user_id', 'seq', 'text, status, answer, created_at'),
     reports: own('reports', 'reporter_id', 'seq', 'target_id, reason, text, status, created_at'),

@@ -109,3 +109,17 @@ test('blocking an account signs its open app out and says why', async () => {
   expect(await screen.findByText(/blocked by a moderator/)).toBeOnTheScreen();
   expect(await screen.findByRole('link', { name: 'Contact support' })).toBeOnTheScreen();
 });
+
+test('a blocked member who comes back with a plus tag is told why, and stays out', async () => {
+  const [member, moderator] = [await createMember(), await createAccount({ moderator: true })];
+  await moderator.call('POST', `/moderation/users/${member.id}/block`, {
+    reason: 'Asked for money',
+  });
+  const { store } = await launchApp();
+  await askForCode(member.email.replace('@', '+again@'));
+  await press('Use this code');
+
+  expect(await screen.findByText('Your account is blocked')).toBeOnTheScreen();
+  expect(screen.getByText(/Asked for money/)).toBeOnTheScreen();
+  expect(store.getState().session.userId).toBeNull();
+});
