@@ -42,6 +42,7 @@ import { forgetOldOutcomes } from './requests/outcomes.js';
 import { requestRoutes } from './requests/routes.js';
 import { forgetOldEvidence } from './safety/evidence.js';
 import { safetyRoutes } from './safety/routes.js';
+import { photoReviewRoutes } from './screening/routes.js';
 import { serviceRoutes } from './service/routes.js';
 import { revokeAppleTokens } from './socialSignIn/appleTokens.js';
 import { forgetOldNonces } from './socialSignIn/nonces.js';
@@ -83,6 +84,7 @@ export const ROUTES = [
   verificationRoutes,
   safetyRoutes,
   moderationRoutes,
+  photoReviewRoutes,
   moderatedMemberRoutes,
   appealRoutes,
 ];

@@ -17,6 +17,7 @@ export const SQL_FILES = [
   'discovery/sql/listed.sql',
   'media/shownPhotos.sql',
   'screening/looks.sql',
+  'screening/reviews.sql',
   'discovery/sql/index.sql',
   'discovery/sql/hidden.sql',
   'discovery/sql/rings.sql',

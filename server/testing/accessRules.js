@@ -218,6 +218,9 @@ export const ROUTE_RULES = {
   ...Object.fromEntries(
     MODERATION_QUEUES.map((queue) => [`POST /moderation/${queue}/claim`, [moderators(200)]]),
   ),
+  'POST /moderation/photos/claim': [moderators(200)],
+  'POST /moderation/photos/decide': [moderators(200)],
+  'POST /moderation/photos/release': [moderators(204)],
   'GET /moderation/flags': [moderators(200), queueWith(aFlag)],
   'GET /moderation/appeals': [moderators(200), queueWith(anAppeal)],
   'GET /moderation/reports/{id}': [

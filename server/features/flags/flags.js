@@ -54,10 +54,12 @@ export async function raiseFlag({ db, now }, userId, finding) {
  * @param {{ upheld: boolean }} outcome
  */
 export async function closePhotoFlags({ db, now }, photoPaths, { upheld }) {
-  await db
+  const closed = await db
     .updateTable('flags')
     .set({ upheld, resolvedAt: now })
     .where('photoPath', '=', anyOf(photoPaths))
     .where('resolvedAt', 'is', null)
+    .returning('id')
     .execute();
+  return closed.map(({ id }) => id);
 }

@@ -2,6 +2,7 @@ import { anyOf } from '../../platform/database/sql.js';
 import { lockUsers } from '../../platform/database/locks.js';
 import { Refusal } from '../../platform/errors.js';
 import { addNotice } from '../notices/add.js';
+import { hideReopenedPhotos } from '../screening/verdicts.js';
 import { reverseVerification } from '../verification/requests.js';
 import { decideVideo, findOwnVideo, restoreVideo } from '../videos/videos.js';
 import { pinMedia } from '../media/pins.js';
@@ -37,7 +38,10 @@ export async function reverseDecision(tx, id, ruling) {
     throw new Refusal('not_reversible', { message: 'It has already ended.' });
   }
   if (lifted) await reimposeSanction(tx, lifted, ruling.moderatorId);
-  if (decidedCase) await reverseCase(tx, decidedCase);
+  if (decidedCase) {
+    await reverseCase(tx, decidedCase);
+    await hideReopenedPhotos(tx, userId, decidedCase.flagIds);
+  }
   const parts = removed ? await restoreParts(tx, userId, removed) : [];
   if (parts.length) await addNotice(tx, userId, 'restored', { parts });
   const reversal = { id: crypto.randomUUID(), action: `reversed: ${action}`, userId };

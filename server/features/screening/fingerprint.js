@@ -23,17 +23,12 @@ const KEY_BYTES = [
 ];
 
 /** The pairs of frequencies, lowest first, since those are the most stable. */
-const ORDER = Array.from({ length: FREQUENCIES ** 2 }, (_, index) => ({
-  across: index % FREQUENCIES,
-  down: Math.floor(index / FREQUENCIES),
-})).sort((one, other) => one.across + one.down - other.across - other.down);
-
-const BITS_SET = Uint8Array.from(
-  { length: 256 },
-  (_, byte) => byte.toString(2).replaceAll('0', '').length,
+const ORDER = Array.from({ length: FREQUENCIES ** 2 }, (_, index) => index).sort(
+  (one, other) => sumOfFrequencies(one) - sumOfFrequencies(other),
 );
 
-const MIRROR = toBits(ORDER.map(({ across }) => (across % 2 ? -1 : 1)));
+/** Mirroring flips the sign of every odd frequency across. */
+const MIRROR = hashOf(Float32Array.from(ORDER, (_, index) => (index % 2 ? -1 : 1)));
 
 /**
  * @typedef {object} Fingerprint
@@ -43,10 +38,11 @@ const MIRROR = toBits(ORDER.map(({ across }) => (across % 2 ? -1 : 1)));
  */
 
 /**
- * @param {Uint8Array} grey
+ * @param {Uint8Array} pixels grey
  * @returns {Fingerprint | null} null for a featureless picture
  */
-export function fingerprintOf(grey) {
+export function fingerprintOf(pixels) {
+  const grey = new Float32Array(pixels);
   const middle = cosines(MARGIN, MARGIN);
   const amplitudes = project(project(grey, middle), middle);
   const sizes = amplitudes.map(Math.abs).sort();
@@ -67,20 +63,35 @@ export function fingerprintOf(grey) {
 }
 
 /**
- * Whether a hash differs from any of some others in at most `limit` bits.
- * @param {Uint8Array} hash
- * @param {Uint8Array} others end to end
+ * A test of whether a hash differs from any of these in at most `limit` bits.
+ * @param {Uint8Array} hashes end to end
  * @param {number} limit
+ * @returns {(hash: Uint8Array) => boolean}
  */
-export function isNear(hash, others, limit) {
-  for (let start = 0; start < others.length; start += HASH_BYTES) {
-    let distance = 0;
-    for (let at = 0; at < HASH_BYTES && distance <= limit; at += 1) {
-      distance += BITS_SET[hash[at] ^ others[start + at]];
+export function nearTo(hashes, limit) {
+  const known = wordsOf(hashes);
+  return (hash) => {
+    const words = wordsOf(hash);
+    for (let start = 0; start < known.length; start += words.length) {
+      let distance = 0;
+      // The highest frequencies differ most, so most comparisons end early.
+      for (let at = words.length - 1; at >= 0 && distance <= limit; at -= 1) {
+        distance += countBits(words[at] ^ known[start + at]);
+      }
+      if (distance <= limit) return true;
     }
-    if (distance <= limit) return true;
-  }
-  return false;
+    return false;
+  };
+}
+
+/** @param {Uint8Array} bytes copied, since they need not start on a word's edge */
+const wordsOf = (bytes) => new Int32Array(new Uint8Array(bytes).buffer);
+
+/** @param {number} word */
+function countBits(word) {
+  const pairs = word - ((word >>> 1) & 0x55555555);
+  const fours = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
+  return Math.imul((fours + (fours >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
 }
 
 /**
@@ -109,31 +120,40 @@ function cosines(startMargin, endMargin) {
 
 /**
  * The cosine transform of each line, transposed, so that doing it twice covers both directions.
- * @param {Uint8Array | Float32Array} lines
+ * @param {Float32Array} lines
  * @param {Float32Array} weights
  */
 function project(lines, weights) {
   const count = lines.length / GREY_SIDE;
   const result = new Float32Array(FREQUENCIES * count);
-  for (let frequency = 0; frequency < FREQUENCIES; frequency += 1) {
+  for (let frequency = 0; frequency < FREQUENCIES; frequency += 2) {
+    const row = frequency * GREY_SIDE;
     for (let line = 0; line < count; line += 1) {
-      let sum = 0;
+      // Two frequencies at once take little longer than one.
+      let first = 0;
+      let second = 0;
       for (let at = 0; at < GREY_SIDE; at += 1) {
-        sum += lines[line * GREY_SIDE + at] * weights[frequency * GREY_SIDE + at];
+        const value = lines[line * GREY_SIDE + at];
+        first += value * weights[row + at];
+        second += value * weights[row + GREY_SIDE + at];
       }
-      result[frequency * count + line] = sum;
+      result[frequency * count + line] = first;
+      result[(frequency + 1) * count + line] = second;
     }
   }
   return result;
 }
 
-/** @param {Float32Array} amplitudes */
-const hashOf = (amplitudes) =>
-  toBits(ORDER.map(({ across, down }) => amplitudes[down * FREQUENCIES + across]));
+/** @param {number} index of an amplitude */
+function sumOfFrequencies(index) {
+  return (index % FREQUENCIES) + Math.floor(index / FREQUENCIES);
+}
 
-/** @param {number[]} values */
-function toBits(values) {
-  const bits = new Uint8Array(HASH_BYTES);
-  values.forEach((value, at) => (bits[at >> 3] |= Number(value > 0) << (at & 7)));
-  return bits;
+/** @param {Float32Array} amplitudes */
+function hashOf(amplitudes) {
+  const hash = new Uint8Array(HASH_BYTES);
+  for (let bit = 0; bit < ORDER.length; bit += 1) {
+    hash[bit >> 3] |= Number(amplitudes[ORDER[bit]] > 0) << (bit & 7);
+  }
+  return hash;
 }

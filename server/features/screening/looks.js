@@ -3,7 +3,7 @@
 import { sql } from 'kysely';
 import { takeLock } from '../../platform/database/locks.js';
 import { anyOf } from '../../platform/database/sql.js';
-import { isNear, keysOf } from './fingerprint.js';
+import { keysOf, nearTo } from './fingerprint.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { Media } from '../../platform/database/tables.js' */
@@ -27,7 +27,8 @@ export async function findLookAlikes({ db }, { searchKeys, variants }) {
     select look_id, hash from photo_hashes
     where id = any(array(select hash_id from photo_hash_keys where key = ${anyOf(searchKeys)}))`;
   const { rows } = await query.execute(db);
-  return rows.filter(({ hash }) => isNear(hash, variants, ALIKE));
+  const isAlike = nearTo(variants, ALIKE);
+  return rows.filter(({ hash }) => isAlike(hash));
 }
 
 /**
@@ -46,7 +47,7 @@ export async function assignLook(tx, path, fingerprint) {
   const lookId = known ?? (await newLookId(tx));
   if (others.length) await mergeLooks(tx, others, lookId);
   await db.updateTable('media').set({ lookId }).where('path', '=', path).execute();
-  if (alike.some((stored) => isNear(hash, stored.hash, SAME))) return;
+  if (alike.map((stored) => stored.hash).some(nearTo(hash, SAME))) return;
   await db
     .insertInto('photoHashes')
     .values({ lookId, hash: Buffer.from(hash), keys: keysOf(hash) })

@@ -37,14 +37,3 @@ end $$;
 
 create trigger forget_look after delete on media
   for each row when (old.look_id is not null) execute function forget_look();
-
--- A photo that leaves its profile needs no review.
-create function drop_photo_review() returns trigger language plpgsql as $$
-begin
-  delete from photo_reviews where path = new.path;
-  return null;
-end $$;
-
-create trigger drop_photo_review after update of state on media
-  for each row when (new.kind = 'photo' and new.state = 'removed')
-  execute function drop_photo_review();

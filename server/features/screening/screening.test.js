@@ -1,17 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
-import { DAY, HOUR } from '../../platform/clock.js';
+import { DAY, HOUR, MINUTE } from '../../platform/clock.js';
 import { reviewing } from '../../testing/reviews.js';
-import { PROFILE, SMALL_PHOTO, ok, startServer } from '../../testing/server.js';
+import { PROFILE, SMALL_PHOTO, ok, refused, startServer } from '../../testing/server.js';
+import { pinMedia } from '../media/pins.js';
 import { accountsWithSamePhotos } from './looks.js';
 import { altered, disguised, picture } from './testing/pictures.js';
 import { approvePhotos, removePhotos, restorePhotos } from './verdicts.js';
-import { pinMedia } from '../media/pins.js';
 
 const classifier = { side: 8, score: async () => 0 };
 const server = await startServer({ adapters: { classifier } });
-const { askToVerify, blockAccount, decide, report, verify } = await reviewing(server);
+const { askToVerify, blockAccount, decide, makeModerator, report, verify } =
+  await reviewing(server);
 const { transact, scope } = server.context;
 const viewer = await server.member();
 
@@ -224,4 +225,105 @@ test('a photo added while a selfie waits is shown once that is rejected', async 
   const { path } = await addPhoto(member, await picture('no badge'));
   await ok(decide('verifications', request, 'reject', { reason: 'Too dark' }));
   assert.equal((await shownPaths(member))[0], path);
+});
+
+const claim = (by, holding) => ok(by.post('/moderation/photos/claim', { holding }));
+const decidePhotos = (by, verdicts) => ok(by.post('/moderation/photos/decide', verdicts));
+const pathsOf = ({ items }) => items.map(({ photo }) => photo.path);
+
+/** Two moderators, and a queue with nothing from earlier tests. */
+async function freshTeam() {
+  for (const table of ['photoReviews', 'flags', 'claims'])
+    await server.db.deleteFrom(table).execute();
+  return [await makeModerator(await server.signIn()), await makeModerator(await server.signIn())];
+}
+
+test('a grid has 24 photos, held ones first, and no two moderators get the same', async (t) => {
+  const [first, second] = await freshTeam();
+  for (let count = 0; count < 5; count += 1) {
+    const member = await server.member();
+    for (let photos = 1; photos < 6; photos += 1) await addPhoto(member, SMALL_PHOTO);
+  }
+  t.mock.method(classifier, 'score', async () => 0.9);
+  const { photo } = await joinWith(SMALL_PHOTO);
+
+  const grid = await claim(first);
+  assert.deepEqual([grid.items.length, grid.waiting], [24, 31]);
+  const [{ photo: top, isHeld, isLikelyExplicit, findings }, next] = grid.items;
+  assert.deepEqual(
+    [top.path, isHeld, isLikelyExplicit, findings],
+    [photo.path, true, true, ['explicit_photo']],
+  );
+  assert.deepEqual([next.isHeld, next.isLikelyExplicit], [false, false]);
+  const other = pathsOf(await claim(second));
+  assert.deepEqual([other.length, other.filter((path) => pathsOf(grid).includes(path))], [6, []]);
+  assert.deepEqual((await ok(second.post('/moderation/flags/claim', {}))).items, []);
+
+  assert.deepEqual(
+    pathsOf(await claim(first, pathsOf(grid).slice(0, 3))),
+    pathsOf(grid).slice(0, 3),
+  );
+  server.clock.advance(5 * MINUTE);
+  assert.equal((await claim(second)).items[0].photo.path, photo.path);
+});
+
+test('a grid is kept, removed and skipped at once, and a colleague learns which way each went', async () => {
+  const member = await server.member();
+  await verify(member);
+  const [first, second] = await freshTeam();
+  const photos = [];
+  for (const name of ['kept', 'removed', 'skipped'])
+    photos.push(await addPhoto(member, await picture(name)));
+  const [kept, removed, skipped] = (await claim(first)).items;
+  assert.deepEqual(
+    kept.verifiedPhotos.map(({ path }) => path),
+    member.profile.photoPaths,
+  );
+
+  const verdicts = {
+    keep: [kept.id],
+    remove: [{ id: removed.id, rule: 'fake' }],
+    skip: [skipped.id],
+  };
+  assert.deepEqual(await decidePhotos(first, verdicts), { missed: [] });
+  assert.deepEqual(await shownPaths(member), [photos[0].path, ...member.profile.photoPaths]);
+  assert.deepEqual(await openFlags(member), ['uncompared_photo']);
+  assert.equal((await ok(member.get('/notices'))).items[0].kind, 'removal');
+  assert.deepEqual(pathsOf(await claim(first)), []);
+
+  const { items, gone } = await claim(
+    second,
+    photos.map(({ path }) => path),
+  );
+  assert.deepEqual(
+    [items[0].id, ...gone.map(({ outcome }) => outcome)],
+    [skipped.id, 'approved', 'rejected'],
+  );
+  assert.deepEqual(await decidePhotos(second, { keep: [removed.id] }), { missed: [removed.id] });
+
+  const history = (await ok(second.get(`/moderation/users/${member.id}/history`))).items;
+  const { id } = history.find(({ action }) => action === 'photo approved');
+  await ok(second.post(`/moderation/decisions/${id}/reverse`, { reason: 'Not them' }));
+  assert.deepEqual(await shownPaths(member), member.profile.photoPaths);
+});
+
+test('a verdict on a photo that has since come to need comparing does nothing', async () => {
+  const member = await server.member();
+  const request = await askToVerify(member);
+  const [moderator] = await freshTeam();
+  await addPhoto(member, SMALL_PHOTO);
+  const [{ id }] = (await claim(moderator)).items;
+  await ok(decide('verifications', request, 'approve'));
+  assert.deepEqual(await decidePhotos(moderator, { keep: [id] }), { missed: [id] });
+  assert.deepEqual(await shownPaths(member), member.profile.photoPaths);
+});
+
+test("nobody decides their own photo, and a blocked account's leave the queue", async () => {
+  const [colleague] = await freshTeam();
+  const moderator = await makeModerator(await server.member());
+  assert.deepEqual(pathsOf(await claim(moderator)), []);
+  const [{ id }] = (await claim(colleague)).items;
+  await refused(moderator.post('/moderation/photos/decide', { keep: [id] }), 403, 'forbidden');
+  await ok(blockAccount(moderator));
+  assert.deepEqual(pathsOf(await claim(colleague)), []);
 });

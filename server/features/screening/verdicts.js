@@ -5,7 +5,7 @@ import { PHOTO_COUNT } from '../../../src/common/rules/index.js';
 import { anyOf } from '../../platform/database/sql.js';
 import { restoreMedia } from '../media/pins.js';
 import { removeMedia } from '../media/sweep.js';
-import { requestComparisons } from './screen.js';
+import { queuePhotos, requestComparisons } from './screen.js';
 
 /** @import { Tx } from '../../platform/context.js' */
 
@@ -93,6 +93,51 @@ export async function restorePhotos(tx, userId, paths) {
     .execute();
   await approvePhotos(tx, userId, restored);
   return restored;
+}
+
+/**
+ * Reverses an approval: photos whose flags are open again are hidden again.
+ * @param {Tx} tx
+ * @param {string} userId
+ * @param {string[]} flagIds
+ */
+export async function hideReopenedPhotos(tx, userId, flagIds) {
+  const { db } = tx;
+  const flags = await db
+    .selectFrom('flags')
+    .innerJoin('media', 'path', 'photoPath')
+    .select(['path', 'flags.kind'])
+    .where('id', '=', anyOf(flagIds))
+    .where('resolvedAt', 'is', null)
+    .where('flags.kind', '<>', 'duplicate_photo')
+    .where('state', '=', 'in_use')
+    .execute();
+  if (!flags.length) return;
+  const paths = [...new Set(flags.map(({ path }) => path))];
+  await queuePhotos(tx, userId, paths, paths);
+  for (const { path, kind } of flags) {
+    if (kind === 'uncompared_photo') await uncompare(tx, userId, path);
+    else {
+      const hold = kind === 'explicit_photo' ? 'explicit' : 'removed_before';
+      await db.updateTable('media').set({ hold }).where('path', '=', path).execute();
+    }
+  }
+  tx.notify(userId, 'me:changed', {});
+}
+
+/**
+ * @param {Tx} tx
+ * @param {string} userId
+ * @param {string} path
+ */
+async function uncompare(tx, userId, path) {
+  const profile = await tx.db
+    .updateTable('profiles')
+    .set({ comparedPhotoPaths: sql`array_remove(compared_photo_paths, ${path})` })
+    .where('userId', '=', userId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await requestComparisons(tx, profile);
 }
 
 /**

@@ -22,6 +22,6 @@ begin
   end if;
   return new;
 end $$;
-create trigger guard_badge before insert or update of birth_date, photo_paths, verification
+create trigger guard_badge before insert or update of birth_date, photo_paths, compared_photo_paths, verification
   on profiles for each row when (new.verification in ('pending', 'verified'))
   execute function guard_badge();

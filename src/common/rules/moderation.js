@@ -15,6 +15,7 @@ export const MODERATION_QUEUES = /** @type {const} */ ([
 /** @typedef {(typeof MODERATION_QUEUES)[number]} ModerationQueue */
 
 export const CLAIM_MINUTES = 5;
+export const PHOTOS_PER_GRID = 24;
 export const SUSPENSION_DAYS = Object.freeze({ min: 1, max: 365 });
 /** A queue is counted no further, so that a long one costs no more to open. */
 export const MAX_QUEUE_COUNT = 500;

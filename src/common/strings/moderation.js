@@ -34,6 +34,7 @@ const tabs = {
   reports: 'Reports',
   flags: 'Flags',
   appeals: 'Appeals',
+  photos: 'Photos',
   members: 'Members',
   overview: 'Overview',
 };

@@ -7,6 +7,7 @@ import { webProps } from '../browser/webProps';
  * The base of all that can be pressed: it has a role, and shows when it is pressed or disabled.
  * @param {Omit<PressableProps, 'style' | 'onPress'> & {
  *   onPress?: () => void,
+ *   ref?: import('react').Ref<import('react-native').View>,
  *   style?: StyleProp<ViewStyle>,
  * }} props
  */

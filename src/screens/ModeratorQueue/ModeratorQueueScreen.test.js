@@ -207,3 +207,30 @@ test('the Overview charts today’s figures and names the oldest waiting item', 
   expect(sent.at(-1)).toBeGreaterThan(0);
   screen.getByRole('img', { name: `Gifts sent by day, oldest first: ${sent.join(', ')}` });
 });
+
+test('a grid of photos keeps its marks through a failed save, and says what was decided elsewhere', async () => {
+  const decide = (verdicts) => colleague.call('POST', '/moderation/photos/decide', verdicts);
+  const claim = async () => (await colleague.call('POST', '/moderation/photos/claim', {})).items;
+  for (let items = await claim(); items.length; items = await claim()) {
+    await decide({ keep: items.map(({ id }) => id) });
+  }
+  const ada = await createMember({ displayName: 'Ada' });
+  await createMember({ displayName: 'Ben' });
+  const [, bens] = await claim();
+  await colleague.call('POST', '/moderation/photos/release');
+  await launchApp({ as: await createAccount({ moderator: true }) });
+  await press('Photos', 'tab');
+
+  await press(/^Photo 1, .?Ada/);
+  await press('Remove');
+  await press(/^Fake profile/);
+  network.failNext('POST /api/moderation/photos/decide');
+  await press('Keep 1, remove 1');
+  await screen.findByText(/can’t reach the server/);
+  await decide({ keep: [bens.id] });
+  await press(/remove 1$/i);
+
+  expect(await screen.findByText('No photos waiting')).toBeOnTheScreen();
+  expect(screen.getByText(/decided or withdrawn meanwhile|already approved/)).toBeOnTheScreen();
+  await eventually(ada, { profile: { photoPaths: [] } });
+});

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { moderationStrings } from '../../common/strings/moderation';
 import { Button } from '../../components/buttons/Button';
 import { SkeletonRows } from '../../components/feedback/Skeleton';
@@ -6,12 +6,10 @@ import { EmptyState, ErrorState } from '../../components/feedback/StateViews';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { KEEP_FRESH, release, useClaimItemsQuery } from '../../redux/moderation/moderationApi';
 import { deskOpened, selectDesk } from '../../redux/moderation/slice';
+import { UntilIdle } from '../shared/moderation/UntilIdle';
 import { Desk } from './Desk';
 
 /** @import { ModerationQueue } from '../../common/rules' */
-
-/** An open tab renews its claims, so one that is left on an item must stop. */
-const IDLE_MS = 15 * 60_000;
 
 /**
  * @typedef {object} QueueTabProps
@@ -23,26 +21,11 @@ const IDLE_MS = 15 * 60_000;
 
 /** @param {QueueTabProps} props */
 export function QueueTab(props) {
-  const [idle, setIdle] = useState(false);
-  const shownId = useAppSelector((state) => selectDesk(state).items[0]?.id);
-  useEffect(() => {
-    const timer = shownId && setTimeout(() => setIdle(true), IDLE_MS);
-    return () => void (timer && clearTimeout(timer));
-  }, [shownId]);
-
-  if (!idle) return <ClaimedItems {...props} />;
-  return (
-    <EmptyState
-      icon="cafe-outline"
-      title={moderationStrings.idleTitle}
-      message={moderationStrings.idleMessage}
-      action={{ label: moderationStrings.resume, onPress: () => setIdle(false) }}
-    />
-  );
+  return <UntilIdle>{(onShown) => <ClaimedItems {...props} onShown={onShown} />}</UntilIdle>;
 }
 
-/** @param {QueueTabProps} props */
-function ClaimedItems({ queue, count, takesKeys, goOn }) {
+/** @param {QueueTabProps & { onShown: (id: string | undefined) => void }} props */
+function ClaimedItems({ queue, count, takesKeys, goOn, onShown }) {
   const dispatch = useAppDispatch();
   const desk = useAppSelector(selectDesk);
   useEffect(() => {
@@ -52,6 +35,8 @@ function ClaimedItems({ queue, count, takesKeys, goOn }) {
       dispatch(release(queue));
     };
   }, [dispatch, queue]);
+  const shownId = desk.items[0]?.id;
+  useEffect(() => onShown(shownId), [shownId, onShown]);
   const isOpen = desk.queue === queue;
   const { error, refetch } = useClaimItemsQuery(queue, { ...KEEP_FRESH, skip: !isOpen });
 

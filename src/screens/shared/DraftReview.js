@@ -14,7 +14,7 @@ import { UploadProgress } from './UploadProgress';
  * @param {import('./useVideoDraft').VideoDraft} props.draft
  * @param {string} props.sendLabel
  * @param {string} [props.note]
- * @param {string} [props.warning] what sending costs, shown beside the button
+ * @param {string} [props.warning] what sending costs
  * @param {import('react').ReactNode} props.children the ways to get another video
  */
 export function DraftReview({ draft, sendLabel, note, warning, children }) {
@@ -27,7 +27,6 @@ export function DraftReview({ draft, sendLabel, note, warning, children }) {
     progress === null ? (
       <>
         <Banner tone="error" message={problem ?? undefined} />
-        {!failure && <Banner message={warning} />}
         {!refused && (
           <Button label={failure ? draftStrings.retry : sendLabel} onPress={draft.send} />
         )}
@@ -49,6 +48,7 @@ export function DraftReview({ draft, sendLabel, note, warning, children }) {
 
   return (
     <Screen title={draftStrings.preview} footer={footer}>
+      <Banner message={warning} />
       {video && (
         <VideoPlayer
           url={video.uri}

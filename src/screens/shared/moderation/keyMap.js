@@ -14,6 +14,7 @@ export const KEYS = /** @type {const} */ ({
   member: 'm',
   nextRule: 'l',
   reveal: 'x',
+  confirm: 'c',
   write: 'w',
 });
 
