@@ -81,8 +81,8 @@ const project = (platform) => ({
 module.exports = {
   projects: [project('ios'), project('android')],
   cacheDirectory,
-  // Jest would leave one core idle, which is half of a small machine.
-  maxWorkers: Math.min(availableParallelism(), 6),
+  // One more than the cores, since a test often waits for a timer.
+  maxWorkers: Math.min(availableParallelism() + 1, 6),
   // The first test of a file also pays for compiling the parts of React Native that it renders.
   testTimeout: 60_000,
 };

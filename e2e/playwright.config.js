@@ -1,12 +1,24 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { findChromium } from '../scripts/setup/programs.mjs';
+import { findChromium, findHeadlessShell } from '../scripts/setup/programs.mjs';
+
+/** The headless shell can only always allow the camera, so these tests need the full browser. */
+const ASKS_FOR_CAMERA = 'video.spec.js';
+
+// Without a graphics card, Chromium's plain software drawing is much the cheaper.
+const launching = (executablePath, ...args) => ({
+  launchOptions: {
+    executablePath,
+    args: ['--use-fake-device-for-media-stream', '--disable-gpu', ...args],
+  },
+});
 
 export default defineConfig({
   testMatch: '*.spec.js',
   outputDir: '../test-results',
   reporter: 'list',
-  workers: Math.min(availableParallelism(), 4),
+  // One more than the cores, since a test often waits for an animation or a timer.
+  workers: Math.min(availableParallelism() + 1, 5),
   // A test that passes only on its second try is listed as flaky.
   retries: process.env.CI ? 1 : 0,
   forbidOnly: Boolean(process.env.CI),
@@ -17,10 +29,13 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: findChromium(),
-      // Without a graphics card, Chromium's plain software drawing is much the cheaper.
-      args: ['--use-fake-device-for-media-stream', '--disable-gpu'],
-    },
   },
+  projects: [
+    {
+      name: 'shell',
+      testIgnore: ASKS_FOR_CAMERA,
+      use: launching(findHeadlessShell() ?? findChromium(), '--use-fake-ui-for-media-stream'),
+    },
+    { name: 'chromium', testMatch: ASKS_FOR_CAMERA, use: launching(findChromium()) },
+  ],
 });

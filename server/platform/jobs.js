@@ -20,20 +20,28 @@ export function createJobRunner(context, jobs) {
   let timer;
 
   /**
-   * Only one of the processes gets each run.
-   * @param {Job} job
+   * Of these jobs, the names of those that are due. Only one of the processes gets each run.
+   * @param {Job[]} candidates
    */
-  function claimRun({ name, everySeconds }) {
+  async function claimDue(candidates) {
     const now = context.clock.realNow();
-    const dueAt = after(now, everySeconds * SECOND);
-    return context.db
+    const claimed = await context.db
       .insertInto('jobRuns')
-      .values({ name, dueAt })
+      .values(
+        candidates.map(({ name, everySeconds }) => ({
+          name,
+          dueAt: after(now, everySeconds * SECOND),
+        })),
+      )
       .onConflict((conflict) =>
-        conflict.column('name').doUpdateSet({ dueAt }).where('jobRuns.dueAt', '<=', now),
+        conflict
+          .column('name')
+          .doUpdateSet((eb) => ({ dueAt: eb.ref('excluded.dueAt') }))
+          .where('jobRuns.dueAt', '<=', now),
       )
       .returning('name')
-      .executeTakeFirst();
+      .execute();
+    return claimed.map(({ name }) => name);
   }
 
   /** @param {Job} job */
@@ -47,9 +55,12 @@ export function createJobRunner(context, jobs) {
   }
 
   function tick() {
-    for (const job of jobs.filter((candidate) => !running.has(candidate))) {
-      const run = claimRun(job)
-        .then((isClaimed) => isClaimed && runAndRecord(job))
+    const idle = jobs.filter((job) => !running.has(job));
+    if (!idle.length) return;
+    const due = claimDue(idle).catch((err) => context.log.error({ err }, 'Jobs cannot be started'));
+    for (const job of idle) {
+      const run = due
+        .then((names) => (names?.includes(job.name) ? runAndRecord(job) : undefined))
         .catch((err) => context.log.error({ err, job: job.name }, 'A job failed'))
         .finally(() => running.delete(job));
       running.set(job, run);

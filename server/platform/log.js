@@ -5,6 +5,9 @@ import { pino } from 'pino';
 /** PostgreSQL's class of data errors, whose messages quote the value. */
 const DATA_EXCEPTION = /^22...$/;
 
+/** A write for each request's line would be a twentieth of the server's time. */
+const BUFFERED = { sync: false, minLength: 8192, periodicFlush: 1000 };
+
 /** @param {NodeJS.ErrnoException} error */
 function describeError({ name, code, message, stack }) {
   const quotesInput = name === 'SyntaxError' || DATA_EXCEPTION.test(String(code));
@@ -31,10 +34,14 @@ export function createLog(level, destination) {
   /** @type {import('pino').LoggerOptions['hooks']} */
   const hooks = {
     // Given no message, pino would use the error's own.
-    logMethod(args, write) {
+    logMethod(args, write, severity) {
       const isBare = args.length === 1 && typeof args[0] === 'object';
       write.apply(this, isBare ? [args[0], 'An error'] : args);
+      if (severity >= pino.levels.values.warn) this.flush();
     },
   };
-  return pino({ level, serializers, formatters, hooks, timestamp }, destination);
+  return pino(
+    { level, serializers, formatters, hooks, timestamp },
+    destination ?? (level === 'info' ? pino.destination(BUFFERED) : undefined),
+  );
 }

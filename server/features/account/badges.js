@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+import { PREPARED } from '../../platform/database/prepared.js';
 import { openMatches } from '../matches/list.js';
 
 /** @import { Badges } from '../../../src/common/rules/index.js' */
@@ -14,12 +16,14 @@ export async function loadBadges(scope, userId) {
   const gifts = db
     .selectFrom('gifts')
     .select(count)
-    .where((eb) => eb.and({ recipientId: userId, status: 'sent' }))
+    .where('recipientId', '=', userId)
+    .where('status', '=', sql.lit('sent'))
     .where('expiresAt', '>', now);
-  const chats = openMatches(scope, userId).select(count).where('unreadCount', '>', 0);
-  const matches = openMatches(scope, userId).select(count).where('isNew', '=', true);
+  const chats = openMatches(scope, userId).select(count).where('unreadCount', '>', sql.lit(0));
+  const matches = openMatches(scope, userId).select(count).where('isNew', '=', sql.lit(true));
   const counts = await db
     .selectNoFrom([gifts.as('gifts'), chats.as('chats'), matches.as('matches')])
+    .modifyEnd(PREPARED)
     .executeTakeFirstOrThrow();
   return {
     giftsWaiting: Number(counts.gifts),

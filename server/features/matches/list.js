@@ -19,7 +19,10 @@ export const MATCH_CURSOR = `\\d{1,14}_${UUID_PATTERN}`;
  * @param {string} userId
  */
 export function openMatches({ db }, userId) {
-  return db.selectFrom('matchSides').where('userId', '=', userId).where('status', '=', 'active');
+  return db
+    .selectFrom('matchSides')
+    .where('userId', '=', userId)
+    .where('status', '=', sql.lit('active'));
 }
 
 /**

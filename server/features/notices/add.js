@@ -1,5 +1,5 @@
 import { MINUTE, SECOND, after } from '../../platform/clock.js';
-import { anyOf } from '../../platform/database/sql.js';
+import { PREPARED, anyOfIds } from '../../platform/database/prepared.js';
 import { KINDS } from './kinds.js';
 import { selectNotices, toNotice } from './list.js';
 
@@ -54,7 +54,8 @@ export async function addNotices(tx, kind, notices) {
       .returning('id')
       .execute();
     const shown = await selectNotices(tx)
-      .where('id', '=', anyOf(added.map(({ id }) => id)))
+      .where('id', '=', anyOfIds(added.map(({ id }) => id)))
+      .modifyEnd(PREPARED)
       .execute();
     for (const row of shown) tx.notify(row.userId, 'notice:new', toNotice(row));
   }

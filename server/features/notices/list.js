@@ -22,7 +22,7 @@ export function selectNotices({ db, now }) {
   return db
     .selectFrom('notices')
     .leftJoin('profiles as person', 'person.userId', 'aboutId')
-    .selectAll('notices')
+    .select(['id', 'seq', 'notices.userId', 'kind', 'aboutId', 'details', 'createdAt', 'seenAt'])
     .select(['displayName', isPersonGone.as('isPersonGone'), isCurrent(now).as('isCurrent')])
     .where('kind', '<>', 'message')
     .where(isShown);

@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import { utcDate } from '../../platform/clock.js';
-import { PREPARED } from '../../platform/database/prepared.js';
-import { anyOf } from '../../platform/database/sql.js';
+import { PREPARED, anyOfIds } from '../../platform/database/prepared.js';
 import { photoUrls, videoUrl } from '../media/urls.js';
 import { readPosition, wholeKmBetween } from '../places/position.js';
 
@@ -19,7 +18,7 @@ import { readPosition, wholeKmBetween } from '../places/position.js';
 export async function loadCards(scope, viewerId, userIds) {
   const rows = await selectCards(scope, viewerId)
     .select(['me.lat as myLat', 'me.lng as myLng', 'me.encryptedPosition'])
-    .where('them.userId', '=', anyOf(userIds))
+    .where('them.userId', '=', anyOfIds(userIds))
     .modifyEnd(PREPARED)
     .execute();
   if (!rows.length) return new Map();

@@ -10,6 +10,16 @@ const MARK = '/* prepared */';
  */
 export const PREPARED = sql.raw(MARK);
 
+/**
+ * `anyOf` for a prepared query. It hides the number of ids, which would make PostgreSQL plan each
+ * call afresh.
+ * @param {readonly string[]} ids
+ */
+export const anyOfIds = (ids) =>
+  /** @type {import('kysely').RawBuilder<string>} */ (
+    sql`any(array(select unnest(${ids}::uuid[])))`
+  );
+
 /** Kysely cannot name a statement, which is how pg is asked to prepare it. */
 export class PreparingClient extends pg.Client {
   /**
