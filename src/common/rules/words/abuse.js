@@ -6,7 +6,7 @@ const YOUR = anyOf('your, ur');
 const YOU_ARE = anyOf('youre, you are, u are, u r, ur, your, you look like, you sound like');
 const I_WILL = anyOf(`
   i will, ill, im going to, i am going to, im gonna, i am gonna, gonna, imma, we will, i swear ill,
-  i could, i should, i want to, i wanna, someone should`);
+  i should, i want to, i wanna, someone should`);
 const STRESS = anyOf(`
   a, an, such, so, just, really, nothing but, absolute, absolutely, total, complete, real, little,
   fucking, fuckin, bloody, damn, goddamn`);
@@ -19,9 +19,9 @@ const OBSCENE = anyOf(`
   dickheads?, motherfuckers?, wankers?, pricks?, fags?, faggots?, tranny, kike, scumbag,
   piece of (?:shit|trash|garbage|filth), waste of (?:space|oxygen|air|skin|life)`);
 /** Also said in play, so they need a cruel word before them. */
-const INSULT = anyOf(`
+export const INSULT = anyOf(`
   ${OBSCENE}, idiot, moron, loser, pig, cow, freak, bastard, trash, garbage, scum, hag, dyke, hoe,
-  imbecile, whale, slob, creep, fuck, shit`);
+  imbecile, whale, slob, creep`);
 const NOT_A_GAME = `(?! ${anyOf('at, in, with kindness, to it, to the, there, a, an, some, off, my')}(?: |$))`;
 const NOT_DENIED = `(?<!${anyOf('dont, not, never, to, youll, youd, could, might, can, will, gonna')} )`;
 
@@ -53,7 +53,7 @@ export const THREATS = phrases([
 
 export const ABUSE = phrases([
   `(?:${YOU}|${YOU_ARE})(?: ${STRESS}){0,3}(?: ${CRUEL}(?: and)?| ${STRESS}){0,4} ${OBSCENE}(?! (?:about|${YOUR}))`,
-  `(?:${YOU}|${YOU_ARE})(?: ${STRESS}){0,3} (?:${CRUEL}|fucking)(?: and| ${CRUEL}| ${STRESS}){0,4} ${INSULT}`,
+  `(?:${YOU}|${YOU_ARE})(?: ${STRESS}){0,3} (?:${CRUEL}|fucking)(?: and| ${CRUEL}| ${STRESS}){0,4} (?:${INSULT}|fuck|shit)`,
   `${YOU_ARE}(?: ${STRESS}){0,3} ${anyOf('worthless, disgusting, repulsive, retarded, hideous, pathetic, subhuman, ugly, scum')}(?= [.]|$| and| no)`,
   `(?:^|[.] )(?:what an? )?(?:(?:${CRUEL}|fucking) ){1,3}(?:${OBSCENE}|idiot|pig|cow)`,
   `what an? ${anyOf('whore, slut, cunt, retard')}`,
@@ -78,7 +78,7 @@ export const MAYBE_ABUSE = phrases([
     (?:die|dying) alone(?<=(?:youll|you will|to) die alone), sleep with one eye open`),
 ]);
 
-const GROUP = anyOf(`
+export const GROUP = anyOf(`
   blacks, whites, asians, jews, muslims, arabs, indians, mexicans, latinos, latinas, africans,
   chinese, gays, lesbians, trans, immigrants, migrants, foreigners, refugees, gypsies, fatties,
   cripples, queers, hindus, christians, coloureds, coloreds, females, women,

@@ -1,5 +1,6 @@
 // Screens what members write. It knows English only, and a person makes every decision on a flag.
 import { ABUSE, HATE, MAYBE_ABUSE, SLURS, THREATS } from './abuse.js';
+import { weighCues } from './cues/index.js';
 import { fold, plainWords } from './plainWords.js';
 import { LINK, MONEY_TALK, OTHER_APPS, PHONE_NUMBER, SOLICITATION } from './scams.js';
 
@@ -40,7 +41,8 @@ export function screenText(text) {
     const [match] = pattern.exec(needsPunctuation ? folded : words) ?? [];
     if (match) return { outcome, category, excerpt: match.replace(/^\. /, '') };
   }
-  return { outcome: 'pass' };
+  const cued = weighCues(words);
+  return cued ? { outcome: 'flag', ...cued } : { outcome: 'pass' };
 }
 
 /**

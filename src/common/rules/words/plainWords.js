@@ -1,7 +1,7 @@
 /** Words that people disguise. A disguise is undone only when it spells one of these. */
 const DISGUISED = `
   yourself asshole faggot nigger retard whatsapp telegram snapchat onlyfans bitcoin cashapp crypto
-  tranny bitch whore nudes chink fuck cunt slut kill rape kike shit dick twat kys fag die you off`
+  tranny stupid idiot bitch whore nudes venmo paypal chink gift card snap ugly fuck cunt slut kill rape kike shit dick twat kys fag send die you off`
   .trim()
   .split(/\s+/);
 const ENDINGS = ['', 's', 'es', 'ed', 'er', 'ing'];

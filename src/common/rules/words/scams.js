@@ -1,7 +1,7 @@
 // What may be a scam or solicitation: money, sex for sale, and ways to leave the app.
 import { anyOf, gap, phrases } from './patterns.js';
 
-const AMOUNT = `(?:[$£€]\\d[\\d,.]*k?|\\d[\\d,.]*(?:[$£€]| (?:dollars|pounds|euros?|usd|gbp|eur|bucks|quid)))`;
+export const AMOUNT = `(?:[$£€]\\d[\\d,.]*k?|\\d[\\d,.]*(?:[$£€]| (?:dollars|pounds|euros?|usd|gbp|eur|bucks|quid)))`;
 const MONEY = `(?:${AMOUNT}|money|cash|funds|loan)`;
 const FEE = anyOf(`
   (?:customs|clearance|release|processing|shipping|delivery|visa|transfer|activation|verification|registration|courier) (?:fees?|charges?),
@@ -27,7 +27,7 @@ export const MONEY_TALK = phrases([
     (?:bank|wire|money) transfer, cash ?app, venmo, zelle, paypal, binary options, passive income,
     (?:trading|investment|mining) (?:platform|opportunity|app|signals|plan|pool|group),
     guaranteed (?:returns?|profits?|income), (?:customs|clearance|release|processing) (?:fees?|charges?),
-    verification code, my inheritance, pay you back(?= [a-z ]*(?:double|promise|as soon|when i))`),
+    verification code, (?:\\d|six|four) digit code, seed phrase, my inheritance, (?:my|your|ur) (?:personal account|wallet address), pay you back(?= [a-z ]*(?:double|promise|as soon|when i))`),
 ]);
 
 export const SOLICITATION = phrases([
@@ -36,13 +36,15 @@ export const SOLICITATION = phrases([
   anyOf(`
     only ?fans, fansly, sugar (?:daddy|baby|mommy|mummy|mama), (?:in|out) ?calls? (?:and|or|only|available), incall, outcall,
     escort (?:services?|available), (?:private|cam|webcam) shows?, pay per meet, weekly allowance, my rates,
-    (?:premium|exclusive|spicy|explicit|adult) (?:content|snap), happy ending massage, generous (?:men|gentlemen|gents),
+    (?:premium|exclusive|spicy|explicit|adult) (?:content|snap), (?:with|massage) happy ending, happy ending massage, generous (?:men|gentlemen|gents),
     dick pics?(?<!no dick pics?), sit on my face, (?:want to|wanna|lets) fuck`),
 ]);
 
 const APP = anyOf(
   'signal, line, skype, instagram, insta, ig, snap, facebook, messenger, discord, hangouts',
 );
+
+const DIGIT = anyOf('zero, oh, one, two, three, four, five, six, seven, eight, nine');
 
 export const OTHER_APPS = phrases([
   anyOf('whats ?app, telegram, snapchat, wechat, kik, viber, google chat, link in (?:my )?bio'),
@@ -51,7 +53,8 @@ export const OTHER_APPS = phrases([
   anyOf(`
     (?:verify|confirm) your (?:age|identity|account|profile), (?:click|tap|open|follow) (?:on )?(?:this|the|my) link,
     (?:talk|chat|move this|continue|take this) (?:somewhere else|elsewhere|off (?:this|the) (?:app|site)),
-    (?:gmail|hotmail|outlook|yahoo) dot com`),
+    dot (?:com|net|org), my (?:number|cell|email) is, (?:add|heres) my (?:snap|insta|ig|number)`),
+  `(?:${DIGIT} ){6}${DIGIT}`,
 ]);
 
 const ENDINGS =
@@ -59,7 +62,7 @@ const ENDINGS =
 
 /** These two are matched before punctuation is dropped. */
 export const LINK = new RegExp(
-  `https?://|\\bwww\\.|[a-z\\d]\\.(?:(?:${ENDINGS})(?![a-z\\d])|[a-z]{2,10}/[a-z\\d])|[a-z\\d]@[a-z\\d-]{1,63}\\.[a-z]`,
+  `https?://|[[(](?:\\.|dot)[\\])]|\\bwww\\.|[a-z\\d]\\.(?:(?:${ENDINGS})(?![a-z\\d])|[a-z]{2,10}/[a-z\\d])|[a-z\\d]@[a-z\\d-]{1,63}\\.[a-z]`,
 );
 /** Nine digits or more, unless they are years, as in "2019 2020 2021". */
 export const PHONE_NUMBER = /(?<!\d)(?!(?:19|20)\d\d\D)(?:\d[ ().-]{0,2}){8}\d/;
