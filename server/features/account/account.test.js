@@ -23,6 +23,8 @@ async function busyMember(mark, profile) {
     consent: true,
     ...profile,
   });
+  await ok(her.patch('/me/profile', { displayName: `${mark} new name` }));
+  await ok(her.patch('/me/profile', { displayName: `${mark} name` }));
   const oldEmail = her.email;
   her.email = `moved.${oldEmail}`;
   await ok(changeEmail(her, her.email));

@@ -18,10 +18,14 @@ const BATCH = 20;
 export async function requireOtherEmail({ db }, userId, email) {
   const user = await db
     .selectFrom('users')
-    .select(['email', 'authSubject'])
+    .select(['email', 'authSubject', 'restrictedAt'])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
   if (user.email === email) throw invalid({ email: 'That is already your address.' });
+  // Moving would take the reports along, and leave the mailbox and its other accounts clear.
+  if (user.restrictedAt) {
+    throw invalid({ email: 'The address can change once a moderator has reviewed this account.' });
+  }
   return user;
 }
 

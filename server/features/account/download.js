@@ -98,6 +98,7 @@ function listsOf(scope, userId) {
   );
 
   return {
+    formerNames: own('former_names', 'user_id', 'seq', 'display_name, replaced_at'),
     swipes: own('swipes', 'swiper_id', 'target_id', 'target_id, action, created_at'),
     giftsSent: own(
       'gifts',

@@ -41,7 +41,7 @@ export async function findOrCreateAccount(tx, identity) {
   await takeLock(db, mailboxHash);
   await assertMaySignIn(tx, { subjectHash, mailboxHash });
 
-  const { id, role, status } = await db
+  const { id, role, status, ...account } = await db
     .insertInto('users')
     .values({
       authSubject: subject,
@@ -53,8 +53,12 @@ export async function findOrCreateAccount(tx, identity) {
       lastActiveAt: now,
     })
     .onConflict((known) => known.column('authSubject').doUpdateSet({ subjectHash }))
-    .returning(['id', 'role', 'status'])
+    .returning(['id', 'role', 'status', 'mailboxHash'])
     .executeTakeFirstOrThrow();
+  // An Apple or Google account that changed its address is suspended under the new one.
+  if (account.mailboxHash && account.mailboxHash !== mailboxHash) {
+    await assertMaySignIn(tx, { subjectHash, mailboxHash: account.mailboxHash });
+  }
   assertActive(status);
   return { id, role };
 }

@@ -72,11 +72,11 @@ async function claimMail(tx, userId) {
   const member = await db
     .selectFrom('users')
     .leftJoin('notificationSettings', 'userId', 'id')
-    .select(['email', 'status', 'switchedOff', 'mailedAt'])
+    .select(['email', 'status', 'suspendedUntil', 'switchedOff', 'mailedAt'])
     .where('id', '=', userId)
     .executeTakeFirst();
   if (!member) return null;
-  const { email, status, switchedOff, mailedAt } = member;
+  const { email, status, suspendedUntil, switchedOff, mailedAt } = member;
   const waiting = await db
     .selectFrom('notices')
     .select(['id', 'kind', 'details', 'createdAt', 'mailAt', isNews(now).as('isNews')])
@@ -89,7 +89,7 @@ async function claimMail(tx, userId) {
     const { setting } = KINDS[notice.kind];
     if (!email || !setting) return Boolean(email);
     const isOff = switchedOff?.some((name) => name === setting || name === 'mail');
-    return status === 'active' && notice.isNews && !isOff;
+    return status === 'active' && !suspendedUntil && notice.isNews && !isOff;
   };
   const unwanted = waiting.filter((notice) => !isWanted(notice));
   await scheduleMail(tx, unwanted, null);

@@ -5,6 +5,7 @@ import { withdrawAccount } from '../account/withdraw.js';
 import { barAccounts } from '../auth/bars.js';
 import { restoreMatches } from '../matches/lifecycle.js';
 import { addNotice, addNotices } from '../notices/add.js';
+import { nameKnownTo } from '../profiles/formerNames.js';
 import { closeCase, describeVerdict, findOpenCase } from './decideCase.js';
 import { logDecision } from './log.js';
 import { addSanction, endSanctions, endSuspensions, lockForSanction } from './sanctions.js';
@@ -73,9 +74,11 @@ export async function blockAccount(tx, userId, ruling) {
 async function warnContacts(tx, accountIds) {
   const contacts = await tx.db
     .selectFrom('matchSides')
-    .innerJoin('profiles', 'profiles.userId', 'matchSides.userId')
     .innerJoin('users as contact', 'contact.id', 'otherId')
-    .select(['otherId', 'displayName', 'profiles.userId as aboutId'])
+    .select(['otherId', 'matchSides.userId as aboutId'])
+    .select((eb) =>
+      nameKnownTo(eb.ref('matchSides.otherId'), eb.ref('matchSides.userId')).as('displayName'),
+    )
     .where('matchSides.userId', '=', anyOf(accountIds))
     .where('lastSeq', '>', 0)
     .where('contact.status', '=', 'active')

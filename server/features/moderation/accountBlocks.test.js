@@ -161,6 +161,16 @@ test('a suspension holds for the mailbox, keeps the chats and ends by itself', a
   assert.equal((await history(him))[0].reversible, false);
 });
 
+test('a suspended member is not mailed about chats that they cannot open', async () => {
+  const [him, partner] = [await server.member(), await server.member()];
+  const match = await server.match(him, partner);
+  await ok(act('suspend', him, { days: 3 }));
+  await review.say(partner, match, 'Are you there?');
+  const mail = await mailTo(him);
+  assert.match(mail, /suspended your account/);
+  assert.doesNotMatch(mail, /new message/);
+});
+
 test('a blocked member reads why and appeals once, and another moderator brings back their chats', async () => {
   const colleague = await review.makeModerator(await server.signIn());
   const [him, partner, blocker, ex] = await Promise.all([1, 2, 3, 4].map(() => server.member()));
@@ -228,6 +238,7 @@ test('whoever chatted with an account that is blocked for fraud is warned, and n
     await review.say(him, match, 'Hello');
     await ok(chatted.delete(`/matches/${match.id}`));
     await server.match(him, silent);
+    await ok(him.patch('/me/profile', { displayName: 'Unknown to them' }));
     await ok(act('block', him, why));
 
     const warningsOf = async (member) =>

@@ -71,12 +71,16 @@ export async function decideCase(tx, userId, verdict) {
   const lost = describeRemoved(removed);
   const warning = { moderatorId: verdict.moderatorId, reason: COMMUNITY_RULES[rule] };
   const imposed = upheld && !lost.length ? await addWarning(tx, userId, warning) : undefined;
-  const kept = (flagged.photoPaths ?? []).filter((path) => !photoPaths.includes(path));
-  if (kept.length) await approvePhotos(tx, userId, kept);
 
   const decidedCase = await closeCase(tx, userId, open, upheld, ({ field, photoPath }) =>
     photoPath ? photoPaths.includes(photoPath) : !field || Boolean(removal[removablePart(field)]),
   );
+  // A flag that came later, such as one for a new badge, asks something that was not decided here.
+  const later = await findOpenCase(tx, userId, { moderatorId: verdict.moderatorId });
+  const notKept = [...photoPaths, ...later.flags.map(({ photoPath }) => photoPath)];
+  const kept = (flagged.photoPaths ?? []).filter((path) => !notKept.includes(path));
+  if (kept.length) await approvePhotos(tx, userId, kept);
+
   const action = [describeVerdict(open, upheld), ...lost].join(', ');
   const undo = { decidedCase, removed, imposed };
   await logDecision(tx, verdict, { id, action, userId, itemId, undo });

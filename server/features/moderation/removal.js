@@ -19,6 +19,7 @@ import { logDecision } from './log.js';
  * What a removal took away, as it was.
  * @typedef {object} Removed
  * @property {string[]} photoPaths
+ * @property {string[]} takenDownPaths those photos that their owner had already removed
  * @property {string} [videoPath]
  * @property {string} [displayName]
  * @property {string} [bio]
@@ -73,6 +74,7 @@ export async function removeParts(tx, userId, removal, { decisionId, rule }) {
 
   const removed = {
     photoPaths,
+    takenDownPaths: photoPaths.filter((path) => !profile?.photoPaths.includes(path)),
     videoPath,
     ...(profile && (await blankTexts(tx, profile, removal))),
     giftNotes: removal.giftNotes ? await removeFlaggedNotes(tx, userId) : [],
@@ -160,13 +162,13 @@ export async function restoreParts(tx, userId, removed) {
     ...texts,
     details: freeDetails,
     giftNotes,
-    photoPaths: await restorePhotos(tx, userId, removed.photoPaths),
+    photoPaths: await restorePhotos(tx, userId, removed.photoPaths, removed.takenDownPaths),
     videoPath: videoPath && (await restoreVideo(tx, userId, videoPath)) ? videoPath : undefined,
   });
 }
 
 /**
- * @param {Removed} removed
+ * @param {Omit<Removed, 'takenDownPaths'>} removed
  * @returns {RestrictedPart[]}
  */
 function partsOf({ photoPaths, videoPath, displayName, bio, details, giftNotes }) {

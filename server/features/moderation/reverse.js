@@ -2,6 +2,7 @@ import { anyOf } from '../../platform/database/sql.js';
 import { lockUsers } from '../../platform/database/locks.js';
 import { Refusal } from '../../platform/errors.js';
 import { addNotice } from '../notices/add.js';
+import { restrictIfReported } from '../safety/restriction.js';
 import { hideReopenedPhotos } from '../screening/verdicts.js';
 import { reverseVerification } from '../verification/requests.js';
 import { decideVideo, findOwnVideo, restoreVideo } from '../videos/videos.js';
@@ -41,6 +42,7 @@ export async function reverseDecision(tx, id, ruling) {
   if (decidedCase) {
     await reverseCase(tx, decidedCase);
     await hideReopenedPhotos(tx, userId, decidedCase.flagIds);
+    if (!decidedCase.upheld) await restrictIfReported(tx, userId);
   }
   const parts = removed ? await restoreParts(tx, userId, removed) : [];
   if (parts.length) await addNotice(tx, userId, 'restored', { parts });

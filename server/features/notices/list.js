@@ -1,6 +1,8 @@
+import { sql } from 'kysely';
 import { anyOf } from '../../platform/database/sql.js';
 import { Refusal } from '../../platform/errors.js';
 import { toPage } from '../../platform/http/paging.js';
+import { nameKnownTo } from '../profiles/formerNames.js';
 import { isCurrent, isPersonGone, isShown } from './conditions.js';
 import { KINDS } from './kinds.js';
 
@@ -21,9 +23,9 @@ const ESSENTIAL_KINDS = /** @type {import('./kinds.js').StoredKind[]} */ (
 export function selectNotices({ db, now }) {
   return db
     .selectFrom('notices')
-    .leftJoin('profiles as person', 'person.userId', 'aboutId')
     .select(['id', 'seq', 'notices.userId', 'kind', 'aboutId', 'details', 'createdAt', 'seenAt'])
-    .select(['displayName', isPersonGone.as('isPersonGone'), isCurrent(now).as('isCurrent')])
+    .select(nameKnownTo(sql.ref('notices.userId'), sql.ref('notices.aboutId')).as('displayName'))
+    .select([isPersonGone.as('isPersonGone'), isCurrent(now).as('isCurrent')])
     .where('kind', '<>', 'message')
     .where(isShown);
 }

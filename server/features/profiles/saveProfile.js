@@ -5,6 +5,7 @@ import { swapPhotos } from '../media/profilePhotos.js';
 import { requestComparisons } from '../screening/screen.js';
 import { checkDetails, cleanDetails } from './details.js';
 import { flagTexts } from './flagTexts.js';
+import { keepFormerName } from './formerNames.js';
 import { findProfile, requireProfile, toOwnProfile } from './ownProfile.js';
 import { relocate } from './relocate.js';
 
@@ -68,6 +69,7 @@ async function save(tx, userId, current, changes) {
         .returningAll();
   const saved = await write.executeTakeFirstOrThrow();
   if (current?.verification === 'verified') await requestComparisons(tx, saved);
+  if (current && current.displayName !== saved.displayName) await keepFormerName(tx, current);
   await flagTexts(tx, saved, current);
   tx.notify(userId, 'me:changed', {});
   if (place) tx.announce('placed', { userId, lat: saved.lat, lng: saved.lng });

@@ -5,6 +5,7 @@ import { anyOf } from '../../platform/database/sql.js';
 import { toPage } from '../../platform/http/paging.js';
 import { settleGiftBetween } from '../gifts/settle.js';
 import { closeMatches } from '../matches/lifecycle.js';
+import { nameKnownTo } from '../profiles/formerNames.js';
 import { matchBetween } from '../profiles/visibility.js';
 import { findMailbox, lockMailbox } from './mailbox.js';
 import { requireTarget } from './target.js';
@@ -24,7 +25,10 @@ const ERASED_NAME = 'Former member';
  */
 export async function blockMember(tx, blockerId, blockedId) {
   const { db, now } = tx;
-  const { displayName } = await requireTarget(tx, blockerId, blockedId);
+  await requireTarget(tx, blockerId, blockedId);
+  const { displayName } = await db
+    .selectNoFrom(nameKnownTo(blockerId, sql`${blockedId}::uuid`).as('displayName'))
+    .executeTakeFirstOrThrow();
   const theirs = await lockMailbox(tx, blockedId);
   const mine = (await findMailbox(tx, blockerId)).accountIds.filter((id) => id !== blockedId);
   await lockUsers(tx, [...mine, ...theirs.accountIds]);

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { FAREWELL_IDS } from '../../../src/common/rules/index.js';
 import { DAY } from '../../platform/clock.js';
 import { PROFILE, SMALL_PHOTO, ok, refused, startServer } from '../../testing/server.js';
 
@@ -204,4 +205,31 @@ test('a block outlasts either member deleting their account and joining again', 
   assert.equal(entry.displayName, 'Former member');
   await ok(herAgain.delete(`/blocks/${entry.userId}`));
   assert.equal(await canMeet(himAgain, herAgain), true);
+});
+
+test('after a block or an unmatch, neither person learns the other’s new name', async () => {
+  const rename = (member, displayName) => {
+    server.clock.advance(1000);
+    return ok(member.patch('/me/profile', { displayName }));
+  };
+  const namesIn = async (member, path) =>
+    (await ok(member.get(path))).items.map(({ displayName }) => displayName);
+
+  const [her, him] = [await server.member({ displayName: 'Ann' }), await server.member()];
+  await ok(like(him, her));
+  await rename(her, 'Anna');
+  server.clock.advance(1000);
+  await ok(block(her, him));
+  await rename(her, 'Hidden');
+  await rename(her, 'Still hidden');
+  assert.deepEqual(await namesIn(him, '/reportable'), ['Anna']);
+  await ok(block(him, her));
+  assert.deepEqual(await namesIn(him, '/blocks'), ['Anna']);
+
+  const [ex, left] = [await server.member({ displayName: 'Rex' }), await server.member()];
+  const match = await server.match(ex, left);
+  await ok(ex.delete(`/matches/${match.id}?farewell=${FAREWELL_IDS[0]}`));
+  await rename(ex, 'Write to me');
+  assert.deepEqual(await namesIn(left, '/reportable'), ['Rex']);
+  assert.equal((await ok(left.get('/notices'))).items[0].person.displayName, 'Rex');
 });

@@ -3,6 +3,7 @@ import { GIFT_LIFETIME_DAYS, REPORTABLE_DAYS } from '../../../src/common/rules/i
 import { DAY, before } from '../../platform/clock.js';
 import { toPage } from '../../platform/http/paging.js';
 import { photoUrls } from '../media/urls.js';
+import { nameKnownTo } from '../profiles/formerNames.js';
 import { isPair, matchBetween } from '../profiles/visibility.js';
 
 /** @import { RawBuilder } from 'kysely' */
@@ -12,8 +13,8 @@ import { isPair, matchBetween } from '../profiles/visibility.js';
 
 /**
  * Whom a member recently matched with, exchanged a gift with or swiped, listed alike whether they
- * unmatched, blocked, left or are still there. Someone whom the member blocked keeps the name from
- * that moment and nobody gets a newer photo, so that the list carries no messages.
+ * unmatched, blocked, left or are still there. It shows no name from after a block or an unmatch
+ * and no newer photo, so that the list carries no messages.
  * @param {Scope} scope
  * @param {string} userId
  * @param {PageRequest} page whose cursor is a count of rows to skip
@@ -30,7 +31,7 @@ export async function listReportable(scope, userId, { cursor, limit }) {
     select user_id, connection, at,
       coalesce(
         (select display_name from blocked_people where blocker_id = ${userId} and blocked_id = user_id),
-        display_name
+        ${nameKnownTo(userId, sql.ref('page.userId'))}
       ) as display_name,
       (
         select path from media

@@ -274,9 +274,31 @@ test('three credible mailboxes in a week take a member out of Discover until a m
   assert.deepEqual([notice.kind, notice.parts], ['removal', ['discover']]);
   assert.equal((await ok(him.get('/matches'))).items.length, 5);
 
+  // Otherwise a block would hit only the new mailbox, and spare the other accounts on this one.
+  const moving = await refused(
+    him.post('/me/email', { email: 'away@example.org' }),
+    422,
+    'invalid',
+  );
+  assert.match(moving.fields.email, /moderator/);
+
   await ok(him.delete('/me'));
   const again = await join(him.email, place);
   assert.equal(await isDealt(again), false);
   await ok(decide('reports', filed, 'reject', { reason: 'A vendetta' }));
   assert.equal(await isDealt(again), true);
+});
+
+test('reversing a dismissal takes the member out of Discover again', async () => {
+  const [him, viewer] = [await server.member(), await server.member()];
+  let filed;
+  for (let count = 0; count < 3; count += 1) {
+    const reporter = await server.member();
+    await server.match(reporter, him);
+    filed = await report(reporter, him, { reason: 'fake' });
+  }
+  await ok(decide('reports', filed, 'reject', { reason: 'Looks real' }));
+  await ok(viewer.get(`/profiles/${him.id}`));
+  await ok(review.reverse(him));
+  await refused(viewer.get(`/profiles/${him.id}`), 404, 'not_found');
 });

@@ -11,7 +11,5 @@ import { findProfile, requireProfile } from '../profiles/ownProfile.js';
 export async function requireTarget(scope, userId, targetId) {
   if (userId === targetId) throw invalid({ targetId: 'That is your own profile.' });
   await requireProfile(scope, userId);
-  const target = await findProfile(scope, targetId);
-  if (!target) throw new Refusal('not_found');
-  return target;
+  if (!(await findProfile(scope, targetId))) throw new Refusal('not_found');
 }

@@ -4,15 +4,15 @@ import sharp from 'sharp';
 import { DAY, HOUR, MINUTE } from '../../platform/clock.js';
 import { reviewing } from '../../testing/reviews.js';
 import { PROFILE, SMALL_PHOTO, ok, refused, startServer } from '../../testing/server.js';
-import { pinMedia } from '../media/pins.js';
 import { accountsWithSamePhotos } from './looks.js';
 import { altered, disguised, picture } from './testing/pictures.js';
-import { approvePhotos, removePhotos, restorePhotos } from './verdicts.js';
+import { approvePhotos } from './verdicts.js';
 
 const classifier = { side: 8, score: async () => 0 };
 const server = await startServer({ adapters: { classifier } });
-const { askToVerify, blockAccount, decide, makeModerator, report, verify } =
-  await reviewing(server);
+const review = await reviewing(server);
+const { act, askToVerify, blockAccount, decide, history, makeModerator } = review;
+const { moderator, queue, report, reverse, verify } = review;
 const { transact, scope } = server.context;
 const viewer = await server.member();
 
@@ -125,13 +125,39 @@ test('reversing a removal brings the photo back, and frees its look-alikes', asy
   const original = await picture('wrongly removed');
   const member = await server.member();
   const { path } = await addPhoto(member, original);
-  await transact(async (tx) => {
-    await pinMedia(tx, crypto.randomUUID(), [path]);
-    await removePhotos(tx, member.id, [path]);
-  });
-  await transact((tx) => restorePhotos(tx, member.id, [path]));
+  await removeOnReport(member, path);
+  await ok(reverse(member));
   assert.deepEqual(await shownPaths(member), [...member.profile.photoPaths, path]);
   assert.equal((await addPhoto(member, original)).inReview, false);
+});
+
+test('a reversal does not put back a photo that its owner had taken down', async () => {
+  const member = await server.member();
+  const { photoPaths } = member.profile;
+  const { path } = await addPhoto(member, await picture('taken down'));
+  const filed = await report(viewer, member);
+  await ok(member.patch('/me/profile', { photoPaths }));
+  await ok(decide('reports', filed, 'approve', { remove: { photoPaths: [path] } }));
+  await ok(reverse(member));
+  assert.deepEqual(await shownPaths(member), photoPaths);
+});
+
+test('a reversal puts a photo under a badge only if it was compared', async () => {
+  const member = await server.member();
+  const remove = (path) =>
+    ok(act('remove', member, { remove: { photoPaths: [path] }, rule: 'other' }));
+  const { path } = await addPhoto(member, await picture('before the selfie'));
+  await remove(path);
+  const [removal] = await history(member);
+  await verify(member);
+  await ok(moderator.post(`/moderation/decisions/${removal.id}/reverse`, { reason: 'A mistake' }));
+  assert.deepEqual(await shownPaths(member), member.profile.photoPaths);
+  assert.deepEqual(await openFlags(member), ['uncompared_photo']);
+
+  await transact((tx) => approvePhotos(tx, member.id, [path]));
+  await remove(path);
+  await ok(reverse(member));
+  assert.deepEqual(await shownPaths(member), [...member.profile.photoPaths, path]);
 });
 
 test("a blocked account's photo is held on another, also once that account is erased", async () => {
@@ -217,6 +243,19 @@ test('a photo added while a selfie waits is compared after it, and then the badg
   await transact((tx) => approvePhotos(tx, member.id, [path]));
   await ok(member.patch('/me/profile', { photoPaths: [path] }));
   assert.deepEqual([(await cardOf(member)).verified, await shownPaths(member)], [true, [path]]);
+});
+
+test('clearing a flag that was read before the badge does not count as comparing its photo', async () => {
+  const stolen = await picture('stolen');
+  await joinWith(stolen);
+  const member = await server.member();
+  const request = await askToVerify(member);
+  await addPhoto(member, stolen);
+  const item = (await queue('flags')).find(({ userId }) => userId === member.id);
+  await ok(decide('verifications', request, 'approve'));
+  await ok(decide('flags', item, 'approve', { through: item.through }));
+  assert.deepEqual(await shownPaths(member), member.profile.photoPaths);
+  assert.deepEqual(await openFlags(member), ['uncompared_photo']);
 });
 
 test('a photo added while a selfie waits is shown once that is rejected', async () => {

@@ -67,13 +67,15 @@ export async function removePhotos(tx, userId, paths) {
 
 /**
  * Reverses a removal. Look-alikes are no longer held, and the photos that are still pinned go back
- * on the profile, as far as there is room.
+ * on the profile, as far as there is room. One that the member's badge does not cover waits to be
+ * compared.
  * @param {Tx} tx
  * @param {string} userId
  * @param {string[]} paths
+ * @param {string[]} takenDown those that the member had removed first, which stay off
  * @returns {Promise<string[]>} the paths of those that are back
  */
-export async function restorePhotos(tx, userId, paths) {
+export async function restorePhotos(tx, userId, paths, takenDown) {
   await tx.db.deleteFrom('photoBans').where('path', '=', anyOf(paths)).execute();
   const profile = await tx.db
     .selectFrom('profiles')
@@ -83,15 +85,22 @@ export async function restorePhotos(tx, userId, paths) {
   if (!profile) return [];
   const room = PHOTO_COUNT.max - profile.photoPaths.length;
   const missing = (await ownedBy(tx, userId, paths)).filter(
-    (path) => !profile.photoPaths.includes(path),
+    (path) => !profile.photoPaths.includes(path) && !takenDown.includes(path),
   );
   const restored = await restoreMedia(tx, missing.slice(0, room));
   await tx.db
+    .updateTable('media')
+    .set({ hold: null })
+    .where('path', '=', anyOf(restored))
+    .execute();
+  const saved = await tx.db
     .updateTable('profiles')
     .set({ photoPaths: [...profile.photoPaths, ...restored] })
     .where('userId', '=', userId)
-    .execute();
-  await approvePhotos(tx, userId, restored);
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await requestComparisons(tx, saved);
+  tx.notify(userId, 'me:changed', {});
   return restored;
 }
 

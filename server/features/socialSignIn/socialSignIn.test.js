@@ -13,6 +13,7 @@ import {
   newSigningKey,
   startIdentityProvider,
 } from '../../testing/identityProvider.js';
+import { reviewing } from '../../testing/reviews.js';
 import { ok, refused, startServer } from '../../testing/server.js';
 
 const provider = await startIdentityProvider();
@@ -234,4 +235,17 @@ test("a spent code, or another account's, signs in but keeps no token", async ()
     const kept = db.selectFrom('appleTokens').selectAll().where('userId', '=', user.id);
     assert.deepEqual(await kept.execute(), []);
   }
+});
+
+test('a suspended member who had changed their address reads why, and can appeal', async () => {
+  const claims = { sub: randomUUID(), email: 'first@example.org', email_verified: true };
+  const { accessToken, user } = await ok(withGoogle(claims));
+  const [member, email] = [createClient(server.url, accessToken), 'second@example.org'];
+  await ok(member.post('/me/email', { email }));
+  await ok(member.post('/me/email/verify', { email, code: server.inbox.latestCode(email) }));
+  await ok((await reviewing(server)).act('suspend', user, { days: 3 }));
+
+  const { reason, appealToken } = await refused(withGoogle(claims), 403, 'blocked');
+  assert.equal(reason, 'Threats');
+  await ok(stranger.post('/appeals', { token: appealToken, text: 'It was not me' }));
 });
