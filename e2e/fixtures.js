@@ -101,15 +101,15 @@ export const test = base.extend({
   /**
    * `await open(member, {path, ...contextOptions})` gives a page in a browser context of its own,
    * signed in through Welcome. Without a member it stays signed out. A page error fails the test.
-   * Each click and key counts as deliberate, however quick, unless `realTiming` is set.
+   * Each click and key counts as deliberate, however quick.
    */
   open: async ({ browser, demo, viewport }, use) => {
     const contexts = [];
     const errors = [];
-    await use(async (member, { path, realTiming, ...options } = {}) => {
+    await use(async (member, { path, ...options } = {}) => {
       const context = await browser.newContext({ baseURL: demo.url, viewport, ...options });
       contexts.push(context);
-      if (!realTiming) await spaceOutInput(context);
+      await spaceOutInput(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => errors.push(error));
       page.on('console', (message) => {

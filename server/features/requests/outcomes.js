@@ -44,7 +44,7 @@ export async function recordOutcome(scope, key, httpStatus, reply) {
   const failure = httpStatus < 500 ? 'not_done' : 'unknown';
   const status = httpStatus < 400 ? 'done' : failure;
   const sealedReply =
-    status !== 'done'
+    status === 'unknown'
       ? null
       : await new EncryptJWT(reply)
           .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })

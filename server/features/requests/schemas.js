@@ -3,5 +3,7 @@ import { OneOf } from '../../platform/http/schemas.js';
 
 export const RequestOutcome = Type.Object({
   status: OneOf(['running', 'done', 'not_done', 'unknown']),
-  reply: Type.Optional(Type.Unknown({ description: 'With `done`: the body that was sent' })),
+  reply: Type.Optional(
+    Type.Unknown({ description: 'The body that was sent: the answer, or the refusal' }),
+  ),
 });

@@ -4,7 +4,7 @@ import { pathToFileURL } from 'node:url';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { launchApp } from '../../../jest/app';
-import { appleAccount, crashlytics, googleAccount } from '../../../jest/fakes';
+import { appleAccount, crashlytics, googleAccount, network } from '../../../jest/fakes';
 import { fileOnPhone } from '../../../jest/files';
 import { setUpServer } from '../../../jest/server';
 import { press } from '../../../jest/user';
@@ -93,3 +93,15 @@ if (Platform.OS === 'ios') {
     expect(screen.queryByText('Continue with Apple')).toBeNull();
   });
 }
+
+test('signing in with a provider ends well though each reply is lost', async () => {
+  await launchApp();
+  const provider = Platform.OS === 'ios' ? 'Apple' : 'Google';
+  googleAccount.issueToken = googleToken;
+  appleAccount.issueToken = appleToken;
+  network.loseNextReply('POST /api/auth/nonce');
+  network.loseNextReply(`POST /api/auth/${provider.toLowerCase()}`);
+  await press(`Continue with ${provider}`);
+  expect(await screen.findByLabelText('First name')).toBeOnTheScreen();
+  expect(network.requests).toContain('POST /api/requests/outcome');
+});

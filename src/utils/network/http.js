@@ -1,6 +1,6 @@
 import axios from 'axios';
 import { DEMO_KEY } from '../../common/config';
-import { APP_VERSION, APP_VERSION_HEADER, ERRORS } from '../../common/rules';
+import { APP_VERSION, APP_VERSION_HEADER, ERRORS, REQUEST_KEY_HEADER } from '../../common/rules';
 import { toFormData } from '../device/localFile';
 import { ApiError, isFailure, offlineError } from './errors';
 import { readBlob } from './readBlob';
@@ -96,7 +96,8 @@ export function createHttp(serverUrl, { onReachable, onOutdated }) {
     }
     // An error in any other shape came from a proxy or a captive portal, not from our server.
     const reachable = succeeded || isFailure(data);
-    onReachable(reachable);
+    // One lost reply is no outage. Asking what became of a keyed request will show if there is one.
+    if (reachable || !headers?.[REQUEST_KEY_HEADER]) onReachable(reachable);
     if (!reachable) throw offlineError();
     if (!succeeded && data.code === 'update_required') onOutdated();
     if (!succeeded) throw new ApiError(data);

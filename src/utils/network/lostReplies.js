@@ -2,7 +2,7 @@
 // server is then asked what happened, so its caller gets the real reply or a true "not done".
 import { v4 as randomKey } from 'uuid';
 import { REQUEST_KEY_HEADER } from '../../common/rules';
-import { offlineError, toFailure, unconfirmedError } from './errors';
+import { ApiError, isFailure, offlineError, toFailure, unconfirmedError } from './errors';
 import { HEALTH_CHECK } from './http';
 
 /** @import { RequestOutcome } from '../../common/rules' */
@@ -75,6 +75,7 @@ export function recoverLostReplies(send, { isOnline, onUnconfirmed }) {
     }
     const outcome = await findOut(key);
     if (outcome?.status === 'done') return outcome.reply;
+    if (isFailure(outcome?.reply)) throw new ApiError(outcome.reply);
     if (outcome?.status === 'not_done') throw offlineError();
     unconfirmed = { key, fingerprint: fingerprintOf(request) };
     if (request.headers?.authorization) onUnconfirmed(key);
