@@ -1,4 +1,4 @@
-/** Words that people disguise. A disguise is undone only when it spells one of these. */
+/** Words that people disguise. A disguise is undone when it spells one of these. */
 const DISGUISED = `
   yourself asshole faggot nigger retard whatsapp telegram snapchat onlyfans bitcoin cashapp crypto
   tranny stupid idiot bitch whore nudes venmo paypal chink gift card snap ugly fuck cunt slut kill rape kike shit dick twat kys fag send die you off`
@@ -18,6 +18,9 @@ const STAND_INS = {
   t: '7',
   u: 'v',
 };
+/** Between two letters, as in "br3ak". */
+const DIGIT_AS_LETTER = /(?<=[a-z])[013457](?=[a-z])/g;
+const LETTERS = 'oi eas t';
 /** No disguise is longer, and the cap keeps matching quick. */
 const LONGEST_DISGUISE = 40;
 
@@ -39,7 +42,10 @@ function undisguise(token) {
   dictionary ??= DISGUISED.flatMap((stem) =>
     ENDINGS.map((ending) => ({ word: stem + ending, spellings: spellingsOf(stem + ending) })),
   );
-  return dictionary.find(({ spellings }) => spellings.test(token))?.word ?? token;
+  return (
+    dictionary.find(({ spellings }) => spellings.test(token))?.word ??
+    token.replace(DIGIT_AS_LETTER, (digit) => LETTERS[Number(digit)])
+  );
 }
 
 const SPELLED_OUT = /(?<![\p{L}\d])(?:[a-z\d@$][ ._*-]{1,3}){2,}[a-z\d@$](?![\p{L}\d])/gu;

@@ -9,7 +9,7 @@ export const MONEY_CUES = {
     invest(?:ing|ment|ments|ed)?, trading, trades, profits?, returns, coin, tokens?, nfts?, presale, airdrop, mining, staking, futures, withdraw~,
     financial~ (?:freedom|free), savings, eth, \\d+x, commission, ask me how, guaranteed, (?:no|zero) risk, risk free, earn~, inside~ (?:information|info|tip),
     (?:my|our) (?:mentor|broker|analyst|commander|account manager|agent), payment, prepaid, itunes, razer, steam, pins, card number, cvv, cashier,
-    oil rig, courier, deployed, deployment, peacekeeping, consignment, lottery, winnings, prize, kindly, only one i, hate to ask, cut off, shut off, prove (?:ur|youre|you)`,
+    late (?:father|husband), next of kin, beneficiary, passport copy, account details, security company, oil rig, courier, deployed, deployment, peacekeeping, consignment, lottery, winnings, prize, kindly, only one i, hate to ask, cut off, shut off, prove (?:ur|youre|you)`,
   weak: `
     ${AMOUNT}, \\d+k, [1-9]\\d*00, money, cash, dollars?, dolares, pay, paid, covers?, costs?, bills?, rent, tax, fine, cards?, codes?, bank, gold, million, price,
     send, need~, please, pls, plz, urgent~, emergency, today, tonight, only, help, can (?:you|u), could (?:you|u), how much, release~, unlock~, claim, double,
