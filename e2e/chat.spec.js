@@ -189,3 +189,33 @@ test('the list follows a burst of messages', async ({ member, open }) => {
   await expect(button(page, 'Go to the latest message')).toBeHidden();
   await expect.poll(async () => (await ok(ada.get(chat.path))).unreadCount).toBe(0);
 });
+
+test('a message is reported by keyboard', async ({ member, open }) => {
+  const [ada, bo] = [await member(), await member()];
+  const chat = await matchUp(ada, bo);
+  await chat.say(bo, ['Where do you live?', 'Answer me']);
+  const page = await open(ada, { path: chat.path });
+  await expect(bubble(page, 'Answer me')).toBeVisible();
+  await page.getByRole('article').filter({ hasText: 'Where do you live?' }).focus();
+  for (const key of ['Enter', 'Tab', 'Enter']) await page.keyboard.press(key);
+  await expect(page.getByRole('checkbox', { name: /Where do you live/ })).toBeChecked();
+  await expect(page.getByRole('checkbox', { name: /Answer me/ })).not.toBeChecked();
+});
+
+test('a chat that a lifted block brings back returns to open screens', async ({ member, open }) => {
+  const [ada, bo] = [await member(), await member({ displayName: 'Bo' })];
+  const moderator = await member({ moderator: true, profile: null });
+  const rule = (step) =>
+    ok(moderator.post(`/moderation/users/${bo.id}/${step}`, { reason: 'Spam' }));
+  const chat = await matchUp(ada, bo);
+  await chat.say(bo, ['Hello']);
+  const page = await open(ada, { path: chat.path });
+  await expect(bubble(page, 'Hello')).toBeVisible();
+
+  await rule('block');
+  await expect(page.getByText('This chat has ended')).toBeVisible();
+  await rule('unblock');
+  await expect(bubble(page, 'Hello')).toBeVisible();
+  await write(page, 'Welcome back');
+  await expect.poll(chat.stored).toEqual(['Hello', 'Welcome back']);
+});

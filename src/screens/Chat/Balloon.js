@@ -2,6 +2,7 @@ import { Platform, View } from 'react-native';
 import { chatStrings } from '../../common/strings/chat';
 import { makeStyles } from '../../common/theme';
 import { Text } from '../../components/basics/Text';
+import { webProps } from '../../components/browser/webProps';
 
 /**
  * A message's text in its coloured shape.
@@ -15,6 +16,7 @@ export function Balloon({ bubble: { body, mine, endsRun, status }, author, onPre
     <View
       role="article"
       aria-label={author}
+      {...(onPress && pressableByKeyboard(onPress))}
       style={[styles.balloon, look, endsRun && (mine ? styles.myTail : styles.theirTail)]}
     >
       <Text
@@ -29,6 +31,16 @@ export function Balloon({ bubble: { body, mine, endsRun, status }, author, onPre
     </View>
   );
 }
+
+/**
+ * The shape is not a button, since the text in one cannot be selected.
+ * @param {() => void} onPress
+ */
+const pressableByKeyboard = (onPress) =>
+  webProps({
+    tabIndex: 0,
+    onKeyDown: (/** @type {{ key: string }} */ { key }) => key === 'Enter' && onPress(),
+  });
 
 /**
  * A phone's screen reader skips the shape's label, so the text says who wrote it.

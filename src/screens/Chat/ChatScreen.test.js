@@ -6,6 +6,7 @@ import { network, system } from '../../../jest/fakes';
 import { createMember, matchMembers, sendGift } from '../../../jest/members';
 import { setUpServer } from '../../../jest/server';
 import { openTab, press, sees, type } from '../../../jest/user';
+import * as input from '../../components/buttons/repeatedInput';
 import { matchEnded } from '../../redux/matches/slice';
 import * as list from './MessageList';
 
@@ -45,6 +46,20 @@ test('Matches starts empty, and follows new matches and messages live', async ()
   expect(await screen.findByLabelText(/^Noor, 2 unread, Anyone home\?/)).toBeOnTheScreen();
   await read(me, match);
   expect(await screen.findByLabelText(/^Noor, Anyone home\?/)).toBeOnTheScreen();
+});
+
+test('a tap that was on its way when the chats changed places is ignored', async () => {
+  const { me, them, match } = await openMatches();
+  const other = await createMember({ displayName: 'Omar' });
+  await matchMembers(me, other);
+  await screen.findByLabelText(/^Omar,/);
+  const replaced = jest.spyOn(input, 'recordReplacement');
+  await say(them, match, 'Hello');
+  await screen.findByLabelText(/^Noor, 1 unread/);
+  expect(replaced).toHaveBeenCalledTimes(1);
+  await say(them, match, 'Still on top');
+  await screen.findByLabelText(/^Noor, 2 unread/);
+  expect(replaced).toHaveBeenCalledTimes(1);
 });
 
 test('an opener fills the send box, and the message goes from sent to read', async () => {

@@ -7,6 +7,7 @@ import { giftsStrings } from '../../common/strings/gifts';
 import { navigationStrings } from '../../common/strings/navigation';
 import { space } from '../../common/theme';
 import { Text } from '../../components/basics/Text';
+import { useReplacementGuard } from '../../components/buttons/useReplacementGuard';
 import { GiftMedallion } from '../../components/gifts/GiftMedallion';
 import { PagedList } from '../../components/lists/PagedList';
 import { Screen } from '../../components/layout/Screen';
@@ -22,6 +23,16 @@ import { NoticesButton } from './NoticesButton';
 
 /** Pages that are fetched without scrolling, so that "Your turn" is complete. */
 const EAGER_PAGES = 5;
+
+/** A chat that moves goes to the top of its group. Later pages only add to the end. */
+const WATCHED_ROWS = 20;
+
+/** @param {import('./byTurn').TurnRow[]} rows */
+const orderOf = (rows) =>
+  rows
+    .slice(0, WATCHED_ROWS)
+    .map(({ match, heading }) => `${heading?.turn} ${match.id}`)
+    .join();
 
 function useChatsByTurn() {
   const query = useGetMatchesInfiniteQuery();
@@ -50,6 +61,7 @@ function useChatsByTurn() {
 /** @param {import('../../common/routes').TabProps<'Matches'>} props */
 export function MatchesScreen({ navigation }) {
   const { source, rows, now } = useChatsByTurn();
+  useReplacementGuard(orderOf(rows));
   return (
     <Screen
       title={navigationStrings.titles.Matches}
