@@ -21,7 +21,7 @@ export async function trade(run, device, recipients) {
   let sent = 0;
   while (!run.isOver()) {
     const purchase = await deployment.receiptFor(device);
-    await device.insist((client) => client.post('/purchases', purchase));
+    await device.untilAnswered((client) => client.post('/purchases', purchase));
     acknowledged.purchases.push(device.id);
 
     if (sent < chosen.length * run.progress()) {
@@ -32,9 +32,9 @@ export async function trade(run, device, recipients) {
         charityId,
         clientId: randomUUID(),
       };
-      let gift = await device.insist((client) => client.post('/gifts', order));
+      let gift = await device.untilAnswered((client) => client.post('/gifts', order));
       const answer = (verb) =>
-        recipient.insist((client) => client.post(`/gifts/${gift.id}/${verb}`));
+        recipient.untilAnswered((client) => client.post(`/gifts/${gift.id}/${verb}`));
       if (sent % 3 === 1) gift = (await answer('accept')).match.gift;
       if (sent % 3 === 2) gift = await answer('decline');
       acknowledged.gifts.push({ id: gift.id, senderId: device.id, status: gift.status });
@@ -48,8 +48,8 @@ export async function visit({ acknowledged, isOver }, device) {
   while (!isOver()) {
     const email = `${randomUUID()}@example.com`;
     const [photo] = await Promise.all([
-      device.insist((client) => client.upload('/me/photos', SMALL_PHOTO)),
-      device.insist((client) => client.post('/auth/email', { email })),
+      device.untilAnswered((client) => client.upload('/me/photos', SMALL_PHOTO)),
+      device.untilAnswered((client) => client.post('/auth/email', { email })),
     ]);
     acknowledged.photos.push(photo.url);
     acknowledged.mails.push(email);

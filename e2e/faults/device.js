@@ -32,24 +32,26 @@ export function createDevice(member, urls, count) {
   async function showUnseenNotices() {
     let cursor = '';
     do {
-      const page = await insist((client) => client.get(`/notices?limit=100&cursor=${cursor}`));
+      const page = await untilAnswered((client) =>
+        client.get(`/notices?limit=100&cursor=${cursor}`),
+      );
       for (const notice of page.items.filter(({ seenAt }) => !seenAt)) {
         shownNotices.push(notice);
         count('notices shown');
-        await insist((client) => client.post(`/notices/${notice.id}/seen`));
+        await untilAnswered((client) => client.post(`/notices/${notice.id}/seen`));
       }
       cursor = page.nextCursor;
     } while (cursor);
   }
 
   function refresh() {
-    refreshing ??= insist((client) => client.post('/auth/refresh', { refreshToken }))
+    refreshing ??= untilAnswered((client) => client.post('/auth/refresh', { refreshToken }))
       .then((tokens) => ({ accessToken, refreshToken } = tokens))
       .finally(() => (refreshing = undefined));
     return refreshing;
   }
 
-  async function insist(ask) {
+  async function untilAnswered(ask) {
     for (;;) {
       const answer = await ask(createClient(anyUrl(), accessToken)).catch((error) => {
         if (!(error instanceof TypeError && error.cause)) throw error;
@@ -68,7 +70,7 @@ export function createDevice(member, urls, count) {
     let cursor = '';
     do {
       const path = `/matches/${matchId}/messages?limit=100&cursor=${cursor}`;
-      const { items, nextCursor } = await insist((client) => client.get(path));
+      const { items, nextCursor } = await untilAnswered((client) => client.get(path));
       items.forEach(remember);
       cursor = items.at(-1)?.seq > complete && nextCursor;
     } while (cursor);
@@ -120,7 +122,7 @@ export function createDevice(member, urls, count) {
     id: member.id,
     history,
     shownNotices,
-    insist,
+    untilAnswered,
     stayConnected,
     send,
     moveTo(url) {

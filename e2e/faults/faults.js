@@ -1,15 +1,15 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { randomInt } from './random.js';
 
-const awhile = () => sleep(1000 + randomInt('pause between faults', 2000));
+const pause = () => sleep(1000 + randomInt('pause between faults', 2000));
 
-/** Kills a server in each round, and takes one of the services away in turn. */
+/** Kills a server in each round, and stops a different service. */
 export async function causeFaults({ chats, deployment, servers, count }, kills) {
   const { postgres, redis, storage, mail } = deployment;
 
   async function restart(name, service) {
     await service.crash();
-    await awhile();
+    await pause();
     await service.start();
     count(`${name} outages`);
   }
@@ -26,14 +26,14 @@ export async function causeFaults({ chats, deployment, servers, count }, kills) 
   ];
 
   for (let round = 0; round < kills; round++) {
-    await awhile();
+    await pause();
     const server = servers[randomInt('server to kill', servers.length)];
     await server.stop('SIGKILL');
     await server.start();
     count('kills');
     // The kill left everyone on the other server, where no chat would need Redis.
     for (const { pair } of chats) pair.forEach((device, side) => device.moveTo(servers[side].url));
-    await awhile();
+    await pause();
     await outages[round % outages.length]();
   }
 }

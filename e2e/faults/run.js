@@ -56,7 +56,7 @@ async function runFaults(deployment) {
     chats.push({ matchId: match.id, pair });
   }
   const [visitor] = chats[0].pair;
-  const [charity] = (await visitor.insist((client) => client.get('/charities'))).items;
+  const [charity] = (await visitor.untilAnswered((client) => client.get('/charities'))).items;
 
   let areFaultsOver = false;
   const run = {

@@ -5,7 +5,7 @@ import { eventually } from '../serve/deployment.js';
 
 const sortedBy = (key, items) => items.toSorted((a, b) => (a[key] < b[key] ? -1 : 1));
 
-/** Holds what was acknowledged against what the database has and what each device shows. */
+/** Compares what was acknowledged with what the database has and what each device shows. */
 export async function checkOutcome({ acknowledged, chats, deployment, servers }) {
   const db = new pg.Client(deployment.postgres.url);
   await db.connect();
@@ -25,14 +25,14 @@ export async function checkOutcome({ acknowledged, chats, deployment, servers })
 
   for (const { matchId, pair } of chats) {
     const stored = await rows(`${MESSAGES} where match_id = $1 order by seq`, matchId);
-    for (const { id, history, insist } of pair) {
+    for (const { id, history, untilAnswered } of pair) {
       // Nothing prompts the device here: it has to have caught up by itself.
       await eventually('a device shows its whole chat', () =>
         isDeepStrictEqual(sortedBy('seq', [...history.values()]), stored),
       );
       const bought = acknowledged.purchases.filter((buyerId) => buyerId === id).length;
       const given = acknowledged.gifts.filter(({ senderId }) => senderId === id).length;
-      const { balance } = await insist((client) => client.get('/me'));
+      const { balance } = await untilAnswered((client) => client.get('/me'));
       assert.equal(balance, 30 * bought - 10 * given);
     }
   }

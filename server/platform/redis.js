@@ -51,12 +51,11 @@ export async function connectRedis(url, log) {
   const publisher = Object.assign(Object.create(commands), {
     publish: (/** @type {string} */ channel, /** @type {Buffer} */ message) =>
       commands.publish(channel, message).catch(ignore),
-    send_command: commands.call.bind(commands),
   });
 
   return {
     commands,
-    adapter: createAdapter(publisher, subscriber, { key: 'gift-dating', requestsTimeout: SECOND }),
+    adapter: createAdapter(publisher, subscriber, { key: 'gift-dating' }),
     isReady,
     /**
      * Calls back now and after each gap, once the subscriptions are in place.

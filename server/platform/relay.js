@@ -18,10 +18,10 @@ const MAX_SOCKETS = 50;
  * @param {Authenticate} authenticate
  */
 export function createRelay(io, { config, events, redis, watch }, authenticate) {
-  let endings = 0;
+  let signOutCount = 0;
   /** @param {string} room */
-  function end(room) {
-    endings++;
+  function disconnect(room) {
+    signOutCount++;
     io.local.in(room).disconnectSockets(true);
   }
 
@@ -39,10 +39,10 @@ export function createRelay(io, { config, events, redis, watch }, authenticate) 
   });
   // Other processes hear of it from the database, so this holds while Redis is unavailable too.
   events.on('signedOut', ({ userId, sessionId }) =>
-    end(sessionId ? sessionRoom(sessionId) : userRoom(userId)),
+    disconnect(sessionId ? sessionRoom(sessionId) : userRoom(userId)),
   );
   watch?.signals
-    .on('session_ended', (sessionId) => end(sessionRoom(sessionId)))
+    .on('session_ended', (sessionId) => disconnect(sessionRoom(sessionId)))
     .on('member_changed', (userId) => io.local.to(userRoom(userId)).emit(EVENTS_MISSED))
     .on('reconnected', async () => {
       // A commit whose answer was lost with the connection was never announced.
@@ -55,15 +55,15 @@ export function createRelay(io, { config, events, redis, watch }, authenticate) 
   return {
     /**
      * Checks a handshake, and again if a session ended meanwhile: the socket was in no room yet,
-     * so the ending would have passed it by.
+     * so it would not have been disconnected.
      * @param {Socket} socket
      */
     async admit(socket) {
       requireCurrentApp(config, socket.handshake.auth.appVersion);
       for (;;) {
-        const endingsBefore = endings;
+        const signOutsBefore = signOutCount;
         const member = await authenticate(socket.handshake.auth.token);
-        if (endings !== endingsBefore) continue;
+        if (signOutCount !== signOutsBefore) continue;
         if ((io.sockets.adapter.rooms.get(userRoom(member.id))?.size ?? 0) >= MAX_SOCKETS) {
           const message = `The limit is ${MAX_SOCKETS} open connections. Close the app somewhere.`;
           throw new Refusal('rate_limited', { message });

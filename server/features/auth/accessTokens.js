@@ -1,7 +1,7 @@
 import { SignJWT, jwtVerify } from 'jose';
 import { LRUCache } from 'lru-cache';
 import { MINUTE, after, before } from '../../platform/clock.js';
-import { PREPARED } from '../../platform/database/prepared.js';
+import { PREPARED, builtOnce } from '../../platform/database/prepared.js';
 import { Refusal } from '../../platform/errors.js';
 import { assertNotSuspended } from '../appeals/refusal.js';
 import { assertActive } from './accounts.js';
@@ -49,6 +49,16 @@ async function readClaims({ keys, realNow }, token) {
   return claims;
 }
 
+const findHolder = builtOnce((db) =>
+  db
+    .selectFrom('users')
+    .innerJoin('sessions', 'sessions.userId', 'users.id')
+    .select(['role', 'status', 'suspendedUntil', 'lastActiveAt', 'expiresAt'])
+    .where('users.id', '=', 'the member')
+    .where('sessions.id', '=', 'the session')
+    .modifyEnd(PREPARED),
+);
+
 /**
  * The member behind a token. The database is asked every time, so that a sign-out, block or
  * deletion takes effect at once on every server.
@@ -60,14 +70,7 @@ export async function authenticate({ db, keys, now, realNow }, token) {
   if (typeof token !== 'string') throw new Refusal('unauthorized');
   const { sub: id, sid, exp } = await readClaims({ keys, realNow }, token);
 
-  const user = await db
-    .selectFrom('users')
-    .innerJoin('sessions', 'sessions.userId', 'users.id')
-    .select(['role', 'status', 'suspendedUntil', 'lastActiveAt', 'expiresAt'])
-    .where('users.id', '=', id)
-    .where('sessions.id', '=', sid)
-    .modifyEnd(PREPARED)
-    .executeTakeFirst();
+  const [user] = await findHolder(db, id, sid);
   if (!user) throw new Refusal('unauthorized');
   assertActive(user.status);
   assertNotSuspended({ now }, user);

@@ -2,6 +2,8 @@ import { createHash } from 'node:crypto';
 import { sql } from 'kysely';
 import pg from 'pg';
 
+/** @import { Database } from './tables.js' */
+
 const MARK = '/* prepared */';
 
 /**
@@ -19,6 +21,20 @@ export const anyOfIds = (ids) =>
   /** @type {import('kysely').RawBuilder<string>} */ (
     sql`any(array(select unnest(${ids}::uuid[])))`
   );
+
+/**
+ * For a query on every request, which takes longer to build than to send. It is built once, with
+ * any values, and the function that this gives sends it with others, in the same order.
+ * @template Row
+ * @param {(db: Database) => import('kysely').Compilable<Row>} build
+ * @returns {(db: Database, ...parameters: unknown[]) => Promise<Row[]>}
+ */
+export function builtOnce(build) {
+  /** @type {import('kysely').CompiledQuery<Row> | undefined} */
+  let compiled;
+  return async (db, ...parameters) =>
+    (await db.executeQuery({ ...(compiled ??= build(db).compile()), parameters })).rows;
+}
 
 /** Kysely cannot name a statement, which is how pg is asked to prepare it. */
 export class PreparingClient extends pg.Client {

@@ -22,8 +22,8 @@ const NEEDS_REDIS =
   'Another server process is using this database. Several need `serve`, each with REDIS_URL.';
 
 /**
- * A connection that a server holds for its whole life. On it the server hears what other processes
- * did, and holds a lock that only servers with Redis share: without Redis, a second one would
+ * A connection that stays open while a server runs. It receives notifications from other processes,
+ * and holds a lock that only servers with Redis share: without Redis, a second one would
  * deliver events to its own members alone.
  * @param {string} url
  * @param {{ isShared: boolean, log: Logger }} options
