@@ -29,6 +29,7 @@ const SCREENS = {
   '/settings/blocked': 'You haven’t blocked anyone',
   '/settings/past-connections': /^(No past connections|Report Cy)$/,
   '/moderation': 'No verifications waiting',
+  '/moderation/members/STRANGER': 'Suspend',
 };
 
 const landmark = (page, name) =>

@@ -1,5 +1,5 @@
 import { clip } from '../server/testing/videos.js';
-import { expect, expectAccessible, ok, test } from './fixtures.js';
+import { expect, expectAccessible, ok, signIn, test } from './fixtures.js';
 import { emptyQueues } from './queues.js';
 
 test.beforeEach(emptyQueues);
@@ -59,6 +59,7 @@ test('keys alone work through every queue, and a held key decides one item', asy
   await expect(page.getByText('Give a reason.')).toBeVisible();
   await keyboard.type('A bare wall for 20 seconds');
   await keyboard.press('Enter');
+  await page.getByRole('button', { name: 'Take back what I skipped' }).press('Enter');
   await expect(heading(page, 'Ben')).toBeVisible();
 
   await page.getByRole('button', { name: 'Approve' }).focus();
@@ -99,4 +100,156 @@ test('blocking an account signs out its open app at once', async ({ member, open
 
   await expect(phone.getByText(/blocked by a moderator/)).toBeVisible();
   await expect(page.getByText('No videos waiting')).toBeVisible();
+});
+
+test('two taps or keys decide one item, and a tap on a reason does not reach the next', async ({
+  member,
+  open,
+}) => {
+  const members = await withVideos(member, ['Ada', 'Ben', 'Cy', 'Dee']);
+  const page = await open(await member({ moderator: true, profile: null }), { realTiming: true });
+  await page.getByRole('tab', { name: 'Videos 4' }).click();
+
+  /** Sends both taps at once, each dated, so that a busy machine cannot widen the gap. */
+  const session = await page.context().newCDPSession(page);
+  let clock = Date.now() / 1000;
+  async function twice(gapMs, method, events) {
+    clock = Math.max(clock, Date.now() / 1000) + 1;
+    for (const timestamp of [clock, clock + gapMs / 1000]) {
+      for (const event of events) await session.send(method, { ...event, timestamp });
+    }
+  }
+  async function doubleTap(target, gapMs) {
+    await target.click({ trial: true });
+    const { x, y, width, height } = await target.boundingBox();
+    const at = { x: x + width * 0.75, y: y + height / 2, button: 'left', clickCount: 1 };
+    const events = ['mousePressed', 'mouseReleased'].map((type) => ({ ...at, type }));
+    await twice(gapMs, 'Input.dispatchMouseEvent', events);
+  }
+
+  await expect(heading(page, 'Ada')).toBeVisible();
+  await doubleTap(page.getByRole('button', { name: 'Approve' }), 400);
+  await expect(heading(page, 'Ben')).toBeVisible();
+  await twice(250, 'Input.dispatchKeyEvent', [
+    { type: 'keyDown', key: 'a' },
+    { type: 'keyUp', key: 'a' },
+  ]);
+  await expect(heading(page, 'Cy')).toBeVisible();
+  await doubleTap(page.getByRole('button', { name: 'Reject' }), 120);
+  await page.getByRole('textbox', { name: 'Another reason' }).fill('Blank');
+  await doubleTap(page.getByRole('dialog').getByRole('button', { name: 'Reject' }), 400);
+
+  await expect(page.getByRole('tab', { name: 'Videos 1' })).toBeVisible();
+  await expect(heading(page, 'Dee')).toBeVisible();
+  const statuses = await Promise.all(members.map(async (each) => (await meOf(each)).video.status));
+  expect(statuses).toEqual(['approved', 'approved', 'rejected', 'in_review']);
+});
+
+test('three moderators clear 90 items, none shown to two, and a closed tab’s items return', async ({
+  demo,
+  member,
+  open,
+}) => {
+  test.slow();
+  // A refused birth date is the cheapest item to make.
+  for (let count = 0; count < 90; count += 1) {
+    const child = await member({ profile: null });
+    await child.post('/me/age-check', { birthDate: `${new Date().getFullYear() - 15}-01-01` });
+  }
+  const dealt = new Map();
+  async function openDesk() {
+    const page = await open(await member({ moderator: true, profile: null }), DESKTOP);
+    const ids = new Set();
+    dealt.set(page, ids);
+    page.on('response', async (response) => {
+      if (!response.url().endsWith('/flags/claim')) return;
+      const { items = [] } = await response.json().catch(() => ({}));
+      for (const { id } of items) ids.add(id);
+    });
+    await page.getByRole('tab', { name: /^Flags/ }).click();
+    await expect(page.getByRole('button', { name: 'Keep it all' })).toBeVisible();
+    return page;
+  }
+  async function clear(page) {
+    const [keep, done] = [
+      page.getByRole('button', { name: 'Keep it all' }),
+      page.getByText(/Nothing here for you|No flags waiting/),
+    ];
+    for (;;) {
+      await expect(keep.or(done)).toBeVisible();
+      if (await done.isVisible()) return;
+      await page.keyboard.press('d');
+    }
+  }
+
+  const closed = await openDesk();
+  await expect.poll(() => dealt.get(closed).size).toBe(5);
+  await closed.close();
+  const team = [await openDesk(), await openDesk(), await openDesk()];
+  await Promise.all(team.map(clear));
+  const all = () => [...dealt.values()].flatMap((ids) => [...ids]);
+  expect([all().length, new Set(all()).size]).toEqual([90, 90]);
+
+  const [last] = team;
+  for (const page of team.slice(1)) await page.close();
+  await expect(last.getByRole('tab', { name: 'Flags 5' })).toBeVisible({ timeout: 20_000 });
+  await ok(demo.api.post('/demo/clock', { advanceSeconds: 5 * 60 }));
+  await expect(last.getByRole('button', { name: 'Keep it all' })).toBeVisible({ timeout: 20_000 });
+  await clear(last);
+  await expect(last.getByText('No flags waiting')).toBeVisible();
+  expect([...dealt.get(closed)].every((id) => dealt.get(last).has(id))).toBe(true);
+});
+
+test('a member is warned, blocked, appeals and is restored with their chat', async ({
+  member,
+  open,
+}) => {
+  const [rex, ada] = [
+    await member({ displayName: 'Rexford' }),
+    await member({ displayName: 'Ada' }),
+  ];
+  await ok(ada.post('/swipes', { targetId: rex.id, action: 'like' }));
+  const { match } = await ok(rex.post('/swipes', { targetId: ada.id, action: 'like' }));
+  await (
+    await ada.connect()
+  ).emitWithAck('message:send', {
+    matchId: match.id,
+    clientId: 'first',
+    body: 'Coffee on Sunday?',
+  });
+  const phone = await open(rex);
+  const desk = await open(await member({ moderator: true, profile: null }), DESKTOP);
+  const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+  await desk.getByRole('tab', { name: 'Members' }).click();
+  await desk.getByLabel('Name, e-mail address or id').fill(rex.email);
+  await desk.keyboard.press('Enter');
+  await desk.getByRole('button', { name: /^Rexford/ }).click();
+  await button(desk, 'Warn').click();
+  await button(desk, 'Abuse or harassment').click();
+  await expect(phone.getByRole('heading', { name: 'A warning from our moderators' })).toBeVisible();
+  await expectAccessible(phone);
+  await button(phone, 'I understand').click();
+  await expect(phone.getByRole('tab', { name: /Matches/ })).toBeVisible();
+
+  await expectAccessible(desk);
+  await desk.keyboard.press('b');
+  await desk.keyboard.press('2');
+  await expect(phone.getByText(/Sign in to see why/)).toBeVisible();
+  await signIn(phone, rex.email);
+  await expect(phone.getByText('Fake profile')).toBeVisible();
+  await phone.getByLabel('Why is the decision wrong?').fill('Those photos are of me.');
+  await expectAccessible(phone);
+  await button(phone, 'Send appeal').click();
+  await button(phone, 'Done').click();
+
+  const second = await open(await member({ moderator: true, profile: null }), DESKTOP);
+  await second.getByRole('tab', { name: 'Appeals 1' }).click();
+  await expect(second.getByText('Those photos are of me.')).toBeVisible();
+  await expectAccessible(second);
+  await button(second, 'Lift the block').click();
+  await expect(second.getByText('No appeals waiting')).toBeVisible();
+
+  const again = await open(rex, { path: `/matches/${match.id}` });
+  await expect(again.getByText('Coffee on Sunday?').last()).toBeVisible();
 });

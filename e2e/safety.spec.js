@@ -1,4 +1,4 @@
-import { expect, expectAccessible, ok, test } from './fixtures.js';
+import { expect, expectAccessible, ok, portrait, signIn, test } from './fixtures.js';
 import { pressKey } from './steps/keyboard.js';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true }).last();
@@ -81,4 +81,36 @@ test('someone who unmatched me is reported by keyboard alone', async ({ member, 
 
   await expect(page.getByText('Thank you for telling us')).toBeVisible();
   expect(await reportsAbout(member, dee)).toMatchObject([{ reason: 'abuse' }]);
+});
+
+test('a member who edits their profile after a report is seen as they were, and stays out once blocked', async ({
+  member,
+  open,
+}) => {
+  const [ada, dee] = [
+    await member(),
+    await member({ displayName: 'Dee', bio: 'Only losers pass on me' }),
+  ];
+  const page = await open(ada, { path: `/people/${dee.id}` });
+  await button(page, 'Report or block').click();
+  await button(page, 'Report').click();
+  await page.getByRole('radio', { name: /A child is at risk/ }).click();
+  await button(page, 'Send report').click();
+  await expect(page.getByText('Thank you for telling us')).toBeVisible();
+  const { path } = await ok(dee.upload('/me/photos', await portrait()));
+  await ok(dee.patch('/me/profile', { displayName: 'Saint', bio: 'Kind', photoPaths: [path] }));
+
+  const desk = await open(await member({ moderator: true, profile: null }));
+  await desk.getByRole('tab', { name: /^Reports/ }).click();
+  await expect(desk.getByRole('heading', { name: /^Saint/ })).toBeVisible();
+  await expect(desk.getByText('Only losers pass on me')).toBeVisible();
+  const asFiled = desk.locator(`img[src*="${dee.profile.photoPaths[0]}"]`);
+  await expect.poll(() => asFiled.evaluate(({ naturalWidth }) => naturalWidth)).toBeGreaterThan(0);
+  await button(desk, 'Block account').click();
+  await button(desk, 'Danger to a child').click();
+  await expect.poll(async () => (await dee.get('/me')).status).toBe(403);
+
+  const back = await open();
+  await signIn(back, dee.email.replace('@', '+again@'));
+  await expect(back.getByText('Your account is blocked')).toBeVisible();
 });

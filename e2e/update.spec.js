@@ -83,6 +83,7 @@ for (const [what, pick] of [
       '/me/video',
       '/me/verification',
       '/settings',
+      '/settings/past-connections',
       '/notices',
     ]) {
       await expectShown(page, path);
@@ -91,7 +92,14 @@ for (const [what, pick] of [
     const desk = await open();
     await answerWithUnknown(desk, values);
     await signInAs(desk, 'Moderator');
-    await expectShown(desk, '/moderation', [/^Videos/, /^Reports/, /^Overview/]);
+    await expectShown(desk, '/moderation', [
+      /^Videos/,
+      /^Reports/,
+      /^Flags/,
+      /^Appeals/,
+      /^Overview/,
+    ]);
+    await expectShown(desk, `/moderation/members/${userId}`);
     await Promise.all([page, desk].map((each) => each.unrouteAll({ behavior: 'ignoreErrors' })));
   });
 }

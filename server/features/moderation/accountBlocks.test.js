@@ -206,6 +206,14 @@ test('a blocked member reads why and appeals once, and another moderator brings 
   );
   assert.equal((await ok(partner.get(`/matches/${match.id}/messages`))).items[0].body, 'Hello');
   assert.match(await mailTo(him), /use your account again/);
+  const news = (await noticesOf(back)).filter(({ kind }) => ['removal', 'restored'].includes(kind));
+  assert.deepEqual(
+    news.map(({ kind, isCurrent }) => [kind, isCurrent]),
+    [
+      ['restored', true],
+      ['removal', false],
+    ],
+  );
   await ok(colleague.delete('/me'));
 });
 

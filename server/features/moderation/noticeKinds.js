@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { Type } from 'typebox';
 import { RESTRICTED_PARTS, moderationWords } from '../../../src/common/rules/index.js';
 import { OneOf, Time } from '../../platform/http/schemas.js';
@@ -6,6 +7,16 @@ import { noticeKind } from '../notices/noticeKind.js';
 const Parts = Type.Array(OneOf(RESTRICTED_PARTS));
 const OPEN_APP = 'Open the app to read it.';
 const path = () => '/notices';
+
+/** A member whose account is back must not be greeted with the news that it is blocked. */
+const isStillInForce = () => sql`(
+  select case details -> 'parts' ->> 0
+    when 'account' then status = 'blocked' or suspended_until is not null
+    when 'discover' then restricted_at is not null
+    else true
+  end
+  from users where id = notices.user_id
+)`;
 
 export const MODERATION_NOTICES = {
   warning: noticeKind({
@@ -22,6 +33,7 @@ export const MODERATION_NOTICES = {
     body: OPEN_APP,
     details: { parts: Parts, reason: Type.String(), until: Type.Optional(Time) },
     mailText: moderationWords.removal,
+    isCurrent: isStillInForce,
     path,
   }),
   restored: noticeKind({

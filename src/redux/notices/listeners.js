@@ -75,8 +75,10 @@ function announce(listen) {
         return void dispatch(noticesCounted(news.map(({ id }) => id)));
       }
       const notice = news[news.length - 1];
-      // A mutual like that arrives live has a screen of its own.
-      const isTold = notice.kind === 'match' && selectNewMatch(getState(), notice.matchId);
+      // A warning, and a mutual like that arrives live, have screens of their own.
+      const isTold =
+        notice.kind === 'warning' ||
+        (notice.kind === 'match' && selectNewMatch(getState(), notice.matchId));
       if (!isTold && !selectIsPinned(getState(), notice))
         dispatch(toastShown(describeNotice(notice).text));
       dispatch(noticesShown([notice.id]));

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { COMMUNITY_RULES, COMMUNITY_RULE_IDS } from '../../common/rules';
 import { moderationStrings } from '../../common/strings/moderation';
 import { safetyStrings } from '../../common/strings/safety';
@@ -42,7 +43,12 @@ export function CaseReview({ item, choices, onChange, takesKeys }) {
 
   const findings = (
     <>
-      <Text variant="bodyStrong">{moderationStrings.caseSummary(reportCount, flags.length)}</Text>
+      <View>
+        <Text variant="bodyStrong">{moderationStrings.caseSummary(reportCount, flags.length)}</Text>
+        <Text variant="small" color="textMuted">
+          {moderationStrings.theyWillRead(COMMUNITY_RULES[choices.rule])}
+        </Text>
+      </View>
       {flags.map((flag) => (
         <FlagLine key={flag.id} flag={flag} onOpenMember={openMember} />
       ))}
@@ -97,9 +103,6 @@ export function CaseReview({ item, choices, onChange, takesKeys }) {
             />
           ))}
         </ChipRow>
-        <Text variant="small" color="textMuted">
-          {moderationStrings.theyWillRead(COMMUNITY_RULES[choices.rule])}
-        </Text>
       </Section>
     </>
   );

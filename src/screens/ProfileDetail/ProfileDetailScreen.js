@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonStrings } from '../../common/strings/common';
 import { profileDetailStrings as strings } from '../../common/strings/discover';
+import { safetyStrings } from '../../common/strings/safety';
 import { radius, space } from '../../common/theme';
+import { Button } from '../../components/buttons/Button';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { Skeleton } from '../../components/feedback/Skeleton';
@@ -36,7 +38,13 @@ export function ProfileDetailScreen({ navigation, route }) {
           title={title}
           message={message}
           action={{ label: action, onPress: navigation.goBack }}
-        />
+        >
+          <Button
+            variant="quiet"
+            label={safetyStrings.report}
+            onPress={() => navigation.replace('Report', { userId, displayName: card?.displayName })}
+          />
+        </EmptyState>
       </Screen>
     );
   }

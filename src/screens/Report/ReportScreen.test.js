@@ -120,3 +120,16 @@ test('a report that begins from a message points at it, and at others that are t
   const [{ evidence }] = await reportsAbout(dee);
   expect(evidence.messages.map(({ pointedAt }) => Boolean(pointedAt))).toEqual([true, false, true]);
 });
+
+test('someone whose card I was looking at when they blocked me can be reported', async () => {
+  const [me, dee] = [await createMember(), await createMember({ displayName: 'Dee' })];
+  await launchApp({ as: me });
+  const open = await screen.findByRole('button', { name: /Dee.*profile|profile.*Dee/i });
+  await dee.call('POST', '/blocks', { targetId: me.id });
+  fireEvent.press(open);
+  await press('Report');
+  await press(/^Fake/, 'radio');
+  await press('Send report');
+  await screen.findByText('Thank you for telling us');
+  expect(await reportsAbout(dee)).toMatchObject([{ reason: 'fake' }]);
+});
