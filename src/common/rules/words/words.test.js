@@ -32,6 +32,7 @@ test.each([
   'Marathons in 2019 2020 2021 and 2023',
   'No crypto bros, please.',
   'Kike, from Valencia',
+  'Butch dyke with a van, and I will help you move',
   'You lucky bastard, front row seats!',
   'You look drop dead gorgeous',
   'I work with refugees and trans people.',
