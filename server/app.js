@@ -6,6 +6,7 @@ import { impactPageRoutes } from './features/impact/pages/routes.js';
 import { JOBS, ROUTES } from './features/index.js';
 import { unsubscribeRoutes } from './features/mail/unsubscribe.js';
 import { noticeJobs } from './features/notices/jobs.js';
+import { blockOldAliases } from './features/moderation/blockOldAliases.js';
 import { encryptOldPositions } from './features/places/encryptOldPositions.js';
 import { importCities } from './features/places/importCities.js';
 import { recordRequestOutcomes } from './features/requests/hooks.js';
@@ -46,6 +47,7 @@ export async function buildApp(parts) {
   const context = createContext(parts);
   await hashMissingMailboxes(context);
   await encryptOldPositions(context);
+  await blockOldAliases(context);
   const identify = (/** @type {unknown} */ token) => authenticate(context.scope(), token);
   const http = await createHttpServer(context);
   const realtime = createRealtime(http.server, context, identify);

@@ -4,10 +4,11 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { RELEASES, resume, startReleaseServer } from '../../testing/releases/index.js';
 import { reviewing } from '../../testing/reviews.js';
-import { ok } from '../../testing/server.js';
+import { ok, refused } from '../../testing/server.js';
 
 const read = (file) => readFileSync(join(RELEASES, '1.0.0', file), 'utf8');
-const { barredEmail, refreshTokens } = JSON.parse(read('server.json'));
+const { admirerId, barredEmail, refreshTokens } = JSON.parse(read('server.json'));
+const alias = barredEmail.replace('@', '+again@');
 
 /** A chat of the member whom a moderator of 1.0.0 blocked, closed this long before that block. */
 const closedChat = (name, interval) => `
@@ -18,16 +19,19 @@ const closedChat = (name, interval) => `
     lateral (select created_at - interval '${interval}' as at) closing
   where action = 'account blocked';`;
 
-// The saved member deleted their account before the block. Here they had not.
+// The saved member deleted their account before the block. Here they had not, and another
+// member is their alias.
 const server = await startReleaseServer(`${read('database.sql')}
   set search_path = public;
   update users
   set status = 'blocked', deleted_at = null, email = '${barredEmail}', auth_subject = 'email:${barredEmail}'
   where id in (select user_id from decisions where action = 'account blocked');
+  update users set email = '${alias}', auth_subject = 'email:${alias}'
+  where id = '${admirerId}';
   ${closedChat('Ada', '0')}
   ${closedChat('Ben', '1 day')}`);
 
-test('lifting a block of 1.0.0 brings back the chat that it closed, and no earlier unmatch', async () => {
+test('a block of 1.0.0 takes the aliases too; lifting it brings back them and the chat that it closed', async () => {
   const [ada, ben] = [
     await resume(server, refreshTokens.ada),
     await resume(server, refreshTokens.ben),
@@ -35,12 +39,14 @@ test('lifting a block of 1.0.0 brings back the chat that it closed, and no earli
   const blocked = await server.db
     .selectFrom('users')
     .select('id')
-    .where('status', '=', 'blocked')
+    .where('email', '=', barredEmail)
     .executeTakeFirstOrThrow();
   const hasChat = async (member) =>
     (await ok(member.get('/matches'))).items.some(({ profile }) => profile.userId === blocked.id);
   assert.equal(await hasChat(ada), false);
+  await refused(ben.get(`/profiles/${admirerId}`), 404, 'not_found');
 
   await ok((await reviewing(server)).act('unblock', blocked));
   assert.deepEqual([await hasChat(ada), await hasChat(ben)], [true, false]);
+  await ok(ben.get(`/profiles/${admirerId}`));
 });
