@@ -91,7 +91,7 @@ export const test = base.extend({
       if (profile === null) return client;
 
       const { path } = await ok(client.upload('/me/photos', await portrait()));
-      const details = { ...PLAIN_PROFILE, photoPaths: [path] };
+      const details = { ...PLAIN_PROFILE, photoPaths: [path], consent: true };
       client.profile = await ok(client.put('/me/profile', { ...details, ...town, ...fields }));
       return client;
     });

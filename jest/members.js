@@ -50,6 +50,7 @@ export async function createMember({ email, moderator, credits, ...fields } = {}
   const profile = await account.call('PUT', '/me/profile', {
     ...PLAIN_PROFILE,
     photoPaths: [path],
+    consent: true,
     ...here(),
     ...fields,
   });

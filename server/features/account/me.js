@@ -12,10 +12,10 @@ import { findOwnVideo } from '../videos/videos.js';
  * @returns {Promise<Me>}
  */
 export async function loadMe(scope, userId) {
-  const [{ balance, ...user }, profile, video, request, warning] = await Promise.all([
+  const [{ balance, consentedAt, ...user }, profile, video, request, warning] = await Promise.all([
     scope.db
       .selectFrom('users')
-      .select(['id', 'role', 'email', 'balance'])
+      .select(['id', 'role', 'email', 'balance', 'consentedAt'])
       .where('id', '=', userId)
       .executeTakeFirstOrThrow(),
     findProfile(scope, userId),
@@ -27,6 +27,7 @@ export async function loadMe(scope, userId) {
     user,
     balance,
     profile: profile ? toOwnProfile(scope, profile) : null,
+    needsConsent: Boolean(profile) && !consentedAt,
     video,
     warning,
     verification: { status: profile?.verification ?? 'none', reason: request?.reason ?? null },

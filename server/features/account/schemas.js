@@ -11,6 +11,7 @@ export const Me = Type.Object({
   user: Type.Object({ ...User.properties, email: Nullable(Type.String()) }),
   profile: Nullable(OwnProfile),
   balance: Type.Integer(),
+  needsConsent: Type.Boolean({ description: 'My profile was saved without `consent`' }),
   video: Nullable(OwnVideo),
   warning: Nullable(Warning, 'One that I have yet to acknowledge'),
   verification: Type.Object({

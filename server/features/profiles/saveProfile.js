@@ -21,18 +21,10 @@ const NEW_PROFILE = { ...DEFAULT_FILTERS, bio: '' };
  * @param {string} userId
  * @param {WholeProfile} profile
  */
-export async function putProfile(tx, userId, { consent, createOnly, ...fields }) {
+export async function putProfile(tx, userId, { createOnly, ...fields }) {
   await lockActiveUser(tx, userId);
   const current = await findProfile(tx, userId);
   if (current && createOnly) throw new Refusal('profile_exists');
-  if (consent !== undefined) {
-    assertValid({ consent: PROFILE_CHECKS.consent(consent) });
-    await tx.db
-      .updateTable('users')
-      .set({ consentedAt: tx.now })
-      .where('id', '=', userId)
-      .execute();
-  }
   return save(tx, userId, current, fields);
 }
 
@@ -53,7 +45,8 @@ export async function changeProfile(tx, userId, changes) {
  * @param {ProfileChanges} changes every required field, if there is no profile yet
  * @returns {Promise<OwnProfile>}
  */
-async function save(tx, userId, current, changes) {
+async function save(tx, userId, current, { consent, ...changes }) {
+  if (consent !== undefined) await recordConsent(tx, userId, consent);
   const details = cleanDetails(changes, current);
   await checkDetails(tx, details, { ...NEW_PROFILE, ...current });
   const place = await relocate(tx, current, changes);
@@ -74,4 +67,14 @@ async function save(tx, userId, current, changes) {
   tx.notify(userId, 'me:changed', {});
   if (place) tx.announce('placed', { userId, lat: saved.lat, lng: saved.lng });
   return toOwnProfile(tx, saved);
+}
+
+/**
+ * @param {Tx} tx
+ * @param {string} userId
+ * @param {boolean} consent
+ */
+async function recordConsent(tx, userId, consent) {
+  assertValid({ consent: PROFILE_CHECKS.consent(consent) });
+  await tx.db.updateTable('users').set({ consentedAt: tx.now }).where('id', '=', userId).execute();
 }

@@ -184,6 +184,16 @@ test('consent is recorded when it is given, and its refusal makes no profile', a
   assert.ok((await problems((await server.signIn()).put('/me/profile', refusing))).consent);
 });
 
+test('a profile saved without consent needs it until it is given', async () => {
+  const needsConsent = async (member) => (await ok(member.get('/me'))).needsConsent;
+  assert.equal(await needsConsent(await server.signIn()), false);
+  const member = await server.member();
+  assert.ok((await problems(edit(member, { consent: false }))).consent);
+  assert.equal(await needsConsent(member), true);
+  await ok(edit(member, { consent: true }));
+  assert.equal(await needsConsent(member), false);
+});
+
 test('a birth date under 18 flags the account, however it is given', async () => {
   const flagsOf = ({ id }) =>
     server.db.selectFrom('flags').select('kind').where('userId', '=', id).execute();

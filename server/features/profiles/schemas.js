@@ -95,7 +95,13 @@ const editable = {
 };
 
 export const ProfileChanges = Type.Partial(
-  Type.Object({ ...editable, cityId: Type.String({ pattern: '^\\d{1,9}$' }) }),
+  Type.Object({
+    ...editable,
+    cityId: Type.String({ pattern: '^\\d{1,9}$' }),
+    consent: Type.Boolean({
+      description: 'They agree to the use of whom they seek and of their causes',
+    }),
+  }),
   { description: 'A place is `lat` and `lng`, the `cityId` of a search result, or a `city` name' },
 );
 
@@ -109,9 +115,6 @@ export const WholeProfile = Type.Object({
     'photoPaths',
     'causeIds',
   ]).properties,
-  consent: Type.Optional(
-    Type.Boolean({ description: 'They agree to the use of whom they seek and of their causes' }),
-  ),
   createOnly: Type.Optional(
     Type.Boolean({ description: 'Refuses with `profile_exists` in place of replacing one' }),
   ),

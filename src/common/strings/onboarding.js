@@ -19,8 +19,17 @@ export const onboardingStrings = {
     place: { title: 'Where are you?', lead: 'So that we can introduce you to people nearby.' },
   },
   consent: {
-    why: 'We use whom you’d like to meet, and your causes, to introduce you to people. These can reveal your sexual orientation and beliefs, and other members see your causes. To withdraw, delete your account in Settings.',
+    why: 'To introduce you to people, we use your causes and the genders you’d like to meet. These can reveal your sexual orientation and beliefs, and other members see your causes. To withdraw, delete your account in Settings.',
     agree: 'I agree to this use of my answers',
+    later: {
+      banner: 'Please confirm how we may use your answers.',
+      open: 'Review',
+      dialog: {
+        title: 'May we use your answers?',
+        confirmLabel: 'I agree',
+        cancelLabel: 'Not now',
+      },
+    },
   },
   ideasTitle: 'Stuck? Start with one of these',
   ideas: ['A perfect Sunday is', 'I give my time to', 'I’m hoping to meet', 'Ask me about'],

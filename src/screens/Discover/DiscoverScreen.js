@@ -10,7 +10,8 @@ import { VideoPlayer } from '../../components/media/VideoPlayer';
 import { deckApi } from '../../redux/discover/deckApi';
 import { selectCard } from '../../redux/discover/deckSlice';
 import { useAppSelector } from '../../redux/hooks';
-import { selectBalance, selectProfile } from '../../redux/me/slice';
+import { selectBalance, selectMe, selectProfile } from '../../redux/me/slice';
+import { ConsentBanner } from './ConsentBanner';
 import { Deck } from './Deck';
 import { FilterSheet } from './FilterSheet';
 import { NoCards } from './NoCards';
@@ -24,6 +25,8 @@ export function DiscoverScreen({ navigation }) {
   const profile = useAppSelector(selectProfile);
   const { height } = useWindowDimensions();
   const balance = useAppSelector(selectBalance);
+  const needsConsent = useAppSelector((state) => selectMe(state)?.needsConsent === true);
+  const [askingConsent, setAskingConsent] = useState(false);
   const [filtering, setFiltering] = useState(false);
   const [playingId, setPlayingId] = useState('');
   // Read from the deck, so that the video closes if its member goes.
@@ -47,9 +50,10 @@ export function DiscoverScreen({ navigation }) {
       padded={false}
     >
       {profile.paused && <PausedBanner />}
+      {needsConsent && <ConsentBanner asking={askingConsent} onAskingChange={setAskingConsent} />}
       <Deck
         viewerCauseIds={profile.causeIds}
-        covered={filtering || Boolean(playing?.videoUrl)}
+        covered={filtering || (needsConsent && askingConsent) || Boolean(playing?.videoUrl)}
         onPlay={setPlayingId}
         whenEmpty={<NoCards filters={profile} onChangeFilters={openFilters} />}
       />

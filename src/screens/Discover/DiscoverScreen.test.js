@@ -95,6 +95,19 @@ describe('the deck', () => {
     expect(screen.queryByText('It’s a match')).toBeNull();
   });
 
+  test('a member with no recorded consent is asked until they agree', async () => {
+    const me = await createMember({ consent: undefined });
+    await launchApp({ as: me });
+    await press('Review');
+    await press('Not now');
+    expect((await me.call('GET', '/me')).needsConsent).toBe(true);
+
+    await press('Review');
+    await press('I agree');
+    await waitFor(() => expect(screen.queryByText(/how we may use your answers/)).toBeNull());
+    expect((await me.call('GET', '/me')).needsConsent).toBe(false);
+  });
+
   test('a paused member is told so, and can resume', async () => {
     const me = await createMember();
     await me.call('PATCH', '/me/profile', { paused: true });

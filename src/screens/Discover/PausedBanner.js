@@ -1,18 +1,12 @@
-import { View } from 'react-native';
 import { discoverStrings } from '../../common/strings/discover';
-import { makeStyles } from '../../common/theme';
-import { Button } from '../../components/buttons/Button';
-import { Icon } from '../../components/basics/Icon';
-import { Text } from '../../components/basics/Text';
+import { RowBanner } from '../../components/feedback/RowBanner';
 import { useAppDispatch } from '../../redux/hooks';
 import { useUpdateProfileMutation } from '../../redux/profile/profileApi';
 import { errorShown } from '../../redux/toasts/slice';
 
 const strings = discoverStrings.paused;
 
-/** One row high, because the cards need the rest. */
 export function PausedBanner() {
-  const styles = useStyles();
   const dispatch = useAppDispatch();
   const [save, { isLoading }] = useUpdateProfileMutation();
 
@@ -22,26 +16,10 @@ export function PausedBanner() {
   }
 
   return (
-    <View style={styles.banner}>
-      <Icon name="pause-circle-outline" size={20} />
-      <Text variant="small" style={styles.words}>
-        {strings.banner}
-      </Text>
-      <Button variant="quiet" compact label={strings.resume} busy={isLoading} onPress={resume} />
-    </View>
+    <RowBanner
+      icon="pause-circle-outline"
+      message={strings.banner}
+      action={{ label: strings.resume, busy: isLoading, onPress: resume }}
+    />
   );
 }
-
-const useStyles = makeStyles(({ colors, radius, space }) => ({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    marginHorizontal: space.lg,
-    marginVertical: space.xs,
-    paddingStart: space.md,
-    borderRadius: radius.md,
-    backgroundColor: colors.surfaceMuted,
-  },
-  words: { flex: 1, paddingVertical: space.xs },
-}));
