@@ -4,7 +4,7 @@ import { openPush } from './push.js';
 
 /** @import { Store, StoreReport } from '../storeTypes.js' */
 
-export const PURCHASED = 1;
+const PURCHASED = 1;
 export const ONE_TIME_PRODUCT = 2;
 export const FULL_REFUND = 1;
 /** A token becomes part of a URL's path, and one purchase must have only one spelling. */

@@ -13,7 +13,7 @@ const ODD_WORDS = [
 ];
 const ODD_NUMBERS = ['0', '-0', '-1', '0.5', '1e-320', '32768', '2147483648', '1e21', '1e999'];
 
-export const oddCharacter = fc.constantFrom(...ODD_CHARACTERS);
+const oddCharacter = fc.constantFrom(...ODD_CHARACTERS);
 const length = fc.constantFrom(2, 31, 100, 141, 200, 501, 1001, 3000, 9000, 70_000);
 const asJson = (arbitrary) => arbitrary.map((value) => JSON.stringify(value));
 const repeated = (text, size) => text.repeat(Math.ceil(size / text.length)).slice(0, size);

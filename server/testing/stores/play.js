@@ -5,8 +5,8 @@ import { playStore } from '../../adapters/play/index.js';
 import { DAY } from '../../platform/clock.js';
 import { pageOf, startLoopback } from '../loopback.js';
 
-export const PACKAGE = 'example.giftdating';
-export const SENDER = { audience: 'https://api.example/google', email: 'push@project.example' };
+const PACKAGE = 'example.giftdating';
+const SENDER = { audience: 'https://api.example/google', email: 'push@project.example' };
 const ACCESS_TOKEN = randomUUID();
 const BASE = `/androidpublisher/v3/applications/${PACKAGE}/purchases/`;
 

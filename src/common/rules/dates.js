@@ -2,7 +2,7 @@ import { checkText } from './text.js';
 import { checkWords } from './words/index.js';
 
 export const MAX_PLACE_LENGTH = 120;
-export const MAX_DATE_DAYS_AHEAD = 365;
+const MAX_DATE_DAYS_AHEAD = 365;
 /** A chat in which both have been writing for this long suggests a date. */
 export const SUGGEST_DATE_AFTER_DAYS = 5;
 

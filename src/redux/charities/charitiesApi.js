@@ -26,7 +26,7 @@ async function wholeList(url, send, params) {
   return { data: items };
 }
 
-export const charitiesApi = api.injectEndpoints({
+const charitiesApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** @type {Query<Charity[]>} */
     getCharities: build.query({

@@ -3,7 +3,7 @@ import { api } from '../api';
 /** @import { Pose } from '../../common/rules' */
 /** @import { Mutation } from '../api' */
 
-export const videoApi = api.injectEndpoints({
+const videoApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** @type {Mutation<null>} */
     deleteVideo: build.mutation({
