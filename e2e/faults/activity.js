@@ -1,7 +1,10 @@
 // What members do during the run. Each keeps what the servers acknowledged in `acknowledged`.
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { clip } from '../../server/testing/videos.js';
 import { randomInt } from './random.js';
+
+const SLOW_CLIP = await clip({ seconds: 20, size: '1920x1080' });
 import { SMALL_PHOTO } from '../../server/testing/server.js';
 import { MAX_GIFTS_PER_DAY } from '../../src/common/rules/index.js';
 
@@ -55,4 +58,10 @@ export async function visit({ acknowledged, isOver }, device) {
     acknowledged.mails.push(email);
     await sleep(500);
   }
+}
+
+/** Uploads a video that takes some seconds to convert. */
+export async function film({ acknowledged }, device) {
+  const video = await device.untilAnswered((client) => client.upload('/me/video', SLOW_CLIP));
+  acknowledged.videos.push({ id: video.id, device });
 }

@@ -1,10 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { film } from './activity.js';
 import { randomInt } from './random.js';
 
 const pause = () => sleep(1000 + randomInt('pause between faults', 2000));
 
-/** Kills a server in each round, and stops a different service. */
-export async function causeFaults({ chats, deployment, servers, count }, kills) {
+/** Kills a server in each round while a video converts, and stops a different service. */
+export async function causeFaults(run, kills) {
+  const { chats, deployment, servers, count } = run;
   const { postgres, redis, storage, mail } = deployment;
 
   async function restart(name, service) {
@@ -26,6 +28,7 @@ export async function causeFaults({ chats, deployment, servers, count }, kills) 
   ];
 
   for (let round = 0; round < kills; round++) {
+    const uploaded = film(run, chats[round % chats.length].pair[1]);
     await pause();
     const server = servers[randomInt('server to kill', servers.length)];
     await server.stop('SIGKILL');
@@ -35,5 +38,6 @@ export async function causeFaults({ chats, deployment, servers, count }, kills) 
     for (const { pair } of chats) pair.forEach((device, side) => device.moveTo(servers[side].url));
     await pause();
     await outages[round % outages.length]();
+    await uploaded;
   }
 }

@@ -39,7 +39,7 @@ const UNLIMITED = Object.fromEntries(
 const startedAt = Date.now();
 const counts = {};
 const count = (name) => (counts[name] = (counts[name] ?? 0) + 1);
-const acknowledged = { messages: [], gifts: [], purchases: [], photos: [], mails: [] };
+const acknowledged = { messages: [], gifts: [], purchases: [], photos: [], videos: [], mails: [] };
 
 async function runFaults(deployment) {
   const start = () => deployment.startServer({ standIns: true, env: UNLIMITED });

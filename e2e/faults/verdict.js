@@ -3,6 +3,9 @@ import { isDeepStrictEqual } from 'node:util';
 import pg from 'pg';
 import { eventually } from '../serve/deployment.js';
 
+/** A conversion that failed is tried again after some minutes. */
+const CONVERSION_SECONDS = 300;
+
 const sortedBy = (key, items) => items.toSorted((a, b) => (a[key] < b[key] ? -1 : 1));
 
 /** Compares what was acknowledged with what the database has and what each device shows. */
@@ -42,6 +45,19 @@ export async function checkOutcome({ acknowledged, chats, deployment, servers })
   for (const url of acknowledged.photos) {
     const response = await fetch(servers[0].url + url);
     assert.ok(response.ok && (await response.arrayBuffer()).byteLength, 'A photo was lost');
+  }
+  const lastVideos = new Map(acknowledged.videos.map(({ id, device }) => [device, id]));
+  for (const [{ untilAnswered }, id] of lastVideos) {
+    const convertedUrl = async () => {
+      const { video } = await untilAnswered((client) => client.get('/me'));
+      assert.deepEqual([video.id, video.status], [id, 'in_review']);
+      return video.url;
+    };
+    const url = await eventually('a video is converted', convertedUrl, CONVERSION_SECONDS);
+    assert.ok(
+      (await (await fetch(servers[0].url + url)).arrayBuffer()).byteLength > 1000,
+      'A video was lost',
+    );
   }
   assert.ok(acknowledged.mails.every((email) => deployment.mail.codes.has(email)));
   for (const { child, log } of servers) {
