@@ -88,3 +88,18 @@ for (const { version, saved, server, people } of await Promise.all(
     await server.assertBooksAgree();
   });
 }
+
+test('credits from the test purchases of 1.0.0 are test credits after the upgrade', async () => {
+  const dump = readFileSync(join(RELEASES, '1.0.0/database.sql'), 'utf8');
+  const server = await startReleaseServer(
+    `${dump}; update public.store_purchases set sandbox = true where id like 'android:%'`,
+  );
+  const holders = server.db.selectFrom('users').select(['balance', 'testBalance']);
+  const credits = () => holders.where('balance', '>', 0).orderBy('balance').execute();
+  const buyer = { balance: 10, testBalance: 0 };
+  assert.deepEqual(await credits(), [buyer, { balance: 20, testBalance: 20 }]);
+  server.clock.advance(8 * DAY);
+  await server.runJobs();
+  assert.deepEqual(await credits(), [buyer, { balance: 30, testBalance: 30 }]);
+  await server.assertBooksAgree();
+});

@@ -54,9 +54,10 @@ export function charityCommands(admin) {
     .action((file, options) =>
       withContext(
         async (context) => {
-          const { added, updated, warnings } = await importCharities(context, file, options);
+          const { added, updated, unusedHeadings } = await importCharities(context, file, options);
           console.log(`Added ${added} and updated ${updated}`);
-          for (const warning of warnings) console.error(warning);
+          if (unusedHeadings.length)
+            console.error(`Columns not used: ${unusedHeadings.join(', ')}`);
         },
         { storage: true },
       ),

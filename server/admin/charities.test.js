@@ -3,7 +3,6 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { stringify } from 'csv-stringify/sync';
-import iconv from 'iconv-lite';
 import { NEEDS_POSTGRES, adminOf, runAdmin } from '../testing/admin.js';
 import { SMALL_PHOTO, ok, startServer } from '../testing/server.js';
 import { importCharities } from './charityImport.js';
@@ -69,7 +68,8 @@ test('a CSV reads the same however a spreadsheet saved it', () => {
     Buffer.from(csv(',')),
     Buffer.from(`\ufeffsep=;\r\nOur charities;;\r\n\r\n${csv(';', '\r\n')};;;\r\n`),
     Buffer.from(`\ufeff${csv('\t')}`, 'utf16le'),
-    iconv.encode(csv(',', '\r'), 'windows-1252'),
+    // Windows-1252, which is Latin-1 but for such marks as this apostrophe.
+    Buffer.from(csv(',', '\r').replace('’', '\x92'), 'latin1'),
   ]) {
     const {
       rows: [{ fields }, ...more],

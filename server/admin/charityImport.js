@@ -35,7 +35,7 @@ export async function importCharities(context, path, { update }) {
   if ((await stat(path)).size > MAX_FILE_MB * 2 ** 20) {
     throw new SetupError(`The file can be at most ${MAX_FILE_MB} MB.`);
   }
-  const { rows, mistakes, warnings } = readCharitySheet(await readFile(path));
+  const { rows, mistakes, unusedHeadings } = readCharitySheet(await readFile(path));
   if (!rows.length && !mistakes.length) throw new SetupError('The file lists no charity.');
 
   const known = await idsByName(context);
@@ -72,7 +72,7 @@ export async function importCharities(context, path, { update }) {
     }
   });
   const updated = rows.filter(({ fields }) => known.has(nameKey(fields.name))).length;
-  return { added: rows.length - updated, updated, warnings };
+  return { added: rows.length - updated, updated, unusedHeadings };
 }
 
 /** @param {Pick<Scope, 'db'>} scope */

@@ -1,8 +1,8 @@
 import { stripVTControlCharacters } from 'node:util';
 import { InvalidArgumentError } from 'commander';
 import { parse } from 'csv-parse/sync';
-import iconv from 'iconv-lite';
-import { chardet } from 'jschardet';
+import { decodeBuffer } from 'encoding-sniffer';
+import { detect } from 'jschardet';
 import { SetupError } from '../platform/errors.js';
 import { CHARITY_READERS, nameKey } from './charityInput.js';
 
@@ -33,10 +33,10 @@ const columnOf = (heading) =>
 /**
  * Reads a CSV of charities. Rows are numbered as a spreadsheet shows them.
  * @param {Buffer} file
- * @returns {{ rows: SheetRow[], mistakes: Mistake[], warnings: string[] }}
+ * @returns {{ rows: SheetRow[], mistakes: Mistake[], unusedHeadings: string[] }}
  */
 export function readCharitySheet(file) {
-  const { text, encoding } = decode(file);
+  const text = decodeBuffer(file, { defaultEncoding: String(detect(file).encoding) });
   const { records, headerAt } = findTable(stripVTControlCharacters(text));
   const header = records[headerAt];
   const columns = header.map(columnOf);
@@ -59,25 +59,8 @@ export function readCharitySheet(file) {
     mistakes.push(...problems.map((problem) => ({ row, problem })));
     if (!problems.length) rows.push({ row, logo, fields: /** @type {CharityFields} */ (fields) });
   }
-  const warnings = [];
-  const unused = header.filter((heading, index) => heading && !columns[index]);
-  if (unused.length) warnings.push(`Columns not used: ${unused.join(', ')}`);
-  if (/[^\p{ASCII}]/u.test(text) && !/^utf/i.test(encoding)) {
-    warnings.push(`The file was read as ${encoding}. If accents look wrong, save it as CSV UTF-8.`);
-  }
-  return { rows, mistakes, warnings };
-}
-
-/** @param {Buffer} file */
-function decode(file) {
-  const detected = chardet.detect(file, {
-    encodingEra: chardet.EncodingEra.MODERN_WEB,
-    maxBytes: file.length || 1,
-  });
-  const encoding = detected.encoding?.replace(/-SIG$/, '');
-  if (encoding && iconv.encodingExists(encoding))
-    return { text: iconv.decode(file, encoding), encoding };
-  throw new SetupError('That is not a CSV file. In the spreadsheet, save it as CSV UTF-8.');
+  const unusedHeadings = header.filter((heading, index) => heading && !columns[index]);
+  return { rows, mistakes, unusedHeadings };
 }
 
 /**

@@ -144,7 +144,7 @@ export async function startWorld() {
     'POST /api/gifts': async () => ({ caller: await member({ credits: 50 }) }),
     'GET /api/gifts/{id}': newGift,
     'POST /api/gifts/{id}/accept': newGift,
-    'POST /api/gifts/{id}/decline': newGift,
+    'POST /api/gifts/{id}/decline': async () => ({ ...(await newGift()), reason: 'not_a_match' }),
     'GET /api/matches/{id}/date': newDate,
     'PUT /api/matches/{id}/date': newDate,
     'POST /api/matches/{id}/date/accept': newDate,

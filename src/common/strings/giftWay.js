@@ -38,6 +38,7 @@ export const giftWayStrings = {
   toPay: (/** @type {Money} */ pledge) => `${formatMoney(pledge)} to be paid`,
   dueBy: (/** @type {string} */ day) =>
     `Due by ${formatBookDay(day)}. We’ll tell you, and show the receipt.`,
+  overdue: (/** @type {string} */ day) => `Overdue: we should have paid by ${formatBookDay(day)}.`,
   afterAnswer: 'After the month in which it’s answered',
   receipt: 'See the receipt',
   ownRevenue: 'We give from our own revenue. Purchases are not tax-deductible donations.',

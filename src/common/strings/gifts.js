@@ -46,7 +46,7 @@ export const sendGiftStrings = {
   noCharities: 'No charities are listed yet',
   noCharitiesMessage:
     'Every gift counts toward one, so gifts open once they are. You can still like people.',
-  quote: 'Reply to something they wrote (optional)',
+  quote: 'Quote something they wrote (optional)',
   note: 'Add a note (optional)',
   notePlaceholder: 'What made you stop and look?',
   /** @type {(pledge: Money | null, usesTestCredits: boolean) => string} */

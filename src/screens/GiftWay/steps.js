@@ -9,6 +9,12 @@ import { toCalendarDate } from '../../utils/format';
 
 const dayOf = (/** @type {string} */ time) => formatBookDay(toCalendarDate(new Date(time)));
 
+/** @param {string} respondedAt */
+function whenDue(respondedAt) {
+  const day = dueDayOf(monthOf(new Date(respondedAt)));
+  return day < new Date().toISOString().slice(0, 10) ? strings.overdue(day) : strings.dueBy(day);
+}
+
 /**
  * A gift's way: sent, answered and, if it has a pledge, paid.
  * @param {ListedGift} gift
@@ -41,8 +47,6 @@ export function stepsOf(gift, isMine) {
       { state: 'done', title: strings.paid(pledge), detail: formatBookDay(paidOn) },
     ];
   }
-  const detail = respondedAt
-    ? strings.dueBy(dueDayOf(monthOf(new Date(respondedAt))))
-    : strings.afterAnswer;
+  const detail = respondedAt ? whenDue(respondedAt) : strings.afterAnswer;
   return [...steps, { state: 'ahead', title: strings.toPay(pledge), detail }];
 }

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { giftsStrings } from '../../common/strings/gifts';
 import { makeStyles } from '../../common/theme';
-import { Button } from '../../components/buttons/Button';
 import { Card as Surface } from '../../components/layout/Card';
 import { CauseChips } from '../../components/people/CauseChips';
 import { GiftMedallion } from '../../components/gifts/GiftMedallion';
@@ -15,23 +14,21 @@ import { Quote } from '../../components/basics/Quote';
 import { Text } from '../../components/basics/Text';
 import { Touchable } from '../../components/buttons/Touchable';
 import { useIsShortScreen } from '../../components/layout/useIsShortScreen';
-import { selectIsOnline } from '../../redux/connection/slice';
 import { useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/me/slice';
 import { GiftCharity } from '../shared/GiftCharity';
-import { timeLeft } from './timeLeft';
+import { TimeLeft } from './TimeLeft';
 
 /** @import { Card, Gift } from '../../common/rules' */
 
 const BIO_LINES = 4;
 
 /**
- * @param {{ gift: Gift, sender: Card, accepting: boolean }
- *   & Record<'onOpen' | 'onMore' | 'onAccept' | 'onDecline', () => void>} props
+ * @param {{ gift: Gift, sender: Card, answers: import('react').ReactNode }
+ *   & Record<'onOpen' | 'onMore', () => void>} props
  */
-export function ReceivedGift({ gift, sender, accepting, onOpen, onMore, onAccept, onDecline }) {
+export function ReceivedGift({ gift, sender, answers, onOpen, onMore }) {
   const styles = useStyles();
-  const isOnline = useAppSelector(selectIsOnline);
   const name = sender.displayName;
   return (
     <Surface padded={false} style={styles.card}>
@@ -49,9 +46,7 @@ export function ReceivedGift({ gift, sender, accepting, onOpen, onMore, onAccept
           <GiftMedallion giftTypeId={gift.giftTypeId} size={56} playing />
           <View style={styles.fill}>
             <Text variant="bodyStrong">{giftsStrings.sentYou(gift.giftTypeId)}</Text>
-            <Text variant="small" color="textMuted">
-              {timeLeft(gift)}
-            </Text>
+            <TimeLeft gift={gift} />
           </View>
         </View>
         <GiftQuote quote={gift.quote} />
@@ -67,24 +62,7 @@ export function ReceivedGift({ gift, sender, accepting, onOpen, onMore, onAccept
           </View>
         )}
         <GiftCharity gift={gift} />
-        <View style={styles.row}>
-          <Button
-            variant="secondary"
-            label={giftsStrings.decline}
-            spokenLabel={giftsStrings.declineFrom(name)}
-            disabled={!isOnline || accepting}
-            onPress={onDecline}
-            style={styles.answer}
-          />
-          <Button
-            label={giftsStrings.accept}
-            spokenLabel={giftsStrings.acceptFrom(name)}
-            busy={accepting}
-            disabled={!isOnline}
-            onPress={onAccept}
-            style={styles.answer}
-          />
-        </View>
+        {answers}
       </View>
     </Surface>
   );
@@ -135,5 +113,4 @@ const useStyles = makeStyles(({ radius, space }) => ({
   body: { gap: space.md, padding: space.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   fill: { flex: 1 },
-  answer: { flex: 1, paddingHorizontal: space.sm },
 }));

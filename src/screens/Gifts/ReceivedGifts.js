@@ -3,17 +3,16 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonStrings } from '../../common/strings/common';
 import { radius, space } from '../../common/theme';
-import { Text } from '../../components/basics/Text';
 import { PagedList } from '../../components/lists/PagedList';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { useGetGiftsInfiniteQuery } from '../../redux/gifts/giftsApi';
 import { itemsOf } from '../../redux/paging';
 import { SafetyMenu } from '../shared/SafetyMenu';
 import { useAcceptGift } from '../shared/useAcceptGift';
+import { Answers } from './Answers';
+import { CompactGift } from './CompactGift';
 import { DeclineSheet } from './DeclineSheet';
-import { GiftRow } from './GiftRow';
 import { ReceivedGift } from './ReceivedGift';
-import { timeLeft } from './timeLeft';
 import { useOpenGifts } from './useOpenGifts';
 
 /** @import { Card, Gift, ListedGift } from '../../common/rules' */
@@ -37,31 +36,29 @@ export function ReceivedGifts({ empty }) {
   function renderGift(gift) {
     const sender = gift.profile;
     if (!sender) return null;
-    if (!isOpen(gift.id)) {
-      return (
-        <GiftRow gift={gift} icon="chevron-down" onPress={() => open(gift.id)}>
-          {gift.note && (
-            <Text variant="small" align="left" numberOfLines={2}>
-              {gift.note}
-            </Text>
-          )}
-          <Text variant="caption" color="textMuted">
-            {timeLeft(gift)}
-          </Text>
-        </GiftRow>
-      );
-    }
+    const isWhole = isOpen(gift.id);
+    const answers = (
+      <Answers
+        name={sender.displayName}
+        compact={!isWhole}
+        accepting={acceptingId === gift.id}
+        onAccept={() => accept(gift.id)}
+        onDecline={() => setDeclining({ gift, sender })}
+      />
+    );
     return (
       <View style={styles.item}>
-        <ReceivedGift
-          gift={gift}
-          sender={sender}
-          accepting={acceptingId === gift.id}
-          onOpen={() => navigation.navigate('ProfileDetail', { userId: sender.userId })}
-          onMore={() => setMenuFor(sender)}
-          onAccept={() => accept(gift.id)}
-          onDecline={() => setDeclining({ gift, sender })}
-        />
+        {isWhole ? (
+          <ReceivedGift
+            gift={gift}
+            sender={sender}
+            answers={answers}
+            onOpen={() => navigation.navigate('ProfileDetail', { userId: sender.userId })}
+            onMore={() => setMenuFor(sender)}
+          />
+        ) : (
+          <CompactGift gift={gift} answers={answers} onExpand={() => open(gift.id)} />
+        )}
       </View>
     );
   }

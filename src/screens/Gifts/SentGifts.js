@@ -13,7 +13,7 @@ import { PagedList } from '../../components/lists/PagedList';
 import { useGetGiftsInfiniteQuery } from '../../redux/gifts/giftsApi';
 import { formatDay } from '../../utils/format';
 import { GiftRow } from './GiftRow';
-import { timeLeft } from './timeLeft';
+import { TimeLeft } from './TimeLeft';
 
 /** @import { ListedGift } from '../../common/rules' */
 
@@ -26,7 +26,6 @@ const WORDS_INSET = space.lg + 60 + space.lg;
 /** @param {ListedGift} gift */
 function remarkOn(gift) {
   if (gift.withdrawnFor) return giftsStrings.withdrawnFor[gift.withdrawnFor];
-  if (gift.status === 'sent') return timeLeft(gift);
   if (gift.status === 'expired') return giftsStrings.refunded(gift.creditsSpent);
   return formatDay(gift.respondedAt ?? gift.createdAt);
 }
@@ -69,9 +68,13 @@ function SentGift({ gift }) {
             tone={TONES[status]}
             label={withdrawnFor ? giftsStrings.withdrawn : giftsStrings.statuses[status]}
           />
-          <Text variant="small" color="textMuted">
-            {remarkOn(gift)}
-          </Text>
+          {status === 'sent' ? (
+            <TimeLeft gift={gift} />
+          ) : (
+            <Text variant="small" color="textMuted">
+              {remarkOn(gift)}
+            </Text>
+          )}
         </View>
         {sentence && <Text variant="small">{giftsStrings.inQuotes(sentence)}</Text>}
       </GiftRow>

@@ -106,12 +106,6 @@ export function GiftForm({ person, charities, sending, quotedId }) {
         disabled={locked}
         onChange={gift.chooseCharity}
       />
-      <QuotePicker
-        person={person}
-        value={gift.quotedId}
-        disabled={locked}
-        onChange={gift.chooseQuote}
-      />
       <FormTextField
         control={form.control}
         name="note"
@@ -121,6 +115,12 @@ export function GiftForm({ person, charities, sending, quotedId }) {
         readOnly={locked}
         multiline
         style={NOTE_SIZE}
+      />
+      <QuotePicker
+        person={person}
+        value={gift.quotedId}
+        disabled={locked}
+        onChange={gift.chooseQuote}
       />
       {!locked && <NoteGuard control={form.control} />}
     </Screen>

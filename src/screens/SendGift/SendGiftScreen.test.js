@@ -54,6 +54,7 @@ test('with no pledge no money is shown, and test credits are told apart', async 
   expect(screen.queryByText(/€/, { includeHiddenElements: true })).toBeNull();
 
   await press('Back');
+  network.edits.length = 0;
   network.amendReplies('GET /api/pledge', {
     perCredit: { amount: 8, currency: 'JPY' },
     testCredits: 15,

@@ -65,7 +65,7 @@ function charityRow(totals) {
   const dueOn = totals.dueOn && formatBookDay(totals.dueOn);
   const tags = /** @type {const} */ ([
     ['overdue', overdue, `overdue since ${dueOn}`],
-    ['owed', owed, overdue.amount ? 'owed' : `due by ${dueOn}`],
+    ['owed', owed, overdue.amount ? 'owed' : `owed, next due ${dueOn}`],
     ['paid', paid, 'paid'],
   ]).filter(([, money]) => money.amount);
   return html`<li>

@@ -17,7 +17,12 @@
   --berry: light-dark(#a81e55, #f58fb4);
   --berry-soft: light-dark(#f9e2e8, #47192f);
   font:
-    100% / 1.5 system-ui,
+    100% / 1.5 -apple-system,
+    BlinkMacSystemFont,
+    'Segoe UI',
+    Roboto,
+    Helvetica,
+    Arial,
     sans-serif;
 }
 
@@ -54,7 +59,7 @@ header {
   gap: 0 1rem;
 }
 header a {
-  padding: 1rem 0;
+  padding: 0.65rem 0;
 }
 main {
   display: grid;
