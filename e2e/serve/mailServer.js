@@ -19,8 +19,8 @@ export async function startMailServer() {
       onAuth: (given, _session, done) =>
         given.password === password ? done(null, { user: 'app' }) : done(new Error('Refused')),
       async onData(stream, { envelope }, done) {
-        const { text } = await simpleParser(stream);
-        codes.set(envelope.rcptTo[0].address, /\d{6,}/.exec(text)[0]);
+        const [code] = /^\d{6,}/.exec((await simpleParser(stream)).subject) ?? [];
+        if (code) codes.set(envelope.rcptTo[0].address, code);
         done();
       },
     });
