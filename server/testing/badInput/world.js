@@ -71,7 +71,7 @@ export async function startWorld() {
   const profile = { ...PROFILE, photoPaths: editor.profile.photoPaths, caller: editor };
 
   let turn = 0;
-  const inTurn = (...choices) => choices[turn++ % choices.length];
+  const nextOf = (...choices) => choices[turn++ % choices.length];
   const newNonce = async () => (await ok(stranger.post('/auth/nonce'))).nonce;
   const idToken = (claims) => provider.sign({ sub: randomUUID(), ...claims });
   const newSession = async () => ({ refreshToken: (await server.signIn()).refreshToken });
@@ -87,7 +87,7 @@ export async function startWorld() {
     return { id: (await ok(server.gift(await member({ credits: 10 }), ada))).id };
   }
   async function newItem() {
-    const queue = inTurn('reports', 'reports', 'reports', 'reports', 'videos', 'verifications');
+    const queue = nextOf('reports', 'reports', 'reports', 'reports', 'videos', 'verifications');
     const owner = await member();
     const item = await {
       reports: () => review.report(cy, owner),
@@ -97,6 +97,7 @@ export async function startWorld() {
     return { queue, id: item.id, remove: queue === 'reports' ? { bio: true } : undefined };
   }
 
+  const newMatch = async () => ({ id: (await server.match(ada, await member())).id });
   const newDate = () => planDate(server, [ada, ben], match, 'agreed');
   const newCheckIn = async () => ({
     id: await askAboutDate(server, [ada, ben], match),
@@ -122,6 +123,25 @@ export async function startWorld() {
     'POST /api/auth/google': async () => ({
       idToken: await idToken({ iss: 'accounts.google.com', aud: 'web.example', azp: 'phone' }),
     }),
+    'POST /api/auth/apple/notifications': async () => ({
+      payload: await idToken({
+        ...{ iss: APPLE_ISSUER, aud: provider.appleSettings.clientId },
+        events: JSON.stringify({ type: 'consent-revoked', sub: randomUUID() }),
+      }),
+    }),
+    'POST /api/requests/outcome': () => ({ key: randomUUID() }),
+    'POST /api/me/email': async () => ({ caller: await server.signIn(), email: newEmail() }),
+    async 'POST /api/me/email/verify'() {
+      const [caller, email] = [await server.signIn(), newEmail()];
+      await ok(caller.post('/me/email', { email }));
+      return { caller, email, code: server.inbox.latestCode(email) };
+    },
+    'POST /api/me/age-check': () => ({ caller: newcomer, birthDate: PROFILE.birthDate }),
+    'POST /api/notices/{id}/seen': async () => ({
+      id: (await ok(ada.get('/notices'))).items[0].id,
+    }),
+    'GET /api/discover/recheck': () => ({ userIds: cy.id }),
+    'PUT /api/discover/alert': () => ({ enabled: true }),
     'DELETE /api/me': async () => ({ caller: await member() }),
     'PUT /api/me/profile': () => profile,
     'PATCH /api/me/profile': () => ({ caller: editor }),
@@ -151,8 +171,9 @@ export async function startWorld() {
     'GET /api/matches/{id}/date.ics': newDate,
     'GET /api/date-check-ins/{id}': newCheckIn,
     'PUT /api/date-check-ins/{id}': newCheckIn,
-    'DELETE /api/matches/{id}': async () => ({ id: (await server.match(ada, await member())).id }),
-    'POST /api/purchases': async () => (await inTurn(apple, play).sell(ada.id)).claim,
+    'DELETE /api/matches/{id}/date': newMatch,
+    'DELETE /api/matches/{id}': newMatch,
+    'POST /api/purchases': async () => (await nextOf(apple, play).sell(ada.id)).claim,
     'POST /api/store-notifications/apple': async () =>
       flatten(await apple.charge(await apple.sell(ada.id))),
     'POST /api/store-notifications/google': async () =>

@@ -37,7 +37,7 @@ export const THREAT_CUES = {
   strong: `
     (?:know|seen|found|find|got|have|post)${gap(3)} (?:your (?:address|house|street|car|route|kids?|daughter|son)|(?:you|u) (?:live|work|park|sleep|leave|walk)),
     (?:watching|following|followed|tracking) (?:you|u), been watching, outside your, be (?:scared|afraid|careful), lock your, doors? locked,
-    (?:knife|bullet|blade|brick|hammer) (?:in|through|to), your turn(?<=then its your turn), youre next, saying no, turn~ me down, wish (?:you|u) (?:hadnt|never|were), make (?:you|u) (?:cry|beg|wish|scream), wipe that, last (?:thing|face) (?:you|u),
+    (?:knife|bullet|blade|brick|hammer) (?:in|through|to), your turn(?<=then its your turn), youre next, saying no, turn~ me down, wish (?:you|u) (?:hadnt|never|were), make (?:you|u) (?:cry|beg|wish|scream), wipe that, last (?:thing|face) (?:you|u)(?: ever)? see,
     brakes, petrol, gasoline, body bag, funeral(?<=your funeral), (?:take|get|deserve|need)s? a (?:good )?(?:slap|beating|smack), know what (?:you|u) (?:look like|drive), pay (?:you|u) a visit, cant protect, sleep tight, shame if, coming for, never find, cant hide, see me coming, wont be (?:safe|smiling|laughing|so pretty|able to), over your shoulder,
     (?:block|ignore|ignoring|report|reject|leave|unmatch|ghost|test|cross) me, last (?:chance|warning), youve been warned,
     if i cant have, (?:getting|get|be) (?:stabbed|shot|beaten|hurt|raped|killed|poisoned), put (?:you|u) in, teach (?:you|u) a lesson,
