@@ -86,6 +86,25 @@ test('keys alone work through every queue, and a held key decides one item', asy
   }).toPass();
 });
 
+test('a video waits for a key where the browser would refuse to play it', async ({
+  member,
+  open,
+}) => {
+  await withVideos(member, ['Ada']);
+  const page = await open(await member({ moderator: true, profile: null }), DESKTOP);
+  // Playwright's own calls count as clicks, so the page is told that it has had none.
+  await page.addInitScript(() =>
+    Object.defineProperty(navigator, 'userActivation', { value: { hasBeenActive: false } }),
+  );
+  await page.reload();
+  await page.getByRole('tab', { name: /^Videos/ }).click();
+  const video = page.locator('video');
+  await expect(video).toHaveJSProperty('readyState', 4);
+  await expect(video).toHaveJSProperty('paused', true);
+  await page.keyboard.press('p');
+  await expect(video).toHaveJSProperty('paused', false);
+});
+
 test('blocking an account signs out its open app at once', async ({ member, open }) => {
   const [ada] = await withVideos(member, ['Ada']);
   const phone = await open(ada);

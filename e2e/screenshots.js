@@ -41,16 +41,17 @@ async function capture(page, ready) {
 async function phoneScreens(page) {
   const button = (name) => page.getByRole('button', { name });
   const tab = (name) => page.getByRole('tab', { name });
+  const toast = page.getByText(/new notices/);
+  await expect(toast).toBeVisible();
+  await expect(toast).toBeHidden();
   const screens = [await capture(page, button(/^Like /))];
 
   await button(/^Send a gift to/).click();
-  await page.getByLabel('Add a note').fill('Show me the boat when it floats?');
-  await page.getByLabel('Add a note').blur();
   screens.push(await capture(page, button(/^Send rose/)));
-  await page.getByLabel('Add a note').clear();
   await button('Back').click();
 
   await tab('Gifts').click();
+  await button(/^Idris/).click();
   screens.push(await capture(page, button(/^Accept /)));
 
   await tab('Matches').click();

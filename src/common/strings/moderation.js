@@ -97,8 +97,9 @@ export const moderationStrings = {
   photos: 'Profile photos',
   photo: (/** @type {number} */ number) => `Photo ${number}`,
   noPhotos: 'No photos',
-  reveal: 'Likely explicit. Show it',
+  reveal: 'Likely explicit. Unblur',
   bio: 'Bio',
+  details: 'Work and cause lines',
 
   caseSummary: (/** @type {number} */ reports, /** @type {number} */ flags) =>
     [reports && counted(reports, 'open report'), flags && counted(flags, 'flag')]

@@ -14,7 +14,7 @@ export const photoReviewStrings = {
   verifiedPhoto: (/** @type {number} */ number) => `Verified photo ${number}`,
   keep: 'Keep',
   remove: 'Remove',
-  reveal: 'Show it',
+  reveal: 'Unblur',
   memberPage: (/** @type {string} */ name) => `${inSentence(name)}’s page`,
   move: 'Move',
   confirm: 'Confirm',

@@ -1,7 +1,9 @@
 export const settingsStrings = {
   signedInAs: (/** @type {string} */ email) => `Signed in as ${email}`,
   notifications: {
-    hint: 'Choose what reaches you by push and e-mail.',
+    hint: 'Choose what we tell you about.',
+    intro:
+      'We tell you about these when you haven’t seen them in the app. Safety notices always reach you.',
     off: 'Notifications are off for this app, so you may miss a gift or a message.',
     turnOn: 'Turn on notifications',
   },

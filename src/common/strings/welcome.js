@@ -1,7 +1,7 @@
 import { CODE_MINUTES } from '../rules';
 
 export const welcomeStrings = {
-  headline: 'Start with something\u00a0kind',
+  headline: 'Start with something kind',
   pitch: 'Meet people who share your causes. Say hello with a gift that counts toward a charity.',
   email: 'E-mail address',
   emailPlaceholder: 'name@example.com',

@@ -37,7 +37,12 @@ export function Toast({ toast, onDone }) {
       {toast && (
         <Appear key={toast.id} from={-12} style={styles.toast}>
           <Icon name={ICONS[toast.tone]} size={20} color="onInverse" />
-          <Text variant="label" color="onInverse" style={styles.message}>
+          <Text
+            variant="label"
+            color="onInverse"
+            maxFontSizeMultiplier={1.5}
+            style={styles.message}
+          >
             {toast.message}
           </Text>
         </Appear>
@@ -64,7 +69,8 @@ const useStyles = makeStyles(({ colors, radius, shadow }) => ({
     paddingVertical: space.md,
     borderRadius: radius.lg,
     backgroundColor: colors.inverse,
-    boxShadow: shadow.floating,
+    // The ring keeps it apart from a selected tab, which has the same colour.
+    boxShadow: `0 0 0 2px ${colors.background}, ${shadow.floating}`,
   },
   message: { flexShrink: 1 },
 }));

@@ -35,15 +35,17 @@ export function CauseChips({ causeIds, viewerCauseIds = [], onPhoto, limit = Inf
   return (
     <ChipRow>
       {chips.slice(0, -1)}
-      {/* The count never wraps onto a line of its own. */}
+      {/* The count is never cut short, and never wraps onto a line of its own. */}
       <View style={styles.last}>
         {chips.at(-1)}
-        <Chip
-          label={commonStrings.moreCauses(rest.length)}
-          spokenLabel={rest.map(causeName).join(', ')}
-          tone={plain}
-          small={onPhoto}
-        />
+        <View>
+          <Chip
+            label={commonStrings.moreCauses(rest.length)}
+            spokenLabel={rest.map(causeName).join(', ')}
+            tone={plain}
+            small={onPhoto}
+          />
+        </View>
       </View>
     </ChipRow>
   );

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../common/theme';
 import { Text } from '../basics/Text';
+import { useIsCramped } from '../layout/useIsCramped';
 import { VerifiedBadge } from './VerifiedBadge';
 
 const LONG_NAME = 14;
@@ -12,8 +13,9 @@ const LONG_NAME = 14;
  * @param {boolean} [props.onPhoto]
  */
 export function NameLine({ card, onPhoto }) {
+  const isCramped = useIsCramped();
   const color = onPhoto ? 'onPhoto' : 'text';
-  const variant = card.displayName.length > LONG_NAME ? 'heading' : 'display';
+  const variant = isCramped || card.displayName.length > LONG_NAME ? 'heading' : 'display';
   return (
     <View style={styles.line}>
       <Text

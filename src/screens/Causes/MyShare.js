@@ -9,6 +9,7 @@ import { Touchable } from '../../components/buttons/Touchable';
 import { Banner } from '../../components/feedback/Banner';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { CharityLogo } from '../../components/gifts/CharityLogo';
+import { useIsCramped } from '../../components/layout/useIsCramped';
 import { toFailure } from '../../utils/network/errors';
 
 /** @import { CharityShare } from '../../common/rules' */
@@ -52,10 +53,11 @@ export function MyShare({ box, query: { data: shares, error, refetch }, onOpen }
 /** @param {{ share: CharityShare, onPress: () => void }} props */
 function Share({ share: { charity, credits, giftCount, raised }, onPress }) {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const details = [formatSum(raised), causesStrings.shareDetail(credits, giftCount)];
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <CharityLogo charity={charity} size={44} />
+      {!isCramped && <CharityLogo charity={charity} size={44} />}
       <View style={styles.words}>
         <Text variant="label" align="left">
           {charity.name}

@@ -76,6 +76,7 @@ export function SendBox({ matchId, ref }) {
       {concern && (
         <ConfirmDialog
           visible
+          destructive
           title={chatStrings.areYouSure}
           message={chatStrings.concerns[concern]}
           cancelLabel={chatStrings.editMessage}

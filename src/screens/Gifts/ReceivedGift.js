@@ -13,6 +13,7 @@ import { PlaceLine } from '../../components/people/PlaceLine';
 import { Quote } from '../../components/basics/Quote';
 import { Text } from '../../components/basics/Text';
 import { Touchable } from '../../components/buttons/Touchable';
+import { useIsCramped } from '../../components/layout/useIsCramped';
 import { useIsShortScreen } from '../../components/layout/useIsShortScreen';
 import { useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/me/slice';
@@ -21,7 +22,7 @@ import { TimeLeft } from './TimeLeft';
 
 /** @import { Card, Gift } from '../../common/rules' */
 
-const BIO_LINES = 4;
+const BIO_LINES = 3;
 
 /**
  * @param {{ gift: Gift, sender: Card, answers: import('react').ReactNode }
@@ -72,12 +73,13 @@ export function ReceivedGift({ gift, sender, answers, onOpen, onMore }) {
 function Sender({ sender, onPress }) {
   const styles = useStyles();
   const isShort = useIsShortScreen();
+  const isCramped = useIsCramped();
   const myCauseIds = useAppSelector((state) => selectProfile(state)?.causeIds);
   return (
     <Touchable
       accessibilityHint={giftsStrings.viewProfile(sender.displayName)}
       onPress={onPress}
-      style={styles.sender}
+      style={[styles.sender, isCramped && styles.tall]}
     >
       <Photo
         url={sender.photos[0]?.url}
@@ -104,10 +106,11 @@ const useStyles = makeStyles(({ radius, space }) => ({
   card: { borderRadius: radius.xl, overflow: 'hidden' },
   sender: {
     width: '100%',
-    aspectRatio: 1.05,
+    aspectRatio: 1.25,
     justifyContent: 'flex-end',
     outlineOffset: -space.xs,
   },
+  tall: { aspectRatio: 0.85 },
   caption: { gap: space.xs, padding: space.lg, paddingTop: 0 },
   more: { position: 'absolute', top: space.md, end: space.md },
   body: { gap: space.md, padding: space.lg },

@@ -10,6 +10,7 @@ import { Text } from '../../components/basics/Text';
 import { Chip } from '../../components/buttons/Chip';
 import { Touchable } from '../../components/buttons/Touchable';
 import { PagedList } from '../../components/lists/PagedList';
+import { useIsCramped } from '../../components/layout/useIsCramped';
 import { useGetGiftsInfiniteQuery } from '../../redux/gifts/giftsApi';
 import { formatDay } from '../../utils/format';
 import { GiftRow } from './GiftRow';
@@ -46,6 +47,7 @@ export function SentGifts({ empty }) {
 function SentGift({ gift }) {
   /** @type {import('../../common/routes').Navigation} */
   const navigation = useNavigation();
+  const isCramped = useIsCramped();
   const { profile, matchId, status, withdrawnFor, declineReason } = gift;
   const sentence = declineReason && DECLINE_REASONS[declineReason];
   const open = (/** @type {string} */ userId) =>
@@ -82,7 +84,7 @@ function SentGift({ gift }) {
         <Touchable
           accessibilityHint={giftWayStrings.follow}
           onPress={() => navigation.navigate('GiftWay', { giftId: gift.id })}
-          style={styles.money}
+          style={[styles.money, isCramped && styles.wholeWidth]}
         >
           <Icon name={gift.paidOn ? 'receipt-outline' : 'heart-outline'} size={16} color={ink} />
           <Text variant="label" color={ink} style={styles.moneyWords}>
@@ -113,5 +115,6 @@ const styles = StyleSheet.create({
     marginEnd: space.lg,
     borderRadius: radius.sm,
   },
+  wholeWidth: { marginStart: space.lg },
   moneyWords: { flexShrink: 1 },
 });

@@ -9,6 +9,7 @@ import { Icon } from '../../components/basics/Icon';
 import { Sheet } from '../../components/overlays/Sheet';
 import { Text } from '../../components/basics/Text';
 import { Touchable } from '../../components/buttons/Touchable';
+import { useIsCramped } from '../../components/layout/useIsCramped';
 
 /** @import { RankedCharity } from './rankCharities' */
 
@@ -42,9 +43,7 @@ export function CharityPicker({ ranked, value, disabled, onChange }) {
   return (
     <View>
       <View style={styles.labelRow}>
-        <Text variant="label" style={styles.words}>
-          {strings.charity}
-        </Text>
+        <Text variant="label">{strings.charity}</Text>
         <Touchable disabled={disabled} onPress={() => setBrowsing(true)} style={styles.all}>
           <Text variant="label" color="accent">
             {strings.allCharities}
@@ -71,6 +70,7 @@ export function CharityPicker({ ranked, value, disabled, onChange }) {
 /** @param {RankedCharity & { detailed: boolean, chosen: boolean, disabled: boolean, onPress: () => void }} props */
 function CharityOption({ charity, reason, detailed, chosen, disabled, onPress }) {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   return (
     <Touchable
       role="radio"
@@ -79,7 +79,7 @@ function CharityOption({ charity, reason, detailed, chosen, disabled, onPress })
       onPress={onPress}
       style={styles.option}
     >
-      <CharityLogo charity={charity} />
+      {!isCramped && <CharityLogo charity={charity} />}
       <View style={styles.words}>
         <Text variant="bodyStrong" align="left">
           {charity.name}
@@ -94,7 +94,7 @@ function CharityOption({ charity, reason, detailed, chosen, disabled, onPress })
         )}
       </View>
       <Icon
-        name={chosen ? 'checkmark-circle' : 'ellipse-outline'}
+        name={chosen ? 'radio-button-on' : 'radio-button-off'}
         size={24}
         color={chosen ? 'accent' : 'borderStrong'}
       />
@@ -103,7 +103,14 @@ function CharityOption({ charity, reason, detailed, chosen, disabled, onPress })
 }
 
 const useStyles = makeStyles(({ radius, size, space }) => ({
-  labelRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginTop: -space.sm },
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+    marginTop: -space.sm,
+  },
   all: { minHeight: size.touch, justifyContent: 'center', borderRadius: radius.sm },
   option: {
     flexDirection: 'row',

@@ -11,6 +11,7 @@ import { FormTextField } from '../../components/forms/FormTextField';
 import { CreditsPill } from '../../components/gifts/CreditsPill';
 import { GiftMedallion } from '../../components/gifts/GiftMedallion';
 import { Screen } from '../../components/layout/Screen';
+import { useIsCramped } from '../../components/layout/useIsCramped';
 import { selectIsOnline } from '../../redux/connection/slice';
 import { useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/me/slice';
@@ -36,6 +37,7 @@ const NOTE_SIZE = { minHeight: 84 };
  */
 export function GiftForm({ person, charities, sending, quotedId }) {
   const navigation = useNavigation();
+  const isCramped = useIsCramped();
   const isOnline = useAppSelector(selectIsOnline);
   const myCauseIds = useAppSelector((state) => selectProfile(state)?.causeIds);
   const ranked = useMemo(
@@ -75,6 +77,7 @@ export function GiftForm({ person, charities, sending, quotedId }) {
       <GiftTerms giftTypeId={giftTypeId} />
       <Button
         icon={affordable ? 'gift' : 'sparkles'}
+        compact={isCramped}
         label={
           affordable
             ? strings.send(giftTypeId, GIFT_COSTS[giftTypeId])

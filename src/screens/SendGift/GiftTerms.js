@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { GIFT_COSTS, pledgeFor } from '../../common/rules';
 import { sendGiftStrings } from '../../common/strings/gifts';
 import { Text } from '../../components/basics/Text';
+import { useIsCramped } from '../../components/layout/useIsCramped';
 import { usePledgeTerms } from '../shared/usePledgeTerms';
 
 const LINE = /** @type {const} */ ({ align: 'center', maxFontSizeMultiplier: 1.3 });
@@ -12,6 +13,8 @@ const LINE = /** @type {const} */ ({ align: 'center', maxFontSizeMultiplier: 1.3
  */
 export function GiftTerms({ giftTypeId }) {
   const terms = usePledgeTerms();
+  const isCramped = useIsCramped();
+  const lines = Object.values(sendGiftStrings.terms);
   return (
     <View>
       {terms?.perCredit && (
@@ -19,7 +22,7 @@ export function GiftTerms({ giftTypeId }) {
           {sendGiftStrings.pledge(pledgeFor(GIFT_COSTS[giftTypeId], terms), terms.testCredits > 0)}
         </Text>
       )}
-      {Object.values(sendGiftStrings.terms).map((line) => (
+      {(isCramped ? [lines.join(' ')] : lines).map((line) => (
         <Text key={line} variant="caption" color="textMuted" {...LINE}>
           {line}
         </Text>

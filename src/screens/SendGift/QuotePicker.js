@@ -39,7 +39,7 @@ export function QuotePicker({ person: { causeIds, causeNotes }, value, disabled,
               subtitle={causeName(causeId)}
               trailing={
                 <Icon
-                  name={chosen ? 'checkmark-circle' : 'ellipse-outline'}
+                  name={chosen ? 'radio-button-on' : 'radio-button-off'}
                   size={24}
                   color={chosen ? 'accent' : 'borderStrong'}
                 />

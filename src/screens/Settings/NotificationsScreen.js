@@ -3,6 +3,7 @@ import { navigationStrings } from '../../common/strings/navigation';
 import { noticesStrings } from '../../common/strings/notices';
 import { profileStrings } from '../../common/strings/profile';
 import { settingsStrings } from '../../common/strings/settings';
+import { Text } from '../../components/basics/Text';
 import { Banner } from '../../components/feedback/Banner';
 import { SwitchRow } from '../../components/forms/SwitchRow';
 import { Screen } from '../../components/layout/Screen';
@@ -38,6 +39,7 @@ export function NotificationsScreen() {
   return (
     <Screen title={navigationStrings.titles.Notifications}>
       {pushAvailable() && <PermissionBanner />}
+      <Text color="textMuted">{strings.intro}</Text>
       <RowsCard query={query}>
         {(settings) =>
           KINDS.map(({ kind, icon }) => (

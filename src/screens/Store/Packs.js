@@ -10,6 +10,7 @@ import { ListRow } from '../../components/lists/ListRow';
 import { Banner } from '../../components/feedback/Banner';
 import { SkeletonRows } from '../../components/feedback/Skeleton';
 import { Text } from '../../components/basics/Text';
+import { useIsCramped } from '../../components/layout/useIsCramped';
 import { selectIsOnline } from '../../redux/connection/slice';
 import {
   packChosen,
@@ -33,6 +34,7 @@ export function Packs() {
   const progress = useAppSelector(selectProgress);
   const isPurchasing = useAppSelector(selectIsPurchasing);
   const isOnline = useAppSelector(selectIsOnline);
+  const isCramped = useIsCramped();
 
   if (shop.kind === 'connecting') return <SkeletonRows count={CREDIT_PACK_IDS.length} />;
   if (shop.kind === 'none') return <PhoneApps />;
@@ -59,7 +61,7 @@ export function Packs() {
       {onSale.map((id) => (
         <Card key={id} padded={false}>
           <ListRow
-            leading={<GiftMedallion giftTypeId={EXAMPLES[id]} size={48} />}
+            leading={!isCramped && <GiftMedallion giftTypeId={EXAMPLES[id]} size={48} />}
             title={commonStrings.credits(CREDIT_PACKS[id])}
             subtitle={storeStrings.buys(EXAMPLES[id], CREDIT_PACKS[id] / GIFT_COSTS[EXAMPLES[id]])}
             trailing={

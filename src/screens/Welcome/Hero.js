@@ -28,7 +28,12 @@ export function Hero() {
       <Text variant="label" color="accent" align="center" style={styles.brand}>
         {commonStrings.appName}
       </Text>
-      <Text variant={short ? 'title' : 'display'} heading={1} align="center">
+      <Text
+        variant={short ? 'title' : 'display'}
+        heading={1}
+        align="center"
+        style={styles.headline}
+      >
         {welcomeStrings.headline}
       </Text>
       <Text variant={short ? 'small' : 'body'} color="textMuted" align="center">
@@ -64,5 +69,7 @@ const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
     backgroundColor: colors.accentSoft,
     boxShadow: shadow.floating,
   },
+  // Narrow enough that the last word never stands alone at the usual text size.
+  headline: { alignSelf: 'center', maxWidth: 270 },
   brand: { letterSpacing: 1.5, textTransform: 'uppercase' },
 }));

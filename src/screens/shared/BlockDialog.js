@@ -18,7 +18,7 @@ export function BlockDialog({ person, onBlocked, onCancel }) {
     <RequestDialog
       destructive
       title={safetyStrings.blockTitle(person.displayName)}
-      message={`${safetyStrings.blockMessage} ${cost}`.trim()}
+      message={`${safetyStrings.blockMessage}\n\n${cost}`.trim()}
       confirmLabel={safetyStrings.block}
       request={() => block(person.userId)}
       doneMessage={safetyStrings.blocked(person.displayName)}

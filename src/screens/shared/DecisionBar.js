@@ -4,6 +4,7 @@ import { space } from '../../common/theme';
 import { Button } from '../../components/buttons/Button';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Text } from '../../components/basics/Text';
+import { useIsCramped } from '../../components/layout/useIsCramped';
 import { selectIsOnline } from '../../redux/connection/slice';
 import { selectLikesRenewAt } from '../../redux/discover/likeLimitSlice';
 import { useAppSelector } from '../../redux/hooks';
@@ -19,6 +20,7 @@ const ROUND = 58;
  * @param {() => void} props.onGift
  */
 export function DecisionBar({ name, onSwipe, onGift }) {
+  const isCramped = useIsCramped();
   const online = useAppSelector(selectIsOnline);
   const likesRenewAt = useAppSelector(selectLikesRenewAt);
   const likeLimit = likesRenewAt !== null && strings.likeLimit(formatTime(new Date(likesRenewAt)));
@@ -34,11 +36,12 @@ export function DecisionBar({ name, onSwipe, onGift }) {
           onPress={() => onSwipe('pass')}
         />
         <Button
-          icon="gift"
+          icon={isCramped ? undefined : 'gift'}
           label={strings.gift}
           spokenLabel={strings.giftTo(name)}
           disabled={!online}
           onPress={onGift}
+          compact={isCramped}
           style={styles.gift}
         />
         <IconButton

@@ -9,7 +9,6 @@ import { Stage } from './Stage';
 import { useClock } from './useClock';
 
 const BURST_MS = 2200;
-const CALM_MS = 1000;
 
 /** @param {{ giftTypeId: GiftTypeId, size: number }} props */
 function Bursting({ giftTypeId, size }) {
@@ -37,9 +36,9 @@ export function GiftBurst({ giftTypeId, size, onDone }) {
   const finish = useEffectEvent(() => onDone?.());
 
   useEffect(() => {
-    const timer = setTimeout(() => finish(), reducedMotion ? CALM_MS : BURST_MS);
+    const timer = setTimeout(() => finish(), BURST_MS);
     return () => clearTimeout(timer);
-  }, [giftTypeId, reducedMotion]);
+  }, [giftTypeId]);
 
   const Moment = reducedMotion ? GiftArt : Bursting;
   return <Moment key={giftTypeId} giftTypeId={giftTypeId} size={size} />;

@@ -6,6 +6,7 @@ import { commonStrings } from '../../../common/strings/common';
 import { playerStrings } from '../../../common/strings/player';
 import { makeStyles } from '../../../common/theme';
 import { resolveUrl } from '../../../utils/network/resolveUrl';
+import { mayAutoPlay } from '../../browser/mayAutoPlay';
 import { Button } from '../../buttons/Button';
 import { Icon } from '../../basics/Icon';
 import { Spinner } from '../../feedback/Spinner';
@@ -49,7 +50,7 @@ function Playback({ url, autoPlay, loop, failedMessage = playerStrings.failed, r
   const video = useRef(/** @type {VideoRef | null} */ (null));
   const playing = useRef(false);
   const [status, setStatus] = useState(/** @type {'loading' | 'ready' | 'failed'} */ ('loading'));
-  const [starts, setStarts] = useState(true);
+  const [starts, setStarts] = useState(mayAutoPlay);
   const source = useMemo(() => ({ uri: resolveUrl(url) }), [url]);
   const focused = useIsFocused();
 

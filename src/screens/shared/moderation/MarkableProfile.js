@@ -108,9 +108,18 @@ export function MarkableProfile({ member, flags = [], removal, onChange, takesKe
           </>
         )}
       />
-      {[member.bio, ...member.details].filter(Boolean).map((text, index) => (
-        <Text key={index}>{text}</Text>
-      ))}
+      {present.bio && (
+        <Section title={moderationStrings.bio}>
+          <Text>{member.bio}</Text>
+        </Section>
+      )}
+      {present.details && (
+        <Section title={moderationStrings.details}>
+          {member.details.map((text, index) => (
+            <Text key={index}>{text}</Text>
+          ))}
+        </Section>
+      )}
       {member.videoUrl && (
         <VideoPlayer
           ref={player}

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { detailStrings as strings } from '../../../common/strings/profileDetails';
-import { space } from '../../../common/theme';
+import { makeStyles } from '../../../common/theme';
 import { Icon } from '../../../components/basics/Icon';
 import { Text } from '../../../components/basics/Text';
 import { Card } from '../../../components/layout/Card';
@@ -13,6 +13,7 @@ import { Card } from '../../../components/layout/Card';
  * @param {{ details: Partial<OptionalDetails> }} props
  */
 export function DetailsCard({ details }) {
+  const styles = useStyles();
   /** @param {ChoiceName} name */
   const answerTo = (name) =>
     /** @type {Record<string, string | undefined>} */ (strings.answers[name])[details[name] ?? ''];
@@ -38,6 +39,8 @@ export function DetailsCard({ details }) {
           <Text variant="heading">{goal}</Text>
         </View>
       )}
+      {/* Without the line, the facts read as what they look for in someone else. */}
+      {goal && facts.length > 0 && <View style={styles.line} />}
       {facts.map(([icon, fact]) => (
         <View key={icon} style={styles.fact}>
           <Icon name={icon} size={20} color="textMuted" />
@@ -48,8 +51,9 @@ export function DetailsCard({ details }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors, space }) => ({
+  line: { height: 1, backgroundColor: colors.border },
   goal: { gap: space.xs },
   fact: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flexShrink: 1 },
-});
+}));
