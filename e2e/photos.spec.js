@@ -1,18 +1,10 @@
 import { disguised } from '../server/features/screening/testing/pictures.js';
 import { clip } from '../server/testing/videos.js';
 import { expect, expectAccessible, ok, portrait, test } from './fixtures.js';
+import { emptyPhotoQueue } from './queues.js';
 
 const DESKTOP = { viewport: { width: 1280, height: 800 } };
 const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-
-/** The queue is the whole server's, so this first clears what earlier tests left. */
-async function emptyPhotoQueue(moderator) {
-  for (;;) {
-    const { items } = await ok(moderator.post('/moderation/photos/claim', {}));
-    if (!items.length) return;
-    await ok(moderator.post('/moderation/photos/decide', { keep: items.map(({ id }) => id) }));
-  }
-}
 
 async function addAsMainPhoto(page, buffer) {
   await button(page, 'Edit profile').click();

@@ -9,3 +9,12 @@ export async function emptyQueues({ member }) {
     for (const { id } of items) await ok(moderator.post(`/moderation/${queue}/${id}/approve`, {}));
   }
 }
+
+/** The same for the Photos tab. */
+export async function emptyPhotoQueue(moderator) {
+  for (;;) {
+    const { items } = await ok(moderator.post('/moderation/photos/claim', {}));
+    if (!items.length) return;
+    await ok(moderator.post('/moderation/photos/decide', { keep: items.map(({ id }) => id) }));
+  }
+}

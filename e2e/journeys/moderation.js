@@ -1,6 +1,6 @@
 import { clip } from '../../server/testing/videos.js';
 import { expect, ok } from '../fixtures.js';
-import { emptyQueues } from '../queues.js';
+import { emptyPhotoQueue, emptyQueues } from '../queues.js';
 import { button, meOf, neighbours, sees } from './steps.js';
 
 const reviewing = (page, name) =>
@@ -54,6 +54,23 @@ export const MODERATION_JOURNEYS = {
       await settled(6);
       await expect(page.getByText(/not saved|wasn’t saved/)).toHaveCount(0);
       expect((await meOf(members[6])).verification.status).toBe('pending');
+    },
+  },
+
+  'confirming a grid of photos': {
+    sends: ['POST /moderation/photos/decide'],
+    async run({ member, start, tap }) {
+      const moderator = await member({ moderator: true, profile: null });
+      await emptyPhotoQueue(moderator);
+      await member({ displayName: 'Ada' });
+      const page = await start(moderator);
+      await page.getByRole('tab', { name: 'Photos' }).click();
+      await expect(button(page, 'Keep 1')).toBeVisible();
+      // The next grid, which a second tap must not confirm unseen.
+      await member({ displayName: 'Bo' });
+      await tap(button(page, 'Keep 1'));
+      await expect(button(page, /^Photo 1, .?Bo/)).toBeVisible();
+      await expect(page.getByText(/decided or withdrawn meanwhile/)).toHaveCount(0);
     },
   },
 

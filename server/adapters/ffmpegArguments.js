@@ -1,6 +1,7 @@
 /** @import { VideoFacts } from './types.js' */
 
-const THREADS = 2;
+/** Filtering and encoding at 720p are the lesser work, and take less CPU on one thread each. */
+const DECODING_THREADS = 2;
 const MAX_SOURCE_PIXELS = 8192 * 4352;
 const [SHORT_SIDE, LONG_SIDE] = [720, 1280];
 const MAX_FRAME_RATE = 30;
@@ -44,10 +45,10 @@ function toneMap(hdr) {
  */
 function input(source, { container }, decoding = []) {
   return [
-    ...words(`-nostdin -loglevel error -max_error_rate 0.1 -filter_threads ${THREADS}`),
+    ...words('-nostdin -loglevel error -max_error_rate 0.1 -filter_threads 1'),
     // Naming the container stops ffmpeg from reading an upload as a playlist of other files or URLs.
     ...words(`-protocol_whitelist file -f ${container === 'mp4' ? 'mov' : 'matroska'}`),
-    ...words(`-threads ${THREADS} -max_pixels ${MAX_SOURCE_PIXELS}`),
+    ...words(`-threads ${DECODING_THREADS} -max_pixels ${MAX_SOURCE_PIXELS}`),
     ...decoding,
     ...['-i', `file:${source}`],
   ];
@@ -84,7 +85,9 @@ export function convertArguments(source, target, facts) {
     ...input(source, facts, decodingShortcuts(facts)),
     ...words(`-map 0:V:0 -map 0:a:0? -map_metadata -1 -map_chapters -1 ${length}`),
     // Some cameras write their position into the picture stream's SEI units, which are type 6.
-    ...words(`${picture} -threads ${THREADS} -bsf:v filter_units=remove_types=6`),
+    ...words(`${picture} -threads 1 -bsf:v filter_units=remove_types=6`),
+    // The largest videos cost most, so they get the quickest motion search.
+    ...(isLarge(facts) ? words('-subq 1') : []),
     ...words('-c:a aac -b:a 128k -ac 2 -ar 48000 -movflags +faststart -f mp4'),
     `file:${target}`,
     // A line for each frame, to the server. If that is killed, the write fails and ffmpeg ends too.
@@ -92,17 +95,20 @@ export function convertArguments(source, target, facts) {
   ];
 }
 
+/** @param {VideoFacts} facts */
+const isLarge = ({ width, height }) => Math.min(width, height) >= 2 * SHORT_SIDE;
+
 /**
  * Decoding is most of the cost of a large video.
  * @param {VideoFacts} facts
  */
-function decodingShortcuts({ width, height, frameRate, skippableShare }) {
-  // Shrinking by half or more hides the block edges that the loop filter would smooth.
-  const isShrunk = Math.min(width, height) >= 2 * SHORT_SIDE;
+function decodingShortcuts(facts) {
+  const { frameRate, skippableShare } = facts;
   const canSkip =
     frameRate > MAX_FRAME_RATE + 1 && frameRate * (1 - skippableShare) >= SMOOTH_FRAME_RATE;
   return [
-    ...(isShrunk ? words('-skip_loop_filter:v all') : []),
+    // Shrinking hides the block edges that the loop filter would smooth.
+    ...(isLarge(facts) ? words('-skip_loop_filter:v all') : []),
     ...(skippableShare && canSkip ? words('-skip_frame:v noref') : []),
   ];
 }

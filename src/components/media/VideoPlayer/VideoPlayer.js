@@ -54,7 +54,7 @@ function Playback({ url, autoPlay, loop, failedMessage = playerStrings.failed, r
   const source = useMemo(() => ({ uri: resolveUrl(url) }), [url]);
   const focused = useIsFocused();
 
-  // The controls start playback behind the `paused` prop's back, so leaving must say it outright.
+  // The native controls start playback without changing `paused`, so leaving pauses explicitly.
   useEffect(() => {
     if (focused) return;
     video.current?.pause();

@@ -1,5 +1,5 @@
-// For screens that come with the page, so that the player does not. Screens that are fetched later
-// import the player's own file, which is how it is at hand by the time a video is asked for.
+// Loads the player lazily, to keep it out of the main bundle. Screens that are themselves loaded
+// lazily import VideoPlayer.js directly, so that it arrives with them.
 import { Suspense, lazy } from 'react';
 import { View } from 'react-native';
 
