@@ -120,6 +120,13 @@ function listsOf(scope, userId) {
       'match_id',
       'match_id, place, starts_at, status',
     ),
+    flaggedDatePlaces: readPages(
+      scope,
+      ({ matchId = NIL_UUID } = {}) => sql`
+        select match_id, flagged_places from date_sides
+        where user_id = ${userId} and flagged_places <> '{}' and match_id > ${matchId}
+        order by match_id`,
+    ),
     dateCheckIns: own('date_check_ins', 'user_id', 'id', 'other_id, starts_at, met, felt_safe'),
     credits: own(
       'credit_ledger',

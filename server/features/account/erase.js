@@ -41,6 +41,8 @@ async function erase(context, userId) {
   await context.transact(async (tx) => {
     await eraseReportsOf(tx, userId);
     await makeFinal(tx, (eb) => eb('userId', '=', userId));
+    // They pin their photos, so they go before the media does.
+    await tx.db.deleteFrom('flags').where('userId', '=', userId).execute();
   });
   await context.db
     .updateTable('media')

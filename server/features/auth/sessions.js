@@ -12,6 +12,14 @@ import { assertActive, findOrCreateAccount } from './accounts.js';
 export const REFRESH_LIFETIME = 90 * DAY;
 
 const hashOf = (/** @type {string} */ token) => createHash('sha256').update(token).digest('hex');
+const randomSecret = () => randomBytes(32).toString('base64url');
+
+/**
+ * A refresh token is `<family>.<secret>`. The successors of one token are one family and share a
+ * row, so replaying it adds none. They differ in their secret, so a second holder is noticed.
+ * @param {string} refreshToken
+ */
+const familyOf = (refreshToken) => refreshToken.split('.')[0];
 
 /**
  * Starts a session for an identity that the caller has proven.
@@ -29,8 +37,9 @@ export async function signIn(tx, identity) {
 }
 
 /**
- * Trades a refresh token for new tokens. It can be traded again until its successor has been used,
- * in case the reply was lost. Seeing it after that means that it was copied, and ends the session.
+ * Trades a refresh token for new tokens. It can be traded again until a successor has been used,
+ * in case the reply was lost. Seeing it or another of its successors after that means that it was
+ * copied, and ends the session.
  * @param {Tx} tx
  * @param {string} refreshToken
  * @param {(sessionId: string) => Promise<unknown>} countUse refuses past the session's limit
@@ -39,7 +48,8 @@ export async function signIn(tx, identity) {
 export async function refresh(tx, refreshToken, countUse) {
   const found = await findSession(tx, refreshToken);
   if (!found) return null;
-  const { userId, sessionId, role, hash, parentHash, presentedHash } = found;
+  const { userId, sessionId, role, parentHash, presentedHash } = found;
+  const hash = hashOf(refreshToken);
   assertActive(found.status);
   assertNotSuspended(tx, found);
   if (found.expiresAt <= tx.realNow) return null;
@@ -98,9 +108,9 @@ function findSession({ db, realNow }, refreshToken) {
     .selectFrom('refreshTokens')
     .innerJoin('sessions', 'sessions.id', 'sessionId')
     .innerJoin('users', 'users.id', 'userId')
-    .select(['userId', 'sessionId', 'role', 'status', 'hash', 'parentHash', 'presentedHash'])
+    .select(['userId', 'sessionId', 'role', 'status', 'parentHash', 'presentedHash'])
     .select(['sessions.expiresAt', 'suspendedUntil'])
-    .where('hash', '=', hashOf(refreshToken))
+    .where('hash', '=', hashOf(familyOf(refreshToken)))
     .where('refreshTokens.expiresAt', '>', realNow)
     .forNoKeyUpdate('sessions')
     .executeTakeFirst();
@@ -114,15 +124,12 @@ function findSession({ db, realNow }, refreshToken) {
  * @returns {Promise<Required<Tokens>>}
  */
 async function issueTokens(tx, user, sessionId, parent) {
-  // A token has one successor, so trading it again adds no row.
-  const refreshToken = parent
-    ? keyedHash(tx.keys.refreshTokens, parent)
-    : randomBytes(32).toString('base64url');
+  const family = parent ? keyedHash(tx.keys.refreshTokens, parent) : randomSecret();
   const expiresAt = after(tx.realNow, REFRESH_LIFETIME);
   await tx.db
     .insertInto('refreshTokens')
     .values({
-      hash: hashOf(refreshToken),
+      hash: hashOf(family),
       sessionId,
       parentHash: parent && hashOf(parent),
       expiresAt,
@@ -130,5 +137,5 @@ async function issueTokens(tx, user, sessionId, parent) {
     .onConflict((issued) => issued.column('hash').doUpdateSet({ expiresAt }))
     .execute();
   const accessToken = await signAccessToken(tx, { userId: user.id, sessionId });
-  return { accessToken, refreshToken, user };
+  return { accessToken, refreshToken: `${family}.${randomSecret()}`, user };
 }

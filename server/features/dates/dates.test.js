@@ -6,7 +6,7 @@ import { reviewing } from '../../testing/reviews.js';
 import { ok, refused, startServer } from '../../testing/server.js';
 
 const server = await startServer();
-const { say } = await reviewing(server);
+const { moderator, report, say } = await reviewing(server);
 
 const inDays = (days) => after(server.clock.now(), days * DAY).toISOString();
 const terms = (changes) => ({ place: 'Café Lumen', startsAt: inDays(2), ...changes });
@@ -118,6 +118,28 @@ test('a decline and a cancellation are told apart, and a plan goes with its matc
   assert.deepEqual(await left.execute(), []);
   await pass(4 * DAY);
   assert.deepEqual(await events(ada), []);
+});
+
+test('a report shows the place that its target proposed, and earlier ones that drew a warning', async () => {
+  const { ada, ben, date } = await couple();
+  const scam = 'Send me money by Western Union first';
+  const placesIn = async ({ id }) =>
+    (await ok(moderator.get(`/moderation/reports/${id}`))).evidence.datePlaces;
+  for (const place of ['The park', scam, 'The zoo', scam, 'My flat']) {
+    await ok(ben.put(date, terms({ place })));
+  }
+  assert.deepEqual(await placesIn(await report(ada, ben)), [scam, 'My flat']);
+  assert.deepEqual(await placesIn(await report(ben, ada)), []);
+
+  await ok(ada.post('/blocks', { targetId: ben.id }));
+  await pass(89 * DAY);
+  assert.deepEqual(await placesIn(await report(ada, ben)), [scam]);
+  await pass(DAY);
+  const kept = await server.db.selectFrom('dateSides').select('flaggedPlaces').execute();
+  assert.deepEqual(
+    kept.flatMap(({ flaggedPlaces }) => flaggedPlaces),
+    [],
+  );
 });
 
 test('a proposal lapses when its time comes', async () => {

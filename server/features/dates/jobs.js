@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+import { CLOSED_CHAT_KEPT_DAYS } from '../../../src/common/rules/index.js';
 import { DAY, before } from '../../platform/clock.js';
 import { askDueCheckIns } from './checkIns.js';
 import { PINNED_FOR } from './plans.js';
@@ -26,6 +28,10 @@ export const dateJobs = [
         .where((eb) => eb.and({ status: 'unmatched', restorable: false }));
       await db.deleteFrom('datePlans').where('startsAt', '<', before(now, PINNED_FOR)).execute();
       await db.deleteFrom('datePlans').where('matchId', 'in', endedMatch).execute();
+      await sql`
+        update date_sides set flagged_places = '{}' from matches
+        where flagged_places <> '{}' and matches.id = match_id
+          and closed_at <= ${before(now, CLOSED_CHAT_KEPT_DAYS * DAY)}`.execute(db);
       await db
         .deleteFrom('dateCheckIns')
         .where('askedAt', '<', before(now, CHECK_IN_KEPT_DAYS * DAY))

@@ -5,6 +5,7 @@ import { Refusal, assertValid } from '../../platform/errors.js';
 import { lockUsers } from '../../platform/database/locks.js';
 import { addNotice } from '../notices/add.js';
 import { cancelCheckIns, scheduleCheckIns } from './checkIns.js';
+import { keepIfFlagged } from './evidence.js';
 import { findSide, recordChange, requireSide, updateSide } from './sides.js';
 
 /** @import { DatePlan, DateProposal } from '../../../src/common/rules/index.js' */
@@ -113,6 +114,7 @@ export async function proposeDate(tx, userId, matchId, proposal) {
     })
     .returningAll()
     .executeTakeFirstOrThrow();
+  await keepIfFlagged(tx, side, proposed.place);
   await announceChange(tx, side, revised ? 'changed' : 'proposed');
   return toDatePlan(proposed);
 }

@@ -3,7 +3,7 @@ import { anyOf } from '../../platform/database/sql.js';
 /** @import { Scope } from '../../platform/context.js' */
 
 /** Enough to show a pattern. More would let one member fill the table by editing their profile. */
-const MAX_OPEN_TEXT_FLAGS = 20;
+const MAX_OPEN_FLAGS = 20;
 
 /**
  * `field` is the profile's field, or `giftNote`. `category` is what the text check found.
@@ -39,12 +39,29 @@ export async function raiseFlag({ db, now }, userId, finding) {
   if (await known.executeTakeFirst()) return;
   if (!('photoPath' in finding)) {
     const open = await theirs.where('resolvedAt', 'is', null).execute();
-    if (open.length >= MAX_OPEN_TEXT_FLAGS) return;
+    if (open.length >= MAX_OPEN_FLAGS) return;
   }
   await db
     .insertInto('flags')
     .values({ userId, ...finding, createdAt: now })
     .execute();
+}
+
+/**
+ * A flag keeps its photo after the member takes it down. This lets go of all but the first ones.
+ * @param {Scope} tx
+ * @param {string} userId
+ */
+export async function limitFlagsOnRemovedPhotos({ db }, userId) {
+  const surplus = db
+    .selectFrom('flags')
+    .innerJoin('media', 'path', 'photoPath')
+    .select('id')
+    .where((eb) => eb.and({ userId, state: 'removed' }))
+    .where('resolvedAt', 'is', null)
+    .orderBy('seq')
+    .offset(MAX_OPEN_FLAGS);
+  await db.deleteFrom('flags').where('id', 'in', surplus).execute();
 }
 
 /**

@@ -5,10 +5,17 @@ import { anyOf } from '../../platform/database/sql.js';
 /** @import { Scope, Tx } from '../../platform/context.js' */
 
 /**
- * A condition on a row of `media`.
+ * A condition on a row of `media`. A finding of the screening pins its photo too, until it is
+ * cleared or forgotten.
  * @type {RawBuilder<boolean>}
  */
-export const IS_PINNED = sql`exists (select from media_pins where media_pins.path = media.path)`;
+export const IS_PINNED = sql`(
+  exists (select from media_pins where media_pins.path = media.path)
+  or exists (
+    select from flags
+    where photo_path = media.path and flags.kind <> 'uncompared_photo' and upheld is not false
+  )
+)`;
 
 /**
  * Keeps photos and videos readable by moderators, even after they are removed or replaced, or their

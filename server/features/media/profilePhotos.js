@@ -1,4 +1,5 @@
 import { invalid } from '../../platform/errors.js';
+import { limitFlagsOnRemovedPhotos } from '../flags/flags.js';
 import { queuePhotos, screenPhotos } from '../screening/screen.js';
 import { setMediaState } from './library.js';
 import { removeMedia } from './sweep.js';
@@ -20,7 +21,7 @@ export const ownPhotos = (scope, { photoPaths, shownPhotoPaths }) =>
   }));
 
 /**
- * Screens the photos that join a member's profile, and erases those that leave it.
+ * Screens the photos that join a member's profile, and removes those that leave it.
  * @param {Tx} tx with the member locked
  * @param {string} userId
  * @param {string[]} before
@@ -32,10 +33,9 @@ export async function swapPhotos(tx, userId, before, after) {
   if (own.length < after.length) {
     throw invalid({ photoPaths: 'One of those photos is no longer available. Upload it again.' });
   }
-  await removeMedia(
-    tx,
-    before.filter((path) => !after.includes(path)),
-  );
+  const dropped = before.filter((path) => !after.includes(path));
+  await removeMedia(tx, dropped);
+  if (dropped.length) await limitFlagsOnRemovedPhotos(tx, userId);
   const added = after.filter((path) => !before.includes(path));
   const held = added.length ? await screenPhotos(tx, userId, added) : [];
   await queuePhotos(tx, userId, added, held);

@@ -5,20 +5,18 @@ import { LRUCache } from 'lru-cache';
 import parseRange from 'range-parser';
 import { PHOTO_WIDTHS } from '../../../src/common/rules/index.js';
 import { MINUTE } from '../../platform/clock.js';
-import { PREPARED } from '../../platform/database/prepared.js';
+import { PREPARED, builtOnce } from '../../platform/database/prepared.js';
 import { Refusal } from '../../platform/errors.js';
 import { FILES, storageKey } from './library.js';
 import { IS_PINNED } from './pins.js';
 import { isValidSignature } from './urls.js';
 
 /** @import { FastifyReply } from 'fastify' */
-/** @import { CompiledQuery } from 'kysely' */
+/** @import { RawBuilder } from 'kysely' */
 /** @import { Context } from '../../platform/context.js' */
-/** @import { Media } from '../../platform/database/tables.js' */
-/** @import { Audience, Signature } from './urls.js' */
+/** @import { Signature } from './urls.js' */
 
 /** @typedef {{ path: string, file: string, width?: number, range?: string, signed: Signature }} Wanted */
-/** @typedef {{ kind: Media['kind'], isProcessed: boolean } & Record<Audience, boolean>} Access */
 
 /** @type {Record<string, string>} */
 const CONTENT_TYPES = {
@@ -29,21 +27,30 @@ const CONTENT_TYPES = {
 };
 const CACHE = { maxSize: 64 * 2 ** 20, ttl: 10 * MINUTE, ttlAutopurge: true };
 
+/** @type {(condition: RawBuilder<unknown>) => RawBuilder<boolean>} */
+const whether = (condition) => sql`(${condition})`;
+
+const findAccess = builtOnce((db) =>
+  db
+    .selectFrom('media')
+    .leftJoin('users', 'users.id', 'ownerId')
+    .select([
+      'kind',
+      whether(sql`process_after is null`).as('isProcessed'),
+      whether(sql`state <> 'removed' and coalesce(users.status, 'active') = 'active'`).as('member'),
+      whether(sql`state <> 'removed' and users.status <> 'blocked'`).as('reporter'),
+      whether(sql`state <> 'removed' or ${IS_PINNED}`).as('moderator'),
+    ])
+    .where('path', '=', 'the upload')
+    .modifyEnd(PREPARED),
+);
+
 /**
  * Answers requests for media. A signature outlives a removal, so every request asks the database
  * whether the media may still be shown. Only the bytes of pictures are kept in memory.
  * @param {Context} context
  */
 export function createMediaServer({ db, scope, adapters: { storage } }) {
-  // Compiled once, since this is the server's most frequent query.
-  const accessQuery = sql`
-    select kind, process_after is null as is_processed,
-      state <> 'removed' and coalesce(users.status, 'active') = 'active' as member,
-      state <> 'removed' and users.status <> 'blocked' as reporter,
-      state <> 'removed' or ${IS_PINNED} as moderator
-    from media left join users on users.id = owner_id
-    where path = ${''} ${PREPARED}`.compile(db);
-
   /** @type {LRUCache<string, Buffer>} */
   const pictures = new LRUCache({
     ...CACHE,
@@ -76,9 +83,7 @@ export function createMediaServer({ db, scope, adapters: { storage } }) {
   return async function serve({ path, file, width, range, signed }, reply) {
     const current = scope();
     if (!isValidSignature(current, path, signed)) throw new Refusal('not_found');
-    /** @type {CompiledQuery<Access>} */
-    const query = { ...accessQuery, parameters: [path] };
-    const [access] = (await db.executeQuery(query)).rows;
+    const [access] = await findAccess(db, path);
     const { audience } = signed;
     const files = audience === 'reporter' ? ['thumbnail.jpg'] : FILES[access?.kind];
     if (!access?.[audience] || !files.includes(file)) throw new Refusal('not_found');

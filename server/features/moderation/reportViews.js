@@ -54,7 +54,7 @@ export function selectReports({ db }, moderatorId, chat) {
  * @returns {FiledReport}
  */
 export function toReport(scope, { id, reason, text, outcome, messageCount, createdAt, evidence }) {
-  const { messages = [], giftNote = null, profile } = evidence ?? {};
+  const { messages = [], giftNote = null, datePlaces = [], profile } = evidence ?? {};
   const asFiled = profile && {
     displayName: profile.displayName,
     bio: profile.bio,
@@ -69,7 +69,7 @@ export function toReport(scope, { id, reason, text, outcome, messageCount, creat
     outcome,
     messageCount,
     createdAt: createdAt.toISOString(),
-    evidence: { messages, giftNote, profile: asFiled ?? null },
+    evidence: { messages, giftNote, datePlaces, profile: asFiled ?? null },
   };
 }
 

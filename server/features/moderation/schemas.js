@@ -62,6 +62,7 @@ export const Evidence = Type.Object({
     { description: 'Oldest first' },
   ),
   giftNote: Nullable(Text),
+  datePlaces: Type.Array(Text, { description: 'That the reported member proposed' }),
   profile: Nullable(ReportedProfile, 'As it was when the report was filed'),
 });
 

@@ -1,5 +1,6 @@
 import { DAY, before } from '../../platform/clock.js';
 import { anyOf } from '../../platform/database/sql.js';
+import { placesProposed } from '../dates/evidence.js';
 import { unpinMedia } from '../media/pins.js';
 import { requireProfile } from '../profiles/ownProfile.js';
 
@@ -18,8 +19,8 @@ import { requireProfile } from '../profiles/ownProfile.js';
  */
 
 /**
- * As it is stored. A report from 1.0.0 has no profile.
- * @typedef {Pick<Evidence, 'messages' | 'giftNote'> & { profile?: FiledProfile }} FiledEvidence
+ * As it is stored. A report from 1.0.0 has no profile and no places.
+ * @typedef {Pick<Evidence, 'messages' | 'giftNote'> & { profile?: FiledProfile, datePlaces?: string[] }} FiledEvidence
  */
 
 const COPIED_MESSAGES = 1000;
@@ -34,7 +35,7 @@ export const detailsOf = ({ work, causeNotes }) =>
 
 /**
  * The target's profile as others see it, the pair's chat, even a closed one, and the target's
- * latest gift note.
+ * latest gift note and places for a date.
  * @param {Scope} scope
  * @param {string} reporterId
  * @param {string} targetId
@@ -54,6 +55,7 @@ export async function gatherEvidence(scope, reporterId, targetId, messageIds) {
   return {
     messages: await copyChat(scope, reporterId, targetId, messageIds),
     giftNote: gift?.note ?? null,
+    datePlaces: await placesProposed(scope, targetId, reporterId),
     profile: {
       displayName: profile.displayName,
       bio: profile.bio,

@@ -76,6 +76,47 @@ test('an explicit photo is held, and a member with no other is not in Discover',
   assert.ok(await isInDiscover(member));
 });
 
+async function takeDown(member, { path }) {
+  const photoPaths = (await ownPhotos(member)).map((own) => own.path).filter((own) => own !== path);
+  await ok(member.patch('/me/profile', { photoPaths }));
+  await server.runJobs();
+}
+
+test('a flagged photo that its owner takes down stays for the moderator, until it is cleared', async (t) => {
+  const member = await server.member();
+  t.mock.method(classifier, 'score', async () => 0.9);
+  const photo = await addPhoto(member, await picture('taken down in time'));
+  await takeDown(member, photo);
+  assert.deepEqual(await openFlags(member), ['explicit_photo']);
+  const item = (await queue('flags')).find(({ userId }) => userId === member.id);
+  const statusOf = async ({ url }) => (await fetch(server.url + url)).status;
+  assert.deepEqual([await statusOf(item.flags[0].photo), await statusOf(photo)], [200, 404]);
+
+  await ok(decide('flags', item, 'approve'));
+  await server.runJobs();
+  assert.equal(await statusOf(item.flags[0].photo), 404);
+});
+
+test('a member has at most 20 flags waiting on photos that they took down', async (t) => {
+  const member = await server.member();
+  t.mock.method(classifier, 'score', async () => 0.9);
+  for (let i = 0; i < 22; i++) {
+    await ok(member.patch('/me/profile', { photoPaths: [await upload(member, SMALL_PHOTO)] }));
+  }
+  assert.equal((await openFlags(member)).length, 20 + 1);
+});
+
+test('upholding the flag on a photo that was taken down holds its look-alikes', async (t) => {
+  const member = await server.member();
+  const contents = await picture('tried and taken down');
+  t.mock.method(classifier, 'score', async () => 0.9, { times: 1 });
+  await takeDown(member, await addPhoto(member, contents));
+  const item = (await queue('flags')).find(({ userId }) => userId === member.id);
+  await ok(decide('flags', item, 'reject', { reason: 'Explicit' }));
+  await server.runJobs();
+  assert.deepEqual(await openFlags(await joinWith(contents)), ['banned_photo']);
+});
+
 test('a photo is taken when the classifier fails, and screened by a job later', async (t) => {
   t.mock.method(server.context.log, 'error', () => {});
   const score = t.mock.method(classifier, 'score', () => Promise.reject(new Error('No memory')));

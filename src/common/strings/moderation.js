@@ -107,6 +107,7 @@ export const moderationStrings = {
       .join(' and '),
   moreReports: (/** @type {number} */ count) => `Read the other ${counted(count, 'report')}`,
   giftNote: 'Gift note',
+  datePlaces: 'Places proposed for a date',
   messages: (/** @type {number} */ shown, /** @type {number} */ all) =>
     shown < all ? `${shown} of ${all} messages, oldest first` : 'Messages, oldest first',
   allMessages: (/** @type {number} */ count) => `Show all ${count} messages`,

@@ -5,11 +5,11 @@ import { chatStrings } from '../../common/strings/chat';
 import { makeStyles, useTheme } from '../../common/theme';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Banner } from '../../components/feedback/Banner';
-import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { submitOnEnter } from '../../components/forms/submitOnEnter';
 import { webProps } from '../../components/browser/webProps';
 import { messageQueued } from '../../redux/chat/outbox';
 import { useAppDispatch } from '../../redux/hooks';
+import { ConcernDialog } from '../shared/ConcernDialog';
 import { useDraft } from './useDraft';
 
 /** @typedef {{ fill: (text: string) => void }} SendBoxHandle */
@@ -73,18 +73,7 @@ export function SendBox({ matchId, ref }) {
           onPress={submit}
         />
       </View>
-      {concern && (
-        <ConfirmDialog
-          visible
-          destructive
-          title={chatStrings.areYouSure}
-          message={chatStrings.concerns[concern]}
-          cancelLabel={chatStrings.editMessage}
-          confirmLabel={chatStrings.sendAnyway}
-          onCancel={() => setConcern(null)}
-          onConfirm={send}
-        />
-      )}
+      {concern && <ConcernDialog concern={concern} onEdit={() => setConcern(null)} onSend={send} />}
     </>
   );
 }

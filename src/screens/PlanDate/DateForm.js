@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { dateSchema } from '../../common/forms/date';
 import { showFieldErrors } from '../../common/forms/showFieldErrors';
-import { MAX_PLACE_LENGTH } from '../../common/rules';
+import { MAX_PLACE_LENGTH, concernAbout } from '../../common/rules';
 import { dateStrings } from '../../common/strings/dates';
 import { navigationStrings } from '../../common/strings/navigation';
 import { Text } from '../../components/basics/Text';
@@ -16,6 +16,7 @@ import { Screen } from '../../components/layout/Screen';
 import { useProposeDateMutation } from '../../redux/dates/datesApi';
 import { toLocalDateTime } from '../../utils/format';
 import { toFailure } from '../../utils/network/errors';
+import { ConcernDialog } from '../shared/ConcernDialog';
 import { LeaveGuard } from '../shared/LeaveGuard';
 import { SafetyTips } from '../shared/dates/SafetyTips';
 
@@ -27,6 +28,7 @@ const strings = dateStrings.form;
 export function DateForm({ match, plan, onSent }) {
   const [propose, { isLoading, isSuccess }] = useProposeDateMutation();
   const [showsTips, setShowsTips] = useState(false);
+  const [concern, setConcern] = useState(/** @type {ReturnType<typeof concernAbout>} */ (null));
   const upcoming = plan && parseISO(plan.startsAt) > new Date() ? plan : null;
   const form = useForm({
     resolver: yupResolver(dateSchema),
@@ -38,10 +40,15 @@ export function DateForm({ match, plan, onSent }) {
   const { field: time } = useController({ control: form.control, name: 'startsAt' });
   const { errors, isDirty } = form.formState;
 
-  const submit = form.handleSubmit(async ({ place, startsAt }) => {
+  const send = form.handleSubmit(async ({ place, startsAt }) => {
+    setConcern(null);
     const proposal = { place, startsAt: parseISO(startsAt).toISOString() };
     const { error } = await propose({ matchId: match.id, ...proposal });
     if (error) showFieldErrors(form, toFailure(error));
+  });
+  const submit = form.handleSubmit(({ place }) => {
+    const found = concernAbout(place);
+    return found ? setConcern(found) : send();
   });
 
   // After the render in which the guard lets go.
@@ -83,6 +90,7 @@ export function DateForm({ match, plan, onSent }) {
         onPress={() => setShowsTips(true)}
       />
       {showsTips && <SafetyTips onClose={() => setShowsTips(false)} />}
+      {concern && <ConcernDialog concern={concern} onEdit={() => setConcern(null)} onSend={send} />}
       <LeaveGuard
         when={isDirty && !isSuccess}
         title={strings.leaveTitle}

@@ -34,3 +34,24 @@ test('a date is picked, agreed live, and goes to the calendar and to a friend', 
   await press('Share with a friend');
   expect(share.mock.calls[0][0].message).toMatch(/Who: .?Noor.*\nWhere: .?The boathouse/);
 });
+
+test('a place that asks for money is warned of on both sides, and can be reported', async () => {
+  const [me, them] = [await createMember(), await createMember({ displayName: 'Noor' })];
+  const date = `/matches/${(await matchMembers(them, me)).id}/date`;
+  const startsAt = addDays(new Date(), 2).toISOString();
+  await them.call('PUT', date, { place: 'Send me money by Western Union first', startsAt });
+  await launchApp({ as: me });
+  await openTab('Matches');
+  await press(/^Noor,/);
+  await sees(/^Never send money/);
+  expect(screen.getByRole('button', { name: 'Report this place' })).toBeOnTheScreen();
+
+  await press(/proposed a date/);
+  await press('Propose another');
+  await type('Where', 'Send me gift cards and I will come');
+  await press('Propose this date');
+  await sees('Are you sure?');
+  await press('Send anyway');
+  await sees(/Waiting for .?Noor.? to answer/);
+  expect(screen.queryByText(/^Never send money/)).toBeNull();
+});

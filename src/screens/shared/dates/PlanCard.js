@@ -12,6 +12,7 @@ import { Card } from '../../../components/layout/Card';
 import { useIsShortScreen } from '../../../components/layout/useIsShortScreen';
 import { formatAppointment } from '../../../utils/format';
 import { AcceptDate } from './AcceptDate';
+import { PlaceWarning, concernAboutPlace } from './PlaceWarning';
 import { PlanSheet } from './PlanSheet';
 import { SafetyTips } from './SafetyTips';
 import { stageOf } from './stageOf';
@@ -27,6 +28,7 @@ export function PlanCard({ plan, match }) {
   const isShort = useIsShortScreen();
   const [sheet, setSheet] = useState(/** @type {'plan' | 'tips' | null} */ (null));
   const stage = stageOf(plan, match);
+  const concern = concernAboutPlace(plan, match);
   const status = strings.status[stage](match.profile.displayName);
   const ink = stage === 'agreed' ? 'success' : 'accent';
   useAnnouncement(status);
@@ -50,7 +52,7 @@ export function PlanCard({ plan, match }) {
               {formatAppointment(plan.startsAt)}
             </Text>
             <Text variant="small" color="textMuted" numberOfLines={1} {...PINNED_TEXT}>
-              {plan.place}
+              {concern === 'abuse' ? strings.showPlace : plan.place}
             </Text>
           </View>
           <Icon name="chevron-forward" size={18} color="textMuted" />
@@ -61,7 +63,12 @@ export function PlanCard({ plan, match }) {
           onPress={() => setSheet('tips')}
         />
       </View>
-      {stage === 'invited' && !isShort && (
+      {concern && !isShort && (
+        <View style={styles.warning}>
+          <PlaceWarning concern={concern} match={match} />
+        </View>
+      )}
+      {stage === 'invited' && !concern && !isShort && (
         <View style={styles.answers}>
           <Button
             compact
@@ -91,5 +98,6 @@ const useStyles = makeStyles(({ radius, space }) => ({
     borderRadius: radius.lg,
   },
   fill: { flex: 1 },
+  warning: { padding: space.md, paddingTop: 0 },
   answers: { flexDirection: 'row', gap: space.sm, padding: space.md, paddingTop: 0 },
 }));

@@ -10,6 +10,7 @@ import { useDropDateMutation } from '../../../redux/dates/datesApi';
 import { formatAppointment } from '../../../utils/format';
 import { RequestDialog } from '../RequestDialog';
 import { AcceptDate } from './AcceptDate';
+import { PlaceWarning, concernAboutPlace } from './PlaceWarning';
 import { ShareRows } from './ShareRows';
 import { stageOf } from './stageOf';
 
@@ -23,6 +24,7 @@ export function PlanSheet({ plan, match, onClose }) {
   const [confirming, setConfirming] = useState(false);
   const name = match.profile.displayName;
   const stage = stageOf(plan, match);
+  const concern = concernAboutPlace(plan, match);
   const drop = strings.drop[stage];
 
   function change() {
@@ -46,6 +48,7 @@ export function PlanSheet({ plan, match, onClose }) {
         <Text selectable align="left">
           {plan.place}
         </Text>
+        {concern && <PlaceWarning concern={concern} match={match} onLeave={onClose} />}
       </View>
       {stage === 'agreed' && <ShareRows plan={plan} person={match.profile} />}
       <ListRow

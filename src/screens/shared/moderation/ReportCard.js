@@ -27,7 +27,7 @@ export function ReportCard({ report, member }) {
   const [wantsAll, setWantsAll] = useState(false);
   const whole = useGetReportQuery(report.id, { skip: !wantsAll });
   const { reason, text, outcome, createdAt, messageCount } = report;
-  const { messages, giftNote, profile } = (whole.data ?? report).evidence;
+  const { messages, giftNote, datePlaces, profile } = (whole.data ?? report).evidence;
   const name = profile?.displayName ?? member?.displayName ?? moderationStrings.noProfile;
 
   return (
@@ -45,6 +45,13 @@ export function ReportCard({ report, member }) {
       {Boolean(giftNote) && (
         <Section title={moderationStrings.giftNote}>
           <Text>{giftNote}</Text>
+        </Section>
+      )}
+      {datePlaces.length > 0 && (
+        <Section title={moderationStrings.datePlaces}>
+          {datePlaces.map((place) => (
+            <Text key={place}>{place}</Text>
+          ))}
         </Section>
       )}
       {messages.length > 0 && (
