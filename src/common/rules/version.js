@@ -1,5 +1,5 @@
 /** The version in package.json, which is too big to bundle. A test keeps the two equal. */
-export const APP_VERSION = '1.0.0';
+export const APP_VERSION = '1.1.0';
 
 /** The app names its version in this header, and as `appVersion` in the socket's handshake. */
 export const APP_VERSION_HEADER = 'x-app-version';
