@@ -122,6 +122,10 @@ export async function liftBar(tx, mailboxHash) {
 async function resumeAccount(tx, userId) {
   const { db } = tx;
   await restoreMatches(tx, userId);
+  await db
+    .deleteFrom('notices')
+    .where((eb) => eb.and({ kind: 'scam_warning', aboutId: userId }))
+    .execute();
   // The block closed these flags, and their photos stay hidden until someone decides them.
   const stillThere = db
     .selectFrom('media')

@@ -234,7 +234,7 @@ test('a lone moderator hears an appeal of their own block, and can still reverse
   await ok(trySignIn(him));
 });
 
-test('whoever chatted with an account that is blocked for fraud is warned, and nobody else', async () => {
+test('whoever chatted with an account that is blocked for fraud is warned while the block stands, and nobody else', async () => {
   for (const [why, isFraud] of [
     [{ rule: 'scam' }, true],
     [{ reason: 'Romance fraud' }, true],
@@ -258,6 +258,9 @@ test('whoever chatted with an account that is blocked for fraud is warned, and n
       [isFraud ? ['Rex'] : [], []],
     );
     assert.equal(/Never send money/.test(await mailTo(chatted)), isFraud);
+
+    await ok(act('unblock', him));
+    assert.deepEqual(await warningsOf(chatted), []);
   }
 });
 

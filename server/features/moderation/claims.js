@@ -61,7 +61,7 @@ export async function claimItems(tx, queue, moderatorId, limit) {
   return items.sort((one, other) => one.place - other.place);
 }
 
-const claimEnd = (/** @type {Date} */ now) => after(now, CLAIM_MINUTES * MINUTE);
+export const claimEnd = (/** @type {Date} */ now) => after(now, CLAIM_MINUTES * MINUTE);
 
 /**
  * Gives one item back to the team.

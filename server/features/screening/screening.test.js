@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { DAY, HOUR, MINUTE } from '../../platform/clock.js';
 import { reviewing } from '../../testing/reviews.js';
 import { PROFILE, SMALL_PHOTO, ok, refused, startServer } from '../../testing/server.js';
+import { eraseDeletedAccounts } from '../account/erase.js';
 import { accountsWithSamePhotos } from './looks.js';
 import { altered, disguised, picture } from './testing/pictures.js';
 import { approvePhotos } from './verdicts.js';
@@ -104,6 +105,16 @@ test('a member has at most 20 flags waiting on photos that they took down', asyn
     await ok(member.patch('/me/profile', { photoPaths: [await upload(member, SMALL_PHOTO)] }));
   }
   assert.equal((await openFlags(member)).length, 20 + 1);
+});
+
+test('a flagged photo is erased with its account', async (t) => {
+  const member = await server.member();
+  t.mock.method(classifier, 'score', async () => 0.9);
+  const { path } = await addPhoto(member, await picture('left with its owner'));
+  await ok(member.delete('/me'));
+  server.clock.advance(30 * DAY);
+  await eraseDeletedAccounts.run(server.context);
+  assert.deepEqual(await review.storedFiles(path.split('/')[1]), []);
 });
 
 test('upholding the flag on a photo that was taken down holds its look-alikes', async (t) => {

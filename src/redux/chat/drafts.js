@@ -27,13 +27,15 @@ export const draftsSlice = createSlice({
 export const { selectDraft } = draftsSlice.selectors;
 
 /**
- * A send box saves as it goes away, which must not bring back what a sign-out or an unmatch cleared.
+ * A send box saves as it goes away, which must not bring back what a sign-out or an unmatch cleared,
+ * nor hand it to the next account.
+ * @param {string | null} authorId
  * @param {string} matchId
  * @param {string} text
  * @returns {import('../types').Thunk}
  */
-export const saveDraft = (matchId, text) => (dispatch, getState) => {
+export const saveDraft = (authorId, matchId, text) => (dispatch, getState) => {
   const { session } = getState();
-  if (!session.userId || selectHasEnded(getState(), matchId)) return;
+  if (!authorId || session.userId !== authorId || selectHasEnded(getState(), matchId)) return;
   dispatch(draftsSlice.actions.draftChanged({ matchId, text }));
 };

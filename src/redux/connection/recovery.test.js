@@ -44,8 +44,9 @@ test('the socket closes in the background, and an open chat catches up on the re
 });
 
 test('going to the background saves at once, with no help from a timer', async () => {
-  const { store } = await startStore({ as: await createMember() });
-  store.dispatch(saveDraft('a-match', 'Half a thought'));
+  const member = await createMember();
+  const { store } = await startStore({ as: member });
+  store.dispatch(saveDraft(member.id, 'a-match', 'Half a thought'));
   system.setAppState('background');
 
   expect(asyncStorage.dump()).toContain('Half a thought');

@@ -8,6 +8,7 @@ import { setUpServer } from '../../../jest/server';
 import { openTab, press, sees, type } from '../../../jest/user';
 import * as input from '../../components/buttons/repeatedInput';
 import { matchEnded } from '../../redux/matches/slice';
+import { signedIn } from '../../redux/session/slice';
 import * as list from './MessageList';
 
 setUpServer();
@@ -236,6 +237,14 @@ test('matches, messages and a draft are there after a cold start with no connect
   await press(/^Noor,/);
   await sees('See you at six');
   expect(screen.getByDisplayValue('Half a thought')).toBeOnTheScreen();
+});
+
+test('what was typed does not pass to the account that another tab signs in to', async () => {
+  const { them, app } = await openChat();
+  await type('Message', 'Never meant to be sent');
+  await act(async () => app.store.dispatch(signedIn({ id: them.id, role: 'user' })));
+  app.view.unmount();
+  expect(app.store.getState().drafts).toEqual({});
 });
 
 test('typing does not render the list', async () => {

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { saveDraft, selectDraft } from '../../redux/chat/drafts';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectUserId } from '../../redux/session/slice';
 
 const SAVE_AFTER_MS = 400;
 
@@ -10,10 +11,11 @@ const SAVE_AFTER_MS = 400;
  */
 export function useDraft(matchId) {
   const dispatch = useAppDispatch();
+  const [authorId] = useState(useAppSelector(selectUserId));
   const saved = useAppSelector((state) => selectDraft(state, matchId));
   const [text, setText] = useState(saved);
   const save = useEffectEvent(() => {
-    if (text !== saved) dispatch(saveDraft(matchId, text));
+    if (text !== saved) dispatch(saveDraft(authorId, matchId, text));
   });
 
   useEffect(() => {

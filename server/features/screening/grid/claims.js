@@ -1,10 +1,10 @@
 // A claim is on a member, as in the other queues. A held photo is also part of its owner's case, so
 // it is claimed as that, and is never before two moderators at once.
 import { sql } from 'kysely';
-import { CLAIM_MINUTES, PHOTOS_PER_GRID } from '../../../../src/common/rules/index.js';
-import { MINUTE, after } from '../../../platform/clock.js';
+import { PHOTOS_PER_GRID } from '../../../../src/common/rules/index.js';
 import { takeLock } from '../../../platform/database/locks.js';
 import { anyOf } from '../../../platform/database/sql.js';
+import { claimEnd } from '../../moderation/claims.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { Tx } from '../../../platform/context.js' */
@@ -75,8 +75,6 @@ export async function skipPhotos({ db, now }, moderatorId, reviews) {
       .execute();
   }
 }
-
-const claimEnd = (/** @type {Date} */ now) => after(now, CLAIM_MINUTES * MINUTE);
 
 /**
  * @param {Tx} tx
