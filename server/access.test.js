@@ -33,7 +33,6 @@ async function listEvents() {
   return names.filter((name) => !['error', 'disconnect'].includes(name));
 }
 
-/** New people for each route, since routes change them. */
 async function gatherCast() {
   const [owner, partner, blockedBy, blockedAccount, stranger, moderator, admirer] =
     await Promise.all(
@@ -51,6 +50,10 @@ async function gatherCast() {
   const people = { owner, partner, blockedBy, blockedAccount, stranger, moderator, admirer };
   return { ...people, signedOut: server.stranger, server, review, charity };
 }
+
+let readers;
+/** Reads share their people. Anything else changes them, so it gets new ones. */
+const castFor = (name) => (name.startsWith('GET ') ? (readers ??= gatherCast()) : gatherCast());
 
 /** Fails if an answer holds another member's private field, by name or by value. */
 function assertNothingPrivate(answer, role, { caller, owner }, { isOwnData, isReportList }) {
@@ -72,7 +75,7 @@ function check(name, [expected, describe = () => ({})], attempt) {
   const isOwnData = /^\w+ \/(me\b|credits|purchases|openapi)/.test(name);
   const isReportList = name === 'GET /reportable';
   test(name, async () => {
-    const people = await gatherCast();
+    const people = await castFor(name);
     const actual = {};
     for (const role of Object.keys(expected)) {
       const cast = { ...people, caller: people[role] };

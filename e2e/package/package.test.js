@@ -53,7 +53,7 @@ async function commit() {
 function packagesImportedBy(file) {
   const source = readFileSync(file, 'utf8');
   const imported = ts.preProcessFile(source).importedFiles.map(({ fileName }) => fileName);
-  const resolved = [...source.matchAll(/import\.meta\.(?:resolve|url\))\('([^']+)'\)/g)].map(
+  const resolved = [...source.matchAll(/import\.meta\.(?:resolve|url\))\(['`]([^'`]+)['`]\)/g)].map(
     ([, name]) => name,
   );
   return [...imported, ...resolved]
