@@ -1,11 +1,9 @@
-import { createRoot } from 'react-dom/client';
-import App from '../App';
+// The screens are most of the download. The store starts without them, so that signing in, the deck
+// and its first photo are fetched while they arrive.
 import { createStore } from '../src/redux/store';
+import { warmUp } from './warmUp';
 
-const { store, persistor } = createStore();
-const page = /** @type {HTMLElement} */ (document.getElementById('root'));
-
-// Welcome has no icon until the connection fails, when it is too late to fetch their font.
-document.fonts.load('1em Ionicons').catch(console.error);
-
-createRoot(page).render(<App store={store} persistor={persistor} />);
+const screens = import('./render');
+const running = createStore();
+warmUp(running);
+screens.then(({ render }) => render(running));

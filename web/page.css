@@ -8,7 +8,7 @@
 
 @font-face {
   font-family: 'Ionicons';
-  src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
+  src: url('icon-font');
   font-display: block;
 }
 

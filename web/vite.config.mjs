@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { transformAsync } from '@babel/core';
 import { defineConfig, normalizePath } from 'vite';
+import { ICON_FONT, iconFont } from './iconFont.mjs';
 
 const project = normalizePath(join(import.meta.dirname, '..'));
 const outDir = join(project, 'dist/web');
@@ -57,9 +58,15 @@ const compressedCopies = {
 export default defineConfig({
   root: import.meta.dirname,
   cacheDir: join(project, 'dist/.vite'),
-  plugins: [reactNativeSource, compressedCopies],
+  plugins: [iconFont, reactNativeSource, compressedCopies],
   define: { __DEV__: 'false', global: 'globalThis' },
-  resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
+  resolve: {
+    extensions,
+    alias: [
+      { find: /^react-native$/, replacement: 'react-native-web' },
+      { find: 'icon-font', replacement: ICON_FONT },
+    ],
+  },
   build: {
     outDir,
     emptyOutDir: true,

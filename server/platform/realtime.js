@@ -3,6 +3,7 @@ import { MAX_JSON_BYTES } from '../../src/common/rules/index.js';
 import { SECOND } from './clock.js';
 import { Refusal, toRefusal } from './errors.js';
 import { isOwnOrigin } from './http/origins.js';
+import { spreadRefetchAfterStart } from './refetchSpread.js';
 import { createRelay } from './relay.js';
 import { parserFor } from './validation.js';
 
@@ -57,6 +58,7 @@ export function createRealtime(httpServer, context, authenticate) {
     );
   });
 
+  spreadRefetchAfterStart(io, clock);
   io.on('connection', (socket) => {
     const { member, rooms } = /** @type {Awaited<ReturnType<typeof admit>>} */ (socket.data);
     socket.join(rooms);

@@ -1,6 +1,7 @@
 import { EVENTS_MISSED } from '../../src/common/rules/index.js';
 import { Refusal } from './errors.js';
 import { requireCurrentApp } from './appVersion.js';
+import { spreadRefetch } from './refetchSpread.js';
 
 /** @import { Server, Socket } from 'socket.io' */
 /** @import { Context } from './context.js' */
@@ -46,11 +47,16 @@ export function createRelay(io, { config, events, redis, watch }, authenticate) 
     .on('member_changed', (userId) => io.local.to(userRoom(userId)).emit(EVENTS_MISSED))
     .on('reconnected', async () => {
       // A commit whose answer was lost with the connection was never announced.
-      io.emit(EVENTS_MISSED);
+      askAllToRefetch();
       for (const socket of [...io.sockets.sockets.values()]) await recheck(socket);
     });
   // A process that has just started may replace one that died between a commit and its event.
-  redis?.onJoined(() => io.emit(EVENTS_MISSED));
+  redis?.onJoined(askAllToRefetch);
+
+  function askAllToRefetch() {
+    io.emit(EVENTS_MISSED);
+    spreadRefetch(io, io);
+  }
 
   return {
     /**

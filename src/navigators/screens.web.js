@@ -1,8 +1,7 @@
-// The first screens come with the page, and each of the others is fetched when it is needed.
+// Discover comes with the app, and each other screen is fetched when it is needed.
 import { lazy } from 'react';
 
 export { DiscoverScreen } from '../screens/Discover/DiscoverScreen';
-export { WelcomeScreen } from '../screens/Welcome/WelcomeScreen';
 
 /** @import { ComponentType } from 'react' */
 
@@ -26,6 +25,10 @@ export function preloadScreens() {
   Promise.allSettled(loaders.map((load) => load()));
 }
 
+export const WelcomeScreen = onDemand(
+  'WelcomeScreen',
+  () => import('../screens/Welcome/WelcomeScreen'),
+);
 export const OnboardingScreen = onDemand(
   'OnboardingScreen',
   () => import('../screens/Onboarding/OnboardingScreen'),

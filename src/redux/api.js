@@ -6,11 +6,12 @@ import { ApiError, toFailure } from '../utils/network/errors';
 /** @import { Page } from '../common/rules' */
 /** @import { Network } from '../utils/network/createNetwork' */
 /** @import { Failure } from '../utils/network/errors' */
+/** @import { ReadGate } from './connection/readGate' */
 /** @import { Request } from '../utils/network/http' */
 
 /**
  * What thunks and listeners get as `extra`. `saveState` resolves once the state is on the disk.
- * @typedef {{ network: Network, saveState: () => Promise<unknown> }} Services
+ * @typedef {{ network: Network, readGate: ReadGate, saveState: () => Promise<unknown> }} Services
  */
 
 /**
@@ -23,10 +24,11 @@ import { ApiError, toFailure } from '../utils/network/errors';
  * @param {BaseQueryApi} context
  * @returns {Answer<unknown>}
  */
-const baseQuery = async (request, { extra, signal }) => {
-  const { network } = /** @type {Services} */ (extra);
+const baseQuery = async (request, { extra, signal, type }) => {
+  const { network, readGate } = /** @type {Services} */ (extra);
   try {
     const details = typeof request === 'string' ? { url: request } : request;
+    if (type === 'query' && !details.anonymous && !details.urgent) await readGate.opened;
     return { data: await network.request({ signal, ...details }) };
   } catch (error) {
     if (!(error instanceof ApiError || signal.aborted)) reportError(error);

@@ -22,7 +22,9 @@ async function loadList() {
   const { dispatch, getState } = configureStore({
     reducer: { api: api.reducer },
     middleware: (defaults) =>
-      defaults({ thunk: { extraArgument: { network: { request } } } }).concat(api.middleware),
+      defaults({ thunk: { extraArgument: { network: { request }, readGate: {} } } }).concat(
+        api.middleware,
+      ),
   });
   const loadMore = () => dispatch(getRows.initiate(undefined, { direction: 'forward' }));
   await dispatch(getRows.initiate());

@@ -1,7 +1,6 @@
-import { createMigrate, createTransform, persistReducer } from 'redux-persist';
-import { withOutboxApart } from './chat/outboxStorage';
-import { recentChats } from './chat/slice';
+import { createMigrate, persistReducer } from 'redux-persist';
 import { SAVED, rootReducer } from './reducer';
+import { rowStorage } from './storage/rowStorage';
 
 /** @import { AsyncStorage } from '@react-native-async-storage/async-storage' */
 /** @import { MigrationManifest } from 'redux-persist' */
@@ -18,9 +17,10 @@ export function persistedReducer(storage) {
     {
       key: 'gift-dating',
       version: VERSION,
-      storage: withOutboxApart(storage),
+      storage: rowStorage(storage),
+      // The storage makes its own JSON. The library's types lack the second option.
+      ...{ serialize: false, deserialize: false },
       whitelist: SAVED,
-      transforms: [createTransform(recentChats, null, { whitelist: ['chats'] })],
       migrate: createMigrate(MIGRATIONS),
       // Giving up on a slow disk would start the app empty and then overwrite what was saved.
       timeout: 0,

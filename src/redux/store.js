@@ -9,12 +9,13 @@ import { tokenStore as deviceTokenStore } from '../utils/device/tokenStore';
 import { createNetwork } from '../utils/network/createNetwork';
 import { api } from './api';
 import { updateRequired } from './config/slice';
+import { createReadGate } from './connection/readGate';
 import { cameOnline, networkChanged, wentOffline } from './connection/slice';
 import { requestUnconfirmed } from './connection/unconfirmed';
 import { appBackgrounded, appForegrounded, appLaunched } from './lifecycle';
 import { LISTENERS } from './listeners';
 import { persistedReducer } from './persistence';
-import { serverEvent, socketConnected, socketDisconnected } from './realtime/events';
+import { refetchSpread, serverEvent, socketConnected, socketDisconnected } from './realtime/events';
 import { signedIn, signedOut } from './session/slice';
 
 /** @import { TokenStore } from '../utils/device/tokenStore' */
@@ -41,6 +42,7 @@ export function createStore({
       // A newer server may send events that this version has never heard of.
       if (name in serverEvent) store.dispatch({ type: serverEvent[name].type, payload });
     },
+    onSpread: (withinMs) => void store.dispatch(refetchSpread(withinMs)),
     onOutdated: () => void store.dispatch(updateRequired()),
     isOnline: () => store.getState().connection.online,
     onUnconfirmed: (key) => void store.dispatch(requestUnconfirmed(key)),
@@ -51,7 +53,7 @@ export function createStore({
   });
 
   /** @type {import('./api').Services} */
-  const extra = { network, saveState: () => persistor.flush() };
+  const extra = { network, readGate: createReadGate(), saveState: () => persistor.flush() };
   const listeners = createListenerMiddleware({ extra, onError: reportError });
   for (const register of LISTENERS) register(/** @type {Listen} */ (listeners.startListening));
 
@@ -68,7 +70,13 @@ export function createStore({
         .concat(api.middleware),
   });
 
-  const persistor = persistStore(store, null, () => store.dispatch(appLaunched()));
+  let onLaunched = () => {};
+  /** @type {Promise<void>} */
+  const launched = new Promise((resolve) => (onLaunched = resolve));
+  const persistor = persistStore(store, null, () => {
+    store.dispatch(appLaunched());
+    onLaunched();
+  });
   const stopWatchingNetwork = watchConnectivity((has) => store.dispatch(networkChanged(has)));
   /** @param {import('react-native').AppStateStatus} state */
   function followAppState(state) {
@@ -85,6 +93,8 @@ export function createStore({
   return {
     store,
     persistor,
+    /** Resolves once the saved state is back and requests can be signed. */
+    launched,
 
     /** Stops everything and leaves what was saved, as closing the app does. */
     async close() {

@@ -31,3 +31,6 @@
 
 /** Sent when events may have been lost although the socket stayed up. The app fetches afresh. */
 export const EVENTS_MISSED = 'events:missed';
+
+/** Follows a connection or `EVENTS_MISSED` when many apps refetch together. It has `{withinMs}`. */
+export const REFETCH_SPREAD = 'refetch:spread';

@@ -16,7 +16,7 @@ const INK = /** @type {const} */ ({
   danger: 'danger',
 });
 
-/** Buttons stand in footers, which must leave room for the content above them. */
+/** Buttons are often in footers, which must leave room for the content above them. */
 const LARGEST_SCALE = 1.5;
 
 /**

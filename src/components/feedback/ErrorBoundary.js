@@ -4,7 +4,7 @@ import { Screen } from '../layout/Screen';
 import { EmptyState } from './StateViews';
 
 /**
- * Keeps a fault in one screen from taking the app down, and offers a way on or back.
+ * Keeps a render error in one screen from crashing the app, and offers a retry.
  * @extends {Component<{ children: import('react').ReactNode, onError: (error: Error) => void }>}
  */
 export class ErrorBoundary extends Component {

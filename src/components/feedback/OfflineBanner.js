@@ -8,7 +8,7 @@ import { Text } from '../basics/Text';
 /** Whether the server answers. The app provides it once, so that every Screen can say so. */
 export const OnlineContext = createContext(true);
 
-/** One slim line, as it can stay for long. */
+/** Kept to one slim line, since it may be shown for a long time. */
 export function OfflineBanner() {
   const styles = useStyles();
   if (use(OnlineContext)) return null;

@@ -38,7 +38,7 @@ export function KeyboardScrollView({ clearance, ref, ...rest }) {
 }
 
 /**
- * Rides on top of the keyboard. `inset` is its own bottom padding, which the keyboard may cover.
+ * Stays just above the keyboard. `inset` is its own bottom padding, which the keyboard may cover.
  * @param {ViewProps & { inset: number }} props
  */
 export function KeyboardFooter({ inset, ...rest }) {

@@ -39,7 +39,7 @@ function OpenOverlay({ label, onClose, place, children }) {
   const reducedMotion = useReducedMotion();
   const [cover, setCover] = useState(/** @type {Cover} */ (null));
   const coverOuter = use(CoverContext);
-  // A modal lies over every screen, so it has to make way for one that a notification opens.
+  // A modal covers every screen, so it is hidden while a notification opens another.
   const isScreenOnTop = useIsFocused();
   // When two modals close together, iOS dismisses only the upper, and the other takes every touch.
   const sharesOuterModal = coverOuter !== null && Platform.OS === 'ios';

@@ -1,8 +1,6 @@
 import { api } from '../api';
 import { matchesApi } from '../matches/matchesApi';
 import { itemsOf } from '../paging';
-import { socketConnected } from '../realtime/events';
-import { refetchOn } from '../realtime/refetchOn';
 import { chatApi } from './chatApi';
 import { hasGap } from './history';
 import { sendReads } from './markRead';
@@ -18,7 +16,6 @@ export function listenToChat(listen) {
   sendReads(listen);
 
   // An open chat fetches what it missed, read state included.
-  refetchOn(listen, ['Messages'], [socketConnected]);
 
   listen({
     matcher: isNewMessage,

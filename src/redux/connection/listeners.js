@@ -1,7 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { HEALTH_CHECK } from '../../utils/network/http';
-import { api } from '../api';
 import { appForegrounded } from '../lifecycle';
+import { listenToCatchUp } from './catchUp';
 import { cameOnline, networkChanged, selectIsOnline, wentOffline } from './slice';
 import { listenToUnconfirmed } from './unconfirmed';
 
@@ -12,6 +12,7 @@ const isWorthTryingNow = isAnyOf(networkChanged, appForegrounded, cameOnline);
 
 /** @param {import('../types').Listen} listen */
 export function listenToConnection(listen) {
+  listenToCatchUp(listen);
   listenToUnconfirmed(listen);
 
   listen({
@@ -33,10 +34,5 @@ export function listenToConnection(listen) {
         await extra.network.request({ ...HEALTH_CHECK, signal }).catch(() => {});
       }
     },
-  });
-
-  listen({
-    actionCreator: cameOnline,
-    effect: (_action, { dispatch }) => void dispatch(api.internalActions.onOnline()),
   });
 }

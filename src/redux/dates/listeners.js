@@ -1,11 +1,9 @@
 import { api } from '../api';
-import { serverEvent, socketConnected } from '../realtime/events';
-import { refetchOn } from '../realtime/refetchOn';
+import { serverEvent } from '../realtime/events';
 import { dateOf } from './datesApi';
 
 /** @param {import('../types').Listen} listen */
 export function listenToDates(listen) {
-  refetchOn(listen, ['Dates'], [socketConnected]);
   listen({
     actionCreator: serverEvent['date:updated'],
     effect: ({ payload }, { dispatch }) =>

@@ -13,7 +13,7 @@ import { selectQueuedSwipes } from './swipesSlice';
  * @returns {Answer<Page<Card>>}
  */
 async function fetchCards(cursor, getState, send) {
-  const { data, error } = await send({ url: '/discover', params: { cursor } });
+  const { data, error } = await send({ url: '/discover', params: { cursor }, urgent: true });
   if (error) return { error };
   const { items, nextCursor } = /** @type {Page<Card>} */ (data);
   const queued = selectQueuedSwipes(/** @type {{ swipes: Swipe[] }} */ (getState()));

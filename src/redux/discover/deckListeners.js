@@ -1,7 +1,7 @@
 import { api } from '../api';
 import { selectIsOnline } from '../connection/slice';
 import { selectProfile } from '../me/slice';
-import { serverEvent, socketConnected } from '../realtime/events';
+import { serverEvent } from '../realtime/events';
 import { refetchOn } from '../realtime/refetchOn';
 import { deckApi } from './deckApi';
 import { searchChanged, selectCards, selectNextCursor } from './deckSlice';
@@ -37,7 +37,6 @@ function hasSearchChanged(state, before) {
  * @param {Listen} listen
  */
 export function listenToDeck(listen) {
-  refetchOn(listen, ['Discover', 'Profile'], [socketConnected]);
   refetchOn(listen, ['Profile'], [serverEvent['match:new'], serverEvent['match:closed']]);
 
   listen({

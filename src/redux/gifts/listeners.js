@@ -4,7 +4,7 @@ import { api } from '../api';
 import { creditsApi } from '../credits/creditsApi';
 import { listRows } from '../listRows';
 import { itemsOf } from '../paging';
-import { serverEvent, socketConnected } from '../realtime/events';
+import { serverEvent } from '../realtime/events';
 import { refetchOn } from '../realtime/refetchOn';
 import { GIFT_DETAILS, boxRequest, giftsApi } from './giftsApi';
 
@@ -98,7 +98,6 @@ function keepSentCurrent(listen) {
 export function listenToGifts(listen) {
   keepReceivedCurrent(listen);
   keepSentCurrent(listen);
-  refetchOn(listen, ['Gifts', 'Charities', 'Credits'], [socketConnected]);
   refetchOn(listen, ['Gifts'], [serverEvent['match:restored']]);
   // The tallies and my test credits move whenever the balance does.
   refetchOn(listen, ['Charities'], [serverEvent['credits:changed']]);

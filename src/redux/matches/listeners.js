@@ -3,7 +3,7 @@ import { isNewMessage } from '../chat/outbox';
 import { isRead } from '../chat/reads';
 import { listRows } from '../listRows';
 import { itemsOf } from '../paging';
-import { serverEvent, socketConnected } from '../realtime/events';
+import { serverEvent } from '../realtime/events';
 import { refetchOn } from '../realtime/refetchOn';
 import { memberBlocked } from '../safety/actions';
 import { sessionStarted } from '../session/slice';
@@ -28,7 +28,7 @@ const rows = listRows(getMatches, { url: '/matches' });
  * @param {Listen} listen
  */
 function keepListCurrent(listen) {
-  refetchOn(listen, ['Matches'], [socketConnected, serverEvent['match:restored']]);
+  refetchOn(listen, ['Matches'], [serverEvent['match:restored']]);
 
   listen({
     actionCreator: serverEvent['match:new'],

@@ -1,5 +1,6 @@
+import { api } from '../api';
 import { refetchOn } from '../realtime/refetchOn';
-import { serverEvent, socketConnected } from '../realtime/events';
+import { serverEvent } from '../realtime/events';
 import { sessionStarted } from '../session/slice';
 import { meApi } from './meApi';
 
@@ -11,17 +12,20 @@ export function listenToMe(listen) {
     effect: (_action, { dispatch }) => void dispatch(meApi.endpoints.getMe.initiate()),
   });
 
-  refetchOn(
-    listen,
-    ['Me'],
-    [socketConnected, serverEvent['me:changed'], serverEvent['review:decided']],
-  );
+  // The badge counts a new gift by itself, but an answer that is on its way would undo that.
+  listen({
+    actionCreator: serverEvent['gift:received'],
+    effect(_action, { dispatch, getState }) {
+      const { isLoading } = meApi.endpoints.getBadges.select()(getState());
+      if (isLoading) dispatch(api.util.invalidateTags(['Badges']));
+    },
+  });
+
+  refetchOn(listen, ['Me'], [serverEvent['me:changed'], serverEvent['review:decided']]);
   refetchOn(
     listen,
     ['Badges'],
     [
-      socketConnected,
-      serverEvent['gift:received'],
       serverEvent['gift:updated'],
       serverEvent['match:new'],
       serverEvent['match:closed'],

@@ -1,6 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { chatRead } from '../chat/reads';
 import { meApi } from '../me/meApi';
+import { serverEvent } from '../realtime/events';
 
 /** @import { Badges } from '../../common/rules' */
 
@@ -11,6 +12,7 @@ export const badgesSlice = createSlice({
   reducers: {},
   extraReducers: (builder) =>
     builder
+      .addCase(serverEvent['gift:received'], (badges) => void (badges.giftsWaiting += 1))
       .addCase(chatRead, (badges, { payload: { countedIn } }) => {
         if (countedIn) badges[countedIn] = Math.max(0, badges[countedIn] - 1);
       })

@@ -6,7 +6,6 @@ import { selectIsPinned } from '../dates/slice';
 import { selectNewMatch } from '../discover/matchNewsSlice';
 import { listRows } from '../listRows';
 import { serverEvent, socketConnected } from '../realtime/events';
-import { refetchOn } from '../realtime/refetchOn';
 import { sessionStarted, signedOut } from '../session/slice';
 import { selectToast, toastShown } from '../toasts/slice';
 import { attentionChanged, selectIsPresent } from './attentionSlice';
@@ -36,8 +35,6 @@ function keepListCurrent(listen) {
       await condition(signedOut.match).finally(stop);
     },
   });
-
-  refetchOn(listen, ['Notices'], [socketConnected]);
 
   // The notices about that person are gone.
   listen({

@@ -8,6 +8,12 @@ export const socketConnected = createAction('socket/connected');
 export const socketDisconnected = createAction('socket/disconnected');
 
 /**
+ * The server asks for the refetch at a random moment within this many milliseconds.
+ * @type {PayloadActionCreator<number>}
+ */
+export const refetchSpread = createAction('socket/refetchSpread');
+
+/**
  * An action for each event that the server sends.
  * @type {{ [Name in keyof ServerEvents]: PayloadActionCreator<ServerEvents[Name]> }}
  */

@@ -7,6 +7,7 @@ const GATHER_MS = 100;
 
 /**
  * Refetches the queries with these tags after any of these actions. A burst causes one refetch.
+ * Reconnecting needs no mention here, as it refetches every tag.
  * @param {Listen} listen
  * @param {(Tag | { type: Tag, id: string })[]} tags
  * @param {{ type: string }[]} actionCreators

@@ -1,7 +1,7 @@
 import { isRejectedWithValue } from '@reduxjs/toolkit';
 import { toFailure } from '../../utils/network/errors';
 import { api } from '../api';
-import { serverEvent, socketConnected } from '../realtime/events';
+import { serverEvent } from '../realtime/events';
 import { refetchOn } from '../realtime/refetchOn';
 import { memberBlocked } from './actions';
 import { safetyApi } from './safetyApi';
@@ -26,6 +26,6 @@ export function listenToSafety(listen) {
   refetchOn(
     listen,
     ['Reportable'],
-    [socketConnected, memberBlocked, serverEvent['match:closed'], serverEvent['gift:updated']],
+    [memberBlocked, serverEvent['match:closed'], serverEvent['gift:updated']],
   );
 }

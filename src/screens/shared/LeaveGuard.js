@@ -17,7 +17,7 @@ export function LeaveGuard({ when, ...question }) {
   useUnloadWarning(when);
   usePreventRemove(when, ({ data }) => {
     setLeaving(data.action);
-    // The question can only be seen on top.
+    // The dialog is visible only while this screen is on top.
     if (!navigation.isFocused()) navigation.dispatch(StackActions.popTo(route.name, route.params));
   });
   if (leaving && !when) setLeaving(null);

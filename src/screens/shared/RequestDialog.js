@@ -32,7 +32,7 @@ export function RequestDialog({ request, doneMessage, onDone, onCancel, ...dialo
       {...state}
       visible
       onConfirm={confirm}
-      // A request cannot be called back, so the dialog stays to show how it ends.
+      // A request cannot be cancelled, so the dialog stays to show how it ends.
       onCancel={() => !state.busy && onCancel()}
     />
   );

@@ -24,6 +24,7 @@ const uploadTimeout = ({ size = 0 }) => UPLOAD_TIMEOUT_MS + Math.ceil(size / SLO
  * @property {boolean} [repeatable] does no harm twice, and its sender retries it, so a lost reply
  *   is not asked for
  * @property {boolean} [endsSignIn] its success ends the sign-in, which is then no expiry
+ * @property {boolean} [urgent] a query that goes at launch without waiting for the socket
  * @property {number} [timeoutMs]
  * @property {boolean} [asBlob] the answer is a file
  * @property {boolean} [demo] the `url` is under /demo

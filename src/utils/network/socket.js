@@ -1,5 +1,5 @@
 import { io } from 'socket.io-client';
-import { APP_VERSION, EVENTS_MISSED } from '../../common/rules';
+import { APP_VERSION, EVENTS_MISSED, REFETCH_SPREAD } from '../../common/rules';
 import { ApiError, offlineError } from './errors';
 import { HEALTH_CHECK } from './http';
 
@@ -7,8 +7,8 @@ import { HEALTH_CHECK } from './http';
 /** @import { Auth } from './auth' */
 
 const ACK_TIMEOUT_MS = 10_000;
-const AFTER_DISMISSAL_MS = 250;
-const AFTER_REFUSAL_MS = 2_000;
+const QUICK_RETRY_MS = 250;
+const SLOW_RETRY_MS = 2_000;
 
 /**
  * @typedef {object} SocketEvents
@@ -17,6 +17,7 @@ const AFTER_REFUSAL_MS = 2_000;
  * @property {(name: keyof ServerEvents, payload: unknown) => void} onEvent
  * @property {(reachable: boolean) => void} onReachable
  * @property {() => void} onOutdated
+ * @property {(withinMs: number) => void} onSpread
  */
 
 /**
@@ -31,7 +32,7 @@ const AFTER_REFUSAL_MS = 2_000;
  * @param {SocketEvents} events
  */
 export function createSocket(serverUrl, auth, events) {
-  const { onConnect, onDisconnect, onEvent, onOutdated, onReachable } = events;
+  const { onConnect, onDisconnect, onEvent, onOutdated, onReachable, onSpread } = events;
   /** @type {string | undefined} */
   let token;
   /** @type {string | undefined} */
@@ -54,7 +55,7 @@ export function createSocket(serverUrl, auth, events) {
   });
 
   /**
-   * Socket.IO retries a lost connection by itself, but not one that the server turned away.
+   * Socket.IO retries a lost connection by itself, but not one that the server refused or closed.
    * @param {number} delay
    */
   function connectAfter(delay) {
@@ -62,7 +63,11 @@ export function createSocket(serverUrl, auth, events) {
     retry = setTimeout(() => socket.connect(), delay);
   }
 
-  socket.onAny((name, payload) => (name === EVENTS_MISSED ? onConnect() : onEvent(name, payload)));
+  socket.onAny((name, payload) => {
+    if (name === EVENTS_MISSED) onConnect();
+    else if (name === REFETCH_SPREAD) onSpread(payload.withinMs);
+    else onEvent(name, payload);
+  });
   socket.on('connect', () => {
     wasRefused = false;
     onReachable(true);
@@ -73,7 +78,7 @@ export function createSocket(serverUrl, auth, events) {
     if (reason !== 'io server disconnect') return;
     // The token expired, or the account was signed out or blocked. A refresh finds out which.
     refusedToken = token;
-    connectAfter(AFTER_DISMISSAL_MS);
+    connectAfter(QUICK_RETRY_MS);
   });
   socket.on('connect_error', (/** @type {Error & { data?: ErrorBody }} */ { data }) => {
     // Some networks stop sockets alone, so a plain request says whether the app is offline.
@@ -81,7 +86,7 @@ export function createSocket(serverUrl, auth, events) {
     if (data?.code === 'update_required') return onOutdated();
     if (data?.code === 'unauthorized' || data?.code === 'blocked') refusedToken = token;
     // A first refusal is routine: the token expired while the app was in the background.
-    connectAfter(wasRefused ? AFTER_REFUSAL_MS : AFTER_DISMISSAL_MS);
+    connectAfter(wasRefused ? SLOW_RETRY_MS : QUICK_RETRY_MS);
     wasRefused = true;
   });
 
