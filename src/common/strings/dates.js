@@ -3,14 +3,14 @@ import { withFallback } from './withFallback';
 
 /** @import { Card, Notice } from '../rules' */
 
-/** @type {Record<Extract<Notice, { kind: 'date' }>['event'], (name: string) => string>} */
+/** @type {Record<Extract<Notice, { kind: 'date' }>['event'], (who: string) => string>} */
 export const dateNoticeText = withFallback(
   {
-    proposed: (name) => `${name} proposed a date.`,
-    changed: (name) => `${name} proposed another place or time.`,
-    agreed: (name) => `${name} accepted. It’s a date.`,
-    declined: (name) => `${name} declined the date.`,
-    cancelled: (name) => `${name} cancelled the date.`,
+    proposed: (who) => `${who} proposed a date.`,
+    changed: (who) => `${who} proposed another place or time.`,
+    agreed: (who) => `${who} accepted. It’s a date.`,
+    declined: (who) => `${who} declined the date.`,
+    cancelled: (who) => `${who} cancelled the date.`,
     check_in: () => 'How did your date go? Your answers stay private.',
   },
   () => 'There’s news about your date.',

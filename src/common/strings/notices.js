@@ -8,25 +8,26 @@ import { AWAY_DAYS, moderationWords } from '../rules';
 /** @import { Notice } from '../rules' */
 
 /**
- * Each kind's icon and sentence. `name` is "Someone" once that person is gone.
+ * Each kind's icon and sentence. `who` has been through `inSentence`, and is "Someone" once
+ * that person is gone.
  * @type {{ [Kind in Notice['kind']]?: {
  *   icon: import('../../components/basics/Icon').IconName,
- *   text: (notice: Extract<Notice, { kind: Kind }>, name: string) => string,
+ *   text: (notice: Extract<Notice, { kind: Kind }>, who: string) => string,
  * } }}
  */
 const noticeWords = {
   match: {
     icon: 'heart-outline',
-    text: ({ origin }, name) =>
-      origin === 'gift' ? `${name} accepted your gift.` : `You matched with ${name}.`,
+    text: ({ origin }, who) =>
+      origin === 'gift' ? `${who} accepted your gift.` : `You matched with ${who}.`,
   },
   reply_reminder: {
     icon: 'chatbubble-outline',
-    text: (_, name) => `${name} is waiting to hear from you.`,
+    text: (_, who) => `${who} is waiting to hear from you.`,
   },
   farewell: {
     icon: 'leaf-outline',
-    text: ({ sentence }, name) => `${name} ended your chat: “${sentence}”`,
+    text: ({ sentence }, who) => `${who} ended your chat: “${sentence}”`,
   },
 
   away_soon: {
@@ -36,16 +37,16 @@ const noticeWords = {
   },
   someone_new: { icon: 'compass-outline', text: () => 'Someone new nearby fits your filters.' },
 
-  gift: { icon: 'gift-outline', text: (_, name) => `${name} sent you a gift.` },
+  gift: { icon: 'gift-outline', text: (_, who) => `${who} sent you a gift.` },
   gift_expiring: {
     icon: 'hourglass-outline',
-    text: ({ isCurrent }, name) =>
-      isCurrent ? `${name}’s gift expires within a day.` : `${name}’s gift was about to expire.`,
+    text: ({ isCurrent }, who) =>
+      isCurrent ? `${who}’s gift expires within a day.` : `${who}’s gift was about to expire.`,
   },
   gift_refunded: {
     icon: 'sparkles-outline',
-    text: ({ credits, person }, name) =>
-      `Your gift${person ? ` to ${name}` : ''} wasn’t answered, so your ${commonStrings.credits(credits)} are back.`,
+    text: ({ credits, person }, who) =>
+      `Your gift${person ? ` to ${who}` : ''} wasn’t answered, so your ${commonStrings.credits(credits)} are back.`,
   },
   payout: {
     icon: 'receipt-outline',
@@ -55,7 +56,7 @@ const noticeWords = {
     },
   },
 
-  date: { icon: 'calendar-outline', text: ({ event }, name) => dateNoticeText[event](name) },
+  date: { icon: 'calendar-outline', text: ({ event }, who) => dateNoticeText[event](who) },
   warning: { icon: 'warning-outline', text: moderationWords.warning },
   removal: { icon: 'shield-outline', text: moderationWords.removal },
   restored: { icon: 'shield-checkmark-outline', text: moderationWords.restored },
@@ -81,10 +82,10 @@ const noticeWords = {
  */
 export function describeNotice(notice) {
   const words = noticeWords[notice.kind];
-  const name = notice.person ? inSentence(notice.person.displayName) : 'Someone';
+  const who = notice.person ? inSentence(notice.person.displayName) : 'Someone';
   return {
     icon: words?.icon ?? 'notifications-outline',
-    text: words?.text(/** @type {never} */ (notice), name) ?? notice.title,
+    text: words?.text(/** @type {never} */ (notice), who) ?? notice.title,
   };
 }
 

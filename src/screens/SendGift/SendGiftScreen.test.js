@@ -46,19 +46,20 @@ test('a gift goes with its note and a shared cause, after the terms, and the mem
   await sees('You already have a gift waiting');
 });
 
-test('with no pledge no money is shown, and test credits are told apart', async () => {
+test('with no pledge no money is shown', async () => {
   network.amendReplies('GET /api/pledge', { perCredit: null });
   await openGift();
   await press('30 credits');
   await sees('Credits granted');
   expect(screen.queryByText(/€/, { includeHiddenElements: true })).toBeNull();
+});
 
-  await press('Back');
-  network.edits.length = 0;
+test('test credits are told apart', async () => {
   network.amendReplies('GET /api/pledge', {
     perCredit: { amount: 8, currency: 'JPY' },
     testCredits: 15,
   });
+  await openGift();
   await press('30 credits');
   await sees(/we give ¥8 from our own revenue.*15 credits from tests/);
   await press('Back');

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { launchApp } from '../../../jest/app';
 import { network, permissions } from '../../../jest/fakes';
@@ -30,8 +30,13 @@ async function film() {
 async function waitingItem(member) {
   await screen.findByText('Your selfie is with a moderator');
   const moderator = await createAccount({ moderator: true });
-  const { items } = await moderator.call('GET', '/moderation/verifications');
-  const { id, posePrompt } = items.find(({ userId }) => userId === member.id);
+  // It joins the queue once a job has converted it.
+  const { id, posePrompt } = await waitFor(async () => {
+    const { items } = await moderator.call('GET', '/moderation/verifications');
+    const item = items.find(({ userId }) => userId === member.id);
+    expect(item).toBeDefined();
+    return item;
+  });
   const decide = (verdict, body) =>
     moderator.call('POST', `/moderation/verifications/${id}/${verdict}`, body);
   return { posePrompt, decide };

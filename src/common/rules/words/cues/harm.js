@@ -4,7 +4,7 @@ import { gap } from '../patterns.js';
 
 export const ABUSE_CUES = {
   strong: `
-    (?!dyke)${INSULT}, ugly(?! jumper| sweater| cry), uglier, ugliest, hideous, worthless, pathetic, disgust~, repulsive, revolting, unlovable,
+    (?<!(?:lucky|jammy) )(?!dyke)${INSULT}, ugly(?! jumper| sweater| cry), uglier, ugliest, hideous, worthless, pathetic, disgust~, repulsive, revolting, unlovable,
     brainless, braindead, frigid, fatass, fatty, fatso, lard~, incel, psycho, troll, gremlin, ogre, goblin,
     piggy, oink, moo, hippo, blob, landwhale, beached, cripple~, spastic, spaz, mong, midget, tosser, bellend, knob ?head, minger, munter, tramp, trollop, tart, thot, simp, cuck, douche~, dumbass, jackass,
     dipshit, shithead, dimwit, halfwit, nitwit, lowlife, deadbeat, weirdo, abomination, eyesore, monstrosity, stop breathing, off yourself, overdose, noose, rope, better off (?:dead|without), (?:that|your|ur) (?:face|mug|nose|teeth),
