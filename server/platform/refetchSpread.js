@@ -3,8 +3,7 @@ import { MINUTE, SECOND } from './clock.js';
 
 /** @import { Server } from 'socket.io' */
 
-/** About the CPU time that one app's refetch costs the server, with as much again to spare. */
-const MS_PER_APP = 20;
+const APPS_PER_SECOND = 50;
 const LONGEST_SPREAD = 30 * SECOND;
 const RUSH_LASTS = 2 * MINUTE;
 
@@ -14,8 +13,9 @@ const RUSH_LASTS = 2 * MINUTE;
  * @param {Pick<Server, 'emit'> | import('socket.io').Socket} apps
  */
 export function spreadRefetch(io, apps) {
-  const withinMs = Math.min(io.sockets.sockets.size * MS_PER_APP, LONGEST_SPREAD);
-  apps.emit(REFETCH_SPREAD, { withinMs });
+  const seconds = Math.floor(io.sockets.sockets.size / APPS_PER_SECOND);
+  const withinMs = Math.min(seconds * SECOND, LONGEST_SPREAD);
+  if (withinMs > 0) apps.emit(REFETCH_SPREAD, { withinMs });
 }
 
 /**

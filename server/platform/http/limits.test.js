@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
+import { REFETCH_SPREAD } from '../../../src/common/rules/index.js';
 import { ok, refused, startServer } from '../../testing/server.js';
+import { MINUTE } from '../clock.js';
 
 const server = await startServer({
   env: { MEMBER_REQUESTS_PER_MINUTE: '10', ADDRESS_REQUESTS_PER_MINUTE: '20' },
@@ -77,4 +79,15 @@ test('before sign-in they are counted by address, but refresh and members go on'
   await refused(server.stranger.get('/config'), 429, 'rate_limited');
   await ok(server.stranger.post('/auth/refresh', { refreshToken: cat.refreshToken }));
   await ok(cat.get('/me'));
+});
+
+test('a server that has just started asks a crowd to spread its refetch, and later does not', async (t) => {
+  t.after(() => [ada, ben].forEach((member) => member.disconnect()));
+  const crowd = await Promise.all(Array.from({ length: 50 }, () => ada.connect()));
+  assert.ok((await (await ben.connect()).next(REFETCH_SPREAD)).withinMs >= 1000);
+
+  server.clock.advanceReal(3 * MINUTE);
+  const later = await ben.connect();
+  await later.emitWithAck('message:read', {});
+  assert.deepEqual([later.unheard, crowd.every(({ connected }) => connected)], [[], true]);
 });

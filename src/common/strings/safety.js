@@ -64,11 +64,14 @@ export const safetyStrings = {
   unblocked: (/** @type {string} */ name) => `You unblocked ${name}.`,
 
   pastIntro: `You can report anyone you matched with, exchanged a gift with or saw in Discover for ${REPORTABLE_DAYS} days, even if they have unmatched you or left.`,
-  connections: {
-    match: 'Match',
-    gift: 'Sent you a gift',
-    gift_sent: 'You sent a gift',
-    seen: 'Seen',
-  },
+  connections: withFallback(
+    {
+      match: 'Match',
+      gift: 'Sent you a gift',
+      gift_sent: 'You sent a gift',
+      seen: 'Seen',
+    },
+    'In touch',
+  ),
   noPastTitle: 'No past connections',
 };
