@@ -1,7 +1,7 @@
 import { SECOND, after } from '../../platform/clock.js';
 import { anyOf } from '../../platform/database/sql.js';
 import { KINDS } from '../notices/kinds.js';
-import { claimDue, enqueueDue, postponeMail } from './queue.js';
+import { claimDue, dropOverdue, enqueueDue, postponeMail } from './queue.js';
 
 /** @import { Push, PushMessage } from '../../adapters/types.js' */
 /** @import { Context } from '../../platform/context.js' */
@@ -19,6 +19,7 @@ const MAX_ATTEMPTS = 10;
  */
 export async function sendDuePushes(context) {
   const { push } = context.adapters;
+  if (!push) return dropOverdue(context.scope());
   while ((await enqueueDue(context.scope(), BATCH)) === BATCH);
   while ((await deliverBatch(context, push)) === BATCH);
 }
@@ -26,14 +27,14 @@ export async function sendDuePushes(context) {
 /**
  * Sends one batch of due pushes, and drops those that are no longer wanted.
  * @param {Context} context
- * @param {Push | undefined} push
+ * @param {Push} push
  * @returns {Promise<number>} how many were due
  */
 async function deliverBatch(context, push) {
   const claimed = await claimDue(context.scope(), BATCH);
   if (!claimed.length) return 0;
   const willRetry = await Promise.all(
-    claimed.map((item) => push && isWanted(item) && attempt(context, push, item)),
+    claimed.map((item) => isWanted(item) && attempt(context, push, item)),
   );
   const finished = claimed.filter((_item, index) => !willRetry[index]).map(({ id }) => id);
   await context.db.deleteFrom('pushQueue').where('id', '=', anyOf(finished)).execute();

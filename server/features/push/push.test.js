@@ -9,6 +9,7 @@ import { ok, refused, startServer } from '../../testing/server.js';
 import { endAllSessions } from '../auth/sessions.js';
 import { markRead } from '../chat/markRead.js';
 import { PUSH_AFTER, addNotice } from '../notices/add.js';
+import { sendDuePushes } from './deliver.js';
 
 const fcm = await startFcm();
 const server = await startServer({ adapters: { push: fcm.push }, log: createLog('silent') });
@@ -142,6 +143,17 @@ test('a waiting push is dropped after a block, and once its messages are read', 
   clock.advanceReal(MINUTE);
   assert.deepEqual(await pushesTo(ada), []);
   assert.deepEqual(await pushesTo(bo), []);
+});
+
+test('a process with no push service leaves a push to the others, and drops it when overdue', async () => {
+  const withoutPush = { ...context, adapters: { ...context.adapters, push: undefined } };
+  const ada = await memberWithPhone();
+  for (const wait of [PUSH_AFTER, PUSH_AFTER + MINUTE]) {
+    await review(ada);
+    clock.advance(wait);
+    await sendDuePushes(withoutPush);
+    assert.deepEqual(await pushesTo(ada), [REVIEW]);
+  }
 });
 
 test('work that is rolled back sends none', async () => {

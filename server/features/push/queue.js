@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { HOUR, MINUTE, after } from '../../platform/clock.js';
+import { HOUR, MINUTE, after, before } from '../../platform/clock.js';
 import { isNews } from '../notices/conditions.js';
 
 /** @import { Scope } from '../../platform/context.js' */
@@ -70,6 +70,21 @@ export function claimDue({ db, now, realNow }, limit) {
     .select((eb) => eb('status', '=', 'active').and('expiresAt', '>', realNow).as('isSignedIn'))
     .select(isNews(now).as('isNews'))
     .execute();
+}
+
+/**
+ * For a process with no push service. Another process may have one, so it gets time to go first.
+ * @param {Scope} scope
+ */
+export async function dropOverdue({ db, now, realNow }) {
+  const overdue = db
+    .selectFrom('notices')
+    .select('id')
+    .where('pushAt', '<=', before(now, LEASE))
+    .forNoKeyUpdate()
+    .skipLocked();
+  await db.updateTable('notices').set({ pushAt: null }).where('id', 'in', overdue).execute();
+  await db.deleteFrom('pushQueue').where('dueAt', '<=', before(realNow, LEASE)).execute();
 }
 
 /**
