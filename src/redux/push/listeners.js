@@ -19,7 +19,10 @@ import { pushAllowed, pushTokenChanged, selectPushAsked } from './slice';
 /** Long enough for the gift's animation, or the match's, to play first. */
 const ASK_AFTER_MS = 3000;
 
-/** @type {(action: unknown) => action is ReturnType<typeof swipeQueued>} */
+/**
+ * @param {unknown} action
+ * @returns {action is ReturnType<typeof swipeQueued>}
+ */
 const isLike = (action) => swipeQueued.match(action) && action.payload.action === 'like';
 
 /** @param {import('../types').Listen} listen */
