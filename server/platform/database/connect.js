@@ -21,14 +21,12 @@ const pools = new WeakMap();
 /** @param {Database} db the embedded one has no pool */
 export const poolOf = (db) => pools.get(db);
 
-/**
- * The same on both databases: a bigint is a number, and a date is its text in any time zone.
- * @type {Record<number, (text: string) => unknown>}
- */
-export const TYPE_PARSERS = {
-  [pg.types.builtins.INT8]: Number,
-  [pg.types.builtins.DATE]: String,
-};
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, 'text', Number);
+types.setTypeParser(pg.types.builtins.DATE, 'text', String);
+
+/** The same on both databases: a bigint is a number, and a date is its text in any time zone. */
+export const CLIENT_OPTIONS = { Client: PreparingClient, types };
 
 /**
  * @param {PostgresPool} pool
@@ -52,16 +50,12 @@ export function databaseOver(pool) {
  * @param {Record<keyof typeof POOL_SETTINGS, number>} [settings] without them, nothing times out
  */
 export function connectPostgres(url, log, settings) {
-  const types = new pg.TypeOverrides();
-  for (const [oid, parse] of Object.entries(TYPE_PARSERS))
-    types.setTypeParser(Number(oid), 'text', parse);
   const pool = new pg.Pool({
-    Client: PreparingClient,
+    ...CLIENT_OPTIONS,
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
-    types,
     ...(settings && {
       max: settings.DATABASE_POOL_SIZE,
       // As statements, because poolers refuse these as start-up parameters.
