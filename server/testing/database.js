@@ -1,56 +1,81 @@
 import { randomUUID } from 'node:crypto';
 import { CompiledQuery } from 'kysely';
 import pg from 'pg';
-import { prepareDatabase } from '../app.js';
 import { openEmbeddedDatabase } from '../demo/embeddedDatabase.js';
 import { CITY_DATA_VERSION, importCities } from '../features/places/importCities.js';
+import { SQL_FILES } from '../features/sqlFiles.js';
 import { defaultConfig } from '../platform/config.js';
 import { connectPostgres } from '../platform/database/connect.js';
+import { claimDatabase, migrate } from '../platform/database/migrate.js';
 import { createLog } from '../platform/log.js';
 
 /** With this set, to a server on which tests may create databases, they run on real PostgreSQL. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
 const log = createLog('error');
+const run = async (db, text) => (await db.executeQuery(CompiledQuery.raw(text))).rows;
 
-/** A database that holds only the cities. `close` removes it. */
-export const createEmptyDatabase = POSTGRES_URL ? createOnPostgres : createEmbedded;
-
-/** A new database, loaded from any `dump`, migrated and holding the cities. `close` removes it. */
-export async function createTestDatabase(dump) {
-  const database = await createEmptyDatabase();
-  if (dump) await database.db.executeQuery(CompiledQuery.raw(`${dump}; reset all`));
-  await prepareDatabase(database.db, 'test');
-  return database;
-}
-
-const KEEP_ONLY_CITIES = CompiledQuery.raw(`
-  reset all;
+const KEEP_ONLY_CITIES = `
   alter schema public rename to used;
   create schema public;
   alter table used.cities set schema public;
   alter table used.city_names set schema public;
-  drop schema used cascade`);
+  drop schema used cascade`;
 
-let idleEmbedded;
+/** As a replica, so that the triggers that make a table append-only let it pass. */
+const EMPTY_TABLES = `
+  set local session_replication_role = replica;
+  do $$ begin
+    execute (
+      select 'truncate ' || string_agg(tablename, ', ') || ' restart identity' from pg_tables
+      where schemaname = 'public'
+        and tablename not in ('cities', 'city_names', 'kysely_migration', 'sql_sources'));
+  end $$`;
+
+/** Differs once a table, index, constraint, function or trigger has been made or dropped. */
+async function schemaFingerprint(db) {
+  const text = 'select sum(objid::bigint)::text from pg_depend where objid >= 16384';
+  return (await run(db, text))[0].sum;
+}
+
+let idle;
 
 /**
- * An embedded database takes over a second to start. From now on a closed one is emptied and used
+ * Starting and migrating a database takes seconds. From now on a closed one is emptied and used
  * again. They keep the process alive until the returned function is called.
  */
 export function reuseDatabases() {
-  idleEmbedded = [];
-  return () => Promise.all(idleEmbedded.splice(0).map((db) => db.destroy()));
+  idle = [];
+  return () => Promise.all(idle.splice(0).map((database) => database.remove()));
+}
+
+/**
+ * A database that is loaded from any `dump`, migrated, and holds the cities. `close` removes it.
+ * @returns {Promise<{ db, url, close }>} only one on PostgreSQL has a `url`
+ */
+export async function createTestDatabase({ dump, purpose = 'test' } = {}) {
+  const database = idle?.pop() ?? (await (POSTGRES_URL ? createOnPostgres : createEmbedded)());
+  const { db, disconnect } = database.connect();
+  if (dump) await run(db, `${KEEP_ONLY_CITIES}; ${dump}; reset all`);
+  await claimDatabase(db, purpose);
+  await migrate(db, SQL_FILES);
+  await importCities(db);
+  const fingerprint = await schemaFingerprint(db);
+
+  async function close() {
+    if (!idle) return disconnect().then(database.remove);
+    await run(db, 'reset all; drop table if exists demo_state');
+    const isAsMigrated = !dump && fingerprint === (await schemaFingerprint(db));
+    await run(db, isAsMigrated ? EMPTY_TABLES : KEEP_ONLY_CITIES);
+    await disconnect();
+    idle.push(database);
+  }
+  return { db, url: database.url, close };
 }
 
 async function createEmbedded() {
-  const db = idleEmbedded?.pop() ?? (await openEmbeddedDatabase());
-  async function close() {
-    if (!idleEmbedded) return db.destroy();
-    await db.executeQuery(KEEP_ONLY_CITIES);
-    idleEmbedded.push(db);
-  }
-  return { db, close };
+  const db = await openEmbeddedDatabase();
+  return { connect: () => ({ db, disconnect: async () => {} }), remove: () => db.destroy() };
 }
 
 /** Loading the cities takes seconds, so each database is a copy of one that has them. */
@@ -72,11 +97,12 @@ async function createOnPostgres() {
   await admin.query(`create database ${name} template ${template}`);
   await admin.query('select pg_advisory_unlock(1)');
 
-  const db = connectPostgres(urlOf(name), log, defaultConfig());
-  async function close() {
-    await db.destroy();
-    await admin.query(`drop database ${name}`);
-    await admin.end();
-  }
-  return { db, url: urlOf(name), close };
+  return {
+    url: urlOf(name),
+    connect() {
+      const db = connectPostgres(urlOf(name), log, defaultConfig());
+      return { db, disconnect: () => db.destroy() };
+    },
+    remove: () => admin.query(`drop database ${name}`).finally(() => admin.end()),
+  };
 }

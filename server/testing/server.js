@@ -4,17 +4,20 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after } from 'node:test';
 import sharp from 'sharp';
-import { ffmpegTranscoder } from '../adapters/ffmpeg.js';
 import { diskStorage } from '../adapters/storage/disk.js';
 import { buildApp } from '../app.js';
 import { createInbox } from '../demo/inbox.js';
 import { POLICY_LINKS } from '../demo/policies.js';
+import { emailIdentity } from '../features/auth/accounts.js';
+import { signIn as startSession } from '../features/auth/sessions.js';
 import { addCharity } from '../features/charities/charities.js';
 import { postEntry } from '../features/credits/ledger.js';
+import { preparePhoto, storePhoto } from '../features/media/receivePhoto.js';
 import { loadConfig } from '../platform/config.js';
 import { createLog } from '../platform/log.js';
 import { createClient, ok } from './client.js';
 import { createTestDatabase } from './database.js';
+import { cachingTranscoder } from './transcoder.js';
 
 export { ok, refused } from './client.js';
 
@@ -35,6 +38,8 @@ export const PROFILE = {
   lat: 48.85,
   lng: 2.35,
 };
+
+const newEmail = () => `${randomUUID()}@example.com`;
 
 /** Product time stands still until a test moves it. Real time runs, and can be moved too. */
 function createTestClock() {
@@ -57,7 +62,7 @@ function createTestClock() {
  * and `dump` is SQL that the database starts from.
  */
 export async function startServer({ env, adapters, log, dump } = {}) {
-  const database = await createTestDatabase(dump);
+  const database = await createTestDatabase({ dump });
   const mediaDir = await mkdtemp(join(tmpdir(), 'gift-dating-test-'));
   const clock = createTestClock();
   const inbox = createInbox();
@@ -75,7 +80,7 @@ export async function startServer({ env, adapters, log, dump } = {}) {
     adapters: {
       mail: inbox,
       storage: diskStorage(mediaDir),
-      transcoder: ffmpegTranscoder('ffmpeg'),
+      transcoder: cachingTranscoder(),
       ...adapters,
     },
     log: log ?? createLog(process.env.LOG_LEVEL ?? 'error'),
@@ -90,22 +95,30 @@ export async function startServer({ env, adapters, log, dump } = {}) {
     await rm(mediaDir, { recursive: true });
   });
 
+  const clientOf = (email, { user, accessToken, refreshToken }) =>
+    Object.assign(createClient(url, accessToken), { id: user.id, email, refreshToken });
+
   /** A client signed in with a mailed code, with `id`, `email` and `refreshToken`. */
-  async function signIn(email = `${randomUUID()}@example.com`) {
+  async function signIn(email = newEmail()) {
     await ok(stranger.post('/auth/email', { email }));
     const code = inbox.latestCode(email);
-    const tokens = await ok(stranger.post('/auth/email/verify', { email, code }));
-    const client = createClient(url, tokens.accessToken);
-    return Object.assign(client, { id: tokens.user.id, email, refreshToken: tokens.refreshToken });
+    return clientOf(email, await ok(stranger.post('/auth/email/verify', { email, code })));
   }
 
   const grant = (member, delta) =>
     context.transact((tx) => postEntry(tx, { userId: member.id, delta, kind: 'grant' }));
 
-  /** A signed-in client with a `profile`, and with credits if asked for. */
+  let photo;
+  /**
+   * A signed-in client with a `profile`, and with credits if asked for. The tests make thousands,
+   * so they skip the mailed code, and their photo is encoded once.
+   */
   async function member({ credits, ...profile } = {}) {
-    const client = await signIn();
-    const { path } = await ok(client.upload('/me/photos', SMALL_PHOTO));
+    const email = newEmail();
+    const tokens = await context.transact((tx) => startSession(tx, emailIdentity(email)));
+    const client = clientOf(email, tokens);
+    photo ??= preparePhoto(context, SMALL_PHOTO);
+    const path = await storePhoto(context, client.id, await photo);
     client.profile = await ok(
       client.put('/me/profile', { ...PROFILE, photoPaths: [path], ...profile }),
     );

@@ -1,13 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createClient, ok } from '../../testing/client.js';
+import { createTestDatabase } from '../../testing/database.js';
 import { clip, probe } from '../../testing/videos.js';
 import { startDemo } from '../startDemo.js';
 
 async function open(t, { empty = false, env } = {}) {
-  const options = { port: 0, host: '127.0.0.1', data: ':memory:', empty };
+  const { db, close } = await createTestDatabase({ purpose: 'demo' });
+  const options = { port: 0, host: '127.0.0.1', data: ':memory:', empty, db };
   const demo = await startDemo(options, { LOG_LEVEL: 'error', ...env });
-  t.after(demo.close);
+  t.after(() => demo.close().then(close));
   const url = `http://127.0.0.1:${demo.port}`;
   return {
     enter: async (as) =>

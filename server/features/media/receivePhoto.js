@@ -25,18 +25,32 @@ const enqueue = workQueue({
  * @returns {Promise<string>} its path
  */
 export async function receivePhoto(context, request) {
-  const { jpegs, processed } = await receiveUpload(context, request, LIMIT, (filePath) =>
-    enqueue(async () => {
-      const pixels = await decodePhoto(filePath);
-      const [jpegs, processed] = await Promise.all([
-        renderJpegs(pixels),
-        processPhoto(context, pixels),
-      ]);
-      return { jpegs, processed };
-    }),
+  const prepared = await receiveUpload(context, request, LIMIT, (filePath) =>
+    enqueue(() => preparePhoto(context, filePath)),
   );
-  const files = { ...jpegs, ...processed.webps };
-  const path = await storeImage(context, 'photo', memberOf(request).id, files);
+  return storePhoto(context, memberOf(request).id, prepared);
+}
+
+/**
+ * @param {Context} context
+ * @param {string | Buffer} source a file's path, or its contents
+ */
+export async function preparePhoto(context, source) {
+  const pixels = await decodePhoto(source);
+  const [jpegs, processed] = await Promise.all([
+    renderJpegs(pixels),
+    processPhoto(context, pixels),
+  ]);
+  return { jpegs, processed };
+}
+
+/**
+ * @param {Context} context
+ * @param {string} ownerId
+ * @param {Awaited<ReturnType<typeof preparePhoto>>} prepared
+ */
+export async function storePhoto(context, ownerId, { jpegs, processed }) {
+  const path = await storeImage(context, 'photo', ownerId, { ...jpegs, ...processed.webps });
   await context.transact((tx) => recordProcessing(tx, path, processed));
   return path;
 }

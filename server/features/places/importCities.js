@@ -54,7 +54,7 @@ export function importCities(db) {
     await insertCities(trx, batch);
     // Building the indexes last is several times faster than keeping them up row by row.
     await sql`
-      create index on cities (lat);
+      create index on cities (lat, lng);
       create index on city_names (name);
       analyze cities, city_names
     `.execute(trx);
