@@ -35,7 +35,7 @@ const filesIn = (folder) =>
  */
 function runsAsIosOnly(test) {
   const read = (/** @type {string} */ file) => readFileSync(file, 'utf8');
-  if (test.endsWith('.android.test.js') || !/\bsetUp\w*Server\(/.test(read(test))) return false;
+  if (test.endsWith('.android.test.js') || !/\bsetUpServer\(/.test(read(test))) return false;
   const sources = filesIn(path.dirname(test)).filter((file) => !/\.(test|web)\.js$/.test(file));
   return (
     !NAMES_A_PLATFORM.test(read(test)) &&
@@ -63,7 +63,6 @@ const project = (platform) => ({
   // A file named *.ios.test.js or *.android.test.js runs as that platform only.
   testPathIgnorePatterns:
     platform === 'ios' ? ['\\.android\\.test\\.js$'] : ['\\.ios\\.test\\.js$', ...iosOnly],
-  testEnvironment: '<rootDir>/jest/environment.js',
   resolver: '<rootDir>/jest/resolver.js',
   moduleNameMapper: {
     // Metro follows Socket.IO's `browser` field to the transports that phones use; Jest does not.
@@ -81,6 +80,7 @@ const project = (platform) => ({
 module.exports = {
   projects: [project('ios'), project('android')],
   cacheDirectory,
+  globalSetup: '<rootDir>/jest/startDemoHost.js',
   // One more than the cores, since a test often waits for a timer.
   maxWorkers: Math.min(availableParallelism() + 1, 6),
   // The first test of a file also pays for compiling the parts of React Native that it renders.

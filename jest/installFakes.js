@@ -34,6 +34,8 @@ Object.assign(globalThis, {
   WebSocket: require('react-native/Libraries/WebSocket/WebSocket').default,
   XMLHttpRequest: require('react-native/Libraries/Network/XMLHttpRequest').default,
 });
+// The preset's clock is a mock that remembers each of its millions of calls.
+globalThis.performance.now = () => Date.now();
 Object.defineProperty(globalThis, 'navigator', { value: { product: 'ReactNative' } });
 
 jest.mock('react-native/Libraries/AppState/AppState', () => ({

@@ -4,6 +4,10 @@ import * as fakes from './fakes';
 
 setUpTests();
 
+// Reanimated's own stand-in draws a thousand frames a second.
+const FRAME_MS = 16;
+globalThis.requestAnimationFrame = (draw) => setTimeout(() => draw(performance.now()), FRAME_MS);
+
 // In development React saves a stack trace for each element, until it has made too many of late.
 // That is an eighth of a screen test's time, and only adds detail to warnings.
 Object.defineProperty(

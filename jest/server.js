@@ -1,12 +1,6 @@
 // The real server, in another process, for the app's tests.
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { pathToFileURL } from 'node:url';
-import { TEST_SETTINGS, runDemo } from '../e2e/demoProcess';
+import { TEST_SETTINGS } from '../e2e/testSettings';
 
-const COMMAND = [process.execPath, join(__dirname, '../server/cli.js')];
-const LATER_CLOCK = `--import=${pathToFileURL(join(__dirname, 'laterClock.mjs'))}`;
 const START_TIMEOUT_MS = 180_000;
 
 /** The server of the current test file. `setUpServer` starts it. */
@@ -40,48 +34,39 @@ export const server = {
     server.call('POST', '/demo/clock', { body: { advanceSeconds } }),
 };
 
+async function askDemoHost(command, details) {
+  const response = await fetch(`${process.env.DEMO_HOST_URL}/${command}`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', connection: 'close' },
+    body: JSON.stringify(details),
+  });
+  const answer = await response.json();
+  if (!response.ok) throw new Error(`The demo host could not ${command}: ${answer.message}`);
+  return answer;
+}
+
 /**
  * Gives this test file a server of its own, so that no other file sees its clock or its members.
- * It has the sample charities and no members. `env` adds settings.
+ * It has the sample charities and no members. `env` adds settings, and `providerKey` is a JWK that
+ * Apple and Google sign with. It can be stopped, and started again with its data.
  */
-export function setUpServer({ env } = {}) {
-  const settings = { ...TEST_SETTINGS, LOG_LEVEL: 'error', ...env };
-  let demo;
-  beforeAll(async () => {
-    // Only a new process can load the stand-ins that NODE_OPTIONS names.
-    demo = env?.NODE_OPTIONS
-      ? await runDemo(COMMAND, ['--empty', '--data', ':memory:'], settings)
-      : await startOnHost(settings);
-    server.url = demo.url;
-  }, START_TIMEOUT_MS);
-  afterAll(() => demo.stop());
-}
-
-async function startOnHost(settings) {
-  const { askDemoHost } = globalThis;
-  return { url: await askDemoHost('start', settings), stop: () => askDemoHost('stop') };
-}
-
-/** As `setUpServer`, for a server that can be stopped, and started again with its data. */
-export function setUpRestartableServer() {
-  const data = mkdtempSync(join(tmpdir(), 'gift-dating-server-'));
-  let demo;
-  let port = '0';
+export function setUpServer({ env, providerKey } = {}) {
+  let port;
   let minutesAhead = 0;
 
   /** With `minutesLater`, that much real time has passed for it, which is what tokens go by. */
   async function start({ minutesLater = 0, settings } = {}) {
     minutesAhead += minutesLater;
-    const env = { NODE_OPTIONS: LATER_CLOCK, MINUTES_AHEAD: minutesAhead, ...settings };
-    demo = await runDemo(COMMAND, ['--empty', '--data', data, '--port', port], env);
-    server.url = demo.url;
-    ({ port } = new URL(demo.url));
+    ({ port } = await askDemoHost('start', {
+      port,
+      minutesAhead,
+      providerKey,
+      env: { ...TEST_SETTINGS, LOG_LEVEL: 'error', ...env, ...settings },
+    }));
+    server.url = `http://127.0.0.1:${port}`;
   }
 
   beforeAll(() => start(), START_TIMEOUT_MS);
-  afterAll(async () => {
-    await demo.stop();
-    rmSync(data, { recursive: true });
-  });
-  return { start, stop: () => demo.stop() };
+  afterAll(() => askDemoHost('remove', { port }));
+  return { start, stop: () => askDemoHost('stop', { port }) };
 }

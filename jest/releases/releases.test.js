@@ -36,7 +36,7 @@ test.each(readdirSync(RELEASES))(
     network.goOffline();
     await launchApp();
     await screen.findAllByText(/Omar/);
-    expect(screen.queryByText(/Ines/)).toBeNull();
+    expect(screen.queryByText(/Ines/)).not.toBeOnTheScreen();
     await openTab('Matches');
     await press(/^Noor,/);
     await sees('See you at six');

@@ -61,7 +61,7 @@ test('an open sheet makes way for the screen that a tap opens, and is there on r
   act(() => messaging.tap({ path: `/matches/${match.id}` }));
 
   await screen.findByRole('button', { name: 'Send' });
-  expect(screen.queryByText(/Verified/, { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByText(/Verified/, { includeHiddenElements: true })).not.toBeOnTheScreen();
   await press('Back');
   expect(await screen.findByRole('checkbox', { name: /Verified/ })).toBeOnTheScreen();
 });

@@ -41,6 +41,6 @@ test('an overlay within another stays live, and on iOS needs no second modal', (
   fireEvent.press(screen.getByText('Pressed 0'));
   expect(screen.getByText('Pressed 1')).toBeOnTheScreen();
   fireEvent.press(screen.getByText('Cancel'));
-  expect(screen.queryByText('Cancel')).toBeNull();
+  expect(screen.queryByText('Cancel')).not.toBeOnTheScreen();
   expect(screen.getByText('Ask')).toBeOnTheScreen();
 });

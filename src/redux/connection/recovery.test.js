@@ -5,11 +5,11 @@ import { launchApp, reaches, startStore } from '../../../jest/app';
 import { say, storedMessages } from '../../../jest/chat';
 import { asyncStorage, messaging, network, system } from '../../../jest/fakes';
 import { createAccount, createMember, matchMembers } from '../../../jest/members';
-import { setUpRestartableServer } from '../../../jest/server';
+import { setUpServer } from '../../../jest/server';
 import { openTab, press, sees, type } from '../../../jest/user';
 import { saveDraft } from '../chat/drafts';
 
-const serverProcess = setUpRestartableServer();
+const server = setUpServer();
 jest.setTimeout(180_000);
 
 const count = (line) => network.requests.filter((sent) => sent === line).length;
@@ -79,24 +79,24 @@ test('a network that stops only sockets does not take the app offline', async ()
 
 test('across a restart of the server, what was written goes once and what was missed arrives', async () => {
   const { them, match } = await openChat();
-  await serverProcess.stop();
+  await server.stop();
   await sees(/You’re offline/);
   await send('Still here');
   await sees('sending');
 
-  await serverProcess.start();
+  await server.start();
   await waitFor(async () => expect(await bodies(them, match)).toEqual(['Still here']));
   await say(them, match, 'So am I');
   await sees('So am I');
-  expect(screen.queryByText(/You’re offline/)).toBeNull();
+  expect(screen.queryByText(/You’re offline/)).not.toBeOnTheScreen();
   expect(await bodies(them, match)).toEqual(['Still here', 'So am I']);
 });
 
 test('a token that expired in the background is renewed once, for requests and socket alike', async () => {
   const { them, match, app } = await openChat();
   system.setAppState('background');
-  await serverProcess.stop();
-  await serverProcess.start({ minutesLater: 16 });
+  await server.stop();
+  await server.start({ minutesLater: 16 });
   await expect(them.call('GET', '/me')).rejects.toThrow('401');
   const noor = await createAccount({ email: them.email });
   await say(noor, match, 'Good morning');
@@ -114,9 +114,9 @@ test('a token that expired in the background is renewed once, for requests and s
 test('an app that the server no longer serves offers its update, and keeps its outbox', async () => {
   const { me, match, app } = await openChat();
   const storeLinks = { ios: 'https://apps.example/ios', android: 'https://apps.example/android' };
-  await serverProcess.stop();
+  await server.stop();
   await send('Still there?');
-  await serverProcess.start({
+  await server.start({
     settings: {
       MINIMUM_APP_VERSION: '99.0.0',
       APP_STORE_URL: storeLinks.ios,
@@ -131,8 +131,8 @@ test('an app that the server no longer serves offers its update, and keeps its o
   expect(await bodies(me, match)).toEqual([]);
 
   // The updated app meets the minimum, as this one does again without the setting.
-  await serverProcess.stop();
-  await serverProcess.start();
+  await server.stop();
+  await server.start();
   await launchApp();
   await waitFor(async () => expect(await bodies(me, match)).toEqual(['Still there?']));
 });

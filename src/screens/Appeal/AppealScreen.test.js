@@ -18,13 +18,15 @@ test('each warning covers the open app until it is acknowledged', async () => {
   await launchApp({ as: me });
   await moderate(me, 'warn', { reason: 'Stop asking for addresses' });
   await sees('Stop asking for addresses');
-  expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Back' })).not.toBeOnTheScreen();
 
   network.failNext(/acknowledge/);
   await press('I understand');
   await sees(/can’t reach the server/);
   await press('I understand');
-  await waitFor(() => expect(screen.queryByText('Stop asking for addresses')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Stop asking for addresses')).not.toBeOnTheScreen(),
+  );
   expect((await me.call('GET', '/me')).warning).toBeNull();
   await sees(/No one new nearby/);
 });
@@ -47,5 +49,7 @@ test('a suspended member is signed out, reads why at sign-in, and appeals', asyn
   await press('Send appeal');
   await sees(/Your appeal is with our moderators/);
   await press('Done');
-  await waitFor(() => expect(screen.queryByText('Your account is suspended')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Your account is suspended')).not.toBeOnTheScreen(),
+  );
 });

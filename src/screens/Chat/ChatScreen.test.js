@@ -74,7 +74,7 @@ test('an opener fills the send box, and the message goes from sent to read', asy
 
   await sees(/· Sent$/);
   await sees('Today');
-  expect(screen.queryByText('Not sure how to start?')).toBeNull();
+  expect(screen.queryByText('Not sure how to start?')).not.toBeOnTheScreen();
   expect(await storedMessages(them, match)).toMatchObject([{ body: opener }]);
   await read(them, match);
   await sees(/· Read$/);
@@ -129,7 +129,7 @@ test('what is read offline is read at once, and for both people on reconnecting'
   await reaches(offline, { reads: { [match.id]: 1 } });
   await press('Back');
   await screen.findByLabelText(/^Noor, Before the tunnel/);
-  expect(screen.queryByLabelText('Matches, 1 new')).toBeNull();
+  expect(screen.queryByLabelText('Matches, 1 new')).not.toBeOnTheScreen();
   await offline.close();
 
   await say(them, match, 'Not seen yet');
@@ -146,14 +146,14 @@ test('Matches groups chats by whose turn it is, and its times move on', async ()
   await sees('Your turn (1)');
   await say(me, match, 'Thank you');
   await sees('Their turn (1)');
-  expect(screen.queryByText(/Your turn/)).toBeNull();
+  expect(screen.queryByText(/Your turn/)).not.toBeOnTheScreen();
   await sees('Now');
 
   jest.useFakeTimers({ now: Date.now() + 15 * 86_400_000, advanceTimers: true });
   try {
     act(() => system.setAppState('inactive'));
     expect(screen.getByText('Gone quiet')).toBeOnTheScreen();
-    expect(screen.queryByText('Now')).toBeNull();
+    expect(screen.queryByText('Now')).not.toBeOnTheScreen();
   } finally {
     jest.useRealTimers();
   }
@@ -174,8 +174,8 @@ test('earlier messages that fail to load say so, and load on a retry', async () 
 
   network.goOnline();
   await press('Try again');
-  await waitFor(() => expect(screen.queryByText(failure)).toBeNull());
-  await waitFor(() => expect(screen.queryByText('Load earlier messages')).toBeNull());
+  await waitFor(() => expect(screen.queryByText(failure)).not.toBeOnTheScreen());
+  await waitFor(() => expect(screen.queryByText('Load earlier messages')).not.toBeOnTheScreen());
 });
 
 test('openers quote what the other person wrote on their profile', async () => {
@@ -210,7 +210,7 @@ test('abuse arrives folded, also in Matches, and a request for money with a warn
   await press(/^Noor, 2 unread, This message may be hurtful/);
   await sees(/^Never send money/);
   await sees('Can you send me money by gift card?');
-  expect(screen.queryByText(/kill/, { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByText(/kill/, { includeHiddenElements: true })).not.toBeOnTheScreen();
   await press('Show');
   await sees('Go kill yourself');
 });

@@ -92,7 +92,7 @@ describe('the deck', () => {
 
     await ada.call('POST', `/gifts/${gift.id}/accept`);
     expect(await screen.findByText(EMPTY)).toBeOnTheScreen();
-    expect(screen.queryByText('It’s a match')).toBeNull();
+    expect(screen.queryByText('It’s a match')).not.toBeOnTheScreen();
   });
 
   test('a member with no recorded consent is asked until they agree', async () => {
@@ -104,7 +104,9 @@ describe('the deck', () => {
 
     await press('Review');
     await press('I agree');
-    await waitFor(() => expect(screen.queryByText(/how we may use your answers/)).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText(/how we may use your answers/)).not.toBeOnTheScreen(),
+    );
     expect((await me.call('GET', '/me')).needsConsent).toBe(false);
   });
 
@@ -114,7 +116,7 @@ describe('the deck', () => {
     await launchApp({ as: me });
     await press('Resume');
 
-    await waitFor(() => expect(screen.queryByText(/You’re paused/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/You’re paused/)).not.toBeOnTheScreen());
     expect((await me.call('GET', '/me')).profile.paused).toBe(false);
   });
 });
@@ -210,7 +212,7 @@ describe('swipes', () => {
     expect(await offeredTo(me)).toEqual(['Ada', 'Bea']);
 
     await press('Like Ada');
-    expect(screen.queryByLabelText(/^Undo/)).toBeNull();
+    expect(screen.queryByLabelText(/^Undo/)).not.toBeOnTheScreen();
     await press('Pass on Bea');
     await screen.findByText(EMPTY);
     await press('Undo your pass on Bea');
@@ -254,7 +256,7 @@ describe('the empty deck', () => {
     const me = await createMember({ maxDistanceKm: 160 });
     await launchApp({ as: me });
     await screen.findByText(/Your filters are as wide as they go/);
-    expect(screen.queryByText(/widen|Change filters/)).toBeNull();
+    expect(screen.queryByText(/widen|Change filters/)).not.toBeOnTheScreen();
     await press('Invite a friend');
     expect(share).toHaveBeenCalledWith({ message: expect.stringMatching(/^Join me .* http/) });
 
@@ -316,7 +318,7 @@ describe('with no connection', () => {
 
     await waitFor(() => expect(store.getState().swipes).toEqual([]));
     expect(await screen.findByText(EMPTY)).toBeOnTheScreen();
-    expect(screen.queryByText(/It’s a match/)).toBeNull();
+    expect(screen.queryByText(/It’s a match/)).not.toBeOnTheScreen();
   });
 });
 
@@ -343,7 +345,7 @@ describe('a like from the other side', () => {
     await likes(ada, me);
 
     expect(await screen.findByText('It’s a match! Ada likes you too.')).toBeOnTheScreen();
-    expect(screen.queryByText('Say hello')).toBeNull();
+    expect(screen.queryByText('Say hello')).not.toBeOnTheScreen();
   });
 });
 
@@ -378,7 +380,7 @@ describe('Profile Detail', () => {
       expect(network.requests).toContainEqual(expect.stringMatching(/messages$/)),
     );
     expect((await ada.call('GET', '/matches')).items).toMatchObject([{ origin: 'gift' }]);
-    expect(screen.queryByText('Say hello')).toBeNull();
+    expect(screen.queryByText('Say hello')).not.toBeOnTheScreen();
   });
 
   test('says when someone has gone, and takes their card away', async () => {

@@ -10,7 +10,8 @@ import { press, sees, type } from '../../../jest/user';
 setUpServer();
 
 const profileOf = async (member) => (await member.call('GET', '/me')).profile;
-const editorIsGone = () => waitFor(() => expect(screen.queryByLabelText('Bio')).toBeNull());
+const editorIsGone = () =>
+  waitFor(() => expect(screen.queryByLabelText('Bio')).not.toBeOnTheScreen());
 
 async function edit(fields) {
   const member = await createMember(fields);
@@ -90,7 +91,7 @@ test('details and cause lines are saved, and the preview shows them as others se
   await press('See what others see');
   const shown = ['A relationship', 'Midwife', '170 cm (5′ 7″)', 'Three of them rescued me.'];
   for (const text of [...shown, charity.name]) await sees(text);
-  expect(screen.queryByText('Smokes')).toBeNull();
+  expect(screen.queryByText('Smokes')).not.toBeOnTheScreen();
 });
 
 test('what another device saves appears at once, around what is being typed', async () => {

@@ -143,7 +143,9 @@ test('a gift that arrives or ends changes the loaded lists without fetching them
   const { id } = await sendGift(them, me);
   await screen.findByRole('button', { name: 'Accept Noor’s gift' });
   await me.call('POST', `/gifts/${id}/decline`);
-  await waitFor(() => expect(screen.queryByRole('button', { name: /Accept Noor/ })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: /Accept Noor/ })).not.toBeOnTheScreen(),
+  );
   expect(network.requests.filter((request) => request.includes('/api/gifts'))).toEqual([]);
 });
 
@@ -160,7 +162,7 @@ test('Sent follows each gift to its end, and names nobody who has gone', async (
   await sees('Accepted');
   await gone.call('POST', '/blocks', { targetId: me.id });
   await sees('No longer available');
-  expect(screen.queryByText('Gone')).toBeNull();
+  expect(screen.queryByText('Gone')).not.toBeOnTheScreen();
   await server.advanceClock(7 * 86400);
   await sees('20 credits refunded');
 });

@@ -149,7 +149,7 @@ test('a member is looked up, suspended, and the suspension is reversed', async (
   await press(/^Reverse: suspended/);
   await press('It was a mistake.');
   expect(await screen.findByText('Reversed')).toBeOnTheScreen();
-  await waitFor(() => expect(screen.queryByText('Suspended: Spam or scam')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Suspended: Spam or scam')).not.toBeOnTheScreen());
 });
 
 test('a moderator whose role is revoked loses the open report', async () => {
@@ -166,7 +166,9 @@ test('a moderator whose role is revoked loses the open report', async () => {
 
   await waitFor(() => expect(store.getState().me.user.role).toBe('member'));
   await waitFor(() => expect(JSON.stringify(store.getState())).not.toContain('Private words'));
-  expect(screen.queryByText('Private words', { includeHiddenElements: true })).toBeNull();
+  expect(
+    screen.queryByText('Private words', { includeHiddenElements: true }),
+  ).not.toBeOnTheScreen();
 });
 
 test('blocking an account clears its items from every queue', async () => {

@@ -50,7 +50,7 @@ test('someone born 17 years ago gets an age error and goes no further', async ()
   await fillBasics({ age: 17 });
 
   await sees('You must be 18 or older to join.');
-  expect(screen.queryByLabelText('Bio')).toBeNull();
+  expect(screen.queryByLabelText('Bio')).not.toBeOnTheScreen();
   await waitFor(() => expect(network.requests).toContain('POST /api/me/age-check'));
 });
 
@@ -172,6 +172,6 @@ test('causes can be chosen while their charities are missing, and a retry brings
   await press(/Oceans/, 'checkbox');
   await press('Try again');
   await sees('Ripplenook Wells');
-  expect(screen.queryByText(/didn’t load/)).toBeNull();
+  expect(screen.queryByText(/didn’t load/)).not.toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: /Oceans/ })).toBeChecked();
 });

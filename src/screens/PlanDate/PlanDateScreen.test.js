@@ -24,7 +24,7 @@ test('a date is picked, agreed live, and goes to the calendar and to a friend', 
   act(() => datePicker.choose(startsAt));
   await press('Propose this date');
   await sees(/Waiting for .?Noor.? to answer/);
-  expect(screen.queryByText('Leave without proposing?')).toBeNull();
+  expect(screen.queryByText('Leave without proposing?')).not.toBeOnTheScreen();
 
   expect((await them.call('POST', `${date}/accept`)).startsAt).toBe(startsAt.toISOString());
   await press('It’s a date');
@@ -53,5 +53,5 @@ test('a place that asks for money is warned of on both sides, and can be reporte
   await sees('Are you sure?');
   await press('Send anyway');
   await sees(/Waiting for .?Noor.? to answer/);
-  expect(screen.queryByText(/^Never send money/)).toBeNull();
+  expect(screen.queryByText(/^Never send money/)).not.toBeOnTheScreen();
 });

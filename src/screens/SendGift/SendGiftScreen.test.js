@@ -36,7 +36,7 @@ test('a gift goes with its note and a shared cause, after the terms, and the mem
   await press('Send cocktail · 20 credits');
 
   await sees('Your cocktail is on its way');
-  await waitFor(() => expect(screen.queryByText(/on its way/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/on its way/)).not.toBeOnTheScreen());
   expect(await sent()).toMatchObject([
     { giftTypeId: 'cocktail', note: 'Cheers 🌊', charity: { cause: 'water' } },
   ]);
@@ -51,7 +51,7 @@ test('with no pledge no money is shown', async () => {
   await openGift();
   await press('30 credits');
   await sees('Credits granted');
-  expect(screen.queryByText(/€/, { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByText(/€/, { includeHiddenElements: true })).not.toBeOnTheScreen();
 });
 
 test('test credits are told apart', async () => {
@@ -118,7 +118,7 @@ test('while a gift is unconfirmed nothing can be edited, and then its real state
   network.goOfflineAfter('POST /api/gifts');
   await press(SEND_ROSE);
   await sees('Checking on your rose');
-  expect(screen.queryByLabelText(NOTE)).toBeNull();
+  expect(screen.queryByLabelText(NOTE)).not.toBeOnTheScreen();
 
   const [gift] = await sent();
   await them.call('POST', `/gifts/${gift.id}/decline`);
@@ -126,7 +126,7 @@ test('while a gift is unconfirmed nothing can be edited, and then its real state
   await sees(/It was declined/);
   await press('Back');
   await screen.findByRole('button', { name: 'Send a gift to Noor' });
-  expect(screen.queryByText('Leave without sending?')).toBeNull();
+  expect(screen.queryByText('Leave without sending?')).not.toBeOnTheScreen();
 });
 
 test('an unconfirmed gift that never arrived comes back to be sent, as changed', async () => {
@@ -168,7 +168,7 @@ test('what would be refused is said on opening, before any credits are sold', as
   await launchApp({ as: me });
   await press('Send a gift to Noor');
   await sees(/another in 12 days/);
-  expect(screen.queryByText(/Get credits/)).toBeNull();
+  expect(screen.queryByText(/Get credits/)).not.toBeOnTheScreen();
 
   await press('Go back');
   await server.advanceClock(12 * 86400);

@@ -118,7 +118,7 @@ test('someone with no profile can read the policies and sign out', async () => {
   Linking.openURL.mockResolvedValue();
   await press('Child Safety Standards', 'link');
   expect(Linking.openURL).toHaveBeenCalledWith(expect.stringMatching(/^http.*child/));
-  expect(screen.queryByText('Blocked people')).toBeNull();
+  expect(screen.queryByText('Blocked people')).not.toBeOnTheScreen();
 
   await press('Sign out');
   await sees('Sign out?');

@@ -103,7 +103,7 @@ test('a member who was verified on another device is told so, and the camera clo
   await moderator.call('POST', `/moderation/verifications/${id}/approve`, {});
 
   expect(await screen.findByText('You’re verified')).toBeOnTheScreen();
-  expect(screen.queryByTestId('camera')).toBeNull();
+  expect(screen.queryByTestId('camera')).not.toBeOnTheScreen();
 });
 
 test('with no photo left, the way on is to add one', async () => {

@@ -48,7 +48,7 @@ test('a length that the phone cannot read is left to the server, whose refusal o
   await press('Upload');
 
   expect(await screen.findByText(/70 seconds long/)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Choose another' })).toBeOnTheScreen();
 });
 
@@ -96,7 +96,7 @@ test('a recording stops short of the limit, frees the camera, and is not left wi
   await act(async () => camera.reachMaxDuration());
 
   await screen.findByRole('button', { name: 'Upload' });
-  expect(screen.queryByTestId('camera')).toBeNull();
+  expect(screen.queryByTestId('camera')).not.toBeOnTheScreen();
   await press('Back');
   await press('Stay');
   await press('Upload');

@@ -1,6 +1,4 @@
 import { generateKeyPairSync, randomUUID, sign } from 'node:crypto';
-import { join } from 'node:path';
-import { pathToFileURL } from 'node:url';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { launchApp } from '../../../jest/app';
@@ -11,12 +9,12 @@ import { press } from '../../../jest/user';
 import { signOut } from '../../redux/session/sessionApi';
 
 const { publicKey, privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
+const kid = randomUUID();
 const appleKey = generateKeyPairSync('ec', { namedCurve: 'P-256' }).privateKey;
 
 setUpServer({
+  providerKey: { ...publicKey.export({ format: 'jwk' }), kid },
   env: {
-    NODE_OPTIONS: `--import=${pathToFileURL(join(__dirname, '../../../jest/providerKeys.mjs'))}`,
-    PROVIDER_PUBLIC_KEY: JSON.stringify(publicKey.export({ format: 'jwk' })),
     GOOGLE_WEB_CLIENT_ID: 'web-client',
     GOOGLE_IOS_CLIENT_ID: 'ios.apps.googleusercontent.com',
     APPLE_SIGN_IN_CLIENT_ID: 'app.example',
@@ -34,7 +32,7 @@ const issuer = (fixed) => (claims) => {
     ...fixed,
     ...claims,
   };
-  const signed = [{ alg: 'RS256' }, payload]
+  const signed = [{ alg: 'RS256', kid }, payload]
     .map((part) => Buffer.from(JSON.stringify(part)).toString('base64url'))
     .join('.');
   return `${signed}.${sign('sha256', Buffer.from(signed), privateKey).toString('base64url')}`;
@@ -90,7 +88,7 @@ if (Platform.OS === 'ios') {
     await launchApp();
     await screen.findByText('Continue with Google');
 
-    expect(screen.queryByText('Continue with Apple')).toBeNull();
+    expect(screen.queryByText('Continue with Apple')).not.toBeOnTheScreen();
   });
 }
 

@@ -8,7 +8,7 @@ import { press, type } from '../../../jest/user';
 setUpServer();
 
 const welcomeIsGone = () =>
-  waitFor(() => expect(screen.queryByLabelText('Sign-in code')).toBeNull());
+  waitFor(() => expect(screen.queryByLabelText('Sign-in code')).not.toBeOnTheScreen());
 
 async function askForCode(email) {
   await type('E-mail address', email);
@@ -27,7 +27,7 @@ test('a new account signs in with an untidy address and a code pasted with space
   await waitFor(() =>
     expect(store.getState().me).toMatchObject({ user: { email }, profile: null }),
   );
-  expect(screen.queryByLabelText('Discover')).toBeNull();
+  expect(screen.queryByLabelText('Discover')).not.toBeOnTheScreen();
 });
 
 test('a returning member lands on the tabs, using the code that the demo shows', async () => {
