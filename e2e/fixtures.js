@@ -16,12 +16,14 @@ const COLOR_RULES = ['color-contrast', 'link-in-text-block'];
 let townsFounded = 0;
 
 const DRAWINGS = [0, 1].flatMap((place) => SAMPLE_MEMBERS.map((one) => drawPhotos(one)[place]));
+/** A third of their size, which leaves the server a ninth of the pixels to encode. */
+const PORTRAIT_DENSITY = 24;
 let drawn = 0;
 
 /** A JPEG portrait unlike those before it, since a photo that is seen twice is flagged or held. */
 export function portrait() {
   const number = drawn++;
-  return sharp(Buffer.from(DRAWINGS[number % DRAWINGS.length]))
+  return sharp(Buffer.from(DRAWINGS[number % DRAWINGS.length]), { density: PORTRAIT_DENSITY })
     .rotate(90 * Math.floor(number / DRAWINGS.length))
     .jpeg()
     .toBuffer();

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { format, subYears } from 'date-fns';
+import { format } from 'date-fns/format';
+import { subYears } from 'date-fns/subYears';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, expectAccessible, ok, test } from './fixtures.js';
 import { button, chooseCity, choosePhotos, fillBasics, jpeg, signUp } from './steps/signUp.js';

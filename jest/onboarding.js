@@ -1,6 +1,6 @@
 // Onboarding's steps, as a new member takes them.
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { subYears } from 'date-fns';
+import { subYears } from 'date-fns/subYears';
 import { datePicker, gallery, geolocation } from './fakes';
 import { photoOnPhone } from './files';
 import { here } from './members';

@@ -20,6 +20,7 @@ const project = join(import.meta.dirname, '..');
 const require = createRequire(import.meta.url);
 const installed = (/** @type {string} */ name) => join(project, 'node_modules', name);
 const scratch = mkdtempSync(join(tmpdir(), 'check-phone-'));
+process.env.SHARED_TRANSFORMS = join(scratch, 'transforms');
 
 /**
  * Returns what the command printed, and throws with it if the command fails.
@@ -84,6 +85,7 @@ async function build(platform, mode) {
   const isDebug = mode === 'debug';
   await reactNative(
     ...['bundle', '--platform', platform, '--entry-file', 'index.js'],
+    ...['--config', join(import.meta.dirname, 'phone/metro.config.cjs')],
     ...['--dev', String(isDebug), '--minify', 'false'],
     ...['--bundle-output', bundle, '--assets-dest', join(scratch, platform)],
     ...(isDebug ? ['--sourcemap-output', `${bundle}.map`] : []),
@@ -135,10 +137,13 @@ async function report(name, check) {
 
 await Promise.all([
   report('codegen', checkCodegen()),
-  ...PLATFORMS.map(async (platform) => {
-    await report(`${platform} autolinking`, checkAutolinking(platform));
-    await report(`${platform} debug bundle`, checkDebug(platform));
-    await report(`${platform} release bundle`, checkRelease(platform));
+  ...Object.entries({
+    autolinking: checkAutolinking,
+    'debug bundle': checkDebug,
+    'release bundle': checkRelease,
+  }).map(async ([name, check]) => {
+    // One after the other, so that the second reuses what the first compiled.
+    for (const platform of PLATFORMS) await report(`${platform} ${name}`, check(platform));
   }),
 ]);
 rmSync(scratch, { recursive: true });

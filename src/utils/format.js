@@ -1,10 +1,8 @@
-import {
-  differenceInCalendarDays,
-  differenceInMinutes,
-  intlFormat,
-  isSameYear,
-  lightFormat,
-} from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { intlFormat } from 'date-fns/intlFormat';
+import { isSameYear } from 'date-fns/isSameYear';
+import { lightFormat } from 'date-fns/lightFormat';
 import { commonStrings } from '../common/strings/common';
 
 const KM_PER_MILE = 1.609344;

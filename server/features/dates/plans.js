@@ -1,4 +1,5 @@
-import { isValid, parseISO } from 'date-fns';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import { checkDatePlace, checkDateTime, cleanLine } from '../../../src/common/rules/index.js';
 import { DAY, before } from '../../platform/clock.js';
 import { Refusal, assertValid } from '../../platform/errors.js';

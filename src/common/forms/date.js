@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { object, string } from 'yup';
 import { checkDatePlace, checkDateTime } from '../rules';
 import { checked } from './checked';

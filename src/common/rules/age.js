@@ -1,4 +1,5 @@
-import { differenceInYears, isExists } from 'date-fns';
+import { differenceInYears } from 'date-fns/differenceInYears';
+import { isExists } from 'date-fns/isExists';
 import { AGE_RANGE } from './limits.js';
 
 const OLDEST_PLAUSIBLE_AGE = 120;

@@ -1,4 +1,5 @@
-import { differenceInMinutes, isSameDay } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { isSameDay } from 'date-fns/isSameDay';
 
 /** @import { Message } from '../../common/rules' */
 /** @import { Unsent } from '../../redux/chat/outbox' */

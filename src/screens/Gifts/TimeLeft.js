@@ -1,4 +1,4 @@
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { GIFT_LIFETIME_DAYS } from '../../common/rules';
 import { giftsStrings } from '../../common/strings/gifts';
 import { Text } from '../../components/basics/Text';

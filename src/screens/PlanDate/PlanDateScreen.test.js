@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { addDays, startOfHour } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { startOfHour } from 'date-fns/startOfHour';
 import { Share } from 'react-native';
 import { launchApp } from '../../../jest/app';
 import { datePicker, shareSheet } from '../../../jest/fakes';

@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { View } from 'react-native';
 import { overviewStrings as strings } from '../../../common/strings/overview';
 import { makeStyles } from '../../../common/theme';

@@ -1,4 +1,4 @@
-import { subYears } from 'date-fns';
+import { subYears } from 'date-fns/subYears';
 import { useController } from 'react-hook-form';
 import { GENDERS, PROFILE_CHECKS, TEXT_LIMITS, ageOn } from '../../../common/rules';
 import { profileStrings as strings } from '../../../common/strings/profile';
