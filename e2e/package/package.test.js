@@ -8,7 +8,7 @@ import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
-import { parse } from 'es-module-lexer';
+import ts from 'typescript';
 import { launchDemo } from '../demoServer.js';
 import { mainJourney } from './journey.js';
 
@@ -52,7 +52,7 @@ async function commit() {
 
 function packagesImportedBy(file) {
   const source = readFileSync(file, 'utf8');
-  const imported = parse(source)[0].flatMap(({ specifier }) => specifier ?? []);
+  const imported = ts.preProcessFile(source).importedFiles.map(({ fileName }) => fileName);
   const resolved = [...source.matchAll(/import\.meta\.(?:resolve|url\))\(['`]([^'`]+)['`]\)/g)].map(
     ([, name]) => name,
   );
