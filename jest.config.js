@@ -53,8 +53,7 @@ const iosOnly = ROOTS.flatMap((root) => filesIn(path.join(__dirname, root)))
  */
 const project = (platform) => ({
   displayName: platform,
-  // The same for both, so that they share compiled files.
-  id: 'app',
+  globals: { PROJECT_PLATFORM: platform },
   preset: '@react-native/jest-preset',
   cacheDirectory,
   haste: { defaultPlatform: platform, platforms: [platform, 'native'] },

@@ -1,5 +1,5 @@
 // What a member does with the screen. Each waits for its target to appear.
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 export const press = async (name, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name }));
@@ -7,7 +7,7 @@ export const press = async (name, role = 'button') =>
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
-export const sees = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+export const sees = (text) => waitFor(() => expect(screen.getByText(text)).toBeOnTheScreen());
 
 /** A tab's label also counts its news, as in "Gifts, 2 new". */
 export const openTab = async (title) =>
