@@ -8,8 +8,8 @@ const { publicKey, privateKey } = await generateKeyPair('RS256');
 
 test.use({
   demoEnv: {
-    NODE_OPTIONS: `--import=${new URL('../jest/providerKeys.mjs', import.meta.url)}`,
-    PROVIDER_PUBLIC_KEY: JSON.stringify(await exportJWK(publicKey)),
+    NODE_OPTIONS: `--import=${new URL('providerKeys.mjs', import.meta.url)}`,
+    PROVIDER_KEYS: JSON.stringify([await exportJWK(publicKey)]),
     GOOGLE_WEB_CLIENT_ID: 'web-client',
   },
 });

@@ -4,18 +4,12 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import Fastify from 'fastify';
+import { providerKeys } from '../e2e/providerKeys.mjs';
 import { startDemo } from '../server/demo/startDemo.js';
 import { createTestDatabase, reuseDatabases } from '../server/testing/database.js';
 
 /** By port. */
 const servers = new Map();
-const providerKeys = [];
-
-// Answers for Apple and Google, so that no request leaves this process.
-globalThis.fetch = async (url) =>
-  /\/(keys|certs)$/.test(url)
-    ? Response.json({ keys: providerKeys })
-    : Response.json({ error: 'invalid_grant' }, { status: 400 });
 
 const COMMANDS = {
   /** With the `port` of a stopped server, it starts that one again with its data. */

@@ -31,7 +31,9 @@ const run = async (command, args) =>
   (await promisify(execFile)(command, args, { cwd: project, maxBuffer: 2 ** 26 })).stdout;
 
 /** @param {string[]} args */
-const reactNative = (...args) => run(process.execPath, [installed('react-native/cli.js'), ...args]);
+const reactNative = (...args) =>
+  // Babel makes much short-lived garbage, and more room for it saves a tenth of the time.
+  run(process.execPath, ['--max-semi-space-size=64', installed('react-native/cli.js'), ...args]);
 
 /**
  * Judged from the package's own files, so that it does not depend on what autolinking found.
