@@ -102,14 +102,20 @@ export const test = base.extend({
 
   /**
    * `await open(member, {path, ...contextOptions})` gives a page in a browser context of its own,
-   * signed in through Welcome. Without a member it stays signed out. A page error fails the test.
+   * already signed in. Without a member it stays signed out. A page error fails the test.
    * Each click and key counts as deliberate, however quick.
    */
   open: async ({ browser, demo, viewport }, use) => {
     const contexts = [];
     const errors = [];
-    await use(async (member, { path, ...options } = {}) => {
-      const context = await browser.newContext({ baseURL: demo.url, viewport, ...options });
+    await use(async (member, { path = '/', ...options } = {}) => {
+      const storageState = member && (await signedInBrowser(demo, member));
+      const context = await browser.newContext({
+        baseURL: demo.url,
+        viewport,
+        storageState,
+        ...options,
+      });
       contexts.push(context);
       await spaceOutInput(context);
       const page = await context.newPage();
@@ -117,9 +123,8 @@ export const test = base.extend({
       page.on('console', (message) => {
         if (message.text().includes('Content Security Policy')) errors.push(message.text());
       });
-      await page.goto('/');
-      if (member) await signIn(page, member.email);
-      if (path) await page.goto(path);
+      await page.goto(path);
+      if (member) await expect(page.getByRole('button').first()).toBeVisible();
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
@@ -130,6 +135,22 @@ export const test = base.extend({
 async function proofOf(api, email) {
   await ok(api.post('/auth/email', { email }));
   return { email, ...(await ok(api.get(`/demo/inbox?email=${email}`))) };
+}
+
+/** What a browser keeps of a sign-in: a session of its own in a cookie, and whose it is. */
+async function signedInBrowser({ url, api }, { id, email }) {
+  const { refreshToken } = await ok(api.post('/auth/email/verify', await proofOf(api, email)));
+  const saved = {
+    _persist: JSON.stringify({ version: 1, rehydrated: true }),
+    session: JSON.stringify({ status: 'signedIn', userId: id }),
+  };
+  const cookie = { name: 'refresh_token', value: refreshToken, path: '/api/auth', httpOnly: true };
+  return {
+    cookies: [{ ...cookie, domain: new URL(url).hostname }],
+    origins: [
+      { origin: url, localStorage: [{ name: 'persist:gift-dating', value: JSON.stringify(saved) }] },
+    ],
+  };
 }
 
 /** Goes through Welcome with the code that the demo shows. */

@@ -5,11 +5,19 @@ import { findChromium, findHeadlessShell } from '../scripts/setup/programs.mjs';
 /** The headless shell can only always allow the camera, so these tests need the full browser. */
 const ASKS_FOR_CAMERA = 'video.spec.js';
 
-// Without a graphics card, Chromium's plain software drawing is much the cheaper.
+const CHEAPER = [
+  // Without a graphics card, plain software drawing is much the cheaper.
+  '--disable-gpu',
+  '--in-process-gpu',
+  // A test's page closes before optimised or cached code would pay for itself.
+  '--js-flags=--max-opt=1',
+  '--v8-cache-options=none',
+];
+
 const launching = (executablePath, ...args) => ({
   launchOptions: {
     executablePath,
-    args: ['--use-fake-device-for-media-stream', '--disable-gpu', ...args],
+    args: ['--use-fake-device-for-media-stream', ...CHEAPER, ...args],
   },
 });
 

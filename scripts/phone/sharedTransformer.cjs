@@ -1,5 +1,5 @@
-// Metro compiles every file again for each platform, but only assets and uses of `Platform` come
-// out differently. The rest are kept in SHARED_TRANSFORMS for the second platform's bundle.
+// Metro compiles every file again for each platform, but only assets and uses of `Platform.OS` and
+// `Platform.select` come out differently. The rest are kept in SHARED_TRANSFORMS for the next.
 const { FileStore, stableHash } = require('metro-cache');
 const worker = require('metro-transform-worker');
 
@@ -8,7 +8,7 @@ const store = new FileStore({ root: String(process.env.SHARED_TRANSFORMS) });
 /** @type {typeof worker.transform} */
 async function transform(config, root, file, contents, options) {
   const compile = () => worker.transform(config, root, file, contents, options);
-  if (options.type === 'asset' || contents.includes('Platform')) return compile();
+  if (options.type === 'asset' || /\.(OS|select)\b/.test(contents.toString())) return compile();
   const key = stableHash([file, { ...options, platform: null }]);
   const shared = await store.get(key);
   if (shared) return shared;
