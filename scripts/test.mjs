@@ -1,5 +1,6 @@
 // `npm test`: installs whatever is missing, then runs checks that need no other server. With --full
-// it needs PostgreSQL, and runs all the browser tests but the `@thorough` ones.
+// it needs PostgreSQL, Redis and SeaweedFS, and runs all but what `npm run check:release` does.
+import { constants, setPriority } from 'node:os';
 import { parseArgs } from 'node:util';
 import { ensureChromium, ensureFfmpeg } from './setup/programs.mjs';
 import { ensureBuilt, ensureInstalled } from './setup/project.mjs';
@@ -9,7 +10,13 @@ const STATIC = ['check:types', 'lint', 'check:format', 'check:generated', 'check
 /** Runs no test. With an empty cache, each of Jest's workers would compile the whole app itself. */
 const COMPILE_APP = 'test:app -- jest/App.test.js --selectProjects ios --testNamePattern "^$"';
 const QUICK = ['test:app', 'test:server', 'test:browser -- e2e/journey.spec.js'];
-const FULL = ['test:app', 'test:server -- --postgres', 'test:browser -- --grep-invert @thorough'];
+const FULL = [
+  'test:browser -- --grep-invert @thorough',
+  'test:server -- --postgres',
+  'test:serve',
+  'test:app',
+  'check:phone',
+];
 
 const { values } = parseArgs({ options: { full: { type: 'boolean' } } });
 const script = (/** @type {string} */ name) => `npm run --silent ${name}`;
@@ -18,6 +25,8 @@ ensureInstalled();
 ensureChromium();
 ensureFfmpeg();
 ensureBuilt();
+// The server runs ffmpeg at this priority, and tests at a higher one would starve it.
+setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
 await runSideBySide([COMPILE_APP, ...STATIC].map(script));
 // Each suite can use every core, and a second one uses them while the first waits.
 await runSideBySide((values.full ? FULL : QUICK).map(script), 2);

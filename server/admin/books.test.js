@@ -10,7 +10,7 @@ import { ok } from '../testing/server.js';
 import { startServerWithStores } from '../testing/stores/index.js';
 
 const server = await startServerWithStores();
-const admin = await adminOf(server);
+const admin = adminOf(server);
 
 test(
   'a statement is a table, or CSV that a spreadsheet reads as text',

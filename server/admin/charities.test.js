@@ -9,7 +9,7 @@ import { importCharities } from './charityImport.js';
 import { readCharitySheet } from './charitySheet.js';
 
 const server = await startServer();
-const admin = await adminOf(server);
+const admin = adminOf(server);
 const [logo, notALogo] = ['logo.jpg', 'notes.png'].map((name) => join(server.mediaDir, name));
 await writeFile(logo, SMALL_PHOTO);
 await writeFile(notALogo, 'Not a picture');

@@ -11,7 +11,7 @@ import { ok, refused, startServer } from '../testing/server.js';
 const APP_SECRET = randomUUID();
 const server = await startServer({ env: { APP_SECRET } });
 const { blockAccount, decide, moderator, report } = await reviewing(server);
-const admin = await adminOf(server);
+const admin = adminOf(server);
 
 const adminWithSecret = (...args) =>
   runAdmin({ DATABASE_URL: server.databaseUrl, APP_SECRET }, ...args);

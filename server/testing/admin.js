@@ -1,6 +1,7 @@
-import { execFile } from 'node:child_process';
+import { execFile, fork } from 'node:child_process';
+import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
-import { sql } from 'kysely';
+import pLimit from 'p-limit';
 import { POSTGRES_URL } from './database.js';
 
 const CLI = fileURLToPath(new URL('../cli.js', import.meta.url));
@@ -17,9 +18,24 @@ export function runAdmin(env, ...args) {
   });
 }
 
-/** `runAdmin` on a test server's database and media. */
-export async function adminOf({ db, mediaDir }) {
-  const [{ name }] = (await sql`select current_database() as name`.execute(db)).rows;
-  const DATABASE_URL = POSTGRES_URL && new URL(`/${name}`, POSTGRES_URL).href;
-  return (...args) => runAdmin({ DATABASE_URL, MEDIA_DIR: mediaDir }, ...args);
+let host;
+const oneAtATime = pLimit(1);
+
+async function runOnHost(env, args) {
+  host ??= fork(new URL('adminHost.js', import.meta.url), { execArgv: [] }).on('exit', (code) =>
+    host.emit('error', new Error(`The commands' process ended with ${code}`)),
+  );
+  // The host ends with this process, and holds it open only while a command runs.
+  host.unref();
+  host.channel.ref();
+  host.send({ env, args: ['admin', ...args] });
+  const [result] = await once(host, 'message');
+  host.channel.unref();
+  return result;
+}
+
+/** As `runAdmin`, on a test server's database and media, in a process that commands share. */
+export function adminOf({ databaseUrl, mediaDir }) {
+  const env = { DATABASE_URL: databaseUrl, MEDIA_DIR: mediaDir };
+  return (...args) => oneAtATime(() => runOnHost(env, args));
 }

@@ -114,7 +114,7 @@ test('sales count refunds on their own day, and leave out test purchases', async
 });
 
 test('the operator gets the figures as a table or as CSV', NEEDS_POSTGRES, async () => {
-  const admin = await adminOf(server);
+  const admin = adminOf(server);
   const [table, csv, wrong] = await Promise.all([
     admin('figures'),
     admin('figures', '--csv', '--days', '7'),

@@ -212,7 +212,7 @@ test('child safety evidence is held, whatever is decided or deleted', async (t) 
   assert.deepEqual((await evidenceOf(filed)).slice(-2), ['About a child', [200]]);
 
   await t.test('until the operator releases it', NEEDS_POSTGRES, async () => {
-    const admin = await adminOf(server);
+    const admin = adminOf(server);
     assert.match((await admin('evidence', 'list')).stdout, new RegExp(filed.id));
     const release = () => admin('evidence', 'release', filed.id, '--reason', 'Police are done');
     assert.equal((await release()).code, 0);
