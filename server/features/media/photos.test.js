@@ -177,7 +177,7 @@ test('a URL is signed for one photo, stays the same for hours, and lapses within
     url.split('?')[0],
     url.replace(path, ben.profile.photoPaths[0]),
     url.replace('expires=1', 'expires=2'),
-    url.replace('=member', '=moderator'),
+    url.replace('=owner', '=moderator'),
   ]) {
     assert.equal(await status(altered), 404);
   }

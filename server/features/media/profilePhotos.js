@@ -16,7 +16,7 @@ import { photoWithPath } from './urls.js';
  */
 export const ownPhotos = (scope, { photoPaths, shownPhotoPaths }) =>
   photoPaths.map((path) => ({
-    ...photoWithPath(scope, path),
+    ...photoWithPath(scope, path, 'owner'),
     inReview: !shownPhotoPaths.includes(path),
   }));
 

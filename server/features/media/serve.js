@@ -30,6 +30,8 @@ const CACHE = { maxSize: 64 * 2 ** 20, ttl: 10 * MINUTE, ttlAutopurge: true };
 /** @type {(condition: RawBuilder<unknown>) => RawBuilder<boolean>} */
 const whether = (condition) => sql`(${condition})`;
 
+const IS_LIVE = sql`state <> 'removed' and coalesce(users.status, 'active') = 'active'`;
+
 const findAccess = builtOnce((db) =>
   db
     .selectFrom('media')
@@ -37,8 +39,11 @@ const findAccess = builtOnce((db) =>
     .select([
       'kind',
       whether(sql`process_after is null`).as('isProcessed'),
-      whether(sql`state <> 'removed' and coalesce(users.status, 'active') = 'active'`).as('member'),
-      whether(sql`state <> 'removed' and users.status <> 'blocked'`).as('reporter'),
+      whether(IS_LIVE).as('owner'),
+      whether(sql`${IS_LIVE} and hold is null`).as('member'),
+      whether(sql`state <> 'removed' and hold is null and users.status <> 'blocked'`).as(
+        'reporter',
+      ),
       whether(sql`state <> 'removed' or ${IS_PINNED}`).as('moderator'),
     ])
     .where('path', '=', 'the upload')

@@ -11,8 +11,9 @@ const WINDOW = 12 * HOUR;
 const SIGNATURE_LENGTH = 22;
 
 /**
- * A `reporter` gets thumbnails only, also of a deleted account, to recognise whom they report.
- * @typedef {'member' | 'reporter' | 'moderator'} Audience
+ * An `owner` also gets a photo that is held for review. A `reporter` gets thumbnails only, also of a
+ * deleted account, to recognise whom they report.
+ * @typedef {'member' | 'owner' | 'reporter' | 'moderator'} Audience
  */
 /** @typedef {{ expires: number, audience: Audience, signature: string }} Signature */
 
@@ -77,7 +78,7 @@ export const photoUrls = (scope, path, audience) => bothSizes(signedUrls(scope, 
  */
 export function newPhoto(scope, path) {
   const expiresAt = +scope.realNow + UNUSED_UPLOAD_HOURS * HOUR;
-  return { path, ...bothSizes(signedUrls(scope, path, 'member', expiresAt)) };
+  return { path, ...bothSizes(signedUrls(scope, path, 'owner', expiresAt)) };
 }
 
 /**

@@ -133,11 +133,18 @@ test('a photo is taken when the classifier fails, and screened by a job later', 
   const score = t.mock.method(classifier, 'score', () => Promise.reject(new Error('No memory')));
   const member = await joinWith(await picture('unlucky'));
   assert.equal(member.photo.inReview, false);
+  const [shown] = (await ok(viewer.get(`/profiles/${member.id}`))).photos;
+  const statuses = () =>
+    Promise.all(
+      [shown, member.photo].map(async ({ url }) => (await fetch(server.url + url)).status),
+    );
+  assert.deepEqual(await statuses(), [200, 200]);
 
   score.mock.mockImplementation(async () => 0.9);
   server.clock.advance(HOUR);
   await server.runJobs();
   assert.equal((await ownPhotos(member))[0].inReview, true);
+  assert.deepEqual(await statuses(), [404, 200]);
   assert.deepEqual(await openFlags(member), ['explicit_photo']);
 });
 
