@@ -8,7 +8,7 @@ export const photoReviewStrings = {
   hint: 'Held photos need a verdict. The others are kept unless you remove them.',
   /** @type {(number: number, name: string, state: string) => string} */
   tile: (number, name, state) => `Photo ${number}, ${inSentence(name)}, ${state}`,
-  states: { keep: 'Keep', remove: 'Remove', held: 'Held', blurred: 'Blurred' },
+  states: { keep: 'Keep', remove: 'Remove', held: 'Held', blurred: 'Blurred', unloaded: 'Unseen' },
   photoOf: (/** @type {string} */ name) => `${inSentence(name)}’s photo`,
   verifiedPhotos: 'Verified photos. Is it the same person?',
   verifiedPhoto: (/** @type {number} */ number) => `Verified photo ${number}`,

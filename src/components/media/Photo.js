@@ -14,6 +14,7 @@ import { photoUri, placeholderUri } from './photoUri';
  * @param {string} [props.placeholder] the photo's own, shown until it has loaded
  * @param {number} [props.width] in points, if it is narrower than the screen
  * @param {boolean} [props.deferred] shows the placeholder alone, and loads nothing yet
+ * @param {() => void} [props.onLoad]
  * @param {() => void} [props.onSettled] once it has loaded or failed
  * @param {number} [props.blurRadius]
  * @param {string} [props.label] without one, screen readers skip it
@@ -26,6 +27,7 @@ export function Photo({
   placeholder,
   width,
   deferred = false,
+  onLoad,
   onSettled,
   blurRadius,
   label,
@@ -38,9 +40,10 @@ export function Photo({
   const [failedUrl, setFailedUrl] = useState(/** @type {string | null} */ (null));
   // In a browser, a new handler makes the picture load again.
   const markFailed = useCallback(() => setFailedUrl(url ?? null), [url]);
-  const latestOnSettled = useRef(onSettled);
-  useEffect(() => void (latestOnSettled.current = onSettled));
-  const settle = useCallback(() => latestOnSettled.current?.(), []);
+  const latest = useRef({ onLoad, onSettled });
+  useEffect(() => void (latest.current = { onLoad, onSettled }));
+  const load = useCallback(() => latest.current.onLoad?.(), []);
+  const settle = useCallback(() => latest.current.onSettled?.(), []);
   const blur = useMemo(() => placeholder && placeholderUri(placeholder), [placeholder]);
   const online = use(OnlineContext);
   useEffect(() => {
@@ -66,6 +69,7 @@ export function Photo({
           source={{ uri: photoUri(url, width) }}
           blurRadius={blurRadius}
           onError={markFailed}
+          onLoad={load}
           onLoadEnd={settle}
           {...layer}
         />

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'react-native';
 import { launchApp } from '../../../jest/app';
 import { network, videoPlayers } from '../../../jest/fakes';
 import { createAccount, createMember, sendGift } from '../../../jest/members';
@@ -210,7 +211,7 @@ test('the Overview charts today’s figures and names the oldest waiting item', 
   screen.getByRole('img', { name: `Gifts sent by day, oldest first: ${sent.join(', ')}` });
 });
 
-test('a grid of photos keeps its marks through a failed save, and says what was decided elsewhere', async () => {
+test('a grid keeps only photos that loaded, holds its marks through a failed save, and says what was decided elsewhere', async () => {
   const decide = (verdicts) => colleague.call('POST', '/moderation/photos/decide', verdicts);
   const claim = async () => (await colleague.call('POST', '/moderation/photos/claim', {})).items;
   for (let items = await claim(); items.length; items = await claim()) {
@@ -222,6 +223,11 @@ test('a grid of photos keeps its marks through a failed save, and says what was 
   await colleague.call('POST', '/moderation/photos/release');
   await launchApp({ as: await createAccount({ moderator: true }) });
   await press('Photos', 'tab');
+
+  await screen.findByRole('button', { name: 'Skip 2' });
+  const tile = screen.getByRole('button', { name: /^Photo 2, .?Ben.?, Unseen/ });
+  fireEvent(tile.findByType(Image), 'load');
+  await screen.findByRole('button', { name: 'Keep 1, skip 1' });
 
   await press(/^Photo 1, .?Ada/);
   await press('Remove');

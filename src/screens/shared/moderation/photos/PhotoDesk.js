@@ -46,7 +46,8 @@ export function PhotoDesk({ items, waiting, takesKeys, onDecide }) {
 
   const moveBy = (/** @type {number} */ step) => setCurrentId((items[index + step] ?? item).id);
   /** @param {Mark} change */
-  const mark = (change) => setMarks({ ...marks, [item.id]: { ...marks[item.id], ...change } });
+  const mark = (change, { id } = item) =>
+    setMarks((all) => ({ ...all, [id]: { ...all[id], ...change } }));
   /** @param {Mark['verdict']} verdict */
   function give(verdict) {
     mark({ verdict });
@@ -99,6 +100,7 @@ export function PhotoDesk({ items, waiting, takesKeys, onDecide }) {
                 number={place + 1}
                 columns={columns}
                 current={wide && each === item}
+                onLoad={() => mark({ loaded: true }, each)}
                 onPress={() => {
                   setCurrentId(each.id);
                   setSheet(wide ? null : 'detail');

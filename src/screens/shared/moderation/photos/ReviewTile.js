@@ -13,6 +13,7 @@ const TONES = /** @type {const} */ ({
   remove: 'danger',
   held: 'neutral',
   blurred: 'neutral',
+  unloaded: 'neutral',
 });
 const TILE_WIDTH = 120;
 
@@ -23,9 +24,10 @@ const TILE_WIDTH = 120;
  * @param {number} props.number
  * @param {number} props.columns
  * @param {boolean} props.current
+ * @param {() => void} props.onLoad
  * @param {() => void} props.onPress
  */
-export function ReviewTile({ item, mark, number, columns, current, onPress }) {
+export function ReviewTile({ item, mark, number, columns, current, onLoad, onPress }) {
   const styles = useStyles();
   const state = stateOf(item, mark);
   const tile = useRef(/** @type {View | null} */ (null));
@@ -44,6 +46,7 @@ export function ReviewTile({ item, mark, number, columns, current, onPress }) {
           photo={item.photo}
           width={TILE_WIDTH}
           blurred={isBlurred(item, mark)}
+          onLoad={onLoad}
           style={[StyleSheet.absoluteFill, styles.photo, state === 'remove' && styles.removed]}
         />
         {(state !== 'keep' || mark?.verdict) && (

@@ -9,6 +9,7 @@ const BLUR_RADIUS = 24;
  * @param {number} props.width in points
  * @param {boolean} [props.blurred]
  * @param {string} [props.label]
+ * @param {() => void} [props.onLoad]
  * @param {import('react-native').StyleProp<import('react-native').ViewStyle>} props.style
  */
 export function ReviewedPhoto({ photo, blurred, ...props }) {

@@ -1,8 +1,8 @@
 /** @import { CommunityRule, PhotoItem, PhotoVerdicts } from '../../../../common/rules' */
 
 /**
- * What the moderator has done to a photo of the grid.
- * @typedef {{ revealed?: boolean, verdict?: 'keep' | { rule: CommunityRule, reason?: string } }} Mark
+ * What the moderator has seen of a photo of the grid, and done to it.
+ * @typedef {{ loaded?: boolean, revealed?: boolean, verdict?: 'keep' | { rule: CommunityRule, reason?: string } }} Mark
  */
 
 /** @type {(item: PhotoItem, mark?: Mark) => boolean} */
@@ -12,12 +12,13 @@ export const isBlurred = (item, mark) => item.isLikelyExplicit && !mark?.reveale
  * An ordinary photo is kept by default. A held one, or one that they have not seen, is not.
  * @param {PhotoItem} item
  * @param {Mark} [mark]
- * @returns {'keep' | 'remove' | 'held' | 'blurred'}
+ * @returns {'keep' | 'remove' | 'held' | 'blurred' | 'unloaded'}
  */
 export function stateOf(item, mark) {
   if (mark?.verdict) return mark.verdict === 'keep' ? 'keep' : 'remove';
   if (item.isHeld) return 'held';
-  return isBlurred(item, mark) ? 'blurred' : 'keep';
+  if (isBlurred(item, mark)) return 'blurred';
+  return mark?.loaded ? 'keep' : 'unloaded';
 }
 
 /**
