@@ -53,6 +53,7 @@ const RULE_BEHIND = {
   contact: 'scam',
   underage: 'underage',
   explicit_photo: 'sexual',
+  sexual: 'sexual',
   solicitation: 'sexual',
   child_safety: 'children',
 };

@@ -132,6 +132,7 @@ export const moderationStrings = {
     {
       abuse: 'may be abuse',
       hate: 'may be hate',
+      sexual: 'may be a sexual demand',
       solicitation: 'may be solicitation',
       money: 'may be asking for money',
       contact: 'may lead out of the app',

@@ -19,6 +19,7 @@ import { toFailure } from '../../utils/network/errors';
 import { ConcernDialog } from '../shared/ConcernDialog';
 import { LeaveGuard } from '../shared/LeaveGuard';
 import { SafetyTips } from '../shared/dates/SafetyTips';
+import { concernAboutPlace } from '../shared/dates/PlaceWarning';
 
 /** @import { DatePlan, Match } from '../../common/rules' */
 
@@ -33,7 +34,7 @@ export function DateForm({ match, plan, onSent }) {
   const form = useForm({
     resolver: yupResolver(dateSchema),
     defaultValues: {
-      place: upcoming?.place ?? '',
+      place: upcoming && !concernAboutPlace(upcoming, match) ? upcoming.place : '',
       startsAt: upcoming ? toLocalDateTime(parseISO(upcoming.startsAt)) : '',
     },
   });

@@ -49,10 +49,23 @@ test('a place that asks for money is warned of on both sides, and can be reporte
 
   await press(/proposed a date/);
   await press('Propose another');
+  expect(await screen.findByLabelText('Where')).toHaveDisplayValue('');
   await type('Where', 'Send me gift cards and I will come');
   await press('Propose this date');
   await sees('Are you sure?');
   await press('Send anyway');
   await sees(/Waiting for .?Noor.? to answer/);
   expect(screen.queryByText(/^Never send money/)).not.toBeOnTheScreen();
+});
+
+test('a sexual demand as the place is folded, with no warning about money', async () => {
+  const [me, them] = [await createMember(), await createMember({ displayName: 'Noor' })];
+  const date = `/matches/${(await matchMembers(them, me)).id}/date`;
+  const startsAt = addDays(new Date(), 2).toISOString();
+  await them.call('PUT', date, { place: 'Send nudes first', startsAt });
+  await launchApp({ as: me });
+  await openTab('Matches');
+  await press(/^Noor,/);
+  await sees('Tap to show the place');
+  expect(screen.queryByText(/nudes|Never send money/)).not.toBeOnTheScreen();
 });

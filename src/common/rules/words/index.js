@@ -2,9 +2,16 @@
 import { ABUSE, HATE, MAYBE_ABUSE, SLURS, THREATS } from './abuse.js';
 import { weighCues } from './cues/index.js';
 import { fold, plainWords } from './plainWords.js';
-import { LINK, MONEY_TALK, OTHER_APPS, PHONE_NUMBER, SOLICITATION } from './scams.js';
+import {
+  LINK,
+  MONEY_TALK,
+  OTHER_APPS,
+  PHONE_NUMBER,
+  SEXUAL_DEMANDS,
+  SOLICITATION,
+} from './scams.js';
 
-/** @typedef {'slur' | 'threat' | 'abuse' | 'hate' | 'solicitation' | 'money' | 'contact'} WordsCategory */
+/** @typedef {'slur' | 'threat' | 'abuse' | 'hate' | 'sexual' | 'solicitation' | 'money' | 'contact'} WordsCategory */
 
 /**
  * `excerpt` is the words that matched, without case or punctuation.
@@ -23,6 +30,7 @@ const RULES = [
   { outcome: 'flag', category: 'abuse', pattern: MAYBE_ABUSE },
   { outcome: 'flag', category: 'money', pattern: MONEY_TALK },
   { outcome: 'flag', category: 'solicitation', pattern: SOLICITATION },
+  { outcome: 'flag', category: 'sexual', pattern: SEXUAL_DEMANDS },
   { outcome: 'flag', category: 'contact', pattern: OTHER_APPS },
   { outcome: 'flag', category: 'contact', pattern: LINK, needsPunctuation: true },
   { outcome: 'flag', category: 'contact', pattern: PHONE_NUMBER, needsPunctuation: true },

@@ -1,4 +1,4 @@
-// What may be a scam or solicitation: money, sex for sale, and ways to leave the app.
+// What may be a scam or solicitation: money, sex, and ways to leave the app.
 import { anyOf, gap, phrases } from './patterns.js';
 
 export const AMOUNT = `(?:[$£€]\\d[\\d,.]*k?|\\d[\\d,.]*(?:[$£€]| (?:dollars|pounds|euros?|usd|gbp|eur|bucks|quid)))`;
@@ -30,14 +30,20 @@ export const MONEY_TALK = phrases([
     verification code, (?:\\d|six|four) digit code, seed phrase, my inheritance, (?:my|your|ur) (?:personal account|wallet address), pay you back(?= [a-z ]*(?:double|promise|as soon|when i))`),
 ]);
 
+const NUDES = anyOf('nudes?, naked (?:pics?|photos?|pictures?), tits, boobs, feet pics');
+
 export const SOLICITATION = phrases([
-  `${anyOf('send, show, sell, selling, trade, swap, buy')}${gap(3)} ${anyOf('nudes?, naked (?:pics?|photos?|pictures?), tits, boobs, feet pics')}`,
+  `${anyOf('sell, selling, buy')}${gap(3)} ${NUDES}`,
   `${AMOUNT} (?:per|an|a|for an?|for the) ${anyOf('hour, hr, night, meet')}`,
   anyOf(`
     only ?fans, fansly, sugar (?:daddy|baby|mommy|mummy|mama), (?:in|out) ?calls? (?:and|or|only|available), incall, outcall,
     escort (?:services?|available), (?:private|cam|webcam) shows?, pay per meet, weekly allowance, my rates,
-    (?:premium|exclusive|spicy|explicit|adult) (?:content|snap), (?:with|massage) happy ending, happy ending massage, generous (?:men|gentlemen|gents),
-    dick pics?(?<!no dick pics?), sit on my face, (?:want to|wanna|lets) fuck`),
+    (?:premium|exclusive|spicy|explicit|adult) (?:content|snap), (?:with|massage) happy ending, happy ending massage, generous (?:men|gentlemen|gents)`),
+]);
+
+export const SEXUAL_DEMANDS = phrases([
+  `${anyOf('send, show, trade, swap')}${gap(3)} ${NUDES}`,
+  anyOf('dick pics?(?<!no dick pics?), sit on my face, (?:want to|wanna|lets) fuck'),
 ]);
 
 const APP = anyOf(
