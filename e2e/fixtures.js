@@ -148,7 +148,10 @@ async function signedInBrowser({ url, api }, { id, email }) {
   return {
     cookies: [{ ...cookie, domain: new URL(url).hostname }],
     origins: [
-      { origin: url, localStorage: [{ name: 'persist:gift-dating', value: JSON.stringify(saved) }] },
+      {
+        origin: url,
+        localStorage: [{ name: 'persist:gift-dating', value: JSON.stringify(saved) }],
+      },
     ],
   };
 }

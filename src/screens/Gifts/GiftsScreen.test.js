@@ -117,7 +117,7 @@ test('a charity chip opens its page, which keeps its tally fresh and lists my gi
   await sees('60 credits from all members');
 });
 
-test('Causes shows what my gifts raised, and what was raised in my name', async () => {
+test('Causes shows what my gifts raised and what was raised in my name, and keeps up', async () => {
   const { me, them } = await openGifts();
   const other = await createMember();
   const diamond = await sendGift(me, other, { giftTypeId: 'diamond' });
@@ -132,6 +132,12 @@ test('Causes shows what my gifts raised, and what was raised in my name', async 
   await sees('Raised in your name');
   await sees('€0.50');
   await sees('50 credits from your gift');
+
+  // No event tells of a gift between two other people.
+  const charity = (await me.call('GET', '/charities')).items.find(({ tally }) => !tally);
+  const rose = await sendGift(them, other, { charityId: charity.id });
+  await other.call('POST', `/gifts/${rose.id}/accept`);
+  await screen.findByText('10 credits from all members', {}, { timeout: 30_000 });
 });
 
 test('a gift that arrives or ends changes the loaded lists without fetching them', async () => {
