@@ -61,7 +61,11 @@ export async function buildApp(parts) {
         });
   const publicUrl = () => context.config.PUBLIC_URL ?? http.listeningOrigin;
   const converter = createVideoConverter(context);
-  const jobs = createJobRunner(context, [...JOBS, ...converter.jobs, ...noticeJobs(publicUrl)]);
+  const jobs = createJobRunner(context, [
+    ...JOBS,
+    ...converter.jobs,
+    ...noticeJobs(publicUrl, context.adapters.push),
+  ]);
 
   /**
    * Routes added here need a signed-in member unless their schema says otherwise.

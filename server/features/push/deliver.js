@@ -1,7 +1,7 @@
 import { SECOND, after } from '../../platform/clock.js';
 import { anyOf } from '../../platform/database/sql.js';
 import { KINDS } from '../notices/kinds.js';
-import { claimDue, dropOverdue, enqueueDue, postponeMail } from './queue.js';
+import { claimDue, enqueueDue, postponeMail } from './queue.js';
 
 /** @import { Push, PushMessage } from '../../adapters/types.js' */
 /** @import { Context } from '../../platform/context.js' */
@@ -16,10 +16,9 @@ const MAX_ATTEMPTS = 10;
 /**
  * Pushes the notices that are still unseen to each of their members' phones.
  * @param {Context} context
+ * @param {Push} push
  */
-export async function sendDuePushes(context) {
-  const { push } = context.adapters;
-  if (!push) return dropOverdue(context.scope());
+export async function sendDuePushes(context, push) {
   while ((await enqueueDue(context.scope(), BATCH)) === BATCH);
   while ((await deliverBatch(context, push)) === BATCH);
 }

@@ -9,7 +9,7 @@ import { ok, refused, startServer } from '../../testing/server.js';
 import { endAllSessions } from '../auth/sessions.js';
 import { markRead } from '../chat/markRead.js';
 import { PUSH_AFTER, addNotice } from '../notices/add.js';
-import { sendDuePushes } from './deliver.js';
+import { noticeJobs } from '../notices/jobs.js';
 
 const fcm = await startFcm();
 const server = await startServer({ adapters: { push: fcm.push }, log: createLog('silent') });
@@ -146,12 +146,13 @@ test('a waiting push is dropped after a block, and once its messages are read', 
 });
 
 test('a process with no push service leaves a push to the others, and drops it when overdue', async () => {
-  const withoutPush = { ...context, adapters: { ...context.adapters, push: undefined } };
+  const [withoutPush] = noticeJobs(() => server.url, undefined);
+  assert.ok(!server.app.jobs.all.some(({ name }) => name === withoutPush.name));
   const ada = await memberWithPhone();
   for (const wait of [PUSH_AFTER, PUSH_AFTER + MINUTE]) {
     await review(ada);
     clock.advance(wait);
-    await sendDuePushes(withoutPush);
+    await withoutPush.run(context);
     assert.deepEqual(await pushesTo(ada), [REVIEW]);
   }
 });

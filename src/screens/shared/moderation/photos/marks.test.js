@@ -1,10 +1,12 @@
 import { isBlurred, verdictsOf } from './marks';
 
-test('a held or blurred photo is never kept by default', () => {
+test('a held, blurred or unloaded photo is never kept by default', () => {
   const explicit = { id: 'explicit', isLikelyExplicit: true };
   const items = [{ id: 'plain' }, { id: 'held', isHeld: true }, explicit];
   expect(isBlurred(explicit)).toBe(true);
-  expect(verdictsOf(items, {})).toEqual({
+  expect(verdictsOf(items, {}).keep).toEqual([]);
+  const loaded = Object.fromEntries(items.map(({ id }) => [id, { loaded: true }]));
+  expect(verdictsOf(items, loaded)).toEqual({
     keep: ['plain'],
     remove: [],
     skip: ['held', 'explicit'],
@@ -13,7 +15,7 @@ test('a held or blurred photo is never kept by default', () => {
   const marks = {
     plain: { verdict: { rule: 'fake' } },
     held: { verdict: 'keep' },
-    explicit: { revealed: true },
+    explicit: { loaded: true, revealed: true },
   };
   expect(verdictsOf(items, marks)).toEqual({
     keep: ['held', 'explicit'],
