@@ -62,6 +62,8 @@ const project = (platform) => ({
   // A file named *.ios.test.js or *.android.test.js runs as that platform only.
   testPathIgnorePatterns:
     platform === 'ios' ? ['\\.android\\.test\\.js$'] : ['\\.ios\\.test\\.js$', ...iosOnly],
+  // A global costs a call out of the sandbox each time that it is read, and React reads these most.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Set', 'String', 'Symbol'],
   resolver: '<rootDir>/jest/resolver.js',
   moduleNameMapper: {
     // Metro follows Socket.IO's `browser` field to the transports that phones use; Jest does not.

@@ -11,7 +11,7 @@ const STATIC = ['check:types', 'lint', 'check:format', 'check:generated', 'check
 const COMPILE_APP = 'test:app -- jest/App.test.js --selectProjects ios --testNamePattern "^$"';
 const QUICK = ['test:app', 'test:server', 'test:browser -- e2e/journey.spec.js'];
 const FULL = [
-  'test:browser -- --grep-invert @thorough',
+  'test:browser -- --grep-invert @thorough --workers 100%',
   'test:server -- --postgres',
   'test:serve',
   'test:app',

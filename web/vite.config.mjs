@@ -1,6 +1,7 @@
-import { readFileSync, readdirSync, writeFileSync } from 'node:fs';
+import { readFile, readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { brotliCompressSync, gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
 import { transformAsync } from '@babel/core';
 import { defineConfig, normalizePath } from 'vite';
 import { ICON_FONT, iconFont } from './iconFont.mjs';
@@ -45,13 +46,16 @@ const reactNativeSource = {
  */
 const compressedCopies = {
   name: 'compressed-copies',
-  writeBundle() {
+  async writeBundle() {
     const assets = join(outDir, 'assets');
-    for (const name of readdirSync(assets).filter((file) => /\.(js|css|svg|ttf)$/.test(file))) {
-      const contents = readFileSync(join(assets, name));
-      writeFileSync(join(assets, `${name}.br`), brotliCompressSync(contents));
-      writeFileSync(join(assets, `${name}.gz`), gzipSync(contents));
-    }
+    const names = (await readdir(assets)).filter((file) => /\.(js|css|svg|ttf)$/.test(file));
+    await Promise.all(
+      names.map(async (name) => {
+        const contents = await readFile(join(assets, name));
+        await writeFile(join(assets, `${name}.br`), await promisify(brotliCompress)(contents));
+        await writeFile(join(assets, `${name}.gz`), await promisify(gzip)(contents));
+      }),
+    );
   },
 };
 
