@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { test as base, expect } from '@playwright/test';
-import axe from 'axe-core';
 import sharp from 'sharp';
 import { SAMPLE_MEMBERS } from '../server/demo/samples/members.js';
 import { drawPhotos } from '../server/demo/samples/photos.js';
@@ -11,6 +11,7 @@ import { spaceOutInput } from './steps/taps.js';
 
 export { expect, ok };
 
+const AXE = readFileSync(new URL(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
 const COLOR_RULES = ['color-contrast', 'link-in-text-block'];
 
 let townsFounded = 0;
@@ -32,7 +33,7 @@ export function portrait() {
 /** Fails on any serious or critical finding of axe, in light or in dark. */
 export async function expectAccessible(page) {
   // Parsing axe takes longer than running it, so each document gets it once.
-  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(AXE);
   // The two schemes differ only in their colours.
   const schemes = { dark: { runOnly: COLOR_RULES }, light: {} };
   for (const [colorScheme, rules] of Object.entries(schemes)) {
@@ -109,14 +110,9 @@ export const test = base.extend({
     const contexts = [];
     const errors = [];
     await use(async (member, { path = '/', ...options } = {}) => {
-      const storageState = member && (await signedInBrowser(demo, member));
-      const context = await browser.newContext({
-        baseURL: demo.url,
-        viewport,
-        storageState,
-        ...options,
-      });
+      const context = await browser.newContext({ baseURL: demo.url, viewport, ...options });
       contexts.push(context);
+      if (member) await addSignIn(context, demo, member);
       await spaceOutInput(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => errors.push(error));
@@ -138,22 +134,21 @@ async function proofOf(api, email) {
 }
 
 /** What a browser keeps of a sign-in: a session of its own in a cookie, and whose it is. */
-async function signedInBrowser({ url, api }, { id, email }) {
+async function addSignIn(context, { url, api }, { id, email }) {
   const { refreshToken } = await ok(api.post('/auth/email/verify', await proofOf(api, email)));
-  const saved = {
+  const cookie = { name: 'refresh_token', value: refreshToken, path: '/api/auth', httpOnly: true };
+  await context.addCookies([{ ...cookie, domain: new URL(url).hostname }]);
+  const saved = JSON.stringify({
     _persist: JSON.stringify({ version: 1, rehydrated: true }),
     session: JSON.stringify({ status: 'signedIn', userId: id }),
-  };
-  const cookie = { name: 'refresh_token', value: refreshToken, path: '/api/auth', httpOnly: true };
-  return {
-    cookies: [{ ...cookie, domain: new URL(url).hostname }],
-    origins: [
-      {
-        origin: url,
-        localStorage: [{ name: 'persist:gift-dating', value: JSON.stringify(saved) }],
-      },
-    ],
-  };
+  });
+  // Playwright's `storageState` would open a page of its own for this.
+  await context.addInitScript(
+    ([origin, state]) => {
+      if (location.origin === origin) localStorage['persist:gift-dating'] ??= state;
+    },
+    [url, saved],
+  );
 }
 
 /** Goes through Welcome with the code that the demo shows. */

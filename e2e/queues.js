@@ -10,8 +10,9 @@ export async function emptyQueues({ member }) {
   }
 }
 
-/** The same for the Photos tab. */
+/** The same for the Photos tab, once the claims of earlier tests' moderators have lapsed. */
 export async function emptyPhotoQueue(moderator) {
+  await ok(moderator.post('/demo/clock', { advanceSeconds: 5 * 60 }));
   for (;;) {
     const { items } = await ok(moderator.post('/moderation/photos/claim', {}));
     if (!items.length) return;
