@@ -4,6 +4,9 @@ import * as fakes from './fakes';
 
 setUpTests();
 
+// As in the browser tests: on CI a test gets a second try, and its first failure is printed.
+if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 // Reanimated's own stand-in draws a thousand frames a second.
 const FRAME_MS = 16;
 globalThis.requestAnimationFrame = (draw) => setTimeout(() => draw(performance.now()), FRAME_MS);

@@ -90,7 +90,7 @@ test('a tap that launches the app opens the chat', async () => {
   await launchApp();
 
   expect(await screen.findByRole('button', { name: 'Send' })).toBeOnTheScreen();
-  expect(network.requests).toContain(`GET /api/matches/${match.id}/messages`);
+  await waitFor(() => expect(network.requests).toContain(`GET /api/matches/${match.id}/messages`));
 });
 
 test('crash reports carry the member’s id, until they sign out', async () => {
