@@ -36,68 +36,78 @@ export function RootStack({ home, isModerator }) {
         ...(reducedMotion && { animation: 'none' }),
       })}
     >
-      {!isSignedIn && <Stack.Screen name="Welcome" component={screens.WelcomeScreen} />}
-      {!isSignedIn && <Stack.Screen name="Appeal" component={screens.AppealScreen} />}
+      {!isSignedIn && <Stack.Screen name="Welcome" getComponent={() => screens.WelcomeScreen} />}
+      {!isSignedIn && <Stack.Screen name="Appeal" getComponent={() => screens.AppealScreen} />}
       {isSignedIn && !hasProfile && (
-        <Stack.Screen name="Onboarding" component={screens.OnboardingScreen} />
+        <Stack.Screen name="Onboarding" getComponent={() => screens.OnboardingScreen} />
       )}
       {hasProfile && (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen
             name="ProfileDetail"
-            component={screens.ProfileDetailScreen}
+            getComponent={() => screens.ProfileDetailScreen}
             getId={byUser}
           />
-          <Stack.Screen name="SendGift" component={screens.SendGiftScreen} getId={byUser} />
-          <Stack.Screen name="Report" component={screens.ReportScreen} getId={byUser} />
-          <Stack.Screen name="Chat" component={screens.ChatScreen} getId={byMatch} />
-          <Stack.Screen name="PlanDate" component={screens.PlanDateScreen} getId={byMatch} />
+          <Stack.Screen
+            name="SendGift"
+            getComponent={() => screens.SendGiftScreen}
+            getId={byUser}
+          />
+          <Stack.Screen name="Report" getComponent={() => screens.ReportScreen} getId={byUser} />
+          <Stack.Screen name="Chat" getComponent={() => screens.ChatScreen} getId={byMatch} />
+          <Stack.Screen
+            name="PlanDate"
+            getComponent={() => screens.PlanDateScreen}
+            getId={byMatch}
+          />
           <Stack.Screen
             name="DateCheckIn"
-            component={screens.DateCheckInScreen}
+            getComponent={() => screens.DateCheckInScreen}
             getId={({ params }) => params.checkInId}
           />
           <Stack.Screen
             name="MatchMoment"
-            component={screens.MatchMomentScreen}
+            getComponent={() => screens.MatchMomentScreen}
             getId={byMatch}
             options={{ animation: 'fade' }}
           />
-          <Stack.Screen name="Notifications" component={screens.NotificationsScreen} />
-          <Stack.Screen name="Notices" component={screens.NoticesScreen} />
-          <Stack.Screen name="Store" component={screens.StoreScreen} />
-          <Stack.Screen name="Causes" component={screens.CausesScreen} />
+          <Stack.Screen name="Notifications" getComponent={() => screens.NotificationsScreen} />
+          <Stack.Screen name="Notices" getComponent={() => screens.NoticesScreen} />
+          <Stack.Screen name="Store" getComponent={() => screens.StoreScreen} />
+          <Stack.Screen name="Causes" getComponent={() => screens.CausesScreen} />
           <Stack.Screen
             name="Charity"
-            component={screens.CharityScreen}
+            getComponent={() => screens.CharityScreen}
             getId={({ params }) => params.charityId}
           />
           <Stack.Screen
             name="GiftWay"
-            component={screens.GiftWayScreen}
+            getComponent={() => screens.GiftWayScreen}
             getId={({ params }) => params.giftId}
           />
-          <Stack.Screen name="ProfilePreview" component={screens.ProfilePreviewScreen} />
-          <Stack.Screen name="EditProfile" component={screens.EditProfileScreen} />
-          <Stack.Screen name="Video" component={screens.VideoScreen} />
-          <Stack.Screen name="Verification" component={screens.VerificationScreen} />
-          <Stack.Screen name="BlockedPeople" component={screens.BlockedPeopleScreen} />
-          <Stack.Screen name="PastConnections" component={screens.PastConnectionsScreen} />
+          <Stack.Screen name="ProfilePreview" getComponent={() => screens.ProfilePreviewScreen} />
+          <Stack.Screen name="EditProfile" getComponent={() => screens.EditProfileScreen} />
+          <Stack.Screen name="Video" getComponent={() => screens.VideoScreen} />
+          <Stack.Screen name="Verification" getComponent={() => screens.VerificationScreen} />
+          <Stack.Screen name="BlockedPeople" getComponent={() => screens.BlockedPeopleScreen} />
+          <Stack.Screen name="PastConnections" getComponent={() => screens.PastConnectionsScreen} />
         </Stack.Group>
       )}
       {/* These outlast a change of home, so the key closes them when it changes. */}
       <Stack.Group navigationKey={home}>
-        {isSignedIn && <Stack.Screen name="ChangeEmail" component={screens.ChangeEmailScreen} />}
-        {isSignedIn && <Stack.Screen name="Settings" component={screens.SettingsScreen} />}
-        {isSignedIn && <Stack.Screen name="Warning" component={screens.WarningScreen} />}
+        {isSignedIn && (
+          <Stack.Screen name="ChangeEmail" getComponent={() => screens.ChangeEmailScreen} />
+        )}
+        {isSignedIn && <Stack.Screen name="Settings" getComponent={() => screens.SettingsScreen} />}
+        {isSignedIn && <Stack.Screen name="Warning" getComponent={() => screens.WarningScreen} />}
         {isModerator && (
-          <Stack.Screen name="ModeratorQueue" component={screens.ModeratorQueueScreen} />
+          <Stack.Screen name="ModeratorQueue" getComponent={() => screens.ModeratorQueueScreen} />
         )}
         {isModerator && (
           <Stack.Screen
             name="ModeratorMember"
-            component={screens.ModeratorMemberScreen}
+            getComponent={() => screens.ModeratorMemberScreen}
             getId={byUser}
           />
         )}

@@ -70,22 +70,22 @@ export function Tabs() {
     >
       <Tab.Screen
         name="Discover"
-        component={screens.DiscoverScreen}
+        getComponent={() => screens.DiscoverScreen}
         options={tabOptions('Discover', 'compass')}
       />
       <Tab.Screen
         name="Gifts"
-        component={screens.GiftsScreen}
+        getComponent={() => screens.GiftsScreen}
         options={tabOptions('Gifts', 'gift', badges.giftsWaiting)}
       />
       <Tab.Screen
         name="Matches"
-        component={screens.MatchesScreen}
+        getComponent={() => screens.MatchesScreen}
         options={tabOptions('Matches', 'chatbubbles', badges.unreadChats + badges.newMatches)}
       />
       <Tab.Screen
         name="MyProfile"
-        component={screens.MyProfileScreen}
+        getComponent={() => screens.MyProfileScreen}
         options={tabOptions('MyProfile', 'person-circle')}
       />
     </Tab.Navigator>

@@ -1,140 +1,78 @@
-// Discover comes with the app, and each other screen is fetched when it is needed.
-import { lazy } from 'react';
+// Discover comes with the app, and the other screens are fetched when one is needed.
+import { lazy, useState } from 'react';
 
 export { DiscoverScreen } from '../screens/Discover/DiscoverScreen';
 
 /** @import { ComponentType } from 'react' */
 
-/** @type {(() => Promise<unknown>)[]} */
-const loaders = [];
-
 /**
- * @template {string} Name
- * @template {Record<Name, ComponentType<never>>} Module
- * @param {Name} name
- * @param {() => Promise<Module>} load
- * @param {{ preload?: boolean }} [options]
+ * `load` fetches a file of screens, and `screen` gives one of them at once.
+ * @template {Record<string, ComponentType<never>>} Screens
+ * @param {() => Promise<Screens>} fetchFile
  */
-function onDemand(name, load, { preload = true } = {}) {
-  if (preload) loaders.push(load);
-  return lazy(async () => ({ default: /** @type {ComponentType} */ ((await load())[name]) }));
+function onDemand(fetchFile) {
+  /** @type {Screens | undefined} */
+  let loaded;
+  const load = async () => (loaded = await fetchFile());
+
+  /** @param {keyof Screens} name */
+  function screen(name) {
+    const from = (/** @type {Screens} */ file) => /** @type {ComponentType} */ (file[name]);
+    const Fetched = lazy(async () => ({ default: from(await load()) }));
+    return function OnDemand(/** @type {object} */ props) {
+      // `lazy` alone would show the spinner for 300 ms even when the file is already here.
+      const [Screen] = useState(() => (loaded ? from(loaded) : Fetched));
+      return <Screen {...props} />;
+    };
+  }
+  return { load, screen };
 }
 
-/** Fetches the rest ahead of need, so that they open at once and with no connection. */
+const members = onDemand(() => import('./memberScreens'));
+
+/** Fetches the members' screens ahead of need, so that they open at once and with no connection. */
 export function preloadScreens() {
-  Promise.allSettled(loaders.map((load) => load()));
+  members.load().catch(() => {});
 }
 
-export const WelcomeScreen = onDemand(
+export const OnboardingScreen = members.screen('OnboardingScreen');
+export const GiftsScreen = members.screen('GiftsScreen');
+export const MatchesScreen = members.screen('MatchesScreen');
+export const MyProfileScreen = members.screen('MyProfileScreen');
+export const ProfileDetailScreen = members.screen('ProfileDetailScreen');
+export const SendGiftScreen = members.screen('SendGiftScreen');
+export const StoreScreen = members.screen('StoreScreen');
+export const CausesScreen = members.screen('CausesScreen');
+export const CharityScreen = members.screen('CharityScreen');
+export const GiftWayScreen = members.screen('GiftWayScreen');
+export const ChatScreen = members.screen('ChatScreen');
+export const NoticesScreen = members.screen('NoticesScreen');
+export const NotificationsScreen = members.screen('NotificationsScreen');
+export const PlanDateScreen = members.screen('PlanDateScreen');
+export const DateCheckInScreen = members.screen('DateCheckInScreen');
+export const MatchMomentScreen = members.screen('MatchMomentScreen');
+export const ReportScreen = members.screen('ReportScreen');
+export const ProfilePreviewScreen = members.screen('ProfilePreviewScreen');
+export const EditProfileScreen = members.screen('EditProfileScreen');
+export const VideoScreen = members.screen('VideoScreen');
+export const VerificationScreen = members.screen('VerificationScreen');
+export const ChangeEmailScreen = members.screen('ChangeEmailScreen');
+export const SettingsScreen = members.screen('SettingsScreen');
+export const BlockedPeopleScreen = members.screen('BlockedPeopleScreen');
+export const PastConnectionsScreen = members.screen('PastConnectionsScreen');
+export const WarningScreen = members.screen('WarningScreen');
+
+export const WelcomeScreen = onDemand(() => import('../screens/Welcome/WelcomeScreen')).screen(
   'WelcomeScreen',
-  () => import('../screens/Welcome/WelcomeScreen'),
-);
-export const OnboardingScreen = onDemand(
-  'OnboardingScreen',
-  () => import('../screens/Onboarding/OnboardingScreen'),
-);
-export const GiftsScreen = onDemand('GiftsScreen', () => import('../screens/Gifts/GiftsScreen'));
-export const MatchesScreen = onDemand(
-  'MatchesScreen',
-  () => import('../screens/Matches/MatchesScreen'),
-);
-export const MyProfileScreen = onDemand(
-  'MyProfileScreen',
-  () => import('../screens/MyProfile/MyProfileScreen'),
-);
-export const ProfileDetailScreen = onDemand(
-  'ProfileDetailScreen',
-  () => import('../screens/ProfileDetail/ProfileDetailScreen'),
-);
-export const SendGiftScreen = onDemand(
-  'SendGiftScreen',
-  () => import('../screens/SendGift/SendGiftScreen'),
-);
-export const StoreScreen = onDemand('StoreScreen', () => import('../screens/Store/StoreScreen'));
-export const CharityScreen = onDemand(
-  'CharityScreen',
-  () => import('../screens/Charity/CharityScreen'),
-);
-export const GiftWayScreen = onDemand(
-  'GiftWayScreen',
-  () => import('../screens/GiftWay/GiftWayScreen'),
-);
-export const CausesScreen = onDemand(
-  'CausesScreen',
-  () => import('../screens/Causes/CausesScreen'),
-);
-export const ChatScreen = onDemand('ChatScreen', () => import('../screens/Chat/ChatScreen'));
-export const NoticesScreen = onDemand(
-  'NoticesScreen',
-  () => import('../screens/Notices/NoticesScreen'),
-);
-export const NotificationsScreen = onDemand(
-  'NotificationsScreen',
-  () => import('../screens/Settings/NotificationsScreen'),
-);
-export const PlanDateScreen = onDemand(
-  'PlanDateScreen',
-  () => import('../screens/PlanDate/PlanDateScreen'),
-);
-export const DateCheckInScreen = onDemand(
-  'DateCheckInScreen',
-  () => import('../screens/DateCheckIn/DateCheckInScreen'),
-);
-export const MatchMomentScreen = onDemand(
-  'MatchMomentScreen',
-  () => import('../screens/MatchMoment/MatchMomentScreen'),
-);
-export const ReportScreen = onDemand(
-  'ReportScreen',
-  () => import('../screens/Report/ReportScreen'),
-);
-export const ProfilePreviewScreen = onDemand(
-  'ProfilePreviewScreen',
-  () => import('../screens/ProfilePreview/ProfilePreviewScreen'),
-);
-export const EditProfileScreen = onDemand(
-  'EditProfileScreen',
-  () => import('../screens/EditProfile/EditProfileScreen'),
-);
-export const VideoScreen = onDemand('VideoScreen', () => import('../screens/Video/VideoScreen'));
-export const VerificationScreen = onDemand(
-  'VerificationScreen',
-  () => import('../screens/Verification/VerificationScreen'),
-);
-export const ChangeEmailScreen = onDemand(
-  'ChangeEmailScreen',
-  () => import('../screens/ChangeEmail/ChangeEmailScreen'),
-);
-export const SettingsScreen = onDemand(
-  'SettingsScreen',
-  () => import('../screens/Settings/SettingsScreen'),
-);
-export const BlockedPeopleScreen = onDemand(
-  'BlockedPeopleScreen',
-  () => import('../screens/BlockedPeople/BlockedPeopleScreen'),
-);
-export const PastConnectionsScreen = onDemand(
-  'PastConnectionsScreen',
-  () => import('../screens/PastConnections/PastConnectionsScreen'),
-);
-export const WarningScreen = onDemand(
-  'WarningScreen',
-  () => import('../screens/Warning/WarningScreen'),
 );
 
 // Few ever see these, so nobody else fetches them.
-export const AppealScreen = onDemand(
+export const AppealScreen = onDemand(() => import('../screens/Appeal/AppealScreen')).screen(
   'AppealScreen',
-  () => import('../screens/Appeal/AppealScreen'),
-  { preload: false },
 );
 export const ModeratorQueueScreen = onDemand(
-  'ModeratorQueueScreen',
   () => import('../screens/ModeratorQueue/ModeratorQueueScreen'),
-  { preload: false },
-);
+).screen('ModeratorQueueScreen');
 export const ModeratorMemberScreen = onDemand(
-  'ModeratorMemberScreen',
   () => import('../screens/ModeratorMember/ModeratorMemberScreen'),
-  { preload: false },
-);
+).screen('ModeratorMemberScreen');
