@@ -5,9 +5,10 @@ import sharp from 'sharp';
 import { SAMPLE_MEMBERS } from '../server/demo/samples/members.js';
 import { drawPhotos } from '../server/demo/samples/photos.js';
 import { createClient, ok } from '../server/testing/client.js';
+import { POSTGRES_URL, createOnPostgres } from '../server/testing/postgres.js';
+import { browserProfiles } from './browserProfiles.js';
 import { launchDemo } from './demoServer.js';
 import { PLAIN_PROFILE, townAt } from './people.js';
-import { spaceOutInput } from './steps/taps.js';
 
 export { expect, ok };
 
@@ -64,11 +65,23 @@ export const test = base.extend({
   /** One real server for each worker, whose tests run one after another. */
   demo: [
     async ({ demoOptions, demoEnv }, use) => {
-      const demo = await launchDemo(demoOptions, undefined, demoEnv);
+      const database = POSTGRES_URL ? await createOnPostgres() : undefined;
+      const options = database ? [...demoOptions, '--database-url', database.url] : demoOptions;
+      const demo = await launchDemo(options, undefined, demoEnv);
       await use({ url: demo.url, api: createClient(demo.url) });
       await demo.stop();
+      await database?.remove();
     },
     { scope: 'worker', timeout: 180_000 },
+  ],
+
+  profiles: [
+    async ({ browser, demo }, use) => {
+      const profiles = browserProfiles(browser, demo.url);
+      await use(profiles);
+      await profiles.close();
+    },
+    { scope: 'worker' },
   ],
 
   baseURL: ({ demo }, use) => use(demo.url),
@@ -102,19 +115,19 @@ export const test = base.extend({
   },
 
   /**
-   * `await open(member, {path, ...contextOptions})` gives a page in a browser context of its own,
-   * already signed in. Without a member it stays signed out. A page error fails the test.
-   * Each click and key counts as deliberate, however quick.
+   * `await open(member, {path, viewport, singleUse, ...contextOptions})` gives a page in a browser
+   * context of its own, already signed in. Without a member it stays signed out. A page error fails
+   * the test. Each click and key counts as deliberate, however quick.
    */
-  open: async ({ browser, demo, viewport }, use) => {
-    const contexts = [];
+  open: async ({ profiles, demo, viewport: usualViewport }, use) => {
+    const taken = [];
     const errors = [];
-    await use(async (member, { path = '/', ...options } = {}) => {
-      const context = await browser.newContext({ baseURL: demo.url, viewport, ...options });
-      contexts.push(context);
-      if (member) await addSignIn(context, demo, member);
-      await spaceOutInput(context);
-      const page = await context.newPage();
+    await use(async (member, { path = '/', viewport = usualViewport, ...options } = {}) => {
+      const profile = await profiles.take(options);
+      taken.push(profile);
+      if (member) await addSignIn(profile, demo, member);
+      const page = await profile.context.newPage();
+      await page.setViewportSize(viewport);
       page.on('pageerror', (error) => errors.push(error));
       page.on('console', (message) => {
         if (message.text().includes('Content Security Policy')) errors.push(message.text());
@@ -123,7 +136,7 @@ export const test = base.extend({
       if (member) await expect(page.getByRole('button').first()).toBeVisible();
       return page;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(taken.map((profile) => profile.release()));
     expect(errors).toEqual([]);
   },
 });
@@ -134,7 +147,7 @@ async function proofOf(api, email) {
 }
 
 /** What a browser keeps of a sign-in: a session of its own in a cookie, and whose it is. */
-async function addSignIn(context, { url, api }, { id, email }) {
+async function addSignIn({ context, keep }, { url, api }, { id, email }) {
   const { refreshToken } = await ok(api.post('/auth/email/verify', await proofOf(api, email)));
   const cookie = { name: 'refresh_token', value: refreshToken, path: '/api/auth', httpOnly: true };
   await context.addCookies([{ ...cookie, domain: new URL(url).hostname }]);
@@ -142,13 +155,7 @@ async function addSignIn(context, { url, api }, { id, email }) {
     _persist: JSON.stringify({ version: 1, rehydrated: true }),
     session: JSON.stringify({ status: 'signedIn', userId: id }),
   });
-  // Playwright's `storageState` would open a page of its own for this.
-  await context.addInitScript(
-    ([origin, state]) => {
-      if (location.origin === origin) localStorage['persist:gift-dating'] ??= state;
-    },
-    [url, saved],
-  );
+  await keep('persist:gift-dating', saved);
 }
 
 /** Goes through Welcome with the code that the demo shows. */

@@ -44,7 +44,8 @@ test('a like that is returned after the app closes is mailed once, and seen on o
 
 test('a tab that nobody is using does not swallow a notice', async ({ demo, member, open }) => {
   const [ada, bo] = [await member(), await member()];
-  const page = await open(ada);
+  // A context's clock cannot be given back.
+  const page = await open(ada, { singleUse: true });
   await page.clock.install();
   await page.goto('/matches');
   await expect(page.getByText('No matches yet')).toBeVisible();

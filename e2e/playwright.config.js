@@ -9,9 +9,10 @@ const CHEAPER = [
   // Without a graphics card, plain software drawing is much the cheaper.
   '--disable-gpu',
   '--in-process-gpu',
-  // A test's page closes before optimised or cached code would pay for itself.
-  '--js-flags=--max-opt=1',
-  '--v8-cache-options=none',
+  // A test's page closes before optimised code would pay for itself.
+  '--js-flags=--max-opt=1 --no-flush-bytecode',
+  // A context's pages share a renderer, and so the app's compiled code.
+  '--process-per-site',
 ];
 
 const launching = (executablePath, ...args) => ({

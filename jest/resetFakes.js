@@ -1,8 +1,5 @@
 import React from 'react';
-import { setUpTests } from 'react-native-reanimated';
 import * as fakes from './fakes';
-
-setUpTests();
 
 // As in the browser tests: on CI a test gets a second try, and its first failure is printed.
 if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });

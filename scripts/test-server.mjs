@@ -7,7 +7,7 @@ import { pipeline } from 'node:stream/promises';
 import { run } from 'node:test';
 import { spec } from 'node:test/reporters';
 import { parseArgs } from 'node:util';
-import { startPostgres } from './services/postgres.mjs';
+import { usePostgresForTests } from './services/postgres.mjs';
 
 const WORKER = join(import.meta.dirname, '../server/testing/worker.js');
 
@@ -27,10 +27,7 @@ const files = positionals.length
         .map((file) => join(folder, file)),
     );
 
-const postgres = values.postgres
-  ? await startPostgres({ fsync: 'off', full_page_writes: 'off' })
-  : undefined;
-if (postgres) process.env.TEST_DATABASE_URL = postgres.url;
+if (values.postgres) await usePostgresForTests();
 const claims = mkdtempSync(join(tmpdir(), 'gift-dating-claims-'));
 process.env.TEST_QUEUE = JSON.stringify({ files, claims });
 
@@ -44,7 +41,6 @@ if (readdirSync(claims).length < files.length) {
   process.exitCode = 1;
 }
 rmSync(claims, { recursive: true });
-postgres?.remove();
 if (!process.env.TEST_DATABASE_URL) {
   console.warn(
     "\nOn the embedded database the operator's commands are skipped, and no requests really race." +

@@ -2,6 +2,7 @@
 // it needs PostgreSQL, Redis and SeaweedFS, and runs all but what `npm run check:release` does.
 import { constants, setPriority } from 'node:os';
 import { parseArgs } from 'node:util';
+import { usePostgresForTests } from './services/postgres.mjs';
 import { ensureChromium, ensureFfmpeg } from './setup/programs.mjs';
 import { ensureBuilt, ensureInstalled } from './setup/project.mjs';
 import { runSideBySide } from './setup/sideBySide.mjs';
@@ -12,7 +13,7 @@ const COMPILE_APP = 'test:app -- jest/App.test.js --selectProjects ios --testNam
 const QUICK = ['test:app', 'test:server', 'test:browser -- e2e/journey.spec.js'];
 const FULL = [
   'test:browser -- --grep-invert @thorough --workers 100%',
-  'test:server -- --postgres',
+  'test:server',
   'test:serve',
   'test:app',
   'check:phone',
@@ -28,5 +29,6 @@ ensureBuilt();
 // The server runs ffmpeg at this priority, and tests at a higher one would starve it.
 setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
 await runSideBySide([COMPILE_APP, ...STATIC].map(script));
+if (values.full) await usePostgresForTests();
 // Each suite can use every core, and a second one uses them while the first waits.
 await runSideBySide((values.full ? FULL : QUICK).map(script), 2);

@@ -19,7 +19,7 @@ import * as Keychain from 'react-native-keychain';
 import LinearGradient from 'react-native-linear-gradient';
 import DatePicker from 'react-native-modal-datetime-picker';
 import { Bar } from 'react-native-progress';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { setUpTests, useAnimatedStyle } from 'react-native-reanimated';
 import { Carousel } from 'react-native-reanimated-carousel';
 import Svg, { Circle } from 'react-native-svg';
 import Video from 'react-native-video';
@@ -27,6 +27,8 @@ import { Camera } from 'react-native-vision-camera';
 import { Provider } from 'react-redux';
 import { v4 as uuid } from 'uuid';
 import { datePicker, videoPlayers } from '.';
+
+setUpTests();
 
 const Stack = createStackNavigator();
 const Tabs = createBottomTabNavigator();

@@ -73,3 +73,14 @@ export async function startPostgres(settings = {}) {
     },
   };
 }
+
+/** Until this process ends, the tests that it starts use a throwaway server. */
+export async function usePostgresForTests() {
+  const postgres = await startPostgres({
+    fsync: 'off',
+    full_page_writes: 'off',
+    max_connections: '300',
+  });
+  process.env.TEST_DATABASE_URL = postgres.url;
+  process.on('exit', postgres.remove);
+}

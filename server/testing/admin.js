@@ -2,7 +2,7 @@ import { execFile, fork } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import pLimit from 'p-limit';
-import { POSTGRES_URL } from './database.js';
+import { POSTGRES_URL } from './postgres.js';
 
 const CLI = fileURLToPath(new URL('../cli.js', import.meta.url));
 
