@@ -9,6 +9,17 @@ function everythingIn(folder) {
   return new RegExp(`^${prefix.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')}`);
 }
 
+/** Metro would bundle and run both the CommonJS and the ES module build of each of these. */
+const TWO_BUILDS = /^(@reduxjs\/toolkit|react-hook-form)$/;
+
+/** @type {import('metro-resolver').CustomResolver} */
+const resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    TWO_BUILDS.test(name) ? { ...context, isESMImport: true } : context,
+    name,
+    platform,
+  );
+
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
-  resolver: { blockList: NOT_THE_APP.map(everythingIn) },
+  resolver: { blockList: NOT_THE_APP.map(everythingIn), resolveRequest },
 });

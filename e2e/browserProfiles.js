@@ -37,7 +37,8 @@ export function browserProfiles(browser, url) {
       const profile = (isReusable && idle.pop()) || (await create(options));
       return {
         context: profile.context,
-        keep: (...entry) => profile.idlePage.evaluate((pair) => localStorage.setItem(...pair), entry),
+        keep: (...entry) =>
+          profile.idlePage.evaluate((pair) => localStorage.setItem(...pair), entry),
         release: () =>
           isReusable ? empty(profile).then(() => idle.push(profile)) : profile.context.close(),
       };

@@ -115,27 +115,31 @@ export const test = base.extend({
   },
 
   /**
-   * `await open(member, {path, viewport, singleUse, ...contextOptions})` gives a page in a browser
-   * context of its own, already signed in. Without a member it stays signed out. A page error fails
-   * the test. Each click and key counts as deliberate, however quick.
+   * `await open(member, {path, viewport, prepare, singleUse, ...contextOptions})` gives a page in a
+   * browser context of its own, already signed in. Without a member it stays signed out. `prepare`
+   * gets the page before it loads. A page error fails the test. Each click and key counts as
+   * deliberate, however quick.
    */
   open: async ({ profiles, demo, viewport: usualViewport }, use) => {
     const taken = [];
     const errors = [];
-    await use(async (member, { path = '/', viewport = usualViewport, ...options } = {}) => {
-      const profile = await profiles.take(options);
-      taken.push(profile);
-      if (member) await addSignIn(profile, demo, member);
-      const page = await profile.context.newPage();
-      await page.setViewportSize(viewport);
-      page.on('pageerror', (error) => errors.push(error));
-      page.on('console', (message) => {
-        if (message.text().includes('Content Security Policy')) errors.push(message.text());
-      });
-      await page.goto(path);
-      if (member) await expect(page.getByRole('button').first()).toBeVisible();
-      return page;
-    });
+    await use(
+      async (member, { path = '/', viewport = usualViewport, prepare, ...options } = {}) => {
+        const profile = await profiles.take(options);
+        taken.push(profile);
+        if (member) await addSignIn(profile, demo, member);
+        const page = await profile.context.newPage();
+        await page.setViewportSize(viewport);
+        page.on('pageerror', (error) => errors.push(error));
+        page.on('console', (message) => {
+          if (message.text().includes('Content Security Policy')) errors.push(message.text());
+        });
+        await prepare?.(page);
+        await page.goto(path);
+        if (member) await expect(page.getByRole('button').first()).toBeVisible();
+        return page;
+      },
+    );
     await Promise.all(taken.map((profile) => profile.release()));
     expect(errors).toEqual([]);
   },

@@ -60,12 +60,9 @@ for (const [name, { sends, run }] of JOURNEYS) {
     town,
   }) => {
     const sent = [];
-    async function start(...how) {
-      const page = await open(...how);
-      await recordChanges(page, demo, sent);
-      await dropReplies(page);
-      return page;
-    }
+    // Before it loads, or the first poll could get through, and a later one be lost under a tap.
+    const prepare = (page) => Promise.all([recordChanges(page, demo, sent), dropReplies(page)]);
+    const start = (who, options) => open(who, { ...options, prepare });
     function firstTries() {
       const identities = sent.map(({ request }) =>
         identityOf(request.url(), request.headers(), request.postData()),

@@ -4,36 +4,22 @@ const { createHash } = require('node:crypto');
 const { existsSync, readFileSync, renameSync, writeFileSync } = require('node:fs');
 const path = require('node:path');
 const { transformSync } = require('@babel/core');
-const { presets, plugins } = require('../babel.config');
 
 const hash = (...parts) => createHash('sha1').update(parts.join('\n')).digest('hex');
+// babel-jest would load Babel's settings again for the key of every file that any test imports.
 const SETTINGS = hash(
   ...[__filename, '../babel.config.js', '../package-lock.json'].map((file) =>
     readFileSync(path.resolve(__dirname, file)),
   ),
 );
 
-const withPresetOptions = (options) => ({
-  configFile: false,
-  babelrc: false,
-  compact: false,
-  plugins,
-  presets: [...presets.map((preset) => [preset, options]), 'jest'],
-});
-// As on a phone, an import of the app or a library runs when it is first used.
-const LAZY = withPresetOptions({ lazyImportExportTransform: () => true });
-// The tests' helpers add their hooks on being imported.
-const EAGER = withPresetOptions({});
-
 function compile(source, filename) {
-  const [folder] = path.relative(path.dirname(__dirname), filename).split(path.sep);
-  const isLibrary = folder === 'node_modules';
-  const isTest = folder === 'jest' || filename.endsWith('.test.js');
   const { code, map } = transformSync(source, {
-    ...(isTest ? EAGER : LAZY),
     filename,
+    presets: ['jest'],
+    compact: false,
     inputSourceMap: false,
-    sourceMaps: !isLibrary,
+    sourceMaps: !filename.includes('node_modules'),
   });
   return { code, map };
 }

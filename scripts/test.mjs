@@ -1,6 +1,6 @@
 // `npm test`: installs whatever is missing, then runs checks that need no other server. With --full
 // it needs PostgreSQL, Redis and SeaweedFS, and runs all but what `npm run check:release` does.
-import { constants, setPriority } from 'node:os';
+import { availableParallelism, constants, setPriority } from 'node:os';
 import { parseArgs } from 'node:util';
 import { usePostgresForTests } from './services/postgres.mjs';
 import { ensureChromium, ensureFfmpeg } from './setup/programs.mjs';
@@ -12,7 +12,7 @@ const STATIC = ['check:types', 'lint', 'check:format', 'check:generated', 'check
 const COMPILE_APP = 'test:app -- jest/App.test.js --selectProjects ios --testNamePattern "^$"';
 const QUICK = ['test:app', 'test:server', 'test:browser -- e2e/journey.spec.js'];
 const FULL = [
-  'test:browser -- --grep-invert @thorough --workers 100%',
+  `test:browser -- --grep-invert @thorough --workers ${availableParallelism()}`,
   'test:server',
   'test:serve',
   'test:app',

@@ -5,10 +5,13 @@ const worker = require('metro-transform-worker');
 
 const store = new FileStore({ root: String(process.env.SHARED_TRANSFORMS) });
 
+/** @param {string} source */
+const mayReadPlatform = (source) => /Platform/.test(source) && /\.(OS|select)\b/.test(source);
+
 /** @type {typeof worker.transform} */
 async function transform(config, root, file, contents, options) {
   const compile = () => worker.transform(config, root, file, contents, options);
-  if (options.type === 'asset' || /\.(OS|select)\b/.test(contents.toString())) return compile();
+  if (options.type === 'asset' || mayReadPlatform(contents.toString())) return compile();
   const key = stableHash([file, { ...options, platform: null }]);
   const shared = await store.get(key);
   if (shared) return shared;

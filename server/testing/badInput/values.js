@@ -42,6 +42,11 @@ export const nearMiss = (text) =>
     ];
   });
 
+const byPattern = {};
+/** These are slow to build, and most routes share a few patterns. */
+const textMatching = (pattern) =>
+  (byPattern[pattern] ??= fc.stringMatching(new RegExp(pattern), { size: 'medium' }));
+
 /** What a schema allows but the code behind it may not expect. `ids` are real, of other things. */
 function allowedBy(schema, good, ids) {
   const { minimum = -(2 ** 53), maximum = 2 ** 53, pattern } = schema;
@@ -71,7 +76,7 @@ function allowedBy(schema, good, ids) {
       const fitting = ids.filter((id) => new RegExp(pattern ?? '').test(id));
       const real = fitting.length ? [fc.constantFrom(...fitting)] : [];
       if (!pattern) return fc.oneof(oddText, nearMiss(good ?? 'Paris, FR'), ...real);
-      const matching = fc.stringMatching(new RegExp(pattern), { size: 'medium' });
+      const matching = textMatching(pattern);
       const largest = matching.map((text) => text.replace(/\d/g, '9'));
       return fc.oneof(matching, largest, ...real, ...real);
     }
