@@ -1,4 +1,4 @@
-import { MODERATION_QUEUES } from '../src/common/rules/index.js';
+import { CLAIM_MINUTES, MODERATION_QUEUES } from '../src/common/rules/index.js';
 import { ok } from './fixtures.js';
 
 /** The queues are the whole server's, so a test first clears what earlier ones left. */
@@ -12,7 +12,7 @@ export async function emptyQueues({ member }) {
 
 /** The same for the Photos tab, once the claims of earlier tests' moderators have lapsed. */
 export async function emptyPhotoQueue(moderator) {
-  await ok(moderator.post('/demo/clock', { advanceSeconds: 5 * 60 }));
+  await ok(moderator.post('/demo/clock', { advanceSeconds: CLAIM_MINUTES * 60 }));
   for (;;) {
     const { items } = await ok(moderator.post('/moderation/photos/claim', {}));
     if (!items.length) return;

@@ -8,6 +8,8 @@ import { isNews } from '../notices/conditions.js';
 
 /** If the process that claimed a push dies, another takes it after this long. */
 const LEASE = MINUTE;
+/** A process with a push service would have taken a push by then. */
+const OVERDUE_AFTER = MINUTE;
 const MAIL_AFTER_A_PUSH = 12 * HOUR;
 
 /**
@@ -80,11 +82,11 @@ export async function dropOverdue({ db, now, realNow }) {
   const overdue = db
     .selectFrom('notices')
     .select('id')
-    .where('pushAt', '<=', before(now, LEASE))
+    .where('pushAt', '<=', before(now, OVERDUE_AFTER))
     .forNoKeyUpdate()
     .skipLocked();
   await db.updateTable('notices').set({ pushAt: null }).where('id', 'in', overdue).execute();
-  await db.deleteFrom('pushQueue').where('dueAt', '<=', before(realNow, LEASE)).execute();
+  await db.deleteFrom('pushQueue').where('dueAt', '<=', before(realNow, OVERDUE_AFTER)).execute();
 }
 
 /**
