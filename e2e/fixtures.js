@@ -15,6 +15,10 @@ export { expect, ok };
 const AXE = readFileSync(new URL(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
 const COLOR_RULES = ['color-contrast', 'link-in-text-block'];
 
+/** Replaying a cached `data:` image for its inspector, Chromium reports it as a blocked connection. */
+const breaksPolicy = (message) =>
+  message.includes('Content Security Policy') && !message.startsWith("Connecting to 'data:image/");
+
 let townsFounded = 0;
 
 const DRAWINGS = [0, 1].flatMap((place) => SAMPLE_MEMBERS.map((one) => drawPhotos(one)[place]));
@@ -132,7 +136,7 @@ export const test = base.extend({
         await page.setViewportSize(viewport);
         page.on('pageerror', (error) => errors.push(error));
         page.on('console', (message) => {
-          if (message.text().includes('Content Security Policy')) errors.push(message.text());
+          if (breaksPolicy(message.text())) errors.push(message.text());
         });
         await prepare?.(page);
         await page.goto(path);

@@ -13,10 +13,11 @@ const COMPILE_APP = 'test:app -- jest/App.test.js --selectProjects ios --testNam
 const QUICK = ['test:app', 'test:server', 'test:browser -- e2e/journey.spec.js'];
 const FULL = [
   `test:browser -- --grep-invert @thorough --workers ${availableParallelism()}`,
-  'test:server',
   'test:serve',
-  'test:app',
   'check:phone',
+  // Last, since these two take about as long, and keep both cores busy to the end.
+  'test:server',
+  'test:app',
 ];
 
 const { values } = parseArgs({ options: { full: { type: 'boolean' } } });
