@@ -17,13 +17,26 @@ const needsBabel = (/** @type {string} */ id) =>
     ? /\/node_modules\/react-native-(progress|reanimated|worklets)/.test(id)
     : id.startsWith(project));
 
+/** The carousel ships compiled, with each worklet's source as text for phones: most of its size. */
+const dropWorkletSources = {
+  visitor: {
+    /** @param {{ node: { id: { name?: string }, init: unknown } }} declaration */
+    VariableDeclarator({ node }) {
+      if (/^_worklet_\d+_init_data$/.test(node.id.name ?? '')) node.init = null;
+    },
+  },
+};
+
 /** @type {import('vite').Plugin} */
 const reactNativeSource = {
   name: 'react-native-source',
   enforce: 'pre',
   async transform(source, id) {
     if (!needsBabel(id)) return null;
-    if (id.includes('/node_modules/') && !/['"]worklet['"]|use[A-Z]\w+\(|<\/|\/>/.test(source)) {
+    if (
+      id.includes('/node_modules/') &&
+      !/['"]worklet['"]|_init_data|use[A-Z]\w+\(|<\/|\/>/.test(source)
+    ) {
       return null;
     }
     const { code, map } = await transformAsync(source, {
@@ -34,7 +47,7 @@ const reactNativeSource = {
       sourceMaps: true,
       presets: [['@babel/preset-react', { runtime: 'automatic' }]],
       // Without this plugin a gesture still fires, but nothing on screen follows it.
-      plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+      plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }], dropWorkletSources],
     });
     return { code, map };
   },

@@ -1,4 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { useEffect } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { navigationStrings } from '../common/strings/navigation';
 import { screenLayout } from './ScreenFrame';
@@ -10,6 +11,8 @@ import { Tabs } from './Tabs';
 const Stack = /** @type {ReturnType<typeof createStackNavigator<StackParams>>} */ (
   createStackNavigator()
 );
+
+const PRELOAD_AFTER_MS = 1500;
 
 /** Gives each person and each chat a screen of its own, so no draft carries over to another. */
 const byUser = (/** @type {{ params: { userId: string } }} */ { params }) => params.userId;
@@ -23,6 +26,11 @@ export function RootStack({ home, isModerator }) {
   const reducedMotion = useReducedMotion();
   const isSignedIn = home !== 'Welcome';
   const hasProfile = home === 'Tabs';
+
+  useEffect(() => {
+    const timer = setTimeout(screens.preloadScreens, PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <Stack.Navigator

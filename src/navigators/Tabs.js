@@ -1,5 +1,4 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { navigationStrings } from '../common/strings/navigation';
 import { makeStyles, useTheme } from '../common/theme';
@@ -18,7 +17,6 @@ const Tab = /** @type {ReturnType<typeof createBottomTabNavigator<TabParams>>} *
 
 const BAR_HEIGHT = 58;
 const LARGEST_BADGE = 99;
-const PRELOAD_AFTER_MS = 1500;
 
 /**
  * @param {keyof TabParams} name
@@ -48,11 +46,6 @@ export function Tabs() {
   const insets = useSafeAreaInsets();
   useGetBadgesQuery();
   const badges = useAppSelector(selectBadges);
-
-  useEffect(() => {
-    const timer = setTimeout(screens.preloadScreens, PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   return (
     <Tab.Navigator

@@ -1,39 +1,25 @@
 // Discover comes with the app, and the other screens are fetched when one is needed.
-import { lazy, useState } from 'react';
+import { onDemand } from './onDemand.web';
 
-export { DiscoverScreen } from '../screens/Discover/DiscoverScreen';
-
-/** @import { ComponentType } from 'react' */
-
-/**
- * `load` fetches a file of screens, and `screen` gives one of them at once.
- * @template {Record<string, ComponentType<never>>} Screens
- * @param {() => Promise<Screens>} fetchFile
- */
-function onDemand(fetchFile) {
-  /** @type {Screens | undefined} */
-  let loaded;
-  const load = async () => (loaded = await fetchFile());
-
-  /** @param {keyof Screens} name */
-  function screen(name) {
-    const from = (/** @type {Screens} */ file) => /** @type {ComponentType} */ (file[name]);
-    const Fetched = lazy(async () => ({ default: from(await load()) }));
-    return function OnDemand(/** @type {object} */ props) {
-      // `lazy` alone would show the spinner for 300 ms even when the file is already here.
-      const [Screen] = useState(() => (loaded ? from(loaded) : Fetched));
-      return <Screen {...props} />;
-    };
-  }
-  return { load, screen };
-}
-
+const welcome = onDemand(() => import('../screens/Welcome/WelcomeScreen'));
 const members = onDemand(() => import('./memberScreens'));
+// Few ever see these, so nobody else fetches them.
+const appeal = onDemand(() => import('../screens/Appeal/AppealScreen'));
+const queue = onDemand(() => import('../screens/ModeratorQueue/ModeratorQueueScreen'));
+const memberPage = onDemand(() => import('../screens/ModeratorMember/ModeratorMemberScreen'));
+
+export const loadWelcome = welcome.load;
 
 /** Fetches the members' screens ahead of need, so that they open at once and with no connection. */
 export function preloadScreens() {
   members.load().catch(() => {});
 }
+
+export { DiscoverScreen } from '../screens/Discover/DiscoverScreen';
+export const WelcomeScreen = welcome.screen('WelcomeScreen');
+export const AppealScreen = appeal.screen('AppealScreen');
+export const ModeratorQueueScreen = queue.screen('ModeratorQueueScreen');
+export const ModeratorMemberScreen = memberPage.screen('ModeratorMemberScreen');
 
 export const OnboardingScreen = members.screen('OnboardingScreen');
 export const GiftsScreen = members.screen('GiftsScreen');
@@ -61,18 +47,3 @@ export const SettingsScreen = members.screen('SettingsScreen');
 export const BlockedPeopleScreen = members.screen('BlockedPeopleScreen');
 export const PastConnectionsScreen = members.screen('PastConnectionsScreen');
 export const WarningScreen = members.screen('WarningScreen');
-
-export const WelcomeScreen = onDemand(() => import('../screens/Welcome/WelcomeScreen')).screen(
-  'WelcomeScreen',
-);
-
-// Few ever see these, so nobody else fetches them.
-export const AppealScreen = onDemand(() => import('../screens/Appeal/AppealScreen')).screen(
-  'AppealScreen',
-);
-export const ModeratorQueueScreen = onDemand(
-  () => import('../screens/ModeratorQueue/ModeratorQueueScreen'),
-).screen('ModeratorQueueScreen');
-export const ModeratorMemberScreen = onDemand(
-  () => import('../screens/ModeratorMember/ModeratorMemberScreen'),
-).screen('ModeratorMemberScreen');

@@ -1,7 +1,8 @@
 import { array, boolean, mixed, object, string } from 'yup';
-import { CAUSE_IDS, PROFILE_CHECKS } from '../rules';
+import { PROFILE_CHECKS } from '../rules';
 import { profileStrings } from '../strings/profile';
 import { checked } from './checked';
+import { EMPTY_PROFILE } from './emptyProfile';
 
 /** @import { MixedSchema, ObjectSchema, StringSchema } from 'yup' */
 /** @import { CauseNotes, Gender, OptionalDetails, OwnPhoto, OwnProfile, ProfileChanges, ProfileDetails } from '../rules' */
@@ -23,27 +24,6 @@ import { checked } from './checked';
 
 /** @typedef {import('react-hook-form').UseFormReturn<ProfileValues>} ProfileForm */
 /** @typedef {ProfileForm['control']} ProfileControl */
-
-/** @type {ProfileValues} */
-export const EMPTY_PROFILE = {
-  displayName: '',
-  birthDate: '',
-  gender: '',
-  seekingGenders: [],
-  bio: '',
-  photos: [],
-  causeIds: [],
-  lookingFor: null,
-  children: null,
-  smoking: null,
-  drinking: null,
-  work: '',
-  heightCm: null,
-  causeNotes: Object.fromEntries(CAUSE_IDS.map((id) => [id, ''])),
-  favouriteCharityId: null,
-  place: null,
-  consent: false,
-};
 
 /**
  * A value that is picked from a list, and so cannot be wrong.

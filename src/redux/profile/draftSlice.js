@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { EMPTY_PROFILE } from '../../common/forms/profile';
+import { EMPTY_PROFILE } from '../../common/forms/emptyProfile';
 import { meApi } from '../me/meApi';
 import { profileApi } from './profileApi';
 
