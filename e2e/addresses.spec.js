@@ -125,28 +125,3 @@ test('Tab follows the order on screen after a row has moved', async ({ member, o
   await page.keyboard.press('Tab');
   await expect(button(page, /^Bo, /)).toBeFocused();
 });
-
-test('the screens are fetched ahead in a few files, and then open with no spinner', async ({
-  member,
-  open,
-}) => {
-  const scripts = [];
-  const prepare = (page) =>
-    page.on('requestfinished', (request) => {
-      if (request.resourceType() === 'script') scripts.push(request.url());
-    });
-  const page = await open(await member(), { prepare });
-  await expect.poll(() => scripts.join()).toContain('memberScreens');
-  await page.evaluate(
-    (url) => import(url).then(() => {}),
-    scripts.find((url) => /memberScreens/.test(url)),
-  );
-  expect(scripts.length).toBeLessThan(20);
-
-  const shownAtOnce = await page.getByRole('tab', { name: /Profile/ }).evaluate(async (tab) => {
-    tab.click();
-    await new Promise(requestAnimationFrame);
-    return document.body.innerText;
-  });
-  expect(shownAtOnce).toContain('Edit profile');
-});

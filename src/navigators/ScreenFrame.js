@@ -1,8 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from '../components/feedback/ErrorBoundary';
-import { LoadingState } from '../components/feedback/StateViews';
 import { webProps } from '../components/browser/webProps';
 import { reportError } from '../utils/device/crashReports';
 import { useFocusReturn } from './useFocusReturn';
@@ -16,9 +14,7 @@ function ScreenFrame({ children }) {
   const focusReturn = useFocusReturn(covered);
   return (
     <View {...focusReturn} {...webProps({ inert: covered })} style={styles.frame}>
-      <ErrorBoundary onError={reportError}>
-        <Suspense fallback={<LoadingState />}>{children}</Suspense>
-      </ErrorBoundary>
+      <ErrorBoundary onError={reportError}>{children}</ErrorBoundary>
     </View>
   );
 }

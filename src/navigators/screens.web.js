@@ -8,8 +8,6 @@ const appeal = onDemand(() => import('../screens/Appeal/AppealScreen'));
 const queue = onDemand(() => import('../screens/ModeratorQueue/ModeratorQueueScreen'));
 const memberPage = onDemand(() => import('../screens/ModeratorMember/ModeratorMemberScreen'));
 
-export const loadWelcome = welcome.load;
-
 /** Fetches the members' screens ahead of need, so that they open at once and with no connection. */
 export function preloadScreens() {
   members.load().catch(() => {});

@@ -5,7 +5,7 @@ import { space } from '../../common/theme';
 import { Banner } from '../../components/feedback/Banner';
 import { Text } from '../../components/basics/Text';
 import { useShortcuts } from '../../components/browser/useShortcuts';
-import { VideoPlayer } from '../../components/media/VideoPlayer/VideoPlayer';
+import { VideoPlayer } from '../../components/media/VideoPlayer';
 import { formatDuration } from '../../utils/format';
 import { KEYS } from '../shared/moderation/keyMap';
 import { useLayout } from '../shared/moderation/layout';
@@ -13,7 +13,7 @@ import { PhotoGrid } from '../shared/moderation/PhotoGrid';
 import { Section } from '../shared/moderation/Section';
 
 /** @import { VerificationItem, VideoItem } from '../../common/rules' */
-/** @import { PlayerHandle } from '../../components/media/VideoPlayer/VideoPlayer' */
+/** @import { PlayerHandle } from '../../components/media/VideoPlayer' */
 
 /**
  * A selfie or a profile video, beside the member's photos.

@@ -3,7 +3,7 @@ import { videoStrings } from '../../common/strings/video';
 import { space } from '../../common/theme';
 import { Chip } from '../../components/buttons/Chip';
 import { Text } from '../../components/basics/Text';
-import { VideoPlayer } from '../../components/media/VideoPlayer/VideoPlayer';
+import { VideoPlayer } from '../../components/media/VideoPlayer';
 import { Points, PortraitHero } from '../shared/Explainer';
 
 const LOOKS = /** @type {const} */ ({

@@ -4,7 +4,7 @@ import { Button } from '../../components/buttons/Button';
 import { Banner } from '../../components/feedback/Banner';
 import { Screen } from '../../components/layout/Screen';
 import { Text } from '../../components/basics/Text';
-import { VideoPlayer } from '../../components/media/VideoPlayer/VideoPlayer';
+import { VideoPlayer } from '../../components/media/VideoPlayer';
 import { isTemporary } from '../../utils/network/errors';
 import { UploadProgress } from './UploadProgress';
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { moderationStrings } from '../../../common/strings/moderation';
 import { Text } from '../../../components/basics/Text';
-import { VideoPlayer } from '../../../components/media/VideoPlayer/VideoPlayer';
+import { VideoPlayer } from '../../../components/media/VideoPlayer';
 import { PhotoGrid } from './PhotoGrid';
 import { Section } from './Section';
 

@@ -4,7 +4,7 @@ import { moderationStrings } from '../../../common/strings/moderation';
 import { Text } from '../../../components/basics/Text';
 import { hasKeyboard, useShortcuts } from '../../../components/browser/useShortcuts';
 import { Chip, ChipRow } from '../../../components/buttons/Chip';
-import { VideoPlayer } from '../../../components/media/VideoPlayer/VideoPlayer';
+import { VideoPlayer } from '../../../components/media/VideoPlayer';
 import { KEYS, PART_KEYS } from './keyMap';
 import { KeyCap } from './Keys';
 import { useLayout } from './layout';
@@ -12,7 +12,7 @@ import { PhotoGrid } from './PhotoGrid';
 import { Section } from './Section';
 
 /** @import { Flag, Removal, ReviewedMember } from '../../../common/rules' */
-/** @import { PlayerHandle } from '../../../components/media/VideoPlayer/VideoPlayer' */
+/** @import { PlayerHandle } from '../../../components/media/VideoPlayer' */
 
 /** @typedef {keyof typeof PART_KEYS} Part */
 

@@ -2,15 +2,15 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Video } from 'react-native-video';
-import { commonStrings } from '../../../common/strings/common';
-import { playerStrings } from '../../../common/strings/player';
-import { makeStyles } from '../../../common/theme';
-import { resolveUrl } from '../../../utils/network/resolveUrl';
-import { mayAutoPlay } from '../../browser/mayAutoPlay';
-import { Button } from '../../buttons/Button';
-import { Icon } from '../../basics/Icon';
-import { Spinner } from '../../feedback/Spinner';
-import { Text } from '../../basics/Text';
+import { commonStrings } from '../../common/strings/common';
+import { playerStrings } from '../../common/strings/player';
+import { makeStyles } from '../../common/theme';
+import { resolveUrl } from '../../utils/network/resolveUrl';
+import { mayAutoPlay } from '../browser/mayAutoPlay';
+import { Button } from '../buttons/Button';
+import { Icon } from '../basics/Icon';
+import { Spinner } from '../feedback/Spinner';
+import { Text } from '../basics/Text';
 
 /** @import { StyleProp, ViewStyle } from 'react-native' */
 /** @import { VideoRef } from 'react-native-video' */
