@@ -7,7 +7,7 @@ import { ensureChromium, ensureFfmpeg } from './setup/programs.mjs';
 import { ensureBuilt, ensureInstalled } from './setup/project.mjs';
 import { runSideBySide } from './setup/sideBySide.mjs';
 
-const STATIC = ['check:types', 'lint', 'check:format', 'check:generated', 'check:unused'];
+const STATIC = ['check:types', 'check:generated', 'lint', 'check:format', 'check:unused'];
 /** Runs no test. With an empty cache, each of Jest's workers would compile the whole app itself. */
 const COMPILE_APP = 'test:app -- jest/App.test.js --selectProjects ios --testNamePattern "^$"';
 const QUICK = ['test:app', 'test:server', 'test:browser -- e2e/journey.spec.js'];

@@ -55,6 +55,7 @@ test('the next video loads paused, and Approve decides only the one on screen', 
   const [ada, ben] = [await withVideo('Ada'), await withVideo('Ben')];
   await openQueue('Videos 2');
   await itemAbout('Ada');
+  await waitFor(() => expect(videoPlayers.mounted.size).toBe(2));
   act(() => void videoPlayers.load());
   const players = screen.getAllByTestId('video', { includeHiddenElements: true });
   expect(players.map(({ props }) => props.paused)).toEqual([false, true]);
