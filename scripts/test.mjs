@@ -10,9 +10,15 @@ import { runSideBySide } from './setup/sideBySide.mjs';
 const STATIC = ['check:types', 'check:generated', 'lint', 'check:format', 'check:unused'];
 /** Runs no test. With an empty cache, each of Jest's workers would compile the whole app itself. */
 const COMPILE_APP = 'test:app -- jest/App.test.js --selectProjects ios --testNamePattern "^$"';
-const QUICK = ['test:app', 'test:server', 'test:browser -- e2e/journey.spec.js'];
+/** A suite's usual spare worker only costs time while another suite runs beside it. */
+const WORKERS = Math.min(availableParallelism(), 5);
+const QUICK = [
+  `test:app -- --maxWorkers ${WORKERS}`,
+  'test:server',
+  'test:browser -- e2e/journey.spec.js',
+];
 const FULL = [
-  `test:browser -- --grep-invert @thorough --workers ${availableParallelism()}`,
+  `test:browser -- --grep-invert @thorough --workers ${WORKERS}`,
   'test:serve',
   'check:phone',
   // Last, since these two take about as long, and keep both cores busy to the end.

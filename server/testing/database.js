@@ -1,8 +1,9 @@
-import { CompiledQuery } from 'kysely';
+import { CompiledQuery, QueryNode, SelectModifierNode } from 'kysely';
 import { openEmbeddedDatabase } from '../demo/embeddedDatabase.js';
 import { importCities } from '../features/places/importCities.js';
 import { SQL_FILES } from '../features/sqlFiles.js';
 import { claimDatabase, migrate } from '../platform/database/migrate.js';
+import { PREPARED } from '../platform/database/prepared.js';
 import { POSTGRES_URL, createOnPostgres } from './postgres.js';
 
 const run = async (db, text) => (await db.executeQuery(CompiledQuery.raw(text))).rows;
@@ -65,7 +66,19 @@ export async function createTestDatabase({ dump, purpose = 'test' } = {}) {
   return { db, url: database.url, close };
 }
 
+/** Planning is much of the embedded database's time. On PostgreSQL, plans are made as in production. */
+const PREPARE_EVERY_QUERY = {
+  transformQuery({ node }) {
+    if (!QueryNode.is(node)) return node;
+    const mark = PREPARED.toOperationNode();
+    const isSelect = node.kind === 'SelectQueryNode';
+    const modifier = isSelect ? SelectModifierNode.createWithExpression(mark) : mark;
+    return QueryNode.cloneWithEndModifier(node, modifier);
+  },
+  transformResult: async ({ result }) => result,
+};
+
 async function createEmbedded() {
-  const db = await openEmbeddedDatabase();
+  const db = (await openEmbeddedDatabase()).withPlugin(PREPARE_EVERY_QUERY);
   return { connect: () => ({ db, disconnect: async () => {} }), remove: () => db.destroy() };
 }
