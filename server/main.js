@@ -9,7 +9,7 @@ import { buildApp, prepareDatabase } from './app.js';
 import { systemClock } from './platform/clock.js';
 import { connectPostgres } from './platform/database/connect.js';
 import { watchDatabase } from './platform/database/watch.js';
-import { createLog } from './platform/log.js';
+import { createLog, logProcessWarnings } from './platform/log.js';
 import { closeOnSignal } from './platform/shutdown.js';
 import { readProductionSettings } from './productionSettings.js';
 
@@ -23,6 +23,7 @@ import { readProductionSettings } from './productionSettings.js';
 export async function serve(env, replacements) {
   const config = await readProductionSettings(env);
   const log = createLog(config.LOG_LEVEL);
+  logProcessWarnings(log);
   const mail = smtpMail(config);
   const adapters = {
     mail,

@@ -45,3 +45,12 @@ export function createLog(level, destination) {
     destination ?? (level === 'info' ? pino.destination(BUFFERED) : undefined),
   );
 }
+
+/**
+ * Node would print its warnings as plain text, among the JSON lines.
+ * @param {import('pino').Logger} log
+ */
+export function logProcessWarnings(log) {
+  process.removeAllListeners('warning');
+  process.on('warning', (err) => log.warn({ err }, 'A warning from Node.js or a library'));
+}
